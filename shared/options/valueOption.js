@@ -1,0 +1,53 @@
+import { impliedDeviation } from './impliedVolatility.js'
+import { normalCdf } from './normal.js'
+
+const INVERSE_ROOT_TWO_PI = 1 / Math.sqrt(2 * Math.PI)
+// Time value below this share of the price is rounding noise from taking off the intrinsic value.
+const NOISE = 1e-12
+
+/** The fair price at a given volatility, under either model. */
+export function optionPrice({ type, forward, strike, years, rate, iv }) {
+  const sign = type === 'call' ? 1 : -1
+  const deviation = iv * Math.sqrt(years)
+  const d1 = Math.log(forward / strike) / deviation + deviation / 2
+  const payoff = forward * normalCdf(sign * d1) - strike * normalCdf(sign * (d1 - deviation))
+  return Math.exp(-rate * years) * sign * payoff
+}
+
+/**
+ * IV and Greeks from a price, or null when no volatility gives that price.
+ * Theta is per calendar day; vega and rho are per point. Black-76 measures against the forward and holds it still.
+ */
+export function valueOption({ model, type, price, spot, forward, strike, years, rate }) {
+  const underlying = model === 'black-76' ? forward : spot
+  if (!(price > 0 && years > 0 && strike > 0 && forward > 0 && underlying > 0)) return null
+
+  const sign = type === 'call' ? 1 : -1
+  const discount = Math.exp(-rate * years)
+  const undiscounted = price / discount
+  const intrinsic = sign * (forward - strike)
+  const timeValue = intrinsic > 0 ? undiscounted - intrinsic : undiscounted
+  if (!(timeValue > NOISE * undiscounted && timeValue < (forward < strike ? forward : strike))) return null
+
+  const moneyness = Math.log(forward / strike)
+  const deviation = impliedDeviation(Math.abs(moneyness), timeValue / Math.sqrt(forward * strike))
+  if (deviation === null) return null
+
+  const rootYears = Math.sqrt(years)
+  const iv = deviation / rootYears
+  const d1 = moneyness / deviation + deviation / 2
+  const density = discount * forward * INVERSE_ROOT_TWO_PI * Math.exp(-0.5 * d1 * d1)
+  // The price is the first leg less the second.
+  const assetLeg = sign * discount * forward * normalCdf(sign * d1)
+  const cashLeg = assetLeg - price
+  const carry = model === 'black-76' ? 0 : Math.log(forward / spot) / years
+
+  return {
+    iv,
+    delta: assetLeg / underlying,
+    gamma: density / (underlying * underlying * deviation),
+    theta: (rate * price - carry * assetLeg - (density * iv) / (2 * rootYears)) / 365,
+    vega: (density * rootYears) / 100,
+    rho: (years * (model === 'black-76' ? -price : cashLeg)) / 100,
+  }
+}
