@@ -1,0 +1,25 @@
+import { InvalidArgumentError, Option } from 'commander'
+
+/** A commander parser for a number from `min` to `max`. */
+export const numberBetween =
+  (min, max, { whole = false } = {}) =>
+  (text) => {
+    const value = text.trim() === '' ? NaN : Number(text)
+    if (value >= min && value <= max && (!whole || Number.isInteger(value))) return value
+    throw new InvalidArgumentError(`Expected a ${whole ? 'whole ' : ''}number from ${min} to ${max}.`)
+  }
+
+export const dataDirOption = () =>
+  new Option('--data-dir <dir>', "where the database is kept (default: the user's data folder)")
+
+/** What a file may leave unsaid. */
+export const addFileOptions = (command) =>
+  command
+    .option('--symbol <symbol>', 'the underlying, for a file that does not name it')
+    .option('--as-of <when>', 'when the file was downloaded, as a date or an ISO time')
+    .addOption(
+      new Option('--rate <rate>', 'the risk-free rate, as a fraction')
+        .env('RISK_FREE_RATE')
+        .argParser(numberBetween(-0.05, 0.5))
+        .default(0.04),
+    )

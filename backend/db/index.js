@@ -1,0 +1,17 @@
+import { join } from 'node:path'
+import envPaths from 'env-paths'
+
+const defaultDataDir = () => envPaths('options-volume-chart', { suffix: '' }).data
+
+/**
+ * Opens MongoDB when `databaseUrl` is set, else SQLite, migrated to this release. Both give
+ * `{ market, accounts, ..., ping, close }`, every call async. Stores hold no rules.
+ */
+export async function openStore({ databaseUrl, dataDir, memory } = {}) {
+  if (databaseUrl && !memory) {
+    const { openMongoStore } = await import('./mongo/index.js')
+    return openMongoStore(databaseUrl)
+  }
+  const { openSqliteStore } = await import('./sqlite/index.js')
+  return openSqliteStore(memory ? ':memory:' : join(dataDir ?? defaultDataDir(), 'options-volume-chart.db'))
+}

@@ -1,0 +1,38 @@
+import { mkdirSync } from 'node:fs'
+import { dirname } from 'node:path'
+import Database from 'better-sqlite3'
+import { pendingMigrations } from '../pendingMigrations.js'
+import { createMarketStore } from './market.js'
+import { createMarketTables } from './migrations/001-market.js'
+import { createUserTables } from './migrations/002-users.js'
+import { createUserStores } from './users.js'
+
+const MIGRATIONS = [createMarketTables, createUserTables]
+
+function migrate(db) {
+  for (const step of pendingMigrations(MIGRATIONS, db.pragma('user_version', { simple: true }))) {
+    step.migrate(db)
+    db.pragma(`user_version = ${step.version}`)
+  }
+}
+
+export function openSqliteStore(file) {
+  if (file !== ':memory:') mkdirSync(dirname(file), { recursive: true, mode: 0o700 })
+  const db = new Database(file)
+  try {
+    db.transaction(migrate).immediate(db)
+  } catch (error) {
+    db.close()
+    throw error
+  }
+  db.pragma('journal_mode = WAL')
+  // An acknowledged write must survive a power cut too.
+  db.pragma('synchronous = FULL')
+
+  return {
+    market: createMarketStore(db),
+    ...createUserStores(db),
+    ping: async () => void db.prepare('SELECT 1').get(),
+    close: async () => void db.close(),
+  }
+}

@@ -1,0 +1,3 @@
+export async function openRealFeed() {
+  throw new Error('The real feed is not built yet.')
+}
