@@ -1,4 +1,5 @@
 import { createAdvancedServices } from './advanced.js'
+import { createHealthService } from './health.js'
 import { createMarketService } from './market.js'
 import { createUserServices } from './users.js'
 
@@ -7,6 +8,7 @@ export function createServices({ feed, store, settings, clock = Date.now }) {
   const market = createMarketService({ feed })
   return {
     market,
+    health: createHealthService({ feed, store }),
     ...createUserServices({ store, settings, clock }),
     ...createAdvancedServices({ feed, market }),
   }

@@ -1,0 +1,68 @@
+import { createHash } from 'node:crypto'
+import { promisify } from 'node:util'
+import { gzip } from 'node:zlib'
+import { LRUCache } from 'lru-cache'
+
+const compress = promisify(gzip)
+// Below this, gzip's own header eats the saving.
+const SMALLEST_TO_COMPRESS = 512
+const CACHE_BYTES = 32 * 2 ** 20
+const ENTRY_OVERHEAD_BYTES = 1024
+
+/** A body in both of the forms that clients ask for. The tag is weak because it names both. */
+export async function encodeBody(plain, type) {
+  const etag = `W/"${createHash('sha1').update(plain).digest('base64url')}"`
+  const gzipped = plain.length >= SMALLEST_TO_COMPRESS ? Buffer.from(await compress(plain)) : null
+  return { type, etag, plain, gzipped }
+}
+
+// Express's `req.fresh` is false whenever a request says no-cache, which fetch adds to If-None-Match.
+const alreadyHas = (req, etag) => req.headers['if-none-match']?.includes(etag.slice(2))
+
+export function sendEncoded(req, res, { type, etag, plain, gzipped }, cacheControl = 'no-cache') {
+  res.setHeader('ETag', etag)
+  res.setHeader('Cache-Control', cacheControl)
+  res.vary('Accept-Encoding')
+  if (alreadyHas(req, etag)) return void res.status(304).end()
+
+  const body = gzipped && req.acceptsEncodings('gzip') ? gzipped : plain
+  if (body === gzipped) res.setHeader('Content-Encoding', 'gzip')
+  res.setHeader('Content-Type', type)
+  res.setHeader('Content-Length', body.length)
+  res.end(body)
+}
+
+/**
+ * Gives `reply(req, res, { key, version, build })`, which sends `{ success, source, ...(await build()) }`.
+ * A key is built, serialised and compressed once per version, however many clients ask at once.
+ */
+export function createMarketReplier(feed, { maxBytes = CACHE_BYTES } = {}) {
+  const entries = new LRUCache({ maxSize: maxBytes })
+
+  async function encode(build) {
+    const body = { success: true, source: feed.source, ...(await build()) }
+    return encodeBody(Buffer.from(JSON.stringify(body)), 'application/json; charset=utf-8')
+  }
+
+  function encodeOnce({ key, version, build }) {
+    const cached = entries.get(key)
+    if (cached && cached.version === version) return cached.encoding
+
+    const encoding = encode(build)
+    const keep = (bytes) =>
+      entries.set(key, { version, encoding }, { size: bytes + key.length + ENTRY_OVERHEAD_BYTES })
+    const isCurrent = () => entries.peek(key)?.encoding === encoding
+    keep(0)
+    encoding.then(
+      ({ plain, gzipped }) => isCurrent() && keep(plain.length + (gzipped?.length ?? 0)),
+      () => isCurrent() && entries.delete(key),
+    )
+    return encoding
+  }
+
+  return async function reply(req, res, request) {
+    const encoded = await encodeOnce(request)
+    res.setHeader('X-Feed-Now', new Date(feed.now()).toISOString())
+    sendEncoded(req, res, encoded)
+  }
+}
