@@ -1,4 +1,5 @@
 import { InvalidArgumentError, Option } from 'commander'
+import { isSymbol, normalizeSymbol } from '../../shared/market/symbols.js'
 
 /** A commander parser for a number from `min` to `max`. */
 export const numberBetween =
@@ -12,10 +13,16 @@ export const numberBetween =
 export const dataDirOption = () =>
   new Option('--data-dir <dir>', "where the database is kept (default: the user's data folder)")
 
+// The spelling is kept, because SPXW names a root as well as SPX.
+function symbolText(text) {
+  if (isSymbol(normalizeSymbol(text))) return text.trim()
+  throw new InvalidArgumentError('Expected a symbol such as AAPL, BRK.B or SPX.')
+}
+
 /** What a file may leave unsaid. */
 export const addFileOptions = (command) =>
   command
-    .option('--symbol <symbol>', 'the underlying, for a file that does not name it')
+    .option('--symbol <symbol>', 'the underlying, for a file that does not name it', symbolText)
     .option('--as-of <when>', 'when the file was downloaded, as a date or an ISO time')
     .addOption(
       new Option('--rate <rate>', 'the risk-free rate, as a fraction')

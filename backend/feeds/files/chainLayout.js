@@ -1,0 +1,70 @@
+// Which columns describe which contract of a row: one contract, or a call and a put side by side.
+import { refuse } from './faults.js'
+
+const FIGURES = ['bid', 'ask', 'last', 'volume', 'openInterest', 'iv']
+const LABELS = { volume: 'volume', openInterest: 'open interest' }
+
+// A missing column must not read as zeros, which would replace the day's true figures.
+function checkRequired(fields) {
+  const missing = Object.keys(LABELS).filter((field) => !fields[field])
+  if (missing.length === 0) return
+  refuse(`it has no ${missing.map((field) => LABELS[field]).join(' or ')} column; export the chain with both`)
+}
+
+// Calls are on the left, unless the header or the title above it names the puts first.
+function typesLeftToRight({ fields, titles }) {
+  const named = Object.values(fields)
+    .flat()
+    .filter(({ side }) => side)
+    .sort((a, b) => a.index - b.index)
+  const above = titles.at(-1)?.filter((cell) => /^\s*(call|put)s?\s*$/i.test(cell)) ?? []
+  const putsFirst = named.length > 0 ? named[0].side === 'put' : above.length > 1 && /put/i.test(above[0])
+  return putsFirst ? ['put', 'call'] : ['call', 'put']
+}
+
+function checkSidesApart(fields) {
+  const pairs = FIGURES.map((field) => fields[field] ?? []).filter(
+    (list) => list.length > 1 && !list.some(({ side }) => side),
+  )
+  const ends = pairs.map(([left]) => left.index)
+  const starts = pairs.map(([, right]) => right.index)
+  if (pairs.some((list) => list.length > 2) || Math.max(...ends) > Math.min(...starts)) {
+    refuse(
+      'its columns do not show which are for calls and which for puts; name them "Call Volume", "Put Volume" and so on',
+    )
+  }
+}
+
+function sideColumns(fields, volumes, type, place) {
+  const [left, right] = volumes.map(({ index }) => index)
+  const strike = fields.strike?.[0].index
+  const middle = strike > left && strike < right ? strike : (left + right) / 2
+  const columns = { typeByPlace: type }
+  for (const [field, all] of Object.entries(fields)) {
+    const unnamed = all.filter(({ side }) => !side)
+    const isShared = !FIGURES.includes(field) && field !== 'type'
+    const isOwn = ({ index }) => isShared || Number(index > middle) === place
+    columns[field] =
+      all.find(({ side }) => side === type) ?? (unnamed.length > 1 ? unnamed[place] : unnamed.find(isOwn))
+  }
+  return columns
+}
+
+/** For each contract in a row, its column of each field, and the `typeByPlace` that its side stands for. */
+export function chainLayout(table) {
+  const { fields } = table
+  checkRequired(fields)
+  // Beside "Call Volume" and "Put Volume", a plain "Volume" is their total or the stock's.
+  const [volumes, interests] = [fields.volume, fields.openInterest].map((all) =>
+    all.filter(({ side }) => side).length === 2 ? all.filter(({ side }) => side) : all,
+  )
+  if (volumes.length !== interests.length || volumes.length > 2) {
+    refuse('each contract needs one volume column and one open interest column')
+  }
+  if (volumes.length === 1) {
+    const columns = Object.entries(fields).map(([field, [first]]) => [field, first])
+    return [{ ...Object.fromEntries(columns), typeByPlace: volumes[0].side }]
+  }
+  checkSidesApart(fields)
+  return typesLeftToRight(table).map((type, place) => sideColumns(fields, volumes, type, place))
+}

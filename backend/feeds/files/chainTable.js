@@ -1,0 +1,123 @@
+// Sorts a table's contracts into snapshots: one for each symbol and each time that the table holds.
+import { oiDateOf, seriesKey } from '../../../shared/index.js'
+import { groupBy } from '../real/groupBy.js'
+import { buildSnapshot } from '../real/snapshot.js'
+import { contractKey, readContracts } from './chainRows.js'
+import { refuse } from './faults.js'
+import { instantOf, isWholeDay, momentReaders } from './moments.js'
+import { statedMoment, statedUnderlying } from './notes.js'
+import { numberReaders } from './numbers.js'
+import { cellText } from './table.js'
+
+const later = (a, b) => (!a || (b && instantOf(b) > instantOf(a)) ? b : a)
+
+// A program stamps each row as it fetches it, so a day's rows are one snapshot until a contract comes again.
+function splitByTime(contracts, momentOf) {
+  const stamped = [...groupBy(contracts, momentOf)].map(([moment, rows]) => ({ moment, rows }))
+  if (stamped.length === 1) return stamped
+  if (stamped.some(({ moment }) => !moment)) refuse('some rows have a date and others have none')
+  const groups = []
+  let seen
+  for (const { moment, rows } of stamped.sort((a, b) => instantOf(a.moment) - instantOf(b.moment))) {
+    const oiDate = oiDateOf(instantOf(moment))
+    const keys = rows.map(contractKey)
+    if (groups.at(-1)?.oiDate !== oiDate || keys.some((key) => seen.has(key))) {
+      groups.push({ oiDate, parts: [] })
+      seen = new Set()
+    }
+    for (const key of keys) seen.add(key)
+    groups.at(-1).moment = moment
+    groups.at(-1).parts.push(rows)
+  }
+  return groups.map(({ moment, parts }) => ({ moment, rows: parts.flat() }))
+}
+
+// Where a series spans several dates and no contract comes twice, the dates are those of last trades.
+function areLastTrades(groups, contracts) {
+  if (groups.length === 1 || new Set(contracts.map(contractKey)).size < contracts.length) return false
+  const seriesByGroup = groups.flatMap(({ rows }) => [...new Set(rows.map(seriesKey))])
+  return new Set(seriesByGroup).size < seriesByGroup.length
+}
+
+function latestTrade(contracts, moments) {
+  const texts = [...new Set(contracts.map(({ cells, columns }) => cellText(cells, columns.lastTrade)))]
+  // Barchart gives today's trades as a clock alone, so the latest date there is not the file's.
+  if (texts.some((text) => /^\d\d?:\d\d/.test(text))) return null
+  return texts.map(moments.optional).reduce(later, null)
+}
+
+function onDate(groups, asOf) {
+  const oiDate = oiDateOf(instantOf(asOf))
+  const sameDay = groups.filter(({ moment }) => oiDateOf(instantOf(moment)) === oiDate)
+  return sameDay.filter(({ moment }) => isWholeDay(moment) || moment.time <= instantOf(asOf))
+}
+
+function pricesIn(rows, moment, numbers) {
+  const newest = (field) => {
+    const row = rows.findLast(
+      ({ cells, columns }) => columns[field] && numbers.price(cells, columns[field]) > 0,
+    )
+    return row && numbers.price(row.cells, row.columns[field])
+  }
+  const spot = newest('spot')
+  // An end-of-day table's price is that day's close, not an after-hours trade.
+  return isWholeDay(moment)
+    ? { close: newest('spotClose') ?? spot }
+    : { last: spot, close: newest('spotClose') }
+}
+
+export function readChainTable(table, fromName, { symbol, asOf, rate }) {
+  const { fields } = table
+  const numbers = numberReaders(
+    table,
+    ['bid', 'ask', 'last', 'strike', 'iv', 'spot'],
+    ['volume', 'openInterest'],
+  )
+  const moments = momentReaders(
+    table,
+    [fields.expiry, fields.observed, fields.lastTrade].flat(),
+    numbers.mark,
+  )
+  const title = statedUnderlying(table, numbers.mark)
+  const fallbackSymbol =
+    title.symbol ?? fromName.symbol ?? symbol ?? (fromName.isShouted ? fromName.firstWord : null)
+  const contracts = readContracts(table, { numbers, moments, fromName, fallbackSymbol })
+  if (contracts.length === 0) refuse('the chain has no contracts')
+
+  const stamp = asOf ? null : statedMoment(table)
+  const observedAt = ({ cells, columns: { observed } }) =>
+    observed ? moments.required(cellText(cells, observed), observed.title) : null
+
+  const named = fromName.date && { date: fromName.date, time: null }
+  let lastTraded
+
+  function timedGroups(own) {
+    const groups = splitByTime(own, observedAt)
+    if (groups.length > 1 && !areLastTrades(groups, own)) return asOf ? onDate(groups, asOf) : groups
+    const inColumn = groups.at(-1).moment
+    const stated = stamp?.zoned ? stamp : (inColumn ?? stamp)
+    const moment = asOf ?? stated ?? (lastTraded ??= latestTrade(contracts, moments) ?? named)
+    if (!moment) refuse('it does not say when it was downloaded; pass --as-of with the date')
+    return [{ moment, rows: own, priceMoment: stated ?? moment }]
+  }
+
+  const bySymbol = [...groupBy(contracts, (contract) => contract.symbol)]
+  const snapshots = bySymbol.flatMap(([ownSymbol, own]) =>
+    timedGroups(own).map(({ moment, rows, priceMoment = moment }) =>
+      buildSnapshot({
+        symbol: ownSymbol,
+        time: instantOf(moment),
+        rate,
+        contracts: rows,
+        // A title speaks of one underlying: the one that most of the file is about.
+        underlying: {
+          ...pricesIn(rows, priceMoment, numbers),
+          ...(rows.length * 2 > contracts.length ? title : {}),
+        },
+      }),
+    ),
+  )
+  if (snapshots.length === 0)
+    refuse(`it holds several dates, and none is ${asOf.date}, the one that --as-of names`)
+  return snapshots
+}

@@ -1,0 +1,33 @@
+import { isSymbol, normalizeSymbol } from '../../../shared/index.js'
+import { UnrelatedFile } from './faults.js'
+import { isEmptyCell, numberReaders } from './numbers.js'
+import { cellText, eachRow } from './table.js'
+
+const MAX_TEXT = 120
+
+/** `[{ symbol, name, sector, marketValue }]`, null where the table does not say. */
+export function readDirectoryTable(table) {
+  const {
+    symbol: [symbolColumn],
+    name,
+    sector,
+    marketValue,
+  } = table.fields
+  const numbers = numberReaders(table, ['marketValue'])
+  const listings = []
+
+  eachRow(table, (cells) => {
+    const text = (columns) => {
+      const value = cellText(cells, columns?.[0]).slice(0, MAX_TEXT)
+      return isEmptyCell(value) ? null : value
+    }
+    const symbol = normalizeSymbol(cellText(cells, symbolColumn))
+    // Exchanges' lists also hold preferred shares and warrants (ABR^D), which have no options.
+    if (!isSymbol(symbol) || symbol === 'TOTAL') return
+    const value = numbers.number(cells, marketValue?.[0])
+    listings.push({ symbol, name: text(name), sector: text(sector), marketValue: value > 0 ? value : null })
+  })
+  if (listings.length * 2 <= table.rows.length)
+    throw new UnrelatedFile('its symbol column holds no stock symbols')
+  return listings
+}

@@ -1,0 +1,37 @@
+import { isDate, isSymbol, normalizeSymbol } from '../../../shared/index.js'
+
+const BARCHART = /^(.+?)-(?:options|volatility-greeks)-exp-(\d{4}-\d\d-\d\d)(?:-(weekly|monthly))?/i
+const EXPIRY = /exp(?:iry|iration)?[-_ ]?(\d{4})-?(\d\d)-?(\d\d)/i
+const FIRST_WORD = /^[$^_]?[a-z]{1,5}([.-][ab](?![a-z]))?(?![a-z0-9])/i
+const YEAR_FIRST = /(?<!\d)(?<year>20\d\d)([-_.]?)(?<month>\d\d)\2(?<day>\d\d)(?!\d)/g
+const YEAR_LAST = /(?<!\d)(?<month>\d\d)([-_.])(?<day>\d\d)\2(?<year>20\d\d)(?!\d)/g
+
+function toSymbol(word = '') {
+  const symbol = normalizeSymbol(word)
+  return isSymbol(symbol) ? symbol : null
+}
+
+/**
+ * What a file's name says. `symbol` is from a vendor's naming scheme, so it is certain; `firstWord` may be a
+ * symbol, and `isShouted` says that it was written as one, in capitals.
+ */
+export function readFileName(name) {
+  const barchart = BARCHART.exec(name)
+  const expiry = EXPIRY.exec(name)?.slice(1).join('-')
+  const rest = name.replace(EXPIRY, ' ')
+  const dates = [...rest.matchAll(YEAR_FIRST), ...rest.matchAll(YEAR_LAST)]
+    .map(({ groups: { year, month, day } }) => `${year}-${month}-${day}`)
+    .filter(isDate)
+  const word = FIRST_WORD.exec(name)?.[0]
+  const types = ['call', 'put'].filter((type) => new RegExp(`(?<![a-z])${type}s?(?![a-z])`, 'i').test(name))
+  return {
+    symbol: toSymbol(barchart?.[1] ?? /^(.+?)_quotedata/i.exec(name)?.[1]),
+    firstWord: toSymbol(word),
+    isShouted: word === word?.toUpperCase(),
+    expiry: isDate(expiry) ? expiry : null,
+    isWeekly: barchart?.[3]?.toLowerCase() === 'weekly',
+    type: types.length === 1 ? types[0] : null,
+    // Of two dates, the later is an expiry.
+    date: dates.sort()[0] ?? null,
+  }
+}

@@ -1,0 +1,119 @@
+// What `inspect` prints.
+import {
+  normalizeSymbol,
+  pairByStrike,
+  parityAt,
+  pricingInputs,
+  summarizeChain,
+  valueContract,
+} from '../../../shared/index.js'
+import { refuse } from './faults.js'
+
+const GREEKS = ['iv', 'delta', 'gamma', 'theta', 'vega', 'rho']
+const NO_GREEKS = Object.fromEntries(GREEKS.map((name) => [name, null]))
+
+function valuedContracts(chain) {
+  const rows = pairByStrike(chain.contracts)
+  const inputs = pricingInputs(chain, rows)
+  return rows.flatMap((row) => {
+    const parityGap = parityAt(row, inputs)?.gap ?? null
+    return [row.call, row.put].filter(Boolean).map((contract) => ({
+      contractSymbol: contract.contractSymbol,
+      ...(valueContract(contract, inputs) ?? NO_GREEKS),
+      parityGap,
+    }))
+  })
+}
+
+/** The snapshots of the file's one symbol, or of the one that `--symbol` picks from several. */
+export function snapshotsToReport(snapshots, wanted) {
+  const symbols = [...new Set(snapshots.map(({ symbol }) => symbol))]
+  const symbol = symbols.length === 1 ? symbols[0] : normalizeSymbol(wanted ?? '')
+  if (!symbols.includes(symbol)) {
+    const shown = symbols.slice(0, 8).join(', ') + (symbols.length > 8 ? ', …' : '')
+    refuse(`it holds ${symbols.length} symbols (${shown}); pick one of them with --symbol`)
+  }
+  return snapshots.filter((snapshot) => snapshot.symbol === symbol)
+}
+
+export const chainReport = ({ symbol, pricedAt, underlyingPrice, chains }, withGreeks) => ({
+  symbol,
+  asOf: pricedAt,
+  underlyingPrice,
+  series: chains.map((chain) => ({
+    ...summarizeChain(chain),
+    ...(withGreeks ? { contracts: valuedContracts(chain) } : {}),
+  })),
+})
+
+const fixed = (value, digits) => (value === null ? '—' : value.toFixed(digits))
+const whole = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',')
+
+/** The first `textColumns` are set left, the figures right. */
+function formatTable(rows, textColumns) {
+  const widths = rows[0].map((_, column) =>
+    rows.reduce((widest, row) => Math.max(widest, row[column].length), 0),
+  )
+  const pad = (cell, column) => cell[column < textColumns ? 'padEnd' : 'padStart'](widths[column])
+  return rows.map((row) => row.map(pad).join('  ')).join('\n')
+}
+
+const seriesRow = (series) => [
+  series.root,
+  series.expiry,
+  series.settlement.toUpperCase() + (series.expired ? ', expired' : ''),
+  fixed(series.forward, 2),
+  ...[series.callVolume, series.putVolume, series.totalCallOI, series.totalPutOI].map(whole),
+  String(series.maxPain ?? '—'),
+]
+
+const contractRow = (contract) => [
+  contract.contractSymbol,
+  contract.iv === null ? '—' : `${fixed(contract.iv * 100, 2)}%`,
+  ...GREEKS.slice(1).map((name) => fixed(contract[name], 4)),
+  fixed(contract.parityGap, 2),
+]
+
+export function formatChainReport({ symbol, asOf, underlyingPrice, series }) {
+  const seriesHeader = [
+    'Root',
+    'Expiry',
+    'Settles',
+    'Forward',
+    'Call volume',
+    'Put volume',
+    'Call OI',
+    'Put OI',
+    'Max pain',
+  ]
+  const contractHeader = ['Contract', 'IV', 'Delta', 'Gamma', 'Theta', 'Vega', 'Rho', 'Parity gap']
+  const contracts = series.flatMap((row) => row.contracts ?? [])
+  return [
+    `${symbol}  ${fixed(underlyingPrice, 2)}  as of ${asOf}`,
+    formatTable([seriesHeader, ...series.map(seriesRow)], 3),
+    ...(contracts.length > 0 ? [formatTable([contractHeader, ...contracts.map(contractRow)], 1)] : []),
+  ].join('\n\n')
+}
+
+/** For a file that holds no chain: what `serve --files` would take from it. */
+export function otherReport({ candleSets, listings }) {
+  if (listings.length > 0) return { symbols: listings }
+  const iso = ({ time }) => new Date(time).toISOString()
+  return {
+    candles: candleSets.map(({ symbol, minutes, candles }) => ({
+      symbol,
+      minutes,
+      count: candles.length,
+      from: iso(candles[0]),
+      to: iso(candles.at(-1)),
+      lastClose: candles.at(-1).close,
+      totalVolume: candles.reduce((sum, { volume }) => sum + volume, 0),
+    })),
+  }
+}
+
+export function formatOtherReport({ symbols, candles }) {
+  const records = symbols ?? candles
+  const cells = (record) => Object.values(record).map((value) => String(value ?? '—'))
+  return formatTable([Object.keys(records[0]), ...records.map(cells)], symbols ? 3 : 1)
+}

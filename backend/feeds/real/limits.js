@@ -1,0 +1,18 @@
+import { Refusal } from '../../errors.js'
+
+export const MAX_MEGABYTES = 64
+export const MAX_BYTES = MAX_MEGABYTES * 2 ** 20
+/** Contracts, candles or symbols in one file or push. */
+export const MAX_RECORDS = 200_000
+// These keep every sum of money and contracts exact, and every strike within a contract symbol's digits.
+export const MAX_STRIKE = 99_999.999
+export const MAX_PRICE = 10_000_000
+export const MAX_COUNT = 1_000_000_000
+
+export function checkCount(count, what) {
+  if (count <= MAX_RECORDS) return
+  throw new Refusal(
+    413,
+    `it has more than ${MAX_RECORDS.toLocaleString('en-US')} ${what}, which is the limit`,
+  )
+}
