@@ -1,0 +1,1 @@
+export { TabBar as default } from '@/src/components/frame/TabBar'

@@ -1,0 +1,1 @@
+export { WatchlistsScreen as default } from '@/src/components/watchlists/WatchlistsScreen'

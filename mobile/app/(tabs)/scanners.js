@@ -1,0 +1,1 @@
+export { ScannersScreen as default } from '@/src/components/scanners/ScannersScreen'

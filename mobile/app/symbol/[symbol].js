@@ -1,0 +1,1 @@
+export { SymbolScreen as default } from '@/src/components/symbol/SymbolScreen'

@@ -1,0 +1,58 @@
+import axios from 'axios'
+import { createStore } from '@/src/utils/createStore'
+
+const TIMEOUT_MS = 10_000
+const UNAVAILABLE = [502, 503, 504]
+
+/** `status` is null when nothing answered. `offline` also covers a server that answers but cannot serve. */
+export class ApiError extends Error {
+  constructor(status, message) {
+    super(message)
+    this.status = status
+    this.offline = status === null || UNAVAILABLE.includes(status)
+  }
+}
+
+function toApiError({ response }) {
+  if (!response) return new ApiError(null, 'The server cannot be reached. Check your connection.')
+  return new ApiError(
+    response.status,
+    response.data?.message ?? `The server answered with error ${response.status}.`,
+  )
+}
+
+/**
+ * An axios client that sends the `token` store's value as the bearer, unless a request sets its own.
+ * `refusedToken` gets each token that is answered with a 401.
+ */
+export function createClient(getBaseUrl) {
+  const http = axios.create({ timeout: TIMEOUT_MS })
+  const token = createStore(null)
+  const refusedToken = createStore(null)
+  const offline = createStore(false)
+
+  http.interceptors.request.use((request) => {
+    request.baseURL = getBaseUrl()
+    if (token.get()) request.headers.set('Authorization', `Bearer ${token.get()}`, false)
+    return request
+  })
+
+  http.interceptors.response.use(
+    (response) => {
+      // A captive portal answers 200 with a page of its own.
+      offline.set(response.data?.success !== true)
+      if (offline.get()) throw toApiError({})
+      return response
+    },
+    (failure) => {
+      if (axios.isCancel(failure) || !axios.isAxiosError(failure)) throw failure
+      const error = toApiError(failure)
+      offline.set(error.offline)
+      const sent = failure.config.headers.get('Authorization')
+      if (error.status === 401 && sent) refusedToken.set(sent.replace('Bearer ', ''))
+      throw error
+    },
+  )
+
+  return { http, token, refusedToken, offline }
+}

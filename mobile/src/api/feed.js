@@ -1,0 +1,29 @@
+import { preferences, setPreference } from '@/src/services/storage/preferences'
+import { client } from './client'
+import { queryClient } from './queryClient'
+
+export const MARKET_KEY = 'market'
+export const SOURCE_PREFERENCE = 'feedSource'
+
+let lastReply = null
+
+/** 'simulated' or 'real', as the server last said; undefined before its first reply. */
+export const feedSource = () => preferences.get()[SOURCE_PREFERENCE]
+
+/** The feed's time in ms, or null before its first reply. The phone's own clock may be wrong, so it only counts on. */
+export const feedNow = () => lastReply && lastReply.now + performance.now() - lastReply.receivedAt
+
+function adoptSource(source) {
+  const previous = feedSource()
+  if (source === previous) return
+  setPreference(SOURCE_PREFERENCE, source)
+  if (previous) queryClient.resetQueries({ queryKey: [MARKET_KEY] })
+}
+
+/** The body of a market route's reply. */
+export async function getMarket(path, params, signal) {
+  const { data, headers } = await client.http.get(path, { params, signal })
+  lastReply = { now: Date.parse(headers['x-feed-now']), receivedAt: performance.now() }
+  adoptSource(data.source)
+  return data
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router'
+import { View } from 'react-native'
+import { TOUCH_TARGET } from '@/src/config/theme'
+import { useStyles } from '@/src/hooks/useStyles'
+import { IconButton } from './Button'
+import { Text, TIGHT } from './Text'
+
+/** A screen opened from a link has nothing behind it, so it goes home. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'))
+
+/** `actions` is a list of IconButton props. `back` is true, or a handler of the screen's own. */
+export function Header({ title, back, actions = [] }) {
+  const styles = useStyles(headerStyles)
+  const side = { width: TOUCH_TARGET * Math.max(1, actions.length) }
+  return (
+    <View style={styles.header}>
+      <View style={side}>
+        {back && (
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            tone="onHeader"
+            size={24}
+            onPress={back === true ? goBack : back}
+          />
+        )}
+      </View>
+      <Text variant="title" tone="onHeader" role="heading" aria-level={1} style={styles.title} {...TIGHT}>
+        {title}
+      </Text>
+      <View style={[styles.actions, side]}>
+        {actions.map((action) => (
+          <IconButton key={action.label} tone="onHeader" {...action} />
+        ))}
+      </View>
+    </View>
+  )
+}
+
+const headerStyles = ({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: 48,
+    paddingHorizontal: 4,
+    backgroundColor: colors.header,
+  },
+  title: { flex: 1, textAlign: 'center' },
+  actions: { flexDirection: 'row' },
+})

@@ -1,0 +1,31 @@
+import { View } from 'react-native'
+import { SPACE } from '@/src/config/theme'
+import { useStyles } from '@/src/hooks/useStyles'
+import { Icon } from './Icon'
+import { Text } from './Text'
+
+/** A strip that stays for as long as something is amiss. */
+export function Notice({ icon = 'alert-circle-outline', message, style, children }) {
+  const styles = useStyles(noticeStyles)
+  return (
+    <View role="alert" style={[styles.notice, style]}>
+      <Icon name={icon} tone="warning" size={16} />
+      <Text variant="caption" tone="warning" style={styles.message}>
+        {message}
+      </Text>
+      {children}
+    </View>
+  )
+}
+
+const noticeStyles = ({ colors }) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: SPACE.page,
+    paddingVertical: 6,
+    backgroundColor: colors.warningSoft,
+  },
+  message: { flex: 1 },
+})

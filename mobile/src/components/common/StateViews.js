@@ -1,0 +1,58 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { useTheme } from '@/src/context/ThemeContext'
+import { Button } from './Button'
+import { Icon } from './Icon'
+import { Text } from './Text'
+
+export function LoadingState({ label = 'Loading' }) {
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={label} color={useTheme().colors.primary} />
+    </View>
+  )
+}
+
+/** Says what is missing and what to do next. `action` is a Button's props. */
+export function EmptyState({ icon, title, message, action }) {
+  return (
+    <View style={styles.state}>
+      {icon && <Icon name={icon} tone="muted" size={36} />}
+      <Text variant="title" role="heading" aria-level={2} style={styles.words}>
+        {title}
+      </Text>
+      {message && (
+        <Text tone="muted" style={styles.words}>
+          {message}
+        </Text>
+      )}
+      {action && <Button style={styles.action} {...action} />}
+    </View>
+  )
+}
+
+export function ErrorState({ error, onRetry }) {
+  const words = error.offline
+    ? {
+        icon: 'cloud-offline-outline',
+        title: 'Not saved on this device',
+        message: 'It will load when the server can be reached.',
+      }
+    : { icon: 'alert-circle-outline', title: 'This could not be loaded', message: error.message }
+  return (
+    <EmptyState
+      {...words}
+      action={onRetry && { label: 'Try again', kind: 'secondary', onPress: () => onRetry() }}
+    />
+  )
+}
+
+/** What stands in for a query's data until it has some. */
+export function PendingState({ query }) {
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <LoadingState />
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
+  words: { textAlign: 'center', maxWidth: 360 },
+  action: { marginTop: 8 },
+})

@@ -1,0 +1,51 @@
+import { TextInput, View } from 'react-native'
+import { FONTS, RADIUS, TOUCH_TARGET } from '@/src/config/theme'
+import { useTheme } from '@/src/context/ThemeContext'
+import { useStyles } from '@/src/hooks/useStyles'
+import { Text } from './Text'
+
+/** A labelled input with its error, or else its hint, under it. Other props go to the TextInput. */
+export function TextField({ label, error, hint, style, inputStyle, ...props }) {
+  const styles = useStyles(fieldStyles)
+  const { colors, dark } = useTheme()
+  const note = error || hint
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.muted}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        {...props}
+        style={[styles.input, props.multiline && styles.multiline, error && styles.invalid, inputStyle]}
+      />
+      {note ? (
+        <Text variant="caption" tone={error ? 'put' : 'muted'} role={error ? 'alert' : undefined}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  )
+}
+
+const fieldStyles = ({ colors }) => ({
+  field: { gap: 4 },
+  // Below 16, Safari zooms the page on focus.
+  input: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    color: colors.text,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.control,
+    borderRadius: RADIUS.button,
+  },
+  multiline: { minHeight: 140, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.put },
+})

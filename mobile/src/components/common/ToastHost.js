@@ -1,0 +1,58 @@
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast from 'react-native-toast-message'
+import { useStyles } from '@/src/hooks/useStyles'
+import { cardSurface } from './Card'
+import { Icon } from './Icon'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+const ICONS = {
+  info: { name: 'information-circle', tone: 'primary' },
+  success: { name: 'checkmark-circle', tone: 'call' },
+  error: { name: 'alert-circle', tone: 'put' },
+}
+
+function Banner({ text1, text2, isVisible, hide, props: { tone, onPress } }) {
+  const styles = useStyles(bannerStyles)
+  if (!isVisible) return null
+  function press() {
+    hide()
+    onPress?.()
+  }
+  return (
+    <View role="alert" style={styles.frame}>
+      <Touchable onPress={press} style={styles.banner}>
+        <Icon {...ICONS[tone]} />
+        <View style={styles.words}>
+          <Text variant="strong">{text1}</Text>
+          {text2 && (
+            <Text variant="cell" tone="muted">
+              {text2}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+    </View>
+  )
+}
+
+const TYPES = { banner: (toast) => <Banner {...toast} /> }
+
+export function ToastHost() {
+  return (
+    <Toast config={TYPES} type="banner" position="bottom" bottomOffset={useSafeAreaInsets().bottom + 72} />
+  )
+}
+
+const bannerStyles = ({ colors }) => ({
+  frame: { width: '92%', maxWidth: 480 },
+  banner: {
+    ...cardSurface(colors),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    borderColor: colors.control,
+  },
+  words: { flex: 1 },
+})

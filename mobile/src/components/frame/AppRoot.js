@@ -1,0 +1,71 @@
+import Ionicons from '@expo/vector-icons/Ionicons'
+import { QueryClientProvider } from '@tanstack/react-query'
+import { loadAsync as loadFonts } from 'expo-font'
+import { SplashScreen } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, useState } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { queryClient } from '@/src/api/queryClient'
+import { AlertWatcher } from '@/src/components/alerts/AlertWatcher'
+import { ToastHost } from '@/src/components/common/ToastHost'
+import { LockGate } from '@/src/components/lock/LockGate'
+import { FONTS } from '@/src/config/theme'
+import { AccountProvider } from '@/src/context/AccountContext'
+import { LockProvider } from '@/src/context/LockContext'
+import { PlanProvider } from '@/src/context/PlanContext'
+import { ThemeProvider } from '@/src/context/ThemeContext'
+import { wasDisplaced } from '@/src/services/storage/browserTabs'
+import { loadPreferences } from '@/src/services/storage/preferences'
+import { DisplacedScreen } from './DisplacedScreen'
+import { RootStack } from './RootStack'
+
+SplashScreen.preventAutoHideAsync()
+
+const FONT_FILES = {
+  ...Ionicons.font,
+  [FONTS.regular]: require('@/assets/fonts/IBMPlexSans-Regular.ttf'),
+  [FONTS.medium]: require('@/assets/fonts/IBMPlexSans-SemiBold.ttf'),
+  [FONTS.bold]: require('@/assets/fonts/IBMPlexSans-Bold.ttf'),
+}
+
+// Without its fonts or preferences the app still works, on the system's font and the defaults.
+function useStarted() {
+  const [started, setStarted] = useState(false)
+  useEffect(() => {
+    Promise.allSettled([loadFonts(FONT_FILES), loadPreferences()]).then(() => {
+      setStarted(true)
+      SplashScreen.hideAsync()
+    })
+  }, [])
+  return started
+}
+
+function App() {
+  return (
+    <LockProvider>
+      <AccountProvider>
+        <PlanProvider>
+          <AlertWatcher />
+          <LockGate>
+            <RootStack />
+            <ToastHost />
+          </LockGate>
+        </PlanProvider>
+      </AccountProvider>
+    </LockProvider>
+  )
+}
+
+export function AppRoot() {
+  if (!useStarted()) return null
+  return (
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <ThemeProvider>
+          <StatusBar style="light" />
+          {wasDisplaced() ? <DisplacedScreen /> : <App />}
+        </ThemeProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,13 @@
+import { Stack } from 'expo-router'
+import { useTheme } from '@/src/context/ThemeContext'
+
+export function RootStack() {
+  const { colors } = useTheme()
+  // iOS would otherwise take a drag anywhere on a chart as "back".
+  const options = {
+    headerShown: false,
+    fullScreenGestureEnabled: false,
+    contentStyle: { backgroundColor: colors.page },
+  }
+  return <Stack screenOptions={options} />
+}

@@ -1,0 +1,41 @@
+import { Tabs } from 'expo-router'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Icon } from '@/src/components/common/Icon'
+import { TYPE } from '@/src/config/theme'
+import { useTheme } from '@/src/context/ThemeContext'
+import { useLandscape } from '@/src/hooks/useLandscape'
+
+const TABS = [
+  { name: 'index', title: 'Watchlists', icon: 'list' },
+  { name: 'search', title: 'Search', icon: 'search' },
+  { name: 'scanners', title: 'Scanners', icon: 'pulse' },
+  { name: 'settings', title: 'Settings', icon: 'settings' },
+]
+
+export function TabBar() {
+  const { colors } = useTheme()
+  const height = (useLandscape() ? 46 : 56) + useSafeAreaInsets().bottom
+  const screenOptions = {
+    headerShown: false,
+    tabBarActiveTintColor: colors.primary,
+    tabBarInactiveTintColor: colors.muted,
+    tabBarLabelStyle: TYPE.badge,
+    tabBarStyle: { height, backgroundColor: colors.card, borderColor: colors.border },
+  }
+  return (
+    <Tabs screenOptions={screenOptions}>
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'primary' : 'muted'} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  )
+}

@@ -1,0 +1,3 @@
+import { openDatabaseAsync } from 'expo-sqlite'
+
+export const connect = () => openDatabaseAsync('options-volume-chart.db')

@@ -1,0 +1,48 @@
+import { createMarketCache } from './migrations/001-marketCache'
+import { createRecordTables } from './migrations/002-records'
+
+const MIGRATIONS = [createMarketCache, createRecordTables]
+
+async function inTransaction(connection, task) {
+  await connection.execAsync('BEGIN IMMEDIATE')
+  try {
+    const result = await task(connection)
+    await connection.execAsync('COMMIT')
+    return result
+  } catch (error) {
+    // SQLite may have rolled back already, as on a full disk; the first error is the one to report.
+    await connection.execAsync('ROLLBACK').catch(() => {})
+    throw error
+  }
+}
+
+async function migrate(connection) {
+  const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version')
+  if (version > MIGRATIONS.length)
+    throw new Error('Your data was saved by a newer version. Update the app to open it.')
+  if (version === MIGRATIONS.length) return connection
+  await inTransaction(connection, async () => {
+    for (const step of MIGRATIONS.slice(version)) await step(connection)
+    await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`)
+  })
+  return connection
+}
+
+/**
+ * One queue in front of an expo-sqlite connection, whose own transactions take in unrelated queries.
+ * A task gets the connection: `execAsync`, `runAsync`, `getAllAsync` and `getFirstAsync`.
+ */
+export function createDatabase(connect) {
+  let opened
+  let tail = Promise.resolve()
+  const settled = () => tail
+
+  function read(task) {
+    opened ??= connect({ settled }).then(migrate)
+    const result = tail.then(() => opened).then(task)
+    tail = result.catch(() => {})
+    return result
+  }
+
+  return { read, transaction: (task) => read((connection) => inTransaction(connection, task)) }
+}

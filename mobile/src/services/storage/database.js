@@ -1,0 +1,4 @@
+import { connect } from './connection'
+import { createDatabase } from './createDatabase'
+
+export const database = createDatabase(connect)

@@ -1,0 +1,43 @@
+export const MISSING = '—'
+const MINUS = '−'
+const UNITS = ['', 'K', 'M', 'B', 'T']
+
+const orMissing =
+  (format) =>
+  (value, ...options) =>
+    Number.isFinite(value) ? format(value, ...options) : MISSING
+
+/** 1,234.50. A value that rounds to zero carries no sign. */
+export const formatNumber = orMissing((value, digits = 0) => {
+  const [whole, fraction] = Math.abs(value).toFixed(digits).split('.')
+  const text = whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '')
+  return value < 0 && /[1-9]/.test(text) ? MINUS + text : text
+})
+
+export const formatPrice = (value) => formatNumber(value, 2)
+
+export function formatSigned(value, digits = 2) {
+  const text = formatNumber(value, digits)
+  return value > 0 && /[1-9]/.test(text) ? `+${text}` : text
+}
+
+/** Both take percent, not a fraction. */
+export const formatPercent = orMissing((percent, digits = 2) => `${formatNumber(percent, digits)}%`)
+export const formatSignedPercent = orMissing((percent, digits = 2) => `${formatSigned(percent, digits)}%`)
+
+export const formatIv = orMissing((fraction, digits = 1) => formatPercent(fraction * 100, digits))
+
+/** As traders write it: 4450, 102.5. */
+export const formatStrike = orMissing((strike) => String(Number(strike.toFixed(3))))
+
+/** 950, 1.2K, 34.5K, 345K, 3.4M. */
+export const formatCompact = orMissing((value) => {
+  let scaled = Math.abs(value)
+  let unit = 0
+  for (; scaled >= 999.5 && unit < UNITS.length - 1; unit++) scaled /= 1000
+  const digits = unit > 0 && scaled < 99.95 ? 1 : 0
+  return (value < 0 ? MINUS : '') + Number(scaled.toFixed(digits)) + UNITS[unit]
+})
+
+export const formatCount = (count, noun, plural = `${noun}s`) =>
+  `${formatNumber(count)} ${count === 1 ? noun : plural}`
