@@ -1,0 +1,10 @@
+/** Runs `serve --sandbox` in this process, so that signals and the exit status are the server's own. */
+export async function serve(flags) {
+  // npm moves to the project's folder; a relative --files path means the folder that the user typed it in.
+  const typedIn = process.env.INIT_CWD ?? process.cwd()
+  const { config } = await import('dotenv')
+  config({ quiet: true })
+  process.chdir(typedIn)
+  process.argv = [...process.argv.slice(0, 2), 'serve', '--sandbox', ...flags]
+  await import('../../backend/cli.js')
+}
