@@ -1,1 +1,62 @@
-export const createMarketStore = () => ({})
+const DUPLICATE_KEY = 11000
+
+class VersionMoved extends Error {}
+
+const inRange = (scope, { from, to }) => ({ scope, key: { $gte: from, $lt: to } })
+
+/** The calls are described in the SQLite store. Values are opaque here, so there is no schema to cast them by. */
+export function createMarketStore(connection) {
+  const versions = connection.db.collection('market_versions')
+  const records = connection.db.collection('market_records')
+
+  async function write(changes, session) {
+    // Where the version has moved, the upsert collides with the scope's own document.
+    const moves = changes.map(({ scope, expected, version }) => ({
+      updateOne: { filter: { _id: scope, version: expected }, update: { $set: { version } }, upsert: true },
+    }))
+    await versions.bulkWrite(moves, { session }).catch((error) => {
+      throw error.code === DUPLICATE_KEY ? new VersionMoved() : error
+    })
+    const writes = changes.flatMap(({ scope, put, remove }) => [
+      ...put.map(([key, value]) => ({
+        replaceOne: { filter: { scope, key }, replacement: { scope, key, value }, upsert: true },
+      })),
+      ...remove.map((range) => ({ deleteMany: { filter: inRange(scope, range) } })),
+    ])
+    await records.bulkWrite(writes, { session })
+  }
+
+  return {
+    async versions(scopes) {
+      const found = await versions.find({ _id: { $in: scopes } }).toArray()
+      return new Map(found.map(({ _id, version }) => [_id, version]))
+    },
+
+    async get(scope, keys) {
+      const found = await records.find({ scope, key: { $in: keys } }).toArray()
+      const values = new Map(found.map(({ key, value }) => [key, value]))
+      return keys.map((key) => values.get(key) ?? null)
+    },
+
+    async list(scope, range, last = 0) {
+      const options = { sort: { key: -1 }, limit: last, projection: { _id: 0, key: 1, value: 1 } }
+      return (await records.find(inRange(scope, range), options).toArray()).reverse()
+    },
+
+    async pluck(scope, range, path) {
+      const options = { sort: { key: 1 }, projection: { _id: 0, field: `$value.${path.join('.')}` } }
+      const found = await records.find(inRange(scope, range), options).toArray()
+      return found.filter((record) => 'field' in record).map(({ field }) => field)
+    },
+
+    async commit(changes) {
+      try {
+        await connection.transaction((session) => write(changes, session))
+        return true
+      } catch (error) {
+        if (error instanceof VersionMoved) return false
+        throw error
+      }
+    },
+  }
+}

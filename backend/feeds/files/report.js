@@ -98,14 +98,13 @@ export function formatChainReport({ symbol, asOf, underlyingPrice, series }) {
 /** For a file that holds no chain: what `serve --files` would take from it. */
 export function otherReport({ candleSets, listings }) {
   if (listings.length > 0) return { symbols: listings }
-  const iso = ({ time }) => new Date(time).toISOString()
   return {
-    candles: candleSets.map(({ symbol, minutes, candles }) => ({
+    candles: candleSets.map(({ symbol, interval, candles }) => ({
       symbol,
-      minutes,
+      interval,
       count: candles.length,
-      from: iso(candles[0]),
-      to: iso(candles.at(-1)),
+      from: candles[0].time,
+      to: candles.at(-1).time,
       lastClose: candles.at(-1).close,
       totalVolume: candles.reduce((sum, { volume }) => sum + volume, 0),
     })),
@@ -115,5 +114,5 @@ export function otherReport({ candleSets, listings }) {
 export function formatOtherReport({ symbols, candles }) {
   const records = symbols ?? candles
   const cells = (record) => Object.values(record).map((value) => String(value ?? '—'))
-  return formatTable([Object.keys(records[0]), ...records.map(cells)], symbols ? 3 : 1)
+  return formatTable([Object.keys(records[0]), ...records.map(cells)], symbols ? 3 : 2)
 }

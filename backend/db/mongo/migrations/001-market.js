@@ -1,1 +1,4 @@
-export async function createMarketCollections() {}
+export async function createMarketCollections(connection) {
+  await connection.createCollection('market_versions')
+  await connection.collection('market_records').createIndex({ scope: 1, key: 1 }, { unique: true })
+}

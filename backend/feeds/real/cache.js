@@ -1,0 +1,22 @@
+import { LRUCache } from 'lru-cache'
+
+/**
+ * Gives `recall(key, revision, load)`, which loads a key once per revision, however many callers wait for it.
+ * `sizeOf` weighs a value against `maxSize`.
+ */
+export function createCache(maxSize, sizeOf = () => 1) {
+  const entries = new LRUCache({ maxSize })
+
+  return function recall(key, revision, load) {
+    const cached = entries.get(key)
+    if (cached && cached.revision === revision) return cached.loading
+    const loading = load()
+    const isCurrent = () => entries.peek(key)?.loading === loading
+    entries.set(key, { revision, loading }, { size: 1 })
+    loading.then(
+      (value) => isCurrent() && entries.set(key, { revision, loading }, { size: 1 + sizeOf(value) }),
+      () => isCurrent() && entries.delete(key),
+    )
+    return loading
+  }
+}

@@ -1,0 +1,71 @@
+// Files and pushes both become sets of candles here.
+import {
+  dateToUtc,
+  DAY,
+  INTERVAL_MINUTES,
+  INTERVALS,
+  isIntraday,
+  MINUTE,
+  newYorkInstant,
+} from '../../../shared/index.js'
+import { refuse } from '../files/faults.js'
+import { isWholeDay } from '../files/moments.js'
+import { toIso } from './snapshot.js'
+
+// Adjusted prices are rounded one by one, which can leave a close a hair above the high.
+const ROUNDING = 1.001
+const FIGURES = ['open', 'high', 'low', 'close', 'volume']
+
+/** What is wrong with a candle's prices, or null. */
+export function candleFault({ open, high, low, close }) {
+  const [bottom, top] = [Math.min(open, close), Math.max(open, close)]
+  const isSound = bottom > 0 && low > 0 && low <= bottom * ROUNDING && top <= high * ROUNDING
+  return isSound ? null : 'open and close must be above zero, and between low and high'
+}
+
+function sortedGaps(times) {
+  const sorted = Float64Array.from(new Set(times)).sort()
+  return sorted
+    .subarray(1)
+    .map((time, index) => time - sorted[index])
+    .sort()
+}
+
+function intervalOf(bars) {
+  const dates = bars.map(({ moment }) => dateToUtc(moment.date))
+  const onePerDay = bars.length > 1 && new Set(dates).size === bars.length
+  if (onePerDay || bars.every(({ moment }) => isWholeDay(moment))) {
+    const [gap = DAY] = sortedGaps(dates)
+    if (gap > 7 * DAY) refuse('candles are more than a week apart; daily or weekly ones are needed')
+    // No two trading days in a row lie more than four days apart.
+    return gap > 4 * DAY ? '1W' : '1D'
+  }
+  const gaps = sortedGaps(bars.map(({ moment }) => moment.time))
+  // Hourly bars have one short gap a day, at the open.
+  const [shortest = MINUTE, usual] = [gaps[0], gaps[gaps.length >> 1]]
+  const named = (gap) => INTERVALS.find((interval) => INTERVAL_MINUTES[interval] * MINUTE === gap)
+  return (
+    named(shortest) ??
+    named(usual) ??
+    refuse(
+      `candles are ${shortest / MINUTE} minutes apart, and the interval must be one of ${INTERVALS.join(', ')}`,
+    )
+  )
+}
+
+/** `{ symbol, interval, candles }`, oldest first, from bars that each have a `moment`. Their spacing gives the interval. */
+export function buildCandleSet(symbol, bars, interval = intervalOf(bars)) {
+  const byTime = new Map()
+  for (const { moment, open, high, low, close, volume } of bars) {
+    if (isIntraday(interval) && moment.time === null)
+      refuse(`candles of ${interval} need a time of day, and ${moment.date} has none`)
+    const start = isIntraday(interval) ? moment.time : newYorkInstant(moment.date, 0)
+    const candle = { time: toIso(start), open, high, low, close, volume }
+    const twin = byTime.get(start)
+    if (twin && FIGURES.some((name) => twin[name] !== candle[name])) {
+      refuse(`candles has ${candle.time} twice, with different figures`)
+    }
+    byTime.set(start, candle)
+  }
+  return { symbol, interval, candles: [...byTime].sort(([a], [b]) => a - b).map(([, candle]) => candle) }
+}

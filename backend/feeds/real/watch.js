@@ -1,0 +1,113 @@
+// `--files`: reads the files that are there, then each one that is added or changed.
+import { stat } from 'node:fs/promises'
+import { basename, resolve } from 'node:path'
+import { watch } from 'chokidar'
+import { Refusal } from '../../errors.js'
+import { UnrelatedFile } from '../files/faults.js'
+import { readMarketFile } from '../files/index.js'
+
+// A browser's unfinished download (.crdownload, .part) has none of these endings until it is whole.
+const READABLE = /\.(csv|tsv|txt|dat|json)(\.gz)?$/i
+const HIDDEN = /^([.~]|node_modules$)/
+// Reaches into an unzipped download, but not through every project that was ever cloned beside it.
+const SUBFOLDER_DEPTH = 1
+const WRITE_FINISH = { stabilityThreshold: 500, pollInterval: 100 }
+const RETRY_MS = 5000
+
+const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`
+
+function summarize({ snapshots, candleSets, listings }) {
+  const symbols = [...new Set([...snapshots, ...candleSets].map(({ symbol }) => symbol))]
+  const subject = symbols.length === 1 ? symbols[0] : counted(symbols.length || listings.length, 'symbol')
+  if (candleSets.length > 0) return `${candleSets[0].interval} candles of ${subject}`
+  if (snapshots.length === 0) return subject
+  const contracts = snapshots
+    .flatMap(({ chains }) => chains)
+    .reduce((sum, chain) => sum + chain.contracts.length, 0)
+  return `${counted(contracts, 'contract')} of ${subject} at ${snapshots.at(-1).time}`
+}
+
+/** Gives `{ isReady, close }`. Files are read one at a time, and a bad one only costs a line in the log. */
+export async function watchFiles({ paths, fileOptions, ingest, log }) {
+  const named = new Set(paths.map((path) => resolve(path)))
+  for (const path of named) {
+    await stat(path).catch(() => Promise.reject(new Error(`--files: cannot find ${path}`)))
+  }
+  const waiting = new Set()
+  const retries = new Set()
+  let state = 'scanning'
+  let unrelated = 0
+  let draining = null
+
+  function retryLater(path) {
+    const timer = setTimeout(() => retries.delete(timer) && enqueue(path), RETRY_MS).unref()
+    retries.add(timer)
+  }
+
+  async function load(path) {
+    let content
+    try {
+      content = await readMarketFile(path, fileOptions)
+      if (await ingest(content)) log(`Read ${path}: ${summarize(content)}`)
+    } catch (error) {
+      const isFileAtFault = !content || (error instanceof Refusal && error.status < 500)
+      if (error instanceof UnrelatedFile && state !== 'ready' && !named.has(path)) unrelated++
+      else if (isFileAtFault)
+        log(`Skipped ${error.message.startsWith(path) ? '' : `${path}: `}${error.message}`)
+      else {
+        log(`Could not store ${path}, and will try again: ${error.message}`)
+        retryLater(path)
+      }
+    }
+  }
+
+  async function drain() {
+    for (const path of waiting) {
+      waiting.delete(path)
+      await load(path)
+    }
+    draining = null
+  }
+
+  function enqueue(path) {
+    if (state === 'closed') return
+    waiting.add(path)
+    if (state !== 'scanning') draining ??= drain()
+  }
+
+  async function readExisting() {
+    const found = [...waiting].sort()
+    waiting.clear()
+    state = 'reading'
+    found.forEach(enqueue)
+    await draining
+    if (state === 'closed') return
+    state = 'ready'
+    if (unrelated > 0)
+      log(`Passed over ${counted(unrelated, 'file')} without market data; \`inspect FILE\` says why.`)
+  }
+
+  const ignored = (path, stats) =>
+    !named.has(resolve(path)) &&
+    (HIDDEN.test(basename(path)) || Boolean(stats && !stats.isDirectory() && !READABLE.test(path)))
+  const watcher = watch([...named], {
+    ignored,
+    depth: SUBFOLDER_DEPTH,
+    awaitWriteFinish: WRITE_FINISH,
+    ignorePermissionErrors: true,
+  })
+    .on('add', enqueue)
+    .on('change', enqueue)
+    .on('error', (error) => log(`Cannot watch for files: ${error.message}`))
+    .once('ready', readExisting)
+
+  return {
+    isReady: () => state === 'ready',
+    async close() {
+      state = 'closed'
+      waiting.clear()
+      for (const timer of retries) clearTimeout(timer)
+      await Promise.all([watcher.close(), draining])
+    },
+  }
+}
