@@ -1,1 +1,5 @@
-export {}
+export * from './compare.js'
+export * from './credentials.js'
+export * from './fields.js'
+export * from './limits.js'
+export * from './userRules.js'

@@ -1,0 +1,82 @@
+import { cleanRecord, RECORD_KINDS, syncedRecordProblem, userRuleProblem } from '@ovc/shared'
+import { openAuthor } from '@/src/services/sync/edits'
+import { findRows, GUEST_ACCOUNT, selectRows, writeRows } from './recordRows'
+
+/** A save that did not happen. Its message is for the user, and `field` names the input at fault, if one is. */
+export class RecordError extends Error {
+  constructor({ field = null, message }) {
+    super(message)
+    this.field = field
+  }
+}
+
+const liveRows = (db, account, kind) =>
+  selectRows(db, 'account = ? AND kind = ? AND NOT deleted ORDER BY rowid', [account, kind])
+
+const isUnchanged = (kind, fields, previous) =>
+  JSON.stringify(cleanRecord(kind, { ...fields, updatedAt: previous.updatedAt })) === JSON.stringify(previous)
+
+async function saveOne(db, author, account, kind, changes) {
+  const previous = changes.id && (await findRows(db, account, kind, [changes.id])).get(changes.id)?.record
+  // An edit to a record that was deleted meanwhile brings it back, provided that it carries the whole record.
+  const fields = { ...previous, deleted: false, ...changes }
+  if (previous && isUnchanged(kind, fields, previous)) return previous
+
+  const record = author.stamp(kind, fields, previous)
+  const malformed = syncedRecordProblem(kind, record)
+  if (malformed) throw new RecordError(previous?.deleted ? { message: 'It has been deleted.' } : malformed)
+  const others = kind === 'notes' ? [] : (await liveRows(db, account, kind)).map((row) => row.record)
+  const problem = userRuleProblem(kind, record, others)
+  if (problem) throw new RecordError(problem)
+
+  await writeRows(db, account, [{ kind, record, state: 'queued' }])
+  return record
+}
+
+/** Each account's records on this device. `onChange(kinds)` is awaited after every write. */
+export function createRecordStore({ database, newId, now = Date.now, onChange = () => {} }) {
+  async function write(kinds, task) {
+    const result = await database.transaction(task).catch((error) => {
+      if (error instanceof RecordError) throw error
+      throw new RecordError({ message: `It could not be saved on this device. ${error.message}` })
+    })
+    await onChange(kinds)
+    return result
+  }
+
+  /** Saves all or none. Each of `changes` is a new record, or an id with the fields that change. */
+  const save = (account, kind, changes) =>
+    write([kind], async (db) => {
+      const author = await openAuthor(db, { now, newId })
+      const saved = []
+      for (const change of changes) saved.push(await saveOne(db, author, account, kind, change))
+      return saved
+    })
+
+  return {
+    save,
+    remove: (account, kind, id) => save(account, kind, [{ id, deleted: true }]),
+
+    /** The live records, oldest first. One that the server did not take has `unsynced`: 'held' or 'refused'. */
+    async list(account, kind) {
+      const rows = await database.read((db) => liveRows(db, account, kind))
+      return rows.map(({ record, state, message }) => (message ? { ...record, unsynced: state } : record))
+    },
+
+    /** Moves what was made while signed out into the account. Moved, so that no second account can get it. */
+    adoptGuestRecords: (account) =>
+      write(RECORD_KINDS, async (db) => {
+        await db.runAsync('DELETE FROM records WHERE account = ? AND deleted', [GUEST_ACCOUNT])
+        await db.runAsync('UPDATE OR REPLACE records SET account = ? WHERE account = ?', [
+          account,
+          GUEST_ACCOUNT,
+        ])
+      }),
+
+    erase: (account) =>
+      write(RECORD_KINDS, async (db) => {
+        await db.runAsync('DELETE FROM records WHERE account = ?', [account])
+        await db.runAsync('DELETE FROM sync_cursors WHERE account = ?', [account])
+      }),
+  }
+}
