@@ -1,1 +1,9 @@
-export const createUserStores = () => ({})
+import { createAccountStore, createAttemptStore, createReceiptStore } from './accounts.js'
+import { createRecordStore } from './records.js'
+
+export const createUserStores = (connection) => ({
+  accounts: createAccountStore(connection),
+  attempts: createAttemptStore(connection),
+  receipts: createReceiptStore(connection),
+  records: createRecordStore(connection),
+})

@@ -1,1 +1,9 @@
-export const createUserStores = () => ({})
+import { createAccountStore, createAttemptStore, createReceiptStore } from './accounts.js'
+import { createRecordStore } from './records.js'
+
+export const createUserStores = (db) => ({
+  accounts: createAccountStore(db),
+  attempts: createAttemptStore(db),
+  receipts: createReceiptStore(db),
+  records: createRecordStore(db),
+})

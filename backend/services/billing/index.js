@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto'
+import { Refusal } from '../../errors.js'
+import { addMonths, latestPeriod } from './periods.js'
+import { createSandboxVerifier } from './sandboxVerifier.js'
+
+// A grant is kept as a receipt from a store that has no verifier, so no request can make one.
+const OPERATOR = 'operator'
+
+const toIso = (ms) => (ms === undefined ? null : new Date(ms).toISOString())
+
+/** The plan is never stored: it is what the user's receipts cover, from the stores that this server believes. */
+export function createBillingService({ store, settings, clock }) {
+  const verifiers = new Map(settings.sandbox ? [['sandbox', createSandboxVerifier({ clock })]] : [])
+
+  async function paidPeriod(user) {
+    const receipts = await store.receipts.listFor(user.id)
+    return latestPeriod(
+      receipts.filter((receipt) => receipt.store === OPERATOR || verifiers.has(receipt.store)),
+    )
+  }
+
+  /** The dates are those of the latest unbroken paid period, also once it has ended. */
+  async function planOf(user) {
+    const period = await paidPeriod(user)
+    return {
+      plan: period?.expiresAt > clock() ? 'advanced' : 'free',
+      planStartedAt: toIso(period?.startsAt),
+      planExpiresAt: toIso(period?.expiresAt),
+    }
+  }
+
+  return {
+    planOf,
+
+    /** The receipt moves to this user. It keeps the dates that it got when it was first sent. */
+    async verify(user, receipt) {
+      const verifier = verifiers.get(receipt.store)
+      if (!verifier) throw new Refusal(403, `This server does not accept ${receipt.store} purchases.`)
+      await store.receipts.claim({
+        ...receipt,
+        ...(await verifier.verify(receipt.transactionId)),
+        userId: user.id,
+      })
+      return planOf(user)
+    },
+
+    /** Adds to the time that the user has left. */
+    async grant(user, months) {
+      const startsAt = clock()
+      const expiresAt = addMonths(Math.max(startsAt, (await paidPeriod(user))?.expiresAt ?? 0), months)
+      await store.receipts.claim({
+        store: OPERATOR,
+        transactionId: randomUUID(),
+        userId: user.id,
+        startsAt,
+        expiresAt,
+      })
+      return planOf(user)
+    },
+  }
+}
