@@ -44,8 +44,8 @@ export function userRuleProblem(kind, record, records) {
   const previous = records.find(({ id }) => id === record.id)
   const others = records.filter((other) => other !== previous)
 
-  if (kind === 'alerts' && previous && previous.state !== 'active' && record.state === 'active') {
-    return { field: 'state', message: `This alert is already ${previous.state}. Set a new one.` }
+  if (kind === 'alerts' && previous && previous.state !== 'active') {
+    return { field: 'state', message: `This alert is already ${previous.state}.` }
   }
   const renamed = kind === 'watchlists' && !(previous && isSameName(previous.name, record.name))
   if (renamed && isNameTaken(record.name, others)) {

@@ -13,8 +13,8 @@ import { useStore } from './useStore'
 
 /**
  * The current account's live 'watchlists', 'notes' or 'alerts', oldest first; undefined until they are read.
- * `save` takes a new record, or an id with the fields that change. It resolves to the stored record, or rejects
- * with an error that is fit to show and may name a `field`.
+ * `save` takes a new record, an id with the fields that change, or `{ id, update: (stored) => fields }`. It resolves
+ * to the stored record, or rejects with an error that is fit to show and may name a `field`.
  */
 export function useRecords(kind) {
   const ready = useStore(session.state, (state) => state.ready)

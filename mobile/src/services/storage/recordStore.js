@@ -10,21 +10,24 @@ export class RecordError extends Error {
   }
 }
 
+const DELETED = { message: 'It has been deleted.' }
+
 const liveRows = (db, account, kind) =>
   selectRows(db, 'account = ? AND kind = ? AND NOT deleted ORDER BY rowid', [account, kind])
 
 const isUnchanged = (kind, fields, previous) =>
   JSON.stringify(cleanRecord(kind, { ...fields, updatedAt: previous.updatedAt })) === JSON.stringify(previous)
 
-async function saveOne(db, author, account, kind, changes) {
+async function saveOne(db, author, account, kind, { update, ...changes }) {
   const previous = changes.id && (await findRows(db, account, kind, [changes.id])).get(changes.id)?.record
+  if (update && (!previous || previous.deleted)) throw new RecordError(DELETED)
   // An edit to a record that was deleted meanwhile brings it back, provided that it carries the whole record.
-  const fields = { ...previous, deleted: false, ...changes }
+  const fields = { ...previous, deleted: false, ...changes, ...update?.(previous) }
   if (previous && isUnchanged(kind, fields, previous)) return previous
 
   const record = author.stamp(kind, fields, previous)
   const malformed = syncedRecordProblem(kind, record)
-  if (malformed) throw new RecordError(previous?.deleted ? { message: 'It has been deleted.' } : malformed)
+  if (malformed) throw new RecordError(previous?.deleted ? DELETED : malformed)
   const others = kind === 'notes' ? [] : (await liveRows(db, account, kind)).map((row) => row.record)
   const problem = userRuleProblem(kind, record, others)
   if (problem) throw new RecordError(problem)
@@ -44,7 +47,10 @@ export function createRecordStore({ database, newId, now = Date.now, onChange = 
     return result
   }
 
-  /** Saves all or none. Each of `changes` is a new record, or an id with the fields that change. */
+  /**
+   * Saves all or none. Each of `changes` is a new record, an id with the fields that change, or `{ id, update }`,
+   * where `update(stored)` gives those fields from the record as it is when its turn comes.
+   */
   const save = (account, kind, changes) =>
     write([kind], async (db) => {
       const author = await openAuthor(db, { now, newId })

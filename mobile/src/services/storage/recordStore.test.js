@@ -44,6 +44,15 @@ test('an edit beats the last one after the clock is turned back, and a save that
   expect(await save('notes', { id: first.id, body: 'two' })).toEqual(second)
 })
 
+test('two quick updates each start from the stored record', async () => {
+  const { save } = setUp()
+  const { id } = await save('watchlists', { name: 'Tech' })
+  const add = (symbol) =>
+    save('watchlists', { id, update: ({ symbols }) => ({ symbols: [...symbols, symbol] }) })
+  const [, last] = await Promise.all([add('AAPL'), add('MSFT')])
+  expect(last.symbols).toEqual(['AAPL', 'MSFT'])
+})
+
 test('text is stored exactly as it was typed', async () => {
   const { store, save } = setUp()
   const body = `  '); DROP TABLE records; -- <b>"\\u0041" \u0000 \ud83d 📈\n`
