@@ -1,11 +1,11 @@
 #!/usr/bin/env node
 import { Command } from 'commander'
-import { config as loadEnv } from 'dotenv'
 import { addInspectCommand } from './commands/inspect.js'
 import { addOperatorCommands } from './commands/operator.js'
 import { addServeCommand } from './commands/serve.js'
+import { loadEnvironment } from './config/environment.js'
 
-loadEnv({ quiet: true })
+loadEnvironment()
 
 // Each command imports its heavy modules when it runs, so `inspect` never loads the server.
 const program = new Command('options-volume-chart').description('Options volume, open interest and max pain')

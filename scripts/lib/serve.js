@@ -2,8 +2,8 @@
 export async function serve(flags) {
   // npm moves to the project's folder; a relative --files path means the folder that the user typed it in.
   const typedIn = process.env.INIT_CWD ?? process.cwd()
-  const { config } = await import('dotenv')
-  config({ quiet: true })
+  const { loadEnvironment } = await import('../../backend/config/environment.js')
+  loadEnvironment()
   process.chdir(typedIn)
   process.argv = [...process.argv.slice(0, 2), 'serve', '--sandbox', ...flags]
   await import('../../backend/cli.js')

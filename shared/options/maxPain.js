@@ -33,7 +33,7 @@ function painAtEachStrike(rows) {
 /**
  * The strike at which one series' holders would collect least, or null when it has no open interest.
  * A tie goes to the strike nearest `referencePrice`. `zone` spans the strikes within 1% of the least pain,
- * and `curve` has the pain at every strike, in contracts times points.
+ * and `curve` has the pain at every strike from the lowest, in contracts times points.
  */
 export function maxPain(contracts, referencePrice) {
   const rows = openInterestByStrike(contracts)
@@ -50,10 +50,7 @@ export function maxPain(contracts, referencePrice) {
     strike: tied[nearestIndex(tied, reference)] / THOUSANDTHS,
     pain: least / THOUSANDTHS,
     zone: { low: zone[0] / THOUSANDTHS, high: zone.at(-1) / THOUSANDTHS },
-    curve: {
-      strikes: rows.map(({ level }) => level / THOUSANDTHS),
-      pain: pains.map((pain) => pain / THOUSANDTHS),
-    },
+    curve: pains.map((pain) => pain / THOUSANDTHS),
   }
 }
 

@@ -5,7 +5,7 @@ import { feedSource, getMarket, MARKET_KEY } from './feed'
 import { queryClient } from './queryClient'
 
 export const POLL_MS = 5000
-const DAILY_POLL_MS = 60_000
+const DAILY_POLL_MS = 15_000
 // Saved figures appear only when the server is this slow, so that old numbers do not flash by on a good link.
 const SHOW_SAVED_AFTER_MS = 800
 
@@ -67,12 +67,15 @@ export const quotesQuery = (symbols) =>
 export const expiriesQuery = (symbol) =>
   marketQuery('/options/expiries', { symbol }, { offlineCopy: wholeReply('expiries', symbol) })
 
-export const chainQuery = (symbol, { root, expiry }) =>
-  marketQuery(
+// Chains are kept by count, in chainPrefetch.js: a neighbour must still be there after a long look at one series.
+export const chainQuery = (symbol, { root, expiry }) => ({
+  ...marketQuery(
     '/options/chain',
     { symbol, expiry, root },
     { offlineCopy: wholeReply('chain', seriesKey({ root, expiry })) },
-  )
+  ),
+  gcTime: Infinity,
+})
 
 export const oiStatsQuery = (symbol) =>
   marketQuery(

@@ -23,6 +23,7 @@ const light = {
   warningText: '#A14A08',
   warningSoft: '#FEF3DC',
   inTheMoney: '#F3F8FC',
+  painZone: 'rgba(217, 119, 6, 0.16)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   lines: ['#005B96', '#D97706', '#7C3AED', '#0E7490', '#BE185D', '#4D7C0F'],
 }
@@ -51,6 +52,7 @@ const dark = {
   warningText: '#FBBF24',
   warningSoft: '#3A2E17',
   inTheMoney: '#18263D',
+  painZone: 'rgba(245, 158, 11, 0.18)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   lines: ['#5CB8F5', '#FBBF24', '#B79CFB', '#22D3EE', '#F472B6', '#A3E635'],
 }

@@ -9,7 +9,7 @@ import { Text, TIGHT } from './Text'
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'))
 
 /** `actions` is a list of IconButton props. `back` is true, or a handler of the screen's own. */
-export function Header({ title, back, actions = [] }) {
+export function Header({ title, subtitle, back, actions = [] }) {
   const styles = useStyles(headerStyles)
   const side = { width: TOUCH_TARGET * Math.max(1, actions.length) }
   return (
@@ -25,9 +25,16 @@ export function Header({ title, back, actions = [] }) {
           />
         )}
       </View>
-      <Text variant="title" tone="onHeader" role="heading" aria-level={1} style={styles.title} {...TIGHT}>
-        {title}
-      </Text>
+      <View style={styles.title}>
+        <Text variant="title" tone="onHeader" role="heading" aria-level={1} style={styles.words} {...TIGHT}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="caption" tone="onHeader" style={styles.words} {...TIGHT}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       <View style={[styles.actions, side]}>
         {actions.map((action) => (
           <IconButton key={action.label} tone="onHeader" {...action} />
@@ -41,10 +48,11 @@ const headerStyles = ({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    height: 48,
+    minHeight: 48,
     paddingHorizontal: 4,
     backgroundColor: colors.header,
   },
-  title: { flex: 1, textAlign: 'center' },
+  title: { flex: 1 },
+  words: { textAlign: 'center' },
   actions: { flexDirection: 'row' },
 })

@@ -1,0 +1,18 @@
+import { Path } from 'react-native-svg'
+
+const DASHES = [4, 4]
+
+export function Line({ d, color, width = 2, dashed = false, testID }) {
+  return (
+    <Path
+      testID={testID}
+      d={d}
+      fill="none"
+      stroke={color}
+      strokeWidth={width}
+      strokeLinejoin="round"
+      strokeLinecap={dashed ? 'butt' : 'round'}
+      strokeDasharray={dashed ? DASHES : undefined}
+    />
+  )
+}

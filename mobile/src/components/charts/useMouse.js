@@ -1,0 +1,2 @@
+// Phones have no wheel or hover.
+export function useMouse() {}

@@ -1,0 +1,2 @@
+// React Native passes no hardware keys to JavaScript.
+export function useArrowKeys() {}
