@@ -59,7 +59,9 @@ export function marketQuery(path, params, { offlineCopy, refetchInterval = POLL_
   }
 }
 
-export const searchQuery = (q) => marketQuery('/symbols', { q }, { refetchInterval: false })
+// Matches do not change, so a search asks again only while it has none.
+export const searchQuery = (q) =>
+  marketQuery('/symbols', { q }, { refetchInterval: ({ state }) => !state.data?.symbols.length && POLL_MS })
 
 export const quotesQuery = (symbols) =>
   marketQuery('/quotes', { symbols: [...symbols].sort().join(',') }, { offlineCopy: eachQuote(symbols) })

@@ -16,13 +16,13 @@ import {
  */
 export function usePolling({ enabled = true, ...options }) {
   const focused = useIsFocused()
-  const { data, error, refetch } = useQuery({ ...options, enabled: enabled && focused })
+  const { data, error, refetch, isPlaceholderData } = useQuery({ ...options, enabled: enabled && focused })
 
   // react-query clears the error of a query without data each time that it tries again.
   const [failure, setFailure] = useState(null)
   if (error && error !== failure?.error) setFailure({ error, key: hashKey(options.queryKey) })
   const lastError = failure && !data && failure.key === hashKey(options.queryKey) ? failure.error : null
-  return { data, error: error ?? lastError, refetch }
+  return { data, error: error ?? lastError, refetch, isPlaceholderData }
 }
 
 export const useSymbolSearch = (text) =>

@@ -1,15 +1,27 @@
-import { memo } from 'react'
+import { memo, useEffect, useRef, useState } from 'react'
 import { ScrollView } from 'react-native'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { Text, TIGHT } from './Text'
 import { Touchable } from './Touchable'
 
+// Room left for the tab before the chosen one, to show that there is more.
+const PEEK = 80
+
 /** Underlined tabs that share the width, and scroll when they do not fit. `options` is `[{ value, label }]`. */
 export const TextTabs = memo(function TextTabs({ label, options, value, onChange, style }) {
   const styles = useStyles(tabStyles)
+  const scroller = useRef(null)
+  const [lefts, setLefts] = useState({})
+  const selectedLeft = lefts[value]
+  useEffect(() => {
+    if (selectedLeft !== undefined) scroller.current.scrollTo({ x: Math.max(0, selectedLeft - PEEK) })
+  }, [selectedLeft])
+  const place = (key, { x }) => setLefts((known) => (known[key] === x ? known : { ...known, [key]: x }))
+
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       role="tablist"
       aria-label={label}
@@ -23,6 +35,7 @@ export const TextTabs = memo(function TextTabs({ label, options, value, onChange
           <Touchable
             key={option.value}
             role="tab"
+            onLayout={({ nativeEvent }) => place(option.value, nativeEvent.layout)}
             aria-selected={selected}
             onPress={() => onChange(option.value)}
             style={[styles.tab, selected && styles.selected]}
