@@ -58,7 +58,8 @@ export function createMarketService({ feed }) {
 
   async function oiStats({ symbol, expiry, root }) {
     const wanted = (stat) => (!expiry || stat.expiry === expiry) && (!root || stat.root === root)
-    return { symbol, stats: (await feed.dailyStats(symbol)).filter(wanted) }
+    // A feed may use the filter to save itself work.
+    return { symbol, stats: (await feed.dailyStats(symbol, wanted)).filter(wanted) }
   }
 
   const version = (symbol) => feed.version(symbol)
