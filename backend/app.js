@@ -2,7 +2,7 @@ import compression from 'compression'
 import express from 'express'
 import { errorReply, noSuchRoute } from './middleware/errorReply.js'
 import { requestLog } from './middleware/requestLog.js'
-import { allowOrigins, limitRequests, securityHeaders } from './middleware/security.js'
+import { allowOrigins, dataHeaders, limitRequests, pageHeaders } from './middleware/security.js'
 import { advancedRoutes } from './routes/advanced.js'
 import { feedRoutes } from './routes/feed.js'
 import { healthRoutes } from './routes/health.js'
@@ -17,15 +17,16 @@ export function createApp({ feed, store, settings, clock, log = console.log }) {
   const context = { feed, services, settings }
   const app = express()
   app.locals.services = services
+  app.disable('x-powered-by')
   app.set('trust proxy', settings.trustProxy)
 
-  app.use(requestLog(log), securityHeaders())
+  app.use(dataHeaders())
   if (settings.corsOrigins.length > 0) app.use(allowOrigins(settings.corsOrigins))
   app.use(limitRequests(settings.requestsPerMinute))
 
-  // Market replies come first, and already compressed: they are nearly all of the traffic.
+  // Polls are nearly all of the traffic, so they come first: already compressed, and not logged.
   app.use(marketRoutes(context))
-  app.use(compression())
+  app.use(requestLog(log), pageHeaders(), compression())
   app.use(healthRoutes(context), feedRoutes(context), userRoutes(context), advancedRoutes(context))
   app.use(webRoutes(context), noSuchRoute, errorReply(log))
   return app

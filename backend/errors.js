@@ -5,3 +5,5 @@ export class Refusal extends Error {
     this.status = status
   }
 }
+
+export const databaseDown = () => new Refusal(503, 'The database is not available. Try again shortly.')

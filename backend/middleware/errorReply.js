@@ -1,4 +1,4 @@
-import { Refusal } from '../errors.js'
+import { databaseDown, Refusal } from '../errors.js'
 
 const MONGO_UNREACHABLE =
   /^Mongo(ose)?(ServerSelection|Network|NetworkTimeout|NotConnected|TopologyClosed|PoolCleared|ServerClosed)Error$/
@@ -8,8 +8,6 @@ const SQLITE_UNAVAILABLE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY)/
 
 const isDatabaseDown = ({ name, code, codeName }) =>
   MONGO_UNREACHABLE.test(name) || MONGO_IN_TRANSITION.test(codeName) || SQLITE_UNAVAILABLE.test(code)
-
-export const databaseDown = () => new Refusal(503, 'The database is not available. Try again shortly.')
 
 // The error as the user may see it, or null for a fault of the server's own.
 function asRefusal(error) {

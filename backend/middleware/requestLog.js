@@ -1,15 +1,21 @@
 import morgan from 'morgan'
 
-// Every open app reads and syncs every few seconds, which would bury everything else.
-const isRoutine = (req, res) =>
-  res.statusCode < 400 && (req.path === '/sync' || ['GET', 'HEAD', 'OPTIONS'].includes(req.method))
+const READS = ['GET', 'HEAD', 'OPTIONS']
+
+const pathOf = (req) => req.originalUrl.split('?')[0].slice(0, 200)
+
+// Every open app reads and syncs every few seconds, and probes ask /ready as often. They would bury the rest.
+function isRoutine(req, res) {
+  const path = pathOf(req)
+  return path === '/ready' || (res.statusCode < 400 && (path === '/sync' || READS.includes(req.method)))
+}
 
 // The path alone: no header, query or body, so no token, password or note.
 const line = (tokens, req, res) =>
   [
     tokens.date(req, res, 'iso'),
     req.method,
-    req.originalUrl.split('?')[0].slice(0, 200),
+    pathOf(req),
     tokens.status(req, res) ?? 'aborted',
     `${tokens['total-time'](req, res, 0) ?? '-'} ms`,
   ].join(' ')

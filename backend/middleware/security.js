@@ -3,8 +3,15 @@ import { rateLimit } from 'express-rate-limit'
 import helmet from 'helmet'
 import { MINUTE } from '../../shared/index.js'
 
+/** The headers that matter on JSON. The rest guard pages, and would outweigh the 304 of a poll. */
+export const dataHeaders = () => [
+  helmet.xContentTypeOptions(),
+  helmet.strictTransportSecurity(),
+  helmet.crossOriginResourcePolicy(),
+]
+
 // SQLite runs as WebAssembly in the browser, and loopback is served over plain HTTP.
-export const securityHeaders = () =>
+export const pageHeaders = () =>
   helmet({
     contentSecurityPolicy: {
       directives: { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], upgradeInsecureRequests: null },

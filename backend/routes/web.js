@@ -8,7 +8,7 @@ import { encodeBody, sendEncoded } from '../middleware/encodedReply.js'
 const WEB_BUILD = fileURLToPath(new URL('../../mobile/dist', import.meta.url))
 const NO_BUILD = 'The web app is not built yet. Run "npm run build", then reload. The API works without it.'
 // No segment starts with a dot, so a path can neither leave the folder nor name a hidden file.
-const FILE_PATH = /^(\/[\w@+-][\w@+.-]*)+$/
+const FILE_PATH = /^(\/[^./\\][^/\\]*)+$/
 const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/
 const NEVER_A_SCREEN = /^\/(api|auth|billing|feed|iv|options|scans|sync|_expo|assets)(\/|$)/
 
@@ -27,7 +27,10 @@ function decodePath(path) {
 
 /** Serves the web build. Each file is compressed once, and again only after a rebuild changes it. */
 export function webRoutes({ settings: { webDir = WEB_BUILD } }) {
-  const bodies = new LRUCache({ max: 200 })
+  const bodies = new LRUCache({
+    max: 200,
+    fetchMethod: async (key, stale, { context }) => encodeBody(await readFile(context.file), context.type),
+  })
 
   async function sendFile(req, res, path) {
     const file = join(webDir, path)
@@ -35,9 +38,9 @@ export function webRoutes({ settings: { webDir = WEB_BUILD } }) {
     if (!stats?.isFile()) return false
     const key = `${path} ${stats.mtimeMs} ${stats.size}`
     const type = res.type(extname(file)).get('Content-Type')
-    if (!bodies.has(key)) bodies.set(key, await encodeBody(await readFile(file), type))
+    const body = await bodies.fetch(key, { context: { file, type } })
     const cacheControl = CONTENT_HASH.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'
-    sendEncoded(req, res, bodies.get(key), cacheControl)
+    sendEncoded(req, res, body, cacheControl)
     return true
   }
 

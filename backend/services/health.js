@@ -1,5 +1,4 @@
-import { databaseDown } from '../middleware/errorReply.js'
-import { Refusal } from '../errors.js'
+import { databaseDown, Refusal } from '../errors.js'
 
 export const createHealthService = ({ feed, store }) => ({
   /** Refuses with 503 until the database answers and the feed has read its files. */

@@ -1,9 +1,9 @@
-import { once } from 'node:events'
 import supertest from 'supertest'
 import { onTestFinished } from 'vitest'
 import { createApp } from '../app.js'
 import { readSettings } from '../config/settings.js'
 import { createSimulatedFeed } from '../feeds/simulated/index.js'
+import { listen } from '../server.js'
 import { openTestStore } from './stores.js'
 
 // A Wednesday, 11:00 in New York.
@@ -31,8 +31,7 @@ export async function createTestApp({ now, clock = createTestClock(now), store, 
     settings: { ...readSettings({ sandbox: true }, {}), ...settings },
   }
   const app = createApp({ ...parts, log: (line) => logs.push(line) })
-  const server = app.listen(0, '127.0.0.1')
-  await once(server, 'listening')
+  const server = await listen(app, '127.0.0.1', 0)
   onTestFinished(() => server.close().closeAllConnections())
 
   const url = `http://127.0.0.1:${server.address().port}`
