@@ -19,8 +19,8 @@ export function readCandleTable(table, fromName, options) {
   const bars = []
 
   eachRow(table, (cells) => {
-    if (!PRICES.some((field) => /\d/.test(cellText(cells, columns[field]))) || /^totals?\b/i.test(cells[0]))
-      return
+    // Yahoo lists a day without trades with "null" for each price.
+    if (!PRICES.some((field) => /\d/.test(cellText(cells, columns[field])))) return
     const [open, high, low, close] = PRICES.map((field) => numbers.price(cells, columns[field]))
     const fault = candleFault({ open, high, low, close })
     if (fault) refuse(fault)

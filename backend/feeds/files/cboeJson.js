@@ -2,7 +2,7 @@ import { isSymbol, normalizeSymbol, parseContractSymbol, underlyingOfRoot } from
 import { checkCount, MAX_COUNT, MAX_PRICE } from '../real/limits.js'
 import { buildSnapshot } from '../real/snapshot.js'
 import { locate, quoted, refuse, UnrelatedFile } from './faults.js'
-import { instantOf, parseMoment } from './moments.js'
+import { instantOf, parseIsoMoment } from './moments.js'
 import { isEmptyCell, parseNumber } from './numbers.js'
 
 const asText = (value) => (typeof value === 'string' ? value.trim() : (JSON.stringify(value) ?? ''))
@@ -45,10 +45,9 @@ function parse(text) {
 
 // The file's own timestamp is UTC, though it does not say so. Its trade times are New York's.
 function timeOf(file, data, fromName) {
-  const stamp = asText(file.timestamp)
-  const stated = parseMoment(`${stamp}Z`) ?? parseMoment(stamp)
+  const stated = parseIsoMoment(`${asText(file.timestamp)}Z`) ?? parseIsoMoment(file.timestamp)
   if (stated) return stated.time ?? instantOf(stated)
-  const trades = [data, ...data.options].map((record) => parseMoment(asText(record.last_trade_time)))
+  const trades = [data, ...data.options].map((record) => parseIsoMoment(record.last_trade_time))
   const known = trades.filter(Boolean).map(instantOf)
   if (known.length > 0) return known.reduce((a, b) => Math.max(a, b))
   if (!fromName.date) refuse('it has no timestamp; pass --as-of with the date')

@@ -7,7 +7,6 @@ import { quoted, refuse } from './faults.js'
 import { isEmptyCell } from './numbers.js'
 import { cellText, eachRow } from './table.js'
 
-const SUMMARY_ROW = /^(grand |sub)?totals?\b/i
 const ROOT = /^[A-Z][A-Z0-9]{0,5}$/
 const OWN_FIELDS = ['contract', 'bid', 'ask', 'last', 'volume', 'openInterest']
 
@@ -30,7 +29,8 @@ export function readContracts(table, { numbers, moments, fromName, fallbackSymbo
   function fromColumns(cells, columns) {
     const strike = numbers.price(cells, columns.strike)
     const name = cellText(cells, columns.contract ?? columns.symbol)
-    if (strike === null) refuse(name ? `${quoted(name)} is not a contract symbol` : 'it has no strike')
+    if (strike === null)
+      refuse(columns.strike ? 'it has no strike' : `${quoted(name)} is not a contract symbol`)
     const expiry = columns.expiry
       ? moments.required(cellText(cells, columns.expiry), columns.expiry.title)?.date
       : fromName.expiry
@@ -43,6 +43,8 @@ export function readContracts(table, { numbers, moments, fromName, fallbackSymbo
     const written = naming.map((column) => tickerIn(cells, column)).find(Boolean)
     // A damaged contract symbol may hide another root, so its row cannot pass for the standard one.
     if (/\d{6}[CP]\d/i.test(name)) refuse(`${quoted(name)} is not a contract symbol`)
+    const other = written ? '' : cellText(cells, columns.symbol ?? columns.root)
+    if (other && !other.startsWith(fallbackSymbol)) refuse(`${quoted(other)} is not a symbol`)
     if (!written && !fallbackSymbol) refuse('it does not name its underlying; pass --symbol')
     return {
       root: rootOn(written ?? fallbackSymbol)(expiry),
@@ -82,13 +84,11 @@ export function readContracts(table, { numbers, moments, fromName, fallbackSymbo
 
   const isBlank = (cells, columns) =>
     OWN_FIELDS.every((field) => isEmptyCell(cellText(cells, columns[field])))
-  const hasStrike = (cells, columns) => /\d/.test(cellText(cells, columns.strike))
 
   eachRow(table, (cells) => {
-    if (SUMMARY_ROW.test(cells[0].trim())) return
     for (const columns of layout) {
-      // One side of a pair may not be listed; a row with neither a strike nor figures is a heading.
-      if (isBlank(cells, columns) && (layout.length > 1 || !hasStrike(cells, columns))) continue
+      // One side of a pair may not be listed.
+      if (layout.length > 1 && isBlank(cells, columns)) continue
       contracts.push(readContract(cells, columns))
     }
     checkCount(contracts.length, 'contracts')

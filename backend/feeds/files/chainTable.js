@@ -83,11 +83,17 @@ export function readChainTable(table, fromName, { symbol, asOf, rate }) {
     title.symbol ?? fromName.symbol ?? symbol ?? (fromName.isShouted ? fromName.firstWord : null)
   const contracts = readContracts(table, { numbers, moments, fromName, fallbackSymbol })
   if (contracts.length === 0) refuse('the chain has no contracts')
+  if (contracts.every(({ volume, openInterest }) => volume === null && openInterest === null)) {
+    refuse('its volume and open interest columns are empty')
+  }
 
   const stamp = asOf ? null : statedMoment(table)
-  const observedAt = ({ cells, columns: { observed } }) =>
+  const dateIn = ({ cells, columns: { observed } }) =>
     observed ? moments.required(cellText(cells, observed), observed.title) : null
-
+  // A script that loops over expiries may head them "Date".
+  const datesAreExpiries =
+    !fields.expiry && contracts.every((contract) => dateIn(contract)?.date === contract.expiry)
+  const observedAt = datesAreExpiries ? () => null : dateIn
   const named = fromName.date && { date: fromName.date, time: null }
   let lastTraded
 

@@ -23,7 +23,7 @@ export function readDirectoryTable(table) {
     }
     const symbol = normalizeSymbol(cellText(cells, symbolColumn))
     // Exchanges' lists also hold preferred shares and warrants (ABR^D), which have no options.
-    if (!isSymbol(symbol) || symbol === 'TOTAL') return
+    if (!isSymbol(symbol)) return
     const value = numbers.number(cells, marketValue?.[0])
     listings.push({ symbol, name: text(name), sector: text(sector), marketValue: value > 0 ? value : null })
   })

@@ -78,7 +78,7 @@ export function matchHeaders(cells) {
 export function tableKind(fields) {
   const has = (...names) => names.some((name) => name in fields)
   const namesContracts = has('strike', 'contract') || (has('symbol') && has('openInterest') && !has('name'))
-  if (namesContracts && has('volume', 'openInterest', 'bid')) return 'chain'
+  if (namesContracts && has('volume', 'openInterest', 'bid', 'iv')) return 'chain'
   const isDated = has('barDate', 'barTime') || fields.close?.[0].index > 0
   if (has('open') && has('high') && has('low') && has('close') && isDated && !has('name', 'bid'))
     return 'candles'

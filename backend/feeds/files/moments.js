@@ -64,11 +64,18 @@ function withClock(date, text) {
 }
 
 function fromNumber(text) {
-  if (/^[3-6]\d{4}$/.test(text)) return bare(utcToDate(SPREADSHEET_EPOCH + text * DAY))
+  if (/^[3-6]\d{4}([.,]\d+)?$/.test(text)) {
+    const wall = SPREADSHEET_EPOCH + Math.round((text.replace(',', '.') * DAY) / 1000) * 1000
+    return wall % DAY === 0 ? bare(utcToDate(wall)) : atClock(utcToDate(wall), (wall % DAY) / MINUTE, null)
+  }
   if (!/^([1-3]\d{9}(\d{3})?|\d{9})(\.0+)?$/.test(text)) return null
   const time = text < 1e11 ? text * 1000 : Number(text)
   return { date: utcToDate(time), time, zoned: true, isMidnight: time % DAY === 0 }
 }
+
+/** The moment in text that starts with its year, or null. Programs write no other kind, so none is guessed at. */
+export const parseIsoMoment = (text) =>
+  typeof text === 'string' && /^(19[89]|20\d)\d-/.test(text) ? parseMoment(text) : null
 
 /** The moment that a whole cell spells, or null. */
 export function parseMoment(cell, dayFirst = false) {

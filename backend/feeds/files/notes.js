@@ -27,7 +27,7 @@ function readStamp(cells) {
 /** The moment in a "Date:" or "as of" line, or null. One with a clock beats a bare date. */
 export function statedMoment({ titles, footers }) {
   let bareDate = null
-  for (const cells of [...titles.toReversed(), ...footers.slice(-3)]) {
+  for (const cells of [...titles.toReversed(), ...footers]) {
     const moment = readStamp(cells)
     if (moment?.zoned) return moment
     bareDate ??= moment

@@ -3,7 +3,7 @@ import { quoted, refuse } from './faults.js'
 import { cellText } from './table.js'
 
 const EMPTY = /^(|-+|[–—]|#?n\/?a|nan|nat|null|none|unch|<empty>|<na>)$/i
-const PLAIN = /^\d{1,15}(\.\d+)?$/
+const PLAIN = { '.': /^\d+(?:\.\d+)?$/, ',': /^\d+$/ }
 const DECORATED = /^([+-]?)\$?([+-]?)([\d.,]+)(e[+-]?\d+)?\$?([%kmbt]?)$/i
 const WELL_FORMED = {
   '.': /^(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/,
@@ -17,7 +17,7 @@ export const isEmptyCell = (text) => EMPTY.test(text)
 /** The number in `text` when `mark` is the decimal mark; NaN when there is none. */
 export function parseNumber(text, mark) {
   if (text.length > MAX_LENGTH) return NaN
-  if (mark === '.' && PLAIN.test(text)) return Number(text)
+  if (PLAIN[mark].test(text)) return Number(text)
   const tidy = text
     .replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))|(?<!\d)\s|\s(?!\d)/g, '')
     .replace('−', '-')
@@ -31,45 +31,51 @@ export function parseNumber(text, mark) {
   return Number.isFinite(value) ? value : NaN
 }
 
-// 1,234 reads both ways, so the first cell that reads only one way decides for the whole file.
-function decimalMarkOf({ rows, delimiter }, priceColumns, countColumns) {
-  const tests = [
-    [priceColumns, Number.isFinite],
-    [countColumns, Number.isInteger],
-  ]
-  let doubt = null
-  for (const [columns, isValid] of tests) {
-    for (const { cells, number } of rows) {
-      for (const column of columns) {
-        const text = cellText(cells, column)
-        if (!/[.,]/.test(text)) continue
-        const marks = ['.', ','].filter((mark) => isValid(parseNumber(text, mark)))
-        if (marks.length === 1) return marks[0]
-        if (marks.length === 2) doubt ??= `row ${number}: ${column.title} ${quoted(text)}`
-      }
-    }
+const MARKS = ['.', ',']
+const readingsOf = (text, isValid) => MARKS.filter((mark) => isValid(parseNumber(text, mark)))
+
+// 1,234 reads both ways. A column's decimal mark is that of its first cell that reads only one way.
+function markShownBy(rows, column, isValid) {
+  for (const { cells } of rows) {
+    const text = cellText(cells, column)
+    const marks = /[.,]/.test(text) ? readingsOf(text, isValid) : []
+    if (marks.length === 1) return marks[0]
   }
-  if (doubt && delimiter === ';') {
-    refuse(`${doubt} could hold decimals or thousands; save the file without thousands separators`)
-  }
-  return '.'
+  return null
 }
 
 /** Readers of a table's numbers. Each gives null for an empty cell, and refuses anything else that is no number. */
-export function numberReaders(table, priceFields, countFields = []) {
-  const columnsOf = (names) => names.flatMap((name) => table.fields[name] ?? [])
-  const mark = decimalMarkOf(table, columnsOf(priceFields), columnsOf(countFields))
+export function numberReaders({ rows, fields, delimiter }, priceFields, countFields = []) {
+  const marksIn = (names, isValid) =>
+    names.flatMap((name) => fields[name] ?? []).map((column) => [column, markShownBy(rows, column, isValid)])
+  const shownBy = (pairs) => new Set(pairs.map(([, mark]) => mark).filter(Boolean))
+  const prices = marksIn(priceFields, Number.isFinite)
+  const marks = shownBy(prices).size === 1 ? prices : [...prices, ...marksIn(countFields, Number.isInteger)]
+  const columnMarks = new Map(marks)
+  const [first = delimiter === ';' ? null : '.', second] = shownBy(marks)
+  const fileMark = second ? null : first
+
+  function read(text, column) {
+    const mark = columnMarks.get(column) ?? fileMark
+    const value = mark ? parseNumber(text, mark) : NaN
+    if (!Number.isNaN(value)) return value
+    const readings = [...new Set(MARKS.map((other) => parseNumber(text, other)).filter(Number.isFinite))]
+    if (readings.length < 2) return readings[0] ?? NaN
+    return refuse(
+      `${column.title} ${quoted(text)} could be ${readings.join(' or ')}; save the file without thousands separators`,
+    )
+  }
 
   const reader = (expected, isValid) => (cells, column) => {
     const text = cellText(cells, column)
     if (text === '') return null
-    const value = parseNumber(text, mark)
+    const value = read(text, column)
     if (isValid(value, text)) return value
     return isEmptyCell(text) ? null : refuse(`${column.title} is ${quoted(text)}, which is not ${expected}`)
   }
 
   return {
-    mark,
+    mark: fileMark ?? ',',
     number: reader('a number', Number.isFinite),
     price: reader('a price', (value) => Math.abs(value) <= MAX_PRICE),
     // "1.2K" is refused: open interest that has been rounded can move max pain.

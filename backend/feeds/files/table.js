@@ -8,23 +8,32 @@ import { matchHeaders, tableKind } from './headers.js'
 const Papa = createRequire(import.meta.url)('papaparse')
 
 const SEPARATORS = [',', ';', '\t', '|']
-const HEADER_SEARCH = { characters: 64_000, rows: 60 }
+const HEADER_SEARCH = { characters: 64_000, lines: 60 }
 const MAX_COLUMNS = 1000
-const MAX_NOTES = 200
+const FOOTERS_KEPT = 3
 const ROW_NAMES = { chain: 'contracts', candles: 'candles', directory: 'symbols' }
+const SENTENCE = /^\D\S* \S+ \S/
 
-const isFilled = (cell) => cell.trim() !== ''
+const TOTALS = /^\s*(grand |sub)?totals?\s*:?\s*$/i
 
-// Papa's own guess goes by row lengths, which title rows upset. The separator is the one that shows a header.
+const isFilled = (cell) => cell !== '' && cell.trim() !== ''
+const splitLine = (line, delimiter) => Papa.parse(line, { delimiter, newline: '\n' }).data[0] ?? []
+const kindHeadedBy = (cells) =>
+  cells.length > 1 && cells.length <= MAX_COLUMNS && tableKind(matchHeaders(cells))
+
+// Papa's own guess goes by row lengths, which titles upset. The separator is the one that shows a header.
+// Each line is split alone, so that a title's stray quotation mark cannot swallow the header.
 function findHeader(text) {
-  const start = text.slice(0, HEADER_SEARCH.characters)
-  for (const delimiter of SEPARATORS) {
-    const { data } = Papa.parse(start, { delimiter, newline: '\n', preview: HEADER_SEARCH.rows })
-    for (const [index, cells] of data.entries()) {
-      if (cells.length < 2 || cells.length > MAX_COLUMNS) continue
-      const fields = matchHeaders(cells)
-      const kind = tableKind(fields)
-      if (kind) return { kind, fields, delimiter, header: cells, headerRow: index + 1 }
+  const lines = text.slice(0, HEADER_SEARCH.characters).split('\n', HEADER_SEARCH.lines)
+  let bodyStart = 0
+  for (const [index, line] of lines.entries()) {
+    bodyStart += line.length + 1
+    for (const delimiter of SEPARATORS.filter((separator) => line.includes(separator))) {
+      const header = splitLine(line, delimiter)
+      const kind = kindHeadedBy(header)
+      if (!kind) continue
+      const titles = lines.slice(0, index).map((title) => splitLine(title, delimiter))
+      return { kind, delimiter, header, titles, bodyStart }
     }
   }
   throw new UnrelatedFile(
@@ -32,59 +41,84 @@ function findHeader(text) {
   )
 }
 
-function checkShape(cells, { header, lastUsed }, isUnfinished) {
-  if (isUnfinished && cells.length < header.findLastIndex(isFilled) + 1) {
-    refuse('the file stops in the middle of this row, so the download may be unfinished')
-  }
-  const overflows = cells.length > header.length && cells.slice(header.length).some(isFilled)
-  if (overflows || cells.length <= lastUsed) {
-    refuse(`it has ${cells.length} cells, and the header has ${header.length}`)
-  }
-}
+const indexesOf = (columnLists) => columnLists.flatMap((columns = []) => columns.map(({ index }) => index))
 
-function hasFewCells(cells, most) {
-  let filled = 0
-  for (const cell of cells) if (isFilled(cell) && ++filled > most) return false
-  return true
+// Tells the rows of figures from blank rows, headings, units, totals and footers.
+function rowTester({ kind, fields, header }) {
+  const used = [...new Set(indexesOf(Object.values(fields)))]
+  const holdsData = kind === 'directory' ? isFilled : (cell) => /\d/.test(cell)
+  const isHeader = (cells) => header.every((title, index) => title.trim() === cells[index]?.trim())
+
+  function isData(cells) {
+    // A sentence that holds the separator splits into a few cells.
+    if (cells.length <= 3 && cells.length < header.length && SENTENCE.test(cells[0])) return false
+    if (TOTALS.test(cells[0]) || (cells[0] === header[0] && isHeader(cells))) return false
+    let filled = 0
+    let hasData = false
+    for (const index of used) {
+      const cell = cells[index] ?? ''
+      if (isFilled(cell)) filled++
+      hasData ||= holdsData(cell)
+      if (hasData && filled > 1) return true
+    }
+    return false
+  }
+
+  // Passing over either of these would drop or misplace figures without a word.
+  function checkNote(cells) {
+    if (!isHeader(cells) && kindHeadedBy(cells)) refuse('a second table with other columns starts here')
+    const isUnsplit = (separator) => cells[0].split(separator, header.length).length === header.length
+    if (header.length > 3 && SEPARATORS.some(isUnsplit))
+      refuse('its cells are not separated as those of the header are')
+  }
+  return {
+    isData,
+    checkNote,
+    unused: [...header.keys()].filter((index) => index > 0 && !used.includes(index)),
+  }
 }
 
 /** `{ kind, fields, delimiter, header, rows: [{ number, cells }], titles, footers }` */
 export function readTable(rawText) {
   const text = rawText.replace(/\r\n?/g, '\n')
-  const table = { ...findHeader(text), rows: [], titles: [], footers: [] }
-  const { kind, fields, delimiter, header, headerRow } = table
-  const used = new Set(Object.values(fields).flatMap((columns) => columns.map(({ index }) => index)))
-  const unused = [...header.keys()].filter((index) => !used.has(index))
-  const [firstUsed] = used
-  const required =
-    kind === 'directory' ? [] : [fields.volume, fields.openInterest].flatMap((list) => list ?? [])
-  const shape = { header, lastUsed: Math.max(0, ...required.map(({ index }) => index)) }
-  let number = 0
+  const { bodyStart, ...found } = findHeader(text)
+  const { kind, delimiter, header, titles } = found
+  const fields = matchHeaders(header)
+  const table = { ...found, fields, rows: [], footers: [] }
+  const { isData, checkNote, unused } = rowTester(table)
+  const body = text.slice(bodyStart)
+  const width = header.findLastIndex(isFilled) + 1
+  // Some programs leave a row's last cells out when they are empty, which is safe beyond these.
+  const leastWidth =
+    kind === 'directory' ? 0 : Math.max(0, ...indexesOf([fields.volume, fields.openInterest])) + 1
+  let number = titles.length + 1
 
   function step({ data: cells, errors, meta }) {
     number++
-    if (number === headerRow || hasFewCells(cells, 0)) return
-    if (number < headerRow) return void table.titles.push(cells)
-    if (errors.length > 0) refuse('a quotation mark is not closed, so the download may be unfinished')
-    // Files joined end to end repeat their header.
-    if (cells[firstUsed] === header[firstUsed] && header.every((title, index) => title === cells[index]))
-      return
-    // A sentence that holds the separator splits into a few cells.
-    const isSentence =
-      cells.length <= 3 && cells.length < header.length && /^\D.* .* /.test(cells[0].slice(0, 200))
-    if (hasFewCells(cells, 1) || isSentence) {
-      if (table.footers.length < MAX_NOTES) table.footers.push(cells)
+    if (errors.length > 0) refuse('a quotation mark is out of place, so the download may be unfinished')
+    if (!isData(cells)) {
+      if (!cells.some(isFilled)) return
+      checkNote(cells)
+      table.footers = [...table.footers.slice(1 - FOOTERS_KEPT), cells]
       return
     }
-    checkShape(cells, shape, meta.cursor === text.length && !text.endsWith('\n'))
+    if (cells.length < width && meta.cursor === body.length && !body.endsWith('\n')) {
+      refuse('the file stops in the middle of this row, so the download may be unfinished')
+    }
+    if (
+      cells.length < leastWidth ||
+      (cells.length > header.length && cells.slice(header.length).some(isFilled))
+    ) {
+      refuse(`it has ${cells.length} cells, and the header has ${header.length}`)
+    }
     // Wide files hold mostly Greeks and sizes, which need not stay in memory.
-    for (const index of unused) if (index > 0 && index < cells.length) cells[index] = ''
+    for (const index of unused) if (index < cells.length) cells[index] = ''
     checkCount(table.rows.push({ number, cells }), ROW_NAMES[kind])
   }
 
   locate(
     () => `row ${number}`,
-    () => Papa.parse(text, { delimiter, newline: '\n', step, fastMode: false }),
+    () => Papa.parse(body, { delimiter, newline: '\n', step }),
   )
   return table
 }

@@ -6,7 +6,9 @@ import {
   INTERVALS,
   isIntraday,
   MINUTE,
+  newYorkDate,
   newYorkInstant,
+  newYorkMinutes,
 } from '../../../shared/index.js'
 import { refuse } from '../files/faults.js'
 import { isWholeDay } from '../files/moments.js'
@@ -20,7 +22,7 @@ const FIGURES = ['open', 'high', 'low', 'close', 'volume']
 export function candleFault({ open, high, low, close }) {
   const [bottom, top] = [Math.min(open, close), Math.max(open, close)]
   const isSound = bottom > 0 && low > 0 && low <= bottom * ROUNDING && top <= high * ROUNDING
-  return isSound ? null : 'open and close must be above zero, and between low and high'
+  return isSound ? null : 'it needs an open and a close above zero, between its low and its high'
 }
 
 function sortedGaps(times) {
@@ -31,8 +33,11 @@ function sortedGaps(times) {
     .sort()
 }
 
+// A daily bar's date is the one written, unless it is New York's midnight on another zone's clock.
+const dateOf = ({ date, time }) => (time !== null && newYorkMinutes(time) === 0 ? newYorkDate(time) : date)
+
 function intervalOf(bars) {
-  const dates = bars.map(({ moment }) => dateToUtc(moment.date))
+  const dates = bars.map(({ moment }) => dateToUtc(dateOf(moment)))
   const onePerDay = bars.length > 1 && new Set(dates).size === bars.length
   if (onePerDay || bars.every(({ moment }) => isWholeDay(moment))) {
     const [gap = DAY] = sortedGaps(dates)
@@ -59,7 +64,7 @@ export function buildCandleSet(symbol, bars, interval = intervalOf(bars)) {
   for (const { moment, open, high, low, close, volume } of bars) {
     if (isIntraday(interval) && moment.time === null)
       refuse(`candles of ${interval} need a time of day, and ${moment.date} has none`)
-    const start = isIntraday(interval) ? moment.time : newYorkInstant(moment.date, 0)
+    const start = isIntraday(interval) ? moment.time : newYorkInstant(dateOf(moment), 0)
     const candle = { time: toIso(start), open, high, low, close, volume }
     const twin = byTime.get(start)
     if (twin && FIGURES.some((name) => twin[name] !== candle[name])) {

@@ -11,17 +11,15 @@ import { Refusal } from '../../errors.js'
 import { symbolField } from '../../middleware/marketFields.js'
 import { rootFor } from '../files/contractNames.js'
 import { refuse } from '../files/faults.js'
-import { instantOf, parseMoment } from '../files/moments.js'
+import { instantOf, parseIsoMoment } from '../files/moments.js'
 import { buildCandleSet, candleFault } from './candleSet.js'
 import { MAX_COUNT, MAX_PRICE, MAX_RECORDS, MAX_STRIKE } from './limits.js'
 import { buildSnapshot, roundPrice, toIso } from './snapshot.js'
 
-const readIso = (text) =>
-  typeof text === 'string' && /^(19[89]|20\d)\d-/.test(text) ? parseMoment(text) : null
 const NOT_A_TIME = 'must be an ISO time such as 2026-07-17T15:30:00Z'
 
 const time = Joi.any().custom((text, helpers) => {
-  const moment = readIso(text)
+  const moment = parseIsoMoment(text)
   return moment ? (moment.time ?? instantOf(moment)) : helpers.message(`{{#label}} ${NOT_A_TIME}`)
 })
 const price = Joi.number().strict().positive().max(MAX_PRICE)
@@ -111,7 +109,7 @@ function contractReader(symbol, writtenSymbol) {
 }
 
 function readCandle(candle, fail) {
-  const moment = readIso(candle.time) ?? fail('time', NOT_A_TIME)
+  const moment = parseIsoMoment(candle.time) ?? fail('time', NOT_A_TIME)
   for (const field of ['open', 'high', 'low', 'close']) {
     if (!isBetween(candle[field], 0, MAX_PRICE)) fail(field, `must be a number from 0 to ${MAX_PRICE}`)
   }

@@ -6,6 +6,7 @@ import {
   isAdjustedRoot,
   isIndex,
   marketSession,
+  newYorkDate,
   oiDateOf,
   pairByStrike,
   pricedAtOf,
@@ -92,12 +93,12 @@ export function buildSnapshot({ symbol, time, rate, contracts, underlying = {} }
   const lastIsRegular = time === pricedAt || isIndex(symbol)
   const underlyingPrice =
     (lastIsRegular ? last : null) ?? positive(underlying.close) ?? priceImpliedBy(seriesList, pricedAt, rate)
+  const times = { time: toIso(time), pricedAt: toIso(pricedAt), oiDate: oiDateOf(time) }
+  // Before the open, a file's change has been reset for the new day, while its price is still yesterday's.
+  const change = times.oiDate === newYorkDate(pricedAt) ? underlying.change : null
   const previousClose =
     positive(underlying.previousClose) ??
-    (underlyingPrice && underlying.change != null
-      ? positive(roundPrice(underlyingPrice - underlying.change))
-      : null)
-  const times = { time: toIso(time), pricedAt: toIso(pricedAt), oiDate: oiDateOf(time) }
+    (underlyingPrice && change != null ? positive(roundPrice(underlyingPrice - change)) : null)
 
   return {
     symbol,
