@@ -21,7 +21,7 @@ export function marketRoutes({ feed, services: { market } }) {
     router.get(path, async (req, res) => {
       if (!checked.has(req.url)) {
         const input = checkInput(schema, req.query)
-        checked.set(req.url, { input, key: path + JSON.stringify(input) })
+        checked.set(req.url, { input, key: path + JSON.stringify(input, Object.keys(fields)) })
       }
       const { input, key } = checked.get(req.url)
       await reply(req, res, { key, version: await versionOf(input), build: () => build(input) })

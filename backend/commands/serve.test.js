@@ -1,0 +1,69 @@
+import { execFile } from 'node:child_process'
+import { once } from 'node:events'
+import { request } from 'node:http'
+import { describe, expect, onTestFinished, test } from 'vitest'
+import { CLI, startServerProcess, waitUntil } from '../testing/processes.js'
+
+async function start(args, env) {
+  const server = await startServerProcess(['--memory', ...args], env)
+  onTestFinished(() => server.stop())
+  return server
+}
+
+const failure = (args, env) =>
+  new Promise((resolve) => {
+    const options = { env: { ...process.env, DATABASE_URL: '', ...env }, timeout: 30_000 }
+    execFile(process.execPath, [CLI, 'serve', '--port', '0', ...args], options, (error, stdout, stderr) =>
+      resolve({ code: error?.code, stdout, stderr }),
+    )
+  })
+
+const oneLine = (text) => ({ code: 1, stdout: '', stderr: expect.stringMatching(`^error: .*${text}.*\n$`) })
+
+test.each(['2024-03-15T16:00:00Z', '2024-03-15T12:00'])(
+  '--clock %s starts the market there, and it runs on',
+  async (clock) => {
+    const { url, output } = await start(['--clock', clock], { RISK_FREE_RATE: '' })
+    const feedNow = async () => (await fetch(`${url}/quotes?symbols=AAPL`)).headers.get('X-Feed-Now')
+    const first = await feedNow()
+    expect(first).toMatch(/^2024-03-15T16:00/)
+    await waitUntil(async () => (await feedNow()) > first, 'the clock to move')
+    expect(output()).toBe(`Options Volume Chart is at ${url} (simulated feed, nothing is saved)\n`)
+  },
+)
+
+describe('refuses in one line', () => {
+  test.each([
+    [['--memory', '--sandbox'], 'NODE_ENV', { NODE_ENV: 'production' }],
+    [['--memory', '--port', '70000'], '--port'],
+    [['--memory', '--clock', '2026-02-30T12:00:00Z'], '--clock'],
+    [['--memory', '--feed', 'real', '--seed', '0'], '--seed'],
+    [['--memory', '--feed', 'simulated', '--files', 'chain.csv'], '--files'],
+    [['--memory', '--data-dir', 'data'], '--data-dir'],
+    [['--data-dir', CLI], 'Cannot open the database'],
+  ])('%j', async (args, text, env) => {
+    expect(await failure(args, env)).toEqual(oneLine(text))
+  })
+
+  test('a port in use', async () => {
+    const { port } = await start([])
+    expect(await failure(['--memory', '--port', String(port)])).toEqual(
+      oneLine(`Port ${port} is already in use`),
+    )
+  })
+})
+
+test('a request under way is answered before the server stops', async () => {
+  const { url, stop } = await start([])
+  const slow = request(`${url}/auth/signup`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', Expect: '100-continue' },
+  })
+  await once(slow, 'continue')
+  const stopped = stop()
+  await waitUntil(async () => !(await fetch(`${url}/health`).catch(() => null)), 'the port to close')
+  slow.end(JSON.stringify({ email: 'late@example.com', password: 'just in time' }))
+  const [reply] = await once(slow, 'response')
+  expect(JSON.parse(Buffer.concat(await reply.toArray())).success).toBe(true)
+  await stopped
+})

@@ -1,0 +1,90 @@
+import { describe, expect, test } from 'vitest'
+import { currentIv, marketClose, previousTradingDay } from '../../../shared/index.js'
+import { describeSeries } from '../../services/market.js'
+import { chainsOf, feedAt } from '../../testing/simulated.js'
+
+const NOW = '2026-07-15T16:02:20.000Z'
+const AUGUST = { root: 'AAPL', expiry: '2026-08-21' }
+const closeOf = (date) => new Date(marketClose(date)).toISOString()
+const busiest = ({ contracts }) => contracts.reduce((a, b) => (b.volume > a.volume ? b : a))
+const contractAt = async (time, name) =>
+  (await feedAt(time).chain('AAPL', AUGUST)).contracts.find(({ contractSymbol }) => contractSymbol === name)
+
+test("30 days of daily stats match each day's own chain", async () => {
+  const stats = await feedAt(NOW).dailyStats('AAPL')
+  expect(stats.map(({ date }) => date)).toEqual(stats.map(({ date }) => date).sort())
+  const august = stats.filter(({ expiry }) => expiry === AUGUST.expiry)
+  expect([august.length, august.at(-1).date]).toEqual([30, '2026-07-15'])
+  for (const stat of august) {
+    const { maxPain, totalCallOI, totalPutOI } = describeSeries(
+      await feedAt(closeOf(stat.date)).chain('AAPL', AUGUST),
+    )
+    expect(stat).toEqual({ underlying: 'AAPL', ...AUGUST, date: stat.date, maxPain, totalCallOI, totalPutOI })
+  }
+})
+
+describe('a contract', () => {
+  test('has daily points, then minutes, and each is what the chain showed then', async () => {
+    const feed = feedAt(NOW)
+    const { contractSymbol } = busiest(await feed.chain('AAPL', AUGUST))
+    const points = await feed.contractHistory(contractSymbol)
+    const times = points.map(({ time }) => time)
+    expect(times).toEqual([...new Set(times)].sort())
+    expect([...times.slice(24, 27), times.at(-1)]).toEqual([
+      closeOf('2026-07-08'),
+      '2026-07-09T13:30:00.000Z',
+      '2026-07-09T13:31:00.000Z',
+      NOW,
+    ])
+    for (const { time, ...prices } of [points[0], points[100], points.at(-400), points.at(-1)]) {
+      expect(await contractAt(time, contractSymbol)).toMatchObject(prices)
+    }
+    expect(await feed.contractHistory(contractSymbol, Date.parse('2026-07-15T16:01Z'))).toEqual(
+      points.slice(-3),
+    )
+  })
+
+  test('keeps its history after it expires, and one that was never listed has none', async () => {
+    const { contractSymbol } = busiest(await feedAt(NOW).chain('AAPL', AUGUST))
+    const later = feedAt('2026-08-25T16:00:00Z')
+    expect((await later.contractHistory(contractSymbol)).at(-1).time).toBe('2026-08-21T19:59:00.000Z')
+    for (const name of ['AAPL260918C00201230', 'AAPL260919C00200000', 'NOPE260918C00200000', 'AAPL']) {
+      expect(await later.contractHistory(name)).toEqual([])
+    }
+  })
+
+  test("has baselines that add up the last 20 days' own chains", async () => {
+    const feed = feedAt(NOW)
+    const { contractSymbol } = busiest(await feed.chain('AAPL', AUGUST))
+    const past = []
+    for (let date = '2026-07-14'; past.length < 20; date = previousTradingDay(date))
+      past.push(await contractAt(closeOf(date), contractSymbol))
+    expect((await feed.baselines('AAPL', AUGUST)).get(contractSymbol)).toEqual({
+      days: 20,
+      totalVolume: past.reduce((sum, { volume }) => sum + volume, 0),
+      previousOpenInterest: past[0].openInterest,
+    })
+  })
+
+  test('has no record on the day it is listed', async () => {
+    const baselines = await feedAt('2026-07-16T16:00:00Z').baselines('AAPL', {
+      root: 'AAPL',
+      expiry: '2026-08-28',
+    })
+    expect([...baselines.values()][0]).toEqual({ days: 0, totalVolume: 0, previousOpenInterest: null })
+  })
+})
+
+test("every symbol's IV history ends on the current IV of its chains", async () => {
+  const [feed, yesterday] = [feedAt(NOW), feedAt(closeOf('2026-07-14'))]
+  const ivOf = async (source, symbol) =>
+    currentIv((await chainsOf(source, symbol)).map((chain) => describeSeries(chain).atTheMoney))
+  for (const symbol of await feed.optionSymbols()) {
+    const { points, previousClose } = await feed.ivHistory(symbol, Date.parse(NOW))
+    expect(points).toMatchObject([{ time: NOW, both: expect.closeTo(await ivOf(feed, symbol), 9) }])
+    expect(previousClose.both).toBeCloseTo(await ivOf(yesterday, symbol), 9)
+  }
+  const { points } = await feed.ivHistory('AAPL')
+  expect(points).toHaveLength(481)
+  expect(points[0].both).toBeCloseTo(await ivOf(feedAt(points[0].time), 'AAPL'), 9)
+})

@@ -1,0 +1,72 @@
+import { expect, test } from 'vitest'
+import { searchSymbols, suggestSymbols } from './symbolSearch.js'
+
+const entry = (symbol, name, marketValue = null) => ({
+  symbol,
+  name,
+  type: 'stock',
+  sector: null,
+  marketValue,
+})
+const directory = [
+  entry('PINE', 'Pineapple Farms'),
+  entry('GAPP', 'Golden Apple Trust'),
+  entry('AAPL', 'Apple Inc.', 3000),
+  entry('APPN', 'Appian', 2),
+  entry('APPF', 'AppFolio', 9),
+  entry('APP', 'AppLovin', 1),
+  entry('BRK.B', 'Berkshire Hathaway'),
+  entry('SPXL', 'Triple Bull'),
+  entry('SPX', 'S&P 500 Index'),
+  entry('KO', 'The Coca-Cola Company'),
+  entry('MCD', 'McDonald’s'),
+  entry('EL', 'Estée Lauder'),
+  entry('BARE', null),
+]
+const find = (query) => searchSymbols(directory, query).map(({ symbol }) => symbol)
+
+test('the exact symbol leads, then symbols by size, names, words and fragments', () => {
+  expect(find('app')).toEqual(['APP', 'APPF', 'APPN', 'AAPL', 'GAPP', 'PINE'])
+})
+
+test.each([
+  ['^SPX', 'SPX'],
+  ['$spx', 'SPX'],
+  ['_SPX', 'SPX'],
+  ['SPXW', 'SPX'],
+  ['s&p', 'SPX'],
+  ['BRK/B', 'BRK.B'],
+  ['BRK-B', 'BRK.B'],
+  ['brk.b', 'BRK.B'],
+  ['coca cola', 'KO'],
+  ["mcdonald's", 'MCD'],
+  ['estee', 'EL'],
+  ['bare', 'BARE'],
+])('%s finds %s first', (query, symbol) => {
+  expect(find(query)[0]).toBe(symbol)
+})
+
+test.each(['zzz', '^', '.*', '苹果'])('%s finds nothing', (query) => {
+  expect(find(query)).toEqual([])
+})
+
+test('an obscure exact symbol still leads 10,000 others, cut to 20', () => {
+  const many = [
+    ...Array.from({ length: 10_000 }, (_, index) => entry(`Q${index}`, 'Q Corp', 5)),
+    entry('Q', 'Tiny', 1),
+  ]
+  const matches = searchSymbols(many, 'q')
+  expect([matches.length, matches[0]]).toEqual([
+    20,
+    { symbol: 'Q', name: 'Tiny', type: 'stock', sector: null },
+  ])
+})
+
+test('suggestions have chains, the best known first', () => {
+  expect(suggestSymbols(directory, ['APP', 'APPF', 'AAPL', 'SPX']).map(({ symbol }) => symbol)).toEqual([
+    'SPX',
+    'AAPL',
+    'APPF',
+    'APP',
+  ])
+})
