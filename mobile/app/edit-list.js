@@ -1,0 +1,1 @@
+export { EditListScreen as default } from '@/src/components/watchlists/EditListScreen'

@@ -1,0 +1,1 @@
+export { ManageListsScreen as default } from '@/src/components/watchlists/ManageListsScreen'

@@ -1,0 +1,28 @@
+const LAGGING_MS = 60_000
+
+export const newestTime = (quotes) =>
+  quotes.reduce(
+    (newest, { time }) => (newest && Date.parse(newest) >= Date.parse(time) ? newest : time),
+    null,
+  )
+
+/**
+ * What each symbol's row shows, and nothing else, so that a row whose figures stand still need not render.
+ * `missing` is said of a symbol without a quote. A quote well behind the others carries its own `staleTime`.
+ */
+export function quoteRows(symbols, quotes, missing) {
+  const quoteOf = new Map(quotes.map((quote) => [quote.symbol, quote]))
+  const newest = Date.parse(newestTime(quotes))
+  return symbols.map((symbol) => {
+    if (!quoteOf.has(symbol)) return { symbol, missing }
+    const { name, last, changePct, session, extPrice, time } = quoteOf.get(symbol)
+    return {
+      symbol,
+      name: name === symbol ? null : name,
+      last,
+      changePct,
+      extended: session === 'regular' || extPrice == null ? null : { session, price: extPrice },
+      staleTime: newest - Date.parse(time) > LAGGING_MS ? time : null,
+    }
+  })
+}
