@@ -1,0 +1,40 @@
+// Every keystroke in the editor goes to a draft in the preferences, which a browser writes at once and which need no
+// database. A draft ends only when its note is stored or the user deletes it.
+import { accountOf } from '@/src/services/createSession'
+import { listRecords, removeRecord, saveRecord, session } from '@/src/services/records'
+import { preferences, setPreference } from '@/src/services/storage/preferences'
+import { GUEST_ACCOUNT } from '@/src/services/storage/recordRows'
+import { createQueue } from '@/src/utils/createQueue'
+import { changedFields, noteFromDraft } from './noteFromDraft'
+
+export const DRAFTS = 'noteDrafts'
+
+const allDrafts = () => preferences.get()[DRAFTS] ?? []
+const without = (id) => allDrafts().filter((draft) => draft.id !== id)
+const dropDraft = (id) => setPreference(DRAFTS, without(id))
+const storedNote = async (id) => (await listRecords('notes')).find((note) => note.id === id)
+const inTurn = createQueue()
+
+/** Like a guest's notes, a guest's drafts pass to whoever signs in. */
+export const belongsTo = (draft, account) => [account, GUEST_ACCOUNT].includes(draft.account)
+
+/** `draft` is `{ id, symbol, base, fields }`. For a new note, `id` is only the draft's own. */
+export function keepDraft(draft) {
+  if (changedFields(draft).length === 0) return dropDraft(draft.id)
+  const owned = { ...draft, account: accountOf(session.state.get()) }
+  return setPreference(DRAFTS, [owned, ...without(draft.id)])
+}
+
+export const saveDraft = inTurn(async (id) => {
+  const draft = allDrafts().find((other) => other.id === id)
+  if (!draft) return
+  const stored = await storedNote(id)
+  if (!belongsTo(draft, accountOf(session.state.get()))) return
+  await saveRecord('notes', noteFromDraft(draft, stored))
+  if (allDrafts().includes(draft)) await dropDraft(id)
+})
+
+export const deleteNote = inTurn(async (id) => {
+  if (await storedNote(id)) await removeRecord('notes', id)
+  await dropDraft(id)
+})
