@@ -1,0 +1,1 @@
+export { SectorsScreen as default } from '@/src/components/sectors/SectorsScreen'

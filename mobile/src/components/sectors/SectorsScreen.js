@@ -1,0 +1,66 @@
+import { router } from 'expo-router'
+import { useWindowDimensions } from 'react-native'
+import { Card } from '@/src/components/common/Card'
+import { Change } from '@/src/components/common/Change'
+import { FeedLine } from '@/src/components/common/FeedLine'
+import { Row } from '@/src/components/common/Row'
+import { Page } from '@/src/components/common/Screen'
+import { EmptyState, PendingState } from '@/src/components/common/StateViews'
+import { Text } from '@/src/components/common/Text'
+import { LinkedListScreen } from '@/src/components/watchlists/LinkedListScreen'
+import { newestTime } from '@/src/components/watchlists/quoteRows'
+import { refreshMarket } from '@/src/hooks/feedStatus'
+import { useQuotes } from '@/src/hooks/market'
+import { formatPercent } from '@/src/utils/format'
+import { symbolLink } from '@/src/utils/links'
+import { groupBySector } from './sectors'
+import { TintLegend } from './TintLegend'
+import { Treemap } from './Treemap'
+
+const MAP_SHARE_OF_SCREEN = 0.56
+
+const open = (symbol) => router.push(symbolLink(symbol))
+const formatShare = (share) => formatPercent(share * 100, 1)
+
+// A small company's tile is too small to read or tap, so every symbol is also a row.
+function SectorCard({ sector: { name, share, members } }) {
+  return (
+    <Card title={name} aside={<Text tone="muted">{formatShare(share)}</Text>} style={{ gap: 0 }}>
+      {members.map(({ symbol, share: own, changePct }) => (
+        <Row key={symbol} label={symbol} detail={`Weight ${formatShare(own)}`} onPress={() => open(symbol)}>
+          <Change percent={changePct} />
+        </Row>
+      ))}
+    </Card>
+  )
+}
+
+function Sectors({ list: { name, symbols } }) {
+  const { height } = useWindowDimensions()
+  const query = useQuotes(symbols)
+  if (symbols.length === 0) {
+    return (
+      <EmptyState icon="grid-outline" title="No symbols" message={`Add symbols to ${name} to map them.`} />
+    )
+  }
+  if (!query.data) return <PendingState query={query} />
+
+  const { quotes, source } = query.data
+  const sectors = groupBySector(symbols, quotes)
+  return (
+    <Page onRefresh={refreshMarket}>
+      <Card title={name} aside={<FeedLine source={source} time={newestTime(quotes)} />}>
+        <Treemap sectors={sectors} height={Math.round(height * MAP_SHARE_OF_SCREEN)} onOpen={open} />
+        <TintLegend />
+        <Text variant="caption" tone="muted">
+          Colour is the day’s change. Size is market value; a symbol without one takes an equal share.
+        </Text>
+      </Card>
+      {sectors.map((sector) => (
+        <SectorCard key={sector.name} sector={sector} />
+      ))}
+    </Page>
+  )
+}
+
+export const SectorsScreen = () => <LinkedListScreen title="Sector chart" component={Sectors} />
