@@ -1,1 +1,35 @@
-export const SettingsScreen = () => null
+import { AccountSettings } from '@/src/components/account/AccountSettings'
+import { Card } from '@/src/components/common/Card'
+import { ChoiceField } from '@/src/components/common/ChoiceField'
+import { Page, Screen } from '@/src/components/common/Screen'
+import { LockSettings } from '@/src/components/lock/LockSettings'
+import { PlanSettings } from '@/src/components/plan/PlanSettings'
+import { useThemeChoice } from '@/src/context/ThemeContext'
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+]
+
+function AppearanceSettings() {
+  const [theme, setTheme] = useThemeChoice()
+  return (
+    <Card title="Appearance">
+      <ChoiceField label="Theme" options={THEME_OPTIONS} value={theme} onChange={setTheme} />
+    </Card>
+  )
+}
+
+export function SettingsScreen() {
+  return (
+    <Screen title="Settings">
+      <Page>
+        <AccountSettings />
+        <PlanSettings />
+        <AppearanceSettings />
+        <LockSettings />
+      </Page>
+    </Screen>
+  )
+}

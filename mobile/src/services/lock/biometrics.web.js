@@ -1,0 +1,1 @@
+export const biometrics = { available: async () => false, confirm: async () => false }
