@@ -1,7 +1,7 @@
 import { databaseDown, Refusal } from '../errors.js'
 
 const MONGO_UNREACHABLE =
-  /^Mongo(ose)?(ServerSelection|Network|NetworkTimeout|NotConnected|TopologyClosed|PoolCleared|ServerClosed)Error$/
+  /^Mongo(ose)?(ServerSelection|Network|NetworkTimeout|NotConnected|TopologyClosed|PoolCleared|ServerClosed|OperationTimeout)Error$/
 // A replica set that is shutting down or electing a primary.
 const MONGO_IN_TRANSITION = /^(NotWritablePrimary|NotPrimary|PrimarySteppedDown|Shutdown|Interrupted)/
 const SQLITE_UNAVAILABLE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY)/

@@ -10,6 +10,6 @@ export function createServices({ feed, store, settings, clock = Date.now }) {
     market,
     health: createHealthService({ feed, store }),
     ...createUserServices({ store, settings, clock }),
-    ...createAdvancedServices({ feed, market }),
+    ...createAdvancedServices({ feed, clock }),
   }
 }

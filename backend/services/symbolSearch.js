@@ -1,4 +1,4 @@
-import { normalizeSymbol } from '../../shared/index.js'
+import { lowerBound, normalizeSymbol } from '../../shared/index.js'
 
 const MAX_MATCHES = 20
 // Market value ranks companies, but says nothing of the indexes and funds that options traders watch most.
@@ -21,28 +21,49 @@ const toWords = (text) =>
     .replace(/[^A-Z0-9&]+/g, ' ')
     .trim()}`
 
+function buildIndex(directory) {
+  const entries = [...directory].sort(bestKnownFirst)
+  const names = entries.map(({ name }) => toWords(name ?? ''))
+  const lines = entries.map(({ symbol }, place) => `${symbol.replace('.', '')}${names[place]}\n`)
+  let length = 0
+  return {
+    entries,
+    names,
+    bySymbol: new Map(entries.map((entry) => [entry.symbol, entry])),
+    text: lines.join(''),
+    lineEnds: lines.map((line) => (length += line.length)),
+  }
+}
+
 const indexes = new WeakMap()
 
 function indexOf(directory) {
-  if (!indexes.has(directory)) {
-    const entries = [...directory].sort(bestKnownFirst)
-    indexes.set(directory, { entries, names: entries.map(({ name }) => toWords(name ?? '')) })
-  }
+  if (!indexes.has(directory)) indexes.set(directory, buildIndex(directory))
   return indexes.get(directory)
+}
+
+// One search through the joined text is far quicker than one in each entry.
+function* placesHolding({ text, lineEnds }, word) {
+  for (let found = text.indexOf(word); found >= 0;) {
+    const place = lowerBound(lineEnds, found + 1)
+    yield place
+    found = text.indexOf(word, lineEnds[place])
+  }
 }
 
 const toMatch = ({ symbol, name, type, sector }) => ({ symbol, name, type, sector })
 
 /** The exact symbol, then symbols, names and words that start with the query, then any that hold it. */
 export function searchSymbols(directory, query) {
-  const { entries, names } = indexOf(directory)
+  const index = indexOf(directory)
+  const { entries, names, bySymbol } = index
   const exact = normalizeSymbol(query)
   const words = toWords(query)
   const letters = words.slice(1)
   if (!letters) return []
 
   function rankOf(symbol, name) {
-    if (symbol === exact) return 0
+    if (symbol === exact) return -1
     if (symbol.startsWith(exact) || symbol.startsWith(letters)) return 1
     const inName = name.indexOf(letters)
     if (inName === 1) return 2
@@ -50,11 +71,13 @@ export function searchSymbols(directory, query) {
     return letters.length > 1 && (inName > 1 || symbol.includes(letters)) ? 4 : -1
   }
 
-  const ranks = [[], [], [], [], []]
-  entries.forEach((entry, place) => {
-    const rank = rankOf(entry.symbol, names[place])
-    if (rank >= 0 && ranks[rank].length < MAX_MATCHES) ranks[rank].push(entry)
-  })
+  const ranks = [bySymbol.has(exact) ? [bySymbol.get(exact)] : [], [], [], [], []]
+  for (const place of placesHolding(index, letters.split(' ')[0])) {
+    const rank = rankOf(entries[place].symbol, names[place])
+    if (rank > 0 && ranks[rank].length < MAX_MATCHES) ranks[rank].push(entries[place])
+    // Entries come best first, so once this rank is full nothing later can displace a match.
+    if (ranks[1].length === MAX_MATCHES) break
+  }
   return ranks.flat().slice(0, MAX_MATCHES).map(toMatch)
 }
 
