@@ -2,6 +2,7 @@ import { Path } from 'react-native-svg'
 
 const DASHES = [4, 4]
 
+/** `dashed` is true, or a pattern of dash and gap lengths. */
 export function Line({ d, color, width = 2, dashed = false, testID }) {
   return (
     <Path
@@ -12,7 +13,7 @@ export function Line({ d, color, width = 2, dashed = false, testID }) {
       strokeWidth={width}
       strokeLinejoin="round"
       strokeLinecap={dashed ? 'butt' : 'round'}
-      strokeDasharray={dashed ? DASHES : undefined}
+      strokeDasharray={dashed === true ? DASHES : dashed || undefined}
     />
   )
 }

@@ -9,9 +9,10 @@ import { FONTS, TOUCH_TARGET } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { FLAG_HEIGHT } from './strikeScene'
 
+// Both lines are broken, so that neither passes for a bar.
 const LOOKS = {
-  pain: { tone: 'warning', line: 'warning', fill: 'warningSoft', text: 'warningText', dashed: false },
-  spot: { tone: 'primary', line: 'primary', fill: 'primarySoft', text: 'primary', dashed: true },
+  pain: { tone: 'warning', line: 'warning', fill: 'warningSoft', text: 'warningText', dashes: [7, 3] },
+  spot: { tone: 'primary', line: 'primary', fill: 'primarySoft', text: 'primary', dashes: [2, 3] },
 }
 const CORNER = 5
 
@@ -38,7 +39,7 @@ export const StrikeMark = memo(function StrikeMark({ kind, x, left, width, label
         d={verticalPath(x, FLAG_HEIGHT + 1, bottom)}
         color={colors[look.line]}
         width={1.5}
-        dashed={look.dashed}
+        dashed={look.dashes}
         testID={`${kind}-line`}
       />
       {!side && <Path d={pillPath(left, width)} fill={colors[look.fill]} />}

@@ -2,6 +2,8 @@ import { nearestIndex } from '@ovc/shared'
 import { rangeIn } from '@/src/components/charts/viewport'
 
 const PIXELS_PER_STRIKE = 7
+const STRIKES_EACH_SIDE = 6
+const QUIET_TAIL = 0.02
 const FEWEST_STRIKES_ZOOMED = 4
 
 /** The median gap between the strikes `[first, end)`. A lone strike gets a fiftieth of its value. */
@@ -32,15 +34,36 @@ export function strikeLimits({ strikes, spot }) {
   }
 }
 
-/** As many strikes around the spot as stay readable at this width, widened to take in max pain. */
-export function openingWindow({ strikes, spot, pain }, width) {
+/** The strikes between which nearly all of a measure's contracts lie; none when it has no contracts. */
+function busyStrikes(strikes, { calls, puts }) {
+  const total = calls.reduce((sum, count, index) => sum + count + puts[index], 0)
+  const ends = []
+  let passed = 0
+  for (let index = 0; total > 0 && ends.length < 2; index++) {
+    passed += calls[index] + puts[index]
+    if (ends.length === 0 && passed > total * QUIET_TAIL) ends.push(strikes[index])
+    if (passed >= total * (1 - QUIET_TAIL)) ends.push(strikes[index])
+  }
+  return ends
+}
+
+/** The busy strikes around the spot, as many as stay readable at this width, widened to take in max pain. */
+export function openingWindow({ strikes, volume, oi, spot, pain }, width) {
   const centre = spot ?? pain?.strike ?? strikes[strikes.length >> 1]
   const nearest = nearestIndex(strikes, centre)
-  const gap = typicalGap(strikes, [nearest - 5, Math.min(strikes.length, nearest + 6)])
+  const near = [
+    Math.max(0, nearest - STRIKES_EACH_SIDE),
+    Math.min(strikes.length, nearest + STRIKES_EACH_SIDE + 1),
+  ]
+  const gap = typicalGap(strikes, near)
   const reach = (gap * width) / PIXELS_PER_STRIKE / 2
-  const low = Math.max(strikes[0], centre - reach)
-  const high = Math.min(strikes.at(-1), centre + reach)
-  return padded(known(low, high, centre, strikes[nearest], pain?.strike), gap)
+  const readable = [
+    ...busyStrikes(strikes, volume),
+    ...busyStrikes(strikes, oi),
+    strikes[near[0]],
+    strikes[near[1] - 1],
+  ].map((strike) => Math.min(Math.max(strike, centre - reach), centre + reach))
+  return padded(known(...readable, centre, strikes[nearest], pain?.strike), gap)
 }
 
 export function hasStrikesIn(strikes, window) {
