@@ -1,4 +1,5 @@
 import { createAccountStore, createAttemptStore, createReceiptStore } from './accounts.js'
+import { createBackups } from './backups.js'
 import { createRecordStore } from './records.js'
 
 export const createUserStores = (connection) => ({
@@ -6,4 +7,5 @@ export const createUserStores = (connection) => ({
   attempts: createAttemptStore(connection),
   receipts: createReceiptStore(connection),
   records: createRecordStore(connection),
+  backups: createBackups(connection),
 })

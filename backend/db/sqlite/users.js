@@ -1,4 +1,5 @@
 import { createAccountStore, createAttemptStore, createReceiptStore } from './accounts.js'
+import { createBackups } from './backups.js'
 import { createRecordStore } from './records.js'
 
 export const createUserStores = (db) => ({
@@ -6,4 +7,5 @@ export const createUserStores = (db) => ({
   attempts: createAttemptStore(db),
   receipts: createReceiptStore(db),
   records: createRecordStore(db),
+  backups: createBackups(db),
 })
