@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react'
+import { useAutoSync } from '@/src/hooks/sync'
 import { useStore } from '@/src/hooks/useStore'
-import { needsSignIn } from '@/src/services/createSession'
+import { canSync, needsSignIn } from '@/src/services/createSession'
 import { session } from '@/src/services/records'
 import { createRequiredContext } from '@/src/utils/createRequiredContext'
 
@@ -16,6 +17,7 @@ export function AccountProvider({ children }) {
     load()
     return unload
   }, [])
+  useAutoSync(canSync(state) ? state.token : null)
 
   const account = useMemo(
     () => ({ ready: state.ready, user: state.user, needsSignIn: needsSignIn(state), ...actions }),

@@ -11,21 +11,26 @@ import {
 } from '@/src/services/records'
 import { useStore } from './useStore'
 
+/** Reads from the device for the current account, and again whenever a write makes `name` stale. */
+export function useAccountQuery(name, read) {
+  const ready = useStore(session.state, (state) => state.ready)
+  const account = useStore(session.state, accountOf)
+  return useQuery({
+    queryKey: [RECORDS_KEY, name, account],
+    queryFn: () => read(account),
+    enabled: ready,
+    staleTime: Infinity,
+    refetchOnWindowFocus: false,
+  })
+}
+
 /**
  * The current account's live 'watchlists', 'notes' or 'alerts', oldest first; undefined until they are read.
  * `save` takes a new record, an id with the fields that change, or `{ id, update: (stored) => fields }`. It resolves
  * to the stored record, or rejects with an error that is fit to show and may name a `field`.
  */
 export function useRecords(kind) {
-  const ready = useStore(session.state, (state) => state.ready)
-  const account = useStore(session.state, accountOf)
-  const { data, error } = useQuery({
-    queryKey: [RECORDS_KEY, kind, account],
-    queryFn: () => recordStore.list(account, kind),
-    enabled: ready,
-    staleTime: Infinity,
-    refetchOnWindowFocus: false,
-  })
+  const { data, error } = useAccountQuery(kind, (account) => recordStore.list(account, kind))
   const actions = useMemo(
     () => ({
       save: (record) => saveRecord(kind, record),

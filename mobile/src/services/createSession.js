@@ -7,6 +7,8 @@ const SIGNED_OUT = { user: null, token: null }
 /** Whose records the device shows. A guest's are the device's own, and are not synced. */
 export const accountOf = ({ user }) => user?.email ?? GUEST_ACCOUNT
 
+export const canSync = ({ user, token }) => Boolean(user?.email && token)
+
 /** The server refused this account's token. Its records and queue stay until the user signs in again. */
 export const needsSignIn = ({ user, token }) => Boolean(user?.email) && !token
 

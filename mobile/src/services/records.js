@@ -1,22 +1,29 @@
 import { randomUUID } from 'expo-crypto'
 import { client } from '@/src/api/client'
 import { queryClient } from '@/src/api/queryClient'
-import { accountOf, createSession } from './createSession'
+import { accountOf } from './createSession'
 import { database } from './storage/database'
-import { createRecordStore } from './storage/recordStore'
 import * as secrets from './storage/secrets'
+import { createDevice } from './sync/createDevice'
 
 export const RECORDS_KEY = 'records'
+export const SYNC_SUMMARY = 'syncSummary'
 
 async function showChanges(kinds) {
-  const filter = { queryKey: [RECORDS_KEY], predicate: ({ queryKey }) => kinds.includes(queryKey[1]) }
+  const stale = [...kinds, SYNC_SUMMARY]
+  const filter = { queryKey: [RECORDS_KEY], predicate: ({ queryKey }) => stale.includes(queryKey[1]) }
   // A first read that is still under way would otherwise be taken for the fresh one.
   await queryClient.cancelQueries(filter)
   await queryClient.invalidateQueries(filter)
 }
 
-export const recordStore = createRecordStore({ database, newId: randomUUID, onChange: showChanges })
-export const session = createSession({ client, secrets, recordStore })
+export const { session, recordStore, syncQueue, schedule, sync, syncFailure } = createDevice({
+  client,
+  secrets,
+  database,
+  newId: randomUUID,
+  onChange: showChanges,
+})
 
 const forCurrentAccount =
   (action) =>

@@ -12,5 +12,5 @@ export const createRecordTables = (db) =>
       UNIQUE (account, kind, id)
     );
     CREATE INDEX records_by_state ON records (account, state);
-    CREATE TABLE sync_cursors (account TEXT PRIMARY KEY, cursor TEXT NOT NULL);
+    CREATE TABLE sync_cursors (account TEXT PRIMARY KEY, cursor TEXT NOT NULL, synced_at INTEGER);
     CREATE TABLE device_values (name TEXT PRIMARY KEY, value TEXT NOT NULL)`)

@@ -1,0 +1,121 @@
+import { emailProblem, LIMITS, passwordProblem } from '@ovc/shared'
+import { useMutation } from '@tanstack/react-query'
+import { router } from 'expo-router'
+import { useRef, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { Button } from '@/src/components/common/Button'
+import { Card } from '@/src/components/common/Card'
+import { SwitchRow } from '@/src/components/common/Row'
+import { Page, Screen } from '@/src/components/common/Screen'
+import { Text } from '@/src/components/common/Text'
+import { TextField } from '@/src/components/common/TextField'
+import { SPACE } from '@/src/config/theme'
+import { useAccount } from '@/src/context/AccountContext'
+import { showToast } from '@/src/services/toast'
+
+const MODES = {
+  signIn: {
+    title: 'Sign in',
+    intro: 'Your watchlists, notes and alerts sync with your other devices.',
+    checkPassword: (password) => (password ? null : 'Enter your password.'),
+    passwordField: {
+      autoComplete: 'current-password',
+      hint: 'Forgot it? Whoever runs your server can set a new one.',
+    },
+    other: { mode: 'signUp', label: 'Create an account instead' },
+  },
+  signUp: {
+    title: 'Create account',
+    intro: 'What you have made on this device joins the account, and syncs with your other devices.',
+    checkPassword: passwordProblem,
+    passwordField: { autoComplete: 'new-password', hint: `At least ${LIMITS.passwordMin} characters.` },
+    other: { mode: 'signIn', label: 'Sign in instead' },
+  },
+}
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false }
+
+const leave = () => (router.canGoBack() ? router.back() : router.replace('/settings'))
+
+// One screen for both, so that changing over keeps what was typed.
+function CredentialsScreen({ initialMode }) {
+  const account = useAccount()
+  const [mode, setMode] = useState(initialMode)
+  const [typedEmail, setEmail] = useState(null)
+  const [password, setPassword] = useState('')
+  const [isPasswordShown, setPasswordShown] = useState(false)
+  const [wasSubmitted, setSubmitted] = useState(false)
+  const passwordInput = useRef(null)
+  // With no cache time, the password leaves memory with the screen.
+  const attempt = useMutation({ mutationFn: (credentials) => account[mode](credentials), gcTime: 0 })
+
+  const { title, intro, checkPassword, passwordField, other } = MODES[mode]
+  const email = typedEmail ?? account.user?.email ?? ''
+  const problems = { email: emailProblem(email), password: checkPassword(password) }
+
+  function finish(user) {
+    showToast({ tone: 'success', title: 'Signed in', message: user.email, seconds: 3 })
+    leave()
+  }
+
+  function submit() {
+    setSubmitted(true)
+    if (problems.email || problems.password || attempt.isPending) return
+    attempt.mutate({ email, password }, { onSuccess: finish })
+  }
+
+  function changeMode() {
+    setMode(other.mode)
+    setSubmitted(false)
+    attempt.reset()
+  }
+
+  return (
+    <Screen title={title} back={leave}>
+      <Page>
+        <Card style={styles.form}>
+          <Text tone="muted">{intro}</Text>
+          <TextField
+            label="Email"
+            value={email}
+            onChangeText={setEmail}
+            error={wasSubmitted && problems.email}
+            inputMode="email"
+            autoComplete="email"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => passwordInput.current.focus()}
+            {...VERBATIM}
+          />
+          <TextField
+            ref={passwordInput}
+            label="Password"
+            value={password}
+            onChangeText={setPassword}
+            error={wasSubmitted && problems.password}
+            secureTextEntry={!isPasswordShown}
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+            {...passwordField}
+            {...VERBATIM}
+          />
+          <SwitchRow label="Show password" value={isPasswordShown} onChange={setPasswordShown} />
+          {attempt.error && (
+            <Text role="alert" tone="put">
+              {attempt.error.message}
+            </Text>
+          )}
+          <Button label={title} busy={attempt.isPending} onPress={submit} />
+          <Button kind="plain" label={other.label} disabled={attempt.isPending} onPress={changeMode} />
+        </Card>
+      </Page>
+    </Screen>
+  )
+}
+
+export const SignInScreen = () => <CredentialsScreen initialMode="signIn" />
+export const SignUpScreen = () => <CredentialsScreen initialMode="signUp" />
+
+const styles = StyleSheet.create({
+  form: { gap: SPACE.gap, width: '100%', maxWidth: 480, alignSelf: 'center' },
+})

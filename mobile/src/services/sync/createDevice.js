@@ -1,0 +1,22 @@
+import { createSession } from '@/src/services/createSession'
+import { createRecordStore } from '@/src/services/storage/recordStore'
+import { createSyncEngine } from './syncEngine'
+import { createSyncQueue } from './syncQueue'
+import { createSyncSchedule } from './syncSchedule'
+
+/**
+ * A device's session, records and sync, put together from the platform's parts: the app passes Expo's, and tests
+ * pass their own. `onChange(kinds)` is awaited after each write, be it an edit or a sync.
+ */
+export function createDevice({ client, secrets, database, newId, now, onChange = () => {} }) {
+  function onEdit(kinds) {
+    schedule.afterEdit()
+    return onChange(kinds)
+  }
+  const recordStore = createRecordStore({ database, newId, now, onChange: onEdit })
+  const syncQueue = createSyncQueue({ database, newId, now, onChange })
+  const session = createSession({ client, secrets, recordStore })
+  const engine = createSyncEngine({ http: client.http, session, queue: syncQueue })
+  const schedule = createSyncSchedule({ sync: engine.sync })
+  return { session, recordStore, syncQueue, schedule, sync: engine.sync, syncFailure: engine.failure }
+}

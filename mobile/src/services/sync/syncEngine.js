@@ -1,0 +1,56 @@
+import { RECORD_KINDS } from '@ovc/shared'
+import { syncApi } from '@/src/api/sync'
+import { accountOf, canSync } from '@/src/services/createSession'
+import { createStore } from '@/src/utils/createStore'
+
+const ofKind = (rows, kind) => rows.filter((row) => row.kind === kind)
+
+/** `sync()` pulls and then pushes everything for the signed-in account. `failure` holds why the last one failed. */
+export function createSyncEngine({ http, session, queue }) {
+  const failure = createStore(null)
+  let last = Promise.resolve()
+  let waiting = null
+
+  // Pulling first gives every push a cursor, by which a later restore of the server is noticed.
+  async function exchange(account, api, isCurrent) {
+    for (let hasMore = true; hasMore;) {
+      const page = await api.pull(await queue.cursor(account))
+      if (!isCurrent()) return
+      await queue.applyPage(account, page)
+      hasMore = page.hasMore
+    }
+    for (let rows; (rows = await queue.nextBatch(account)).length > 0;) {
+      if (!isCurrent()) return
+      const batch = RECORD_KINDS.map((kind) => [kind, ofKind(rows, kind).map((row) => row.record)])
+      const results = await api.push(Object.fromEntries(batch))
+      const sent = batch.flatMap(([kind, records]) =>
+        records.map((record) => ({ kind, id: record.id, sent: record })),
+      )
+      if (results.length !== sent.length) throw new Error('The server did not answer for every record.')
+      await queue.applyResults(
+        account,
+        sent.map((item, index) => ({ ...results[index], ...item })),
+      )
+    }
+    await queue.markSynced(account)
+  }
+
+  async function run() {
+    waiting = null
+    await session.load()
+    const start = session.state.get()
+    const isCurrent = () => session.state.get().token === start.token
+    try {
+      if (canSync(start)) await exchange(accountOf(start), syncApi(http, start.token), isCurrent)
+      failure.set(null)
+    } catch (error) {
+      failure.set(isCurrent() ? error : null)
+    }
+    return failure.get()
+  }
+
+  /** One at a time: calls during a sync share the next one. Resolves to the error, or null; never rejects. */
+  const sync = () => (waiting ??= last = last.then(run))
+
+  return { sync, failure }
+}
