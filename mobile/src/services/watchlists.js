@@ -19,12 +19,10 @@ function moved(items, item, to) {
 const inTurn = createQueue()
 const withLists = (edit) => inTurn(async (...input) => edit(inListOrder(await listRecords(KIND)), ...input))
 
-const editSymbols = (edit) =>
-  withLists((lists, id, ...input) => {
-    const list = lists.find((other) => other.id === id)
-    if (!list) throw new Error('This watchlist has been deleted.')
-    return saveRecord(KIND, { id, symbols: edit(list.symbols, ...input) })
-  })
+const editSymbols =
+  (edit) =>
+  (id, ...input) =>
+    saveRecord(KIND, { id, update: ({ symbols }) => ({ symbols: edit(symbols, ...input) }) })
 
 export const createList = withLists((lists, name, symbols = []) =>
   saveRecord(KIND, { name, symbols, order: (lists.at(-1)?.order ?? -1) + 1 }),

@@ -4,6 +4,7 @@ import { ChoiceField } from '@/src/components/common/ChoiceField'
 import { Page, Screen } from '@/src/components/common/Screen'
 import { LockSettings } from '@/src/components/lock/LockSettings'
 import { PlanSettings } from '@/src/components/plan/PlanSettings'
+import { CHART_STYLES, useChartStyle } from '@/src/components/volume/chartOptions'
 import { useThemeChoice } from '@/src/context/ThemeContext'
 
 const THEME_OPTIONS = [
@@ -14,8 +15,15 @@ const THEME_OPTIONS = [
 
 function AppearanceSettings() {
   const [theme, setTheme] = useThemeChoice()
+  const [chartStyle, setChartStyle] = useChartStyle()
   return (
     <Card title="Appearance">
+      <ChoiceField
+        label="Default chart style"
+        options={CHART_STYLES}
+        value={chartStyle}
+        onChange={setChartStyle}
+      />
       <ChoiceField label="Theme" options={THEME_OPTIONS} value={theme} onChange={setTheme} />
     </Card>
   )

@@ -5,6 +5,7 @@ import { Badge } from '@/src/components/common/Badge'
 import { Change } from '@/src/components/common/Change'
 import { Text, TIGHT, toneOfChange } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
+import { SESSION_NAMES } from '@/src/components/symbol/QuoteHeader'
 import { SPACE } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatPrice } from '@/src/utils/format'
@@ -12,7 +13,6 @@ import { formatMarketTime } from '@/src/utils/formatDates'
 import { symbolLink } from '@/src/utils/links'
 
 export const CHANGE_WIDTH = 84
-const SESSION_NAMES = { pre: 'Pre-market', post: 'After hours' }
 
 export const QuoteRow = memo(function QuoteRow({ row }) {
   const styles = useStyles(rowStyles)

@@ -19,5 +19,5 @@ export function noteFromDraft(draft, stored) {
   const clashes = (name) => changed.includes(name) && ![base[name], fields[name]].includes(stored[name])
   return TEXT_FIELDS.some(clashes)
     ? { symbol, ...fields, title: withSuffix(fields.title, ' (conflict copy)', LIMITS.noteTitle) }
-    : { id: stored.id, ...pick(fields, changed) }
+    : { ...stored, ...pick(fields, changed) }
 }
