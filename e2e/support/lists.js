@@ -39,5 +39,6 @@ export async function writeNote(page, { title, body = '', sentiment = 'Neutral' 
   await page.getByLabel('Note', { exact: true }).fill(body)
   await press(page, sentiment, 'radio')
   await press(page, 'Save')
+  await expect(page).toHaveURL(/tab=notes/)
   await expect(page.getByRole('button', { name: title })).toBeVisible()
 }
