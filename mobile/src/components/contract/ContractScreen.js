@@ -20,7 +20,7 @@ function Details({ chain, facts }) {
   return (
     <Page onRefresh={refreshMarket}>
       <QuoteCard chain={chain} facts={facts} />
-      <SetAlertButton contractSymbol={contractSymbol} price={facts.mid ?? last} />
+      <SetAlertButton contractSymbol={contractSymbol} price={facts.mid ?? (last || null)} />
       <GreeksCard facts={facts} />
       <OptionPriceCard contractSymbol={contractSymbol} />
       <ValueCard facts={facts} />

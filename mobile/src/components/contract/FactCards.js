@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native'
 import { Card } from '@/src/components/common/Card'
 import { Row } from '@/src/components/common/Row'
 import { Text } from '@/src/components/common/Text'
@@ -11,9 +12,9 @@ const MODEL_NAMES = { 'black-scholes': 'Black-Scholes', 'black-76': 'Black-76' }
 /** `facts` is a list of Row props. */
 function FactCard({ title, note, facts }) {
   return (
-    <Card title={title} style={{ gap: 0 }}>
+    <Card title={title} style={styles.card}>
       {note && (
-        <Text variant="cell" tone="warning" style={{ paddingVertical: 4 }}>
+        <Text variant="cell" tone="warning" style={styles.note}>
           {note}
         </Text>
       )}
@@ -28,6 +29,8 @@ export function GreeksCard({ facts: { values, unvalued, inputs } }) {
   const move = inputs.model === 'black-76' ? '1 point of the forward' : '$1 of the stock'
   // An index's gamma is a few ten-thousandths.
   const gammaDigits = values?.gamma < 0.01 ? 6 : 4
+  // Cboe's rho for an index also moves the forward, so it is much larger.
+  const held = inputs.model === 'black-76' ? ', forward held still' : ''
   const greek = (label, value, detail, digits = 4) => ({ label, detail, value: formatNumber(value, digits) })
   return (
     <FactCard
@@ -38,7 +41,7 @@ export function GreeksCard({ facts: { values, unvalued, inputs } }) {
         greek('Gamma', values?.gamma, `Delta per ${move}`, gammaDigits),
         greek('Theta', values?.theta, 'Price per calendar day'),
         greek('Vega', values?.vega, 'Price per point of IV'),
-        greek('Rho', values?.rho, 'Price per point of the rate'),
+        greek('Rho', values?.rho, `Price per point of the rate${held}`),
       ]}
     />
   )
@@ -107,3 +110,5 @@ export function InputsCard({ chain, facts: { inputs } }) {
     />
   )
 }
+
+const styles = StyleSheet.create({ card: { gap: 0 }, note: { paddingVertical: 4 } })

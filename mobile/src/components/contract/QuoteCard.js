@@ -27,7 +27,7 @@ export function QuoteCard({ chain, facts }) {
     ['Bid', formatPremium(contract.bid)],
     ['Ask', formatPremium(contract.ask)],
     ['Spread', formatPremium(spread)],
-    ['Last', formatPremium(contract.last)],
+    ['Last', formatPremium(contract.last || null)],
     ['Volume', formatNumber(contract.volume)],
     ['OI', formatNumber(contract.openInterest)],
   ]

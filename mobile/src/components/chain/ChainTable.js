@@ -1,0 +1,95 @@
+import { lowerBound, nearestIndex, seriesKey } from '@ovc/shared'
+import { router } from 'expo-router'
+import { useMemo, useRef } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Button } from '@/src/components/common/Button'
+import { PendingState } from '@/src/components/common/StateViews'
+import { TIGHT } from '@/src/components/common/Text'
+import { useSelectedChain } from '@/src/components/expiry/SelectedChain'
+import { contractLink } from '@/src/utils/links'
+import { chainModel } from './chainModel'
+import { useColumnKeys, useSides, useStrikeCount } from './chainOptions'
+import { ChainRow } from './ChainRow'
+import { columnsOf } from './columns'
+import { rowViews } from './rowViews'
+import { SpotDivider } from './SpotDivider'
+import { StrikeList } from './StrikeList'
+import { HEADER_HEIGHT, TableHeader } from './TableHeader'
+import { tableLayout } from './tableLayout'
+import { useReducedMotion } from './useReducedMotion'
+import { useShownStrikes } from './useShownStrikes'
+import { useSideScroll } from './useSideScroll'
+import { useWheel } from './useWheel'
+
+// What stands left and right of the strike. One side alone reads from left to right.
+const SIDES = { both: ['call', 'put'], call: [null, 'call'], put: [null, 'put'] }
+
+/** What the header and every row share. No refresh changes it. */
+function useFrame(width) {
+  const [keys] = useColumnKeys()
+  const sides = SIDES[useSides()[0]]
+  const mirrored = sides[0] !== null
+  const textScale = Math.min(useWindowDimensions().fontScale, TIGHT.maxFontSizeMultiplier)
+  const columns = useMemo(() => columnsOf(keys), [keys])
+  const layout = useMemo(
+    () => tableLayout({ width, textScale, sideCount: mirrored ? 2 : 1, columnCount: columns.length }),
+    [width, textScale, mirrored, columns],
+  )
+  const scroll = useSideScroll(layout, columns, mirrored)
+  const flashes = !useReducedMotion()
+  return useMemo(() => {
+    const onOpen = (contract) => !scroll.dragging.current && router.navigate(contractLink(contract))
+    return { columns, sides, mirrored, layout, scroll, flashes, onOpen }
+  }, [columns, sides, mirrored, layout, scroll, flashes])
+}
+
+/**
+ * Calls, strike and puts of the selected series. A new `request` object scrolls to its `strike`, or to the spot.
+ * The list stays mounted while a series loads, and so keeps its place.
+ */
+export function ChainTable({ size, request, onFindStrike }) {
+  const query = useSelectedChain()
+  const model = query.data && chainModel(query.data)
+  const frame = useFrame(size.width)
+  const table = useRef(null)
+  useWheel(table, frame.scroll)
+
+  const [count, setCount] = useStrikeCount()
+  const listKey = model && `${query.data.source} ${seriesKey(query.data)} ${count}`
+  const { first, strikes } = useShownStrikes(model, count, listKey, request)
+  const height = size.height - HEADER_HEIGHT
+  const list = useMemo(
+    () => ({ strikes, money: model?.money, height, listKey, request }),
+    [strikes, model, height, listKey, request],
+  )
+  const viewAt = useMemo(() => rowViews(model, frame.columns, frame.sides.filter(Boolean)), [model, frame])
+  const chosen = request.strike ? nearestIndex(strikes, request.strike) : null
+
+  const renderRow = (index, slot) => (
+    <ChainRow key={slot} view={viewAt(first + index)} index={index} chosen={index === chosen} frame={frame} />
+  )
+  const footer = model && strikes.length < model.strikes.length && (
+    <Button kind="plain" label={`Show all ${model.strikes.length} strikes`} onPress={() => setCount('all')} />
+  )
+
+  return (
+    <View ref={table} style={StyleSheet.absoluteFill}>
+      <TableHeader frame={frame} onFindStrike={onFindStrike} />
+      <StrikeList list={list} gesture={frame.scroll.rowsGesture} renderRow={renderRow} footer={footer}>
+        {model?.spot > 0 && (
+          <SpotDivider
+            spot={model.spot}
+            index={lowerBound(strikes, model.spot)}
+            rowCount={strikes.length}
+            mirrored={frame.mirrored}
+          />
+        )}
+      </StrikeList>
+      {!model && (
+        <View style={[StyleSheet.absoluteFill, { top: HEADER_HEIGHT }]}>
+          <PendingState query={query} />
+        </View>
+      )}
+    </View>
+  )
+}

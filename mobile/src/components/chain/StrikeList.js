@@ -1,0 +1,88 @@
+import { useLayoutEffect, useRef, useState } from 'react'
+import { ScrollView, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import { usePullToRefresh } from '@/src/components/common/Screen'
+import { refreshMarket } from '@/src/hooks/feedStatus'
+import { mountedRows, placeList } from './placement'
+import { KEEPS_POSITION, ScrollKeeper } from './ScrollKeeper'
+import { ROW_HEIGHT } from './tableLayout'
+
+const rowAt = (offset) => Math.floor(offset / ROW_HEIGHT)
+
+function useJumps(scroller, offset, placement) {
+  const rowCount = useRef(0)
+  const owed = useRef(null)
+  const jump = useRef(null)
+  useLayoutEffect(() => {
+    const resized = rowCount.current !== placement.list.strikes.length
+    rowCount.current = placement.list.strikes.length
+    offset.current = placement.offset
+    if (jump.current === placement.jump) return
+    jump.current = placement.jump
+    scroller.current.scrollTo({ y: placement.offset, animated: false })
+    // Android scrolls before it mounts, and so stops at the end of the old rows.
+    owed.current = resized ? placement.offset : null
+  }, [scroller, offset, placement])
+
+  return function onContentSizeChange() {
+    if (owed.current !== null) scroller.current.scrollTo({ y: owed.current, animated: false })
+    owed.current = null
+  }
+}
+
+/**
+ * A list of strikes that mounts only the rows near the screen, and reuses them as it scrolls. FlashList guesses the
+ * height of rows that it has not drawn and corrects itself later, so it cannot open on or hold an exact position.
+ * `list` is as in placement.js. `renderRow(index, key)` places its row; `children` lie over the rows.
+ */
+export function StrikeList({ list, gesture, renderRow, footer, children }) {
+  const scroller = useRef(null)
+  const offset = useRef(0)
+  const [held, setPlacement] = useState(() => placeList(list))
+  const [top, setTop] = useState(rowAt(held.offset))
+  const onContentSizeChange = useJumps(scroller, offset, held)
+  const refreshControl = usePullToRefresh(refreshMarket)
+
+  if (held.list !== list) {
+    const next = placeList(list, held, offset.current)
+    setPlacement(next)
+    setTop(rowAt(next.offset))
+    // React renders again at once with the new state, and drops this result.
+    return null
+  }
+
+  function onScroll({ nativeEvent }) {
+    offset.current = nativeEvent.contentOffset.y
+    setTop(rowAt(offset.current))
+  }
+
+  const { first, end, slots } = mountedRows(list, top)
+  const rows = []
+  for (let index = first; index < end; index++) {
+    // Less the drift, so that a strike keeps its row when others are added above it.
+    const slot = (((index - held.drift) % slots) + slots) % slots
+    rows.push(renderRow(index, slot))
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      testID="chain-list"
+      onScroll={onScroll}
+      scrollEventThrottle={1}
+      onContentSizeChange={onContentSizeChange}
+      refreshControl={refreshControl}
+      contentContainerStyle={{ minHeight: held.leastHeight }}
+      {...KEEPS_POSITION}
+    >
+      <ScrollKeeper scroller={scroller} drift={held.drift * ROW_HEIGHT} />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} style={{ height: list.strikes.length * ROW_HEIGHT }}>
+          {rows}
+          {children}
+        </View>
+      </GestureDetector>
+      {footer}
+    </ScrollView>
+  )
+}

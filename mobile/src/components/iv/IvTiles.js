@@ -1,0 +1,54 @@
+import { currentIv } from '@ovc/shared'
+import { FeedLine } from '@/src/components/common/FeedLine'
+import { StatGrid, StatTile } from '@/src/components/common/StatTile'
+import { useExpiry } from '@/src/context/ExpiryContext'
+import { useQuote } from '@/src/hooks/market'
+import { formatIv, formatPrice, formatSigned, formatSignedPercent } from '@/src/utils/format'
+import { formatMarketDate } from '@/src/utils/formatDates'
+
+const VOLATILITY_INDEX = 'VIX'
+
+function VolatilityIndexTile({ time }) {
+  const { data, error } = useQuote(VOLATILITY_INDEX)
+  const quote = data?.quotes[0]
+  const label = 'Volatility index'
+  if (!quote) {
+    return (
+      <StatTile label={label} value={formatPrice()} detail={data || error ? 'No VIX quote' : 'Loading'} />
+    )
+  }
+  const change =
+    quote.change == null ? '' : ` ${formatSigned(quote.change)} (${formatSignedPercent(quote.changePct, 1)})`
+  // Files can be months apart, and then the two figures are not to be compared.
+  const day = formatMarketDate(quote.time)
+  const when = day === formatMarketDate(time) ? '30 days, S&P 500' : `As of ${day}`
+  return (
+    <StatTile
+      label={label}
+      value={formatPrice(quote.last)}
+      detail={`VIX${change}\n${when}`}
+      testID="volatility-index"
+    />
+  )
+}
+
+export function IvTiles() {
+  const { list, listing } = useExpiry()
+  const { source, time } = listing.data
+  const termStructure = list.map(({ atTheMoney }) => atTheMoney)
+  const iv = (type) => formatIv(currentIv(termStructure, type))
+  return (
+    <>
+      <StatGrid>
+        <StatTile
+          label="Current IV"
+          value={iv('both')}
+          detail={`Calls ${iv('call')}\nPuts ${iv('put')}`}
+          testID="current-iv"
+        />
+        <VolatilityIndexTile time={time} />
+      </StatGrid>
+      <FeedLine source={source} time={time} />
+    </>
+  )
+}
