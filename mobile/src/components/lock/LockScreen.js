@@ -1,19 +1,21 @@
 import { useEffect, useEffectEvent } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Button } from '@/src/components/common/Button'
 import { Icon } from '@/src/components/common/Icon'
 import { Page, Screen } from '@/src/components/common/Screen'
 import { Text } from '@/src/components/common/Text'
 import { SPACE } from '@/src/config/theme'
 import { useLock } from '@/src/context/LockContext'
-import { useLandscape } from '@/src/hooks/useLandscape'
 import { useStyles } from '@/src/hooks/useStyles'
 import { PasscodeField } from './PasscodeField'
 import { usePasscodeEntry } from './usePasscodeEntry'
 
+// On a shorter screen the emblem would push Unlock under the keypad, which has no Enter key on iOS.
+const ROOM_FOR_EMBLEM = 740
+
 export function LockScreen() {
   const styles = useStyles(lockStyles)
-  const landscape = useLandscape()
+  const { height } = useWindowDimensions()
   const { unlock, unlockWithBiometrics, biometricEnabled, waitSeconds } = useLock()
   const { attempt, field, button } = usePasscodeEntry()
   const submit = () => attempt(unlock)
@@ -27,7 +29,7 @@ export function LockScreen() {
     <Screen title="Options Volume Chart">
       <Page contentStyle={styles.page}>
         <View style={styles.form}>
-          {!landscape && (
+          {height >= ROOM_FOR_EMBLEM && (
             <View style={styles.emblem}>
               <Icon name="lock-closed" tone="primary" size={30} />
             </View>

@@ -41,7 +41,7 @@ export const QuoteRow = memo(function QuoteRow({ row }) {
                 {formatPrice(last)}
               </Text>
               {extended && (
-                <Text variant="caption" tone="muted" {...TIGHT}>
+                <Text variant="caption" tone="muted" style={styles.extended} {...TIGHT} numberOfLines={2}>
                   {`${SESSION_NAMES[extended.session]} ${formatPrice(extended.price)}`}
                 </Text>
               )}
@@ -75,8 +75,9 @@ const rowStyles = ({ colors }) => ({
     borderColor: colors.divider,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
-  names: { flex: 1 },
-  prices: { alignItems: 'flex-end' },
+  names: { flex: 1, minWidth: 64 },
+  prices: { flexShrink: 1, alignItems: 'flex-end' },
+  extended: { textAlign: 'right' },
   change: {
     alignItems: 'flex-end',
     minWidth: CHANGE_WIDTH,
