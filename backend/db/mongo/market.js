@@ -1,3 +1,5 @@
+import { inTransaction } from './transaction.js'
+
 const DUPLICATE_KEY = 11000
 
 class VersionMoved extends Error {}
@@ -51,7 +53,7 @@ export function createMarketStore(connection) {
 
     async commit(changes) {
       try {
-        await connection.transaction((session) => write(changes, session))
+        await inTransaction(connection, (session) => write(changes, session))
         return true
       } catch (error) {
         if (error instanceof VersionMoved) return false

@@ -1,4 +1,4 @@
-// A moment is `{ date, time, zoned }`: the date as written, and the instant in ms, or null for a bare date.
+// A moment is `{ date, time, zoned, isMidnight }`: the date as written, and the instant in ms (null for a bare date).
 import { createRequire } from 'node:module'
 import {
   dateToUtc,
@@ -29,8 +29,8 @@ function dateOf(year, month, day) {
   return isDate(date) && date > '1900' && date < '2100' ? date : null
 }
 
-// `offset` is in minutes east of UTC; without one the clock is New York's.
-function atClock(date, minutes, offset) {
+/** `offset` is in minutes east of UTC; without one the clock is New York's. */
+export function atClock(date, minutes, offset) {
   const zoned = offset !== null
   const time = zoned ? dateToUtc(date) + (minutes - offset) * MINUTE : newYorkInstant(date, minutes)
   return { date, time: Math.round(time), zoned, isMidnight: minutes === 0 }

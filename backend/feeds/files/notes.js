@@ -1,5 +1,5 @@
 // What the titles and footers around a table say about its time and its underlying.
-import { stampInEnglish } from './foreignStamp.js'
+import { parseCboeStamp } from './cboeStamp.js'
 import { findWordedMoment } from './moments.js'
 import { parseNumber } from './numbers.js'
 
@@ -16,12 +16,10 @@ function readStamp(cells) {
     .split(/, bid\b/i)[0]
   const stamp = STAMP.exec(line)?.slice(1).find(Boolean).slice(0, MAX_LENGTH)
   if (!stamp) return null
-  const moment = findWordedMoment(stamp)
-  if (moment?.zoned) return moment
-  const english = stampInEnglish(stamp)
+  const moment = parseCboeStamp(stamp) ?? findWordedMoment(stamp)
+  if (moment?.zoned) return { ...moment, isMidnight: false }
   // A clock without a zone is the downloader's own, which could be any.
-  if (!english) return /\d[:.h]\d\d/.test(stamp) ? null : moment
-  return findWordedMoment(english)
+  return /\d[:.h]\d\d/.test(stamp) ? null : moment
 }
 
 /** The moment in a "Date:" or "as of" line, or null. One with a clock beats a bare date. */

@@ -1,15 +1,8 @@
 // The feed's present: symbols, quotes and chains. Every call asks the store for the version, so that each
 // server sees the others' writes at once; what is already in memory at that version is not read again.
-import {
-  compareSeries,
-  INDEXES,
-  isExpired,
-  marketSession,
-  seriesKey,
-  symbolType,
-} from '../../../shared/index.js'
+import { INDEXES, marketSession, seriesKey, symbolType } from '../../../shared/index.js'
 import { createCache } from './cache.js'
-import { CATALOG, closeBefore, EMPTY_HEAD, HEAD, prefixes, toChain, under } from './records.js'
+import { CATALOG, closeBefore, EMPTY_HEAD, HEAD, liveSeries, prefixes, toChain, under } from './records.js'
 import { roundPrice } from './snapshot.js'
 
 const SYMBOLS_IN_MEMORY = 20_000
@@ -75,15 +68,14 @@ export function createCurrentReader(market) {
   }
 
   async function listing(symbol) {
-    const { newest, series } = await headOf(symbol)
-    if (!newest) return null
-    const { time, pricedAt, underlyingPrice } = newest
-    const live = Object.values(series).filter((item) => !isExpired(item, Date.parse(pricedAt)))
+    const head = await headOf(symbol)
+    if (!head.newest) return null
+    const { time, pricedAt, underlyingPrice } = head.newest
     return {
       time,
       pricedAt,
       underlyingPrice,
-      series: live.sort(compareSeries).map(({ root, expiry }) => ({ root, expiry })),
+      series: liveSeries(head).map(({ root, expiry }) => ({ root, expiry })),
     }
   }
 

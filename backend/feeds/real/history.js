@@ -10,7 +10,7 @@ import {
   underlyingOfRoot,
 } from '../../../shared/index.js'
 import { createCache } from './cache.js'
-import { intradayStart } from './mergeSnapshot.js'
+import { intradayStart } from './intraday.js'
 import {
   closeBefore,
   contractStem,
@@ -70,24 +70,21 @@ export function createHistoryReader(market, { headOf, optionSymbols }) {
     return symbols.includes(usual) ? usual : symbols.find((symbol) => standardRoot(symbol) === usual)
   }
 
+  // With `since`, the caller is looking for a crossing, and gets each minute's extremes as well as its last.
   async function contractHistory(contractSymbol, since = 0) {
     const contract = parseContractSymbol(contractSymbol)
     const symbol = contract && (await ownerOf(contract))
     if (!symbol) return []
     const name = entryName(formatContractSymbol(contract))
     const start = intradayStart((await headOf(symbol)).newest)
-    const [days, minutes] = await Promise.all([
-      since < start
-        ? market.pluck(symbol, under(prefixes.day(contract), { from: since > 0 ? oiDateOf(since) : '' }), [
-            'entries',
-            name,
-          ])
-        : [],
-      market.pluck(symbol, under(prefixes.minute(contract), { from: minuteOf(Math.max(since, start)) }), [
-        name,
-      ]),
-    ])
-    return [...days.map(fromEntry).filter(({ time }) => time < start), ...minutes.map(fromEntry)]
+    const dayRange = under(prefixes.day(contract), { from: since > 0 ? oiDateOf(since) : '' })
+    const minuteRange = under(prefixes.minute(contract), { from: minuteOf(Math.max(since, start)) })
+    const days = since < start ? await market.pluck(symbol, dayRange, ['entries', name]) : []
+    const minutes = await market.pluck(symbol, minuteRange, [name])
+    return [
+      ...days.map(fromEntry).filter(({ time }) => time < start),
+      ...minutes.flatMap((entries) => (since > 0 ? entries : entries.slice(-1))).map(fromEntry),
+    ]
       .filter(({ time }) => time >= since)
       .map(({ time, bid, ask, last, volume }) => ({ time: toIso(time), bid, ask, last, volume }))
   }

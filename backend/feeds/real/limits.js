@@ -5,7 +5,7 @@ export const MAX_BYTES = MAX_MEGABYTES * 2 ** 20
 /** Contracts, candles or symbols in one file or push. */
 export const MAX_RECORDS = 200_000
 /** A series is one MongoDB document, which holds 16 MB. */
-export const MAX_SERIES_CONTRACTS = 100_000
+export const MAX_SERIES_CONTRACTS = 40_000
 /** A mistyped year would otherwise outrank every true snapshot from then on. */
 export const MAX_DAYS_AHEAD = 7
 // These keep every sum of money and contracts exact, and every strike within a contract symbol's digits.

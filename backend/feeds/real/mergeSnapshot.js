@@ -3,32 +3,17 @@
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 import {
-  atTheMoney,
-  currentIv,
   isExpired,
   maxPain,
   newYorkDate,
-  newYorkInstant,
   painReference,
-  pairByStrike,
-  previousTradingDay,
-  pricingInputs,
   seriesKey,
   seriesTotals,
 } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
+import { intradayStart, moneyPoint, recordIntraday } from './intraday.js'
 import { MAX_SERIES_CONTRACTS } from './limits.js'
-import { withClose } from './mergeQuote.js'
-import { entryName, fromEntry, minuteOf, prefixes, pricedDateOf, toChain, toEntry, under } from './records.js'
-
-const INTRADAY_DAYS = 5
-
-/** The first instant whose minutes are still kept. */
-export function intradayStart({ oiDate }) {
-  let date = oiDate
-  for (let day = 1; day < INTRADAY_DAYS; day++) date = previousTradingDay(date)
-  return newYorkInstant(date, 0)
-}
+import { entryName, fromEntry, prefixes, pricedDateOf, toChain, toEntry } from './records.js'
 
 function mergeEntries(stored, { root, expiry, time, contracts }) {
   const ms = Date.parse(time)
@@ -83,11 +68,6 @@ function dailyStat(chain) {
   }
 }
 
-function moneyPoint(chain) {
-  const rows = pairByStrike(chain.contracts)
-  return atTheMoney(rows, pricingInputs(chain, rows))
-}
-
 async function mergeDays(draft, head, { symbol, oiDate, chains }) {
   const statsKey = prefixes.stats + oiDate
   const keys = chains.map((chain) => prefixes.day(chain) + oiDate)
@@ -119,40 +99,6 @@ async function mergeDays(draft, head, { symbol, oiDate, chains }) {
   return { ...head, series, pastRevision }
 }
 
-async function recordMinute(draft, { time, chains }) {
-  const keys = chains.map((chain) => prefixes.minute(chain) + minuteOf(Date.parse(time)))
-  const stored = await draft.get(keys)
-  keys.forEach((key, index) => draft.set(key, mergeEntries(stored[index], chains[index])))
-}
-
-async function recordIv(draft, head, snapshot, keepsMinutes) {
-  const { time, oiDate, pricedAt, chains } = snapshot
-  const isNewest = time === head.newest.time
-  const isCurrent = (series) => series.oiDate === oiDate && !isExpired(series, Date.parse(pricedAt))
-  // The other series have moved on since an older snapshot, so it speaks only for its own.
-  const term = isNewest
-    ? Object.values(head.series)
-        .filter(isCurrent)
-        .map((series) => series.atTheMoney)
-    : chains.map(moneyPoint)
-  const iv = { call: currentIv(term, 'call'), put: currentIv(term, 'put'), both: currentIv(term, 'both') }
-  if (iv.both === null) return head
-
-  const replaces = (stored) => isNewest || !stored || stored.time < time
-  const key = prefixes.iv + minuteOf(Date.parse(time))
-  if (keepsMinutes && replaces((await draft.get([key]))[0])) draft.set(key, { time, ...iv })
-  const date = pricedDateOf(snapshot)
-  return replaces(head.ivCloses[date])
-    ? { ...head, ivCloses: withClose(head.ivCloses, date, time, iv) }
-    : head
-}
-
-function dropOldMinutes(draft, head) {
-  const old = { to: minuteOf(intradayStart(head.newest)) }
-  draft.remove(under(prefixes.iv, old))
-  for (const series of Object.values(head.series)) draft.remove(under(prefixes.minute(series), old))
-}
-
 // A series leaves the head once it has expired and has no minutes left to drop. Its days stay for good.
 function withoutFinishedSeries(head) {
   const firstDay = newYorkDate(intradayStart(head.newest))
@@ -178,10 +124,6 @@ function withNewest(head, { time, pricedAt, oiDate, underlyingPrice }) {
 
 /** Writes a snapshot's chains and history into its symbol's draft, and gives the new head. */
 export async function mergeSnapshot(draft, previous, snapshot) {
-  let head = await mergeDays(draft, withNewest(previous, snapshot), snapshot)
-  const keepsMinutes = Date.parse(snapshot.time) >= intradayStart(head.newest)
-  if (keepsMinutes) await recordMinute(draft, snapshot)
-  head = await recordIv(draft, head, snapshot, keepsMinutes)
-  if (previous.newest && previous.newest.oiDate < head.newest.oiDate) dropOldMinutes(draft, head)
-  return withoutFinishedSeries(head)
+  const head = await mergeDays(draft, withNewest(previous, snapshot), snapshot)
+  return withoutFinishedSeries(await recordIntraday(draft, previous, head, snapshot))
 }

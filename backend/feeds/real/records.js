@@ -2,13 +2,20 @@
 //
 //   head                            the newest times and quote, recent closes, and an entry for each series
 //   day/<series>/<oiDate>           the series as it last stood that day; the newest is the live chain
-//   minute/<series>/<minute>        the contracts observed in that minute
+//   minute/<series>/<minute>        each contract's last observation in that minute, after its extremes
 //   iv/<minute>                     current IV
 //   stats/<oiDate>                  each series' max pain and total open interest
 //   candles/<interval>/<period>     a day of intraday candles, or a year of longer ones
 //
 // The CATALOG scope has a record for each known symbol.
-import { newYorkDate, previousTradingDay, seriesKey, settlementOf } from '../../../shared/index.js'
+import {
+  compareSeries,
+  isExpired,
+  newYorkDate,
+  previousTradingDay,
+  seriesKey,
+  settlementOf,
+} from '../../../shared/index.js'
 import { compareContracts, toIso } from './snapshot.js'
 
 export const CATALOG = '*'
@@ -61,6 +68,11 @@ export const fromEntry = ([time, bid, ask, last, volume, openInterest, iv]) => (
 })
 
 export const pricedDateOf = ({ pricedAt }) => newYorkDate(Date.parse(pricedAt))
+
+export const liveSeries = ({ newest, series }) =>
+  Object.values(series)
+    .filter((item) => !isExpired(item, Date.parse(newest.pricedAt)))
+    .sort(compareSeries)
 
 /** From the head's `closes` or `ivCloses`, the one of the trading day before `date`. */
 export const closeBefore = (closes, date) => closes[previousTradingDay(date)]?.value ?? null
