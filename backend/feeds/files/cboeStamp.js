@@ -7,7 +7,7 @@ const LANGUAGES =
   `en-GB de de-AT fr es pt it nl ca sv da nb fi pl cs sk sl hr hu ro bg el ru uk et lv lt tr he
   ja zh-CN zh-TW ko vi id ms hi`.split(/\s+/)
 const CLOCK = /(\d\d?) ?[:.h] ?(\d\d)/
-const ZONE = /(?:gmt|utc)(?:([+-])(\d\d?)(?::(\d\d))?)?|\b(?:e[sd]?t|h[na]e)\b/
+const ZONE = /(?:gmt|utc)(?: ?([+-])(\d\d?)(?::(\d\d))?)?|\b(?:e[sd]?t|h[na]e)\b/
 // Hours from UTC. HNE and HAE are Canadian French; a plain ET follows New York's clock.
 const ZONE_HOURS = { est: -5, hne: -5, edt: -4, hae: -4 }
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ')

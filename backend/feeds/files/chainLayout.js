@@ -62,7 +62,10 @@ export function chainLayout(table) {
     refuse('each contract needs one volume column and one open interest column')
   }
   if (volumes.length === 1) {
-    const columns = Object.entries(fields).map(([field, [first]]) => [field, first])
+    const columns = Object.entries(fields).map(([field, all]) => [
+      field,
+      all.find(({ side }) => !side) ?? all[0],
+    ])
     return [{ ...Object.fromEntries(columns), typeByPlace: volumes[0].side }]
   }
   checkSidesApart(fields)

@@ -15,12 +15,13 @@ function remembered(compute) {
   return (key) => results.get(key) ?? results.set(key, compute(key)).get(key)
 }
 
-/** Every contract, with its `symbol` and the `cells` and `columns` that it came from. */
-export function readContracts(table, { numbers, moments, fromName, fallbackSymbol }) {
+/** `{ contracts, footers }`. A contract also has its `symbol`, and what its row says of the time and the underlying. */
+export function readContracts(table, { numbers, moments, fromName, fallbackSymbol, asOf }) {
   const layout = chainLayout(table)
   const symbolOfRoot = remembered(underlyingOfRoot)
   const isTicker = remembered((text) => isSymbol(normalizeSymbol(text)))
   const rootOn = remembered((written) => remembered((expiry) => rootFor(written, expiry, fromName.isWeekly)))
+  const readObserved = asOf ? moments.optional : moments.required
   const contracts = []
 
   const tickerIn = (cells, column) =>
@@ -64,6 +65,7 @@ export function readContracts(table, { numbers, moments, fromName, fallbackSymbo
     if (!(strike >= 0.001 && strike <= MAX_STRIKE)) refuse(`the strike ${strike} is out of range`)
     if (!expiry.startsWith('20')) refuse(`the expiry ${expiry} is out of range`)
     if (!ROOT.test(root)) refuse(`${quoted(root)} is not an option root`)
+    const { observed } = columns
     return {
       symbol: symbolOfRoot(written ?? root),
       root,
@@ -77,15 +79,17 @@ export function readContracts(table, { numbers, moments, fromName, fallbackSymbo
       openInterest: numbers.count(cells, columns.openInterest),
       iv: numbers.number(cells, columns.iv),
       exchange,
-      cells,
-      columns,
+      observed: observed ? readObserved(cellText(cells, observed), observed.title) : null,
+      lastTrade: cellText(cells, columns.lastTrade),
+      spot: numbers.price(cells, columns.spot),
+      spotClose: numbers.price(cells, columns.spotClose),
     }
   }
 
   const isBlank = (cells, columns) =>
     OWN_FIELDS.every((field) => isEmptyCell(cellText(cells, columns[field])))
 
-  eachRow(table, (cells) => {
+  const footers = eachRow(table, (cells) => {
     for (const columns of layout) {
       // One side of a pair may not be listed.
       if (layout.length > 1 && isBlank(cells, columns)) continue
@@ -93,7 +97,7 @@ export function readContracts(table, { numbers, moments, fromName, fallbackSymbo
     }
     checkCount(contracts.length, 'contracts')
   })
-  return withoutSingleExchanges(contracts)
+  return { contracts: withoutSingleExchanges(contracts), footers }
 }
 
 export const contractKey = ({ root, expiry, type, strike }) => `${root} ${expiry} ${type} ${strike}`

@@ -7,7 +7,8 @@ import { refuse } from './faults.js'
 import { instantOf, isWholeDay, momentReaders } from './moments.js'
 import { statedMoment, statedUnderlying } from './notes.js'
 import { numberReaders } from './numbers.js'
-import { cellText } from './table.js'
+
+const SOME_UNDATED = 'some rows have a date and others have none'
 
 const later = (a, b) => (!a || (b && instantOf(b) > instantOf(a)) ? b : a)
 
@@ -15,7 +16,7 @@ const later = (a, b) => (!a || (b && instantOf(b) > instantOf(a)) ? b : a)
 function splitByTime(contracts, momentOf) {
   const stamped = [...groupBy(contracts, momentOf)].map(([moment, rows]) => ({ moment, rows }))
   if (stamped.length === 1) return stamped
-  if (stamped.some(({ moment }) => !moment)) refuse('some rows have a date and others have none')
+  if (stamped.some(({ moment }) => !moment)) refuse(SOME_UNDATED)
   const groups = []
   let seen
   for (const { moment, rows } of stamped.sort((a, b) => instantOf(a.moment) - instantOf(b.moment))) {
@@ -40,25 +41,21 @@ function areLastTrades(groups, contracts) {
 }
 
 function latestTrade(contracts, moments) {
-  const texts = [...new Set(contracts.map(({ cells, columns }) => cellText(cells, columns.lastTrade)))]
+  const texts = [...new Set(contracts.map(({ lastTrade }) => lastTrade))]
   // Barchart gives today's trades as a clock alone, so the latest date there is not the file's.
   if (texts.some((text) => /^\d\d?:\d\d/.test(text))) return null
   return texts.map(moments.optional).reduce(later, null)
 }
 
 function onDate(groups, asOf) {
+  if (!asOf) return groups
   const oiDate = oiDateOf(instantOf(asOf))
   const sameDay = groups.filter(({ moment }) => oiDateOf(instantOf(moment)) === oiDate)
   return sameDay.filter(({ moment }) => isWholeDay(moment) || moment.time <= instantOf(asOf))
 }
 
-function pricesIn(rows, moment, numbers) {
-  const newest = (field) => {
-    const row = rows.findLast(
-      ({ cells, columns }) => columns[field] && numbers.price(cells, columns[field]) > 0,
-    )
-    return row && numbers.price(row.cells, row.columns[field])
-  }
+function pricesIn(rows, moment) {
+  const newest = (field) => rows.findLast((row) => row[field] > 0)?.[field]
   const spot = newest('spot')
   // An end-of-day table's price is that day's close, not an after-hours trade.
   return isWholeDay(moment)
@@ -78,52 +75,50 @@ export function readChainTable(table, fromName, { symbol, asOf, rate }) {
     [fields.expiry, fields.observed, fields.lastTrade].flat(),
     numbers.mark,
   )
-  const title = statedUnderlying(table, numbers.mark)
+  const title = statedUnderlying(table.titles, numbers.mark)
   const fallbackSymbol =
     title.symbol ?? fromName.symbol ?? symbol ?? (fromName.isShouted ? fromName.firstWord : null)
-  const contracts = readContracts(table, { numbers, moments, fromName, fallbackSymbol })
+  const { contracts, footers } = readContracts(table, { numbers, moments, fromName, fallbackSymbol, asOf })
   if (contracts.length === 0) refuse('the chain has no contracts')
   if (contracts.every(({ volume, openInterest }) => volume === null && openInterest === null)) {
     refuse('its volume and open interest columns are empty')
   }
 
-  const stamp = asOf ? null : statedMoment(table)
-  const dateIn = ({ cells, columns: { observed } }) =>
-    observed ? moments.required(cellText(cells, observed), observed.title) : null
+  const stamp = asOf ? null : statedMoment(table.titles, footers)
   // A script that loops over expiries may head them "Date".
   const datesAreExpiries =
-    !fields.expiry && contracts.every((contract) => dateIn(contract)?.date === contract.expiry)
-  const observedAt = datesAreExpiries ? () => null : dateIn
+    !fields.expiry && contracts.every(({ observed, expiry }) => observed?.date === expiry)
+  const observedAt = ({ observed }) => (datesAreExpiries ? null : observed)
   const named = fromName.date && { date: fromName.date, time: null }
   let lastTraded
 
-  function timedGroups(own) {
-    const groups = splitByTime(own, observedAt)
-    if (groups.length > 1 && !areLastTrades(groups, own)) return asOf ? onDate(groups, asOf) : groups
-    const inColumn = groups.at(-1).moment
+  function dated({ moment: inColumn, rows }) {
     const stated = stamp?.zoned ? stamp : (inColumn ?? stamp)
     const moment = asOf ?? stated ?? (lastTraded ??= latestTrade(contracts, moments) ?? named)
     if (!moment) refuse('it does not say when it was downloaded; pass --as-of with the date')
-    return [{ moment, rows: own, priceMoment: stated ?? moment }]
+    return { moment, rows, priceMoment: stated ?? moment }
   }
 
-  const bySymbol = [...groupBy(contracts, (contract) => contract.symbol)]
-  const snapshots = bySymbol.flatMap(([ownSymbol, own]) =>
-    timedGroups(own).map(({ moment, rows, priceMoment = moment }) =>
-      buildSnapshot({
-        symbol: ownSymbol,
-        time: instantOf(moment),
-        rate,
-        contracts: rows,
-        // A title speaks of one underlying: the one that most of the file is about.
-        underlying: {
-          ...pricesIn(rows, priceMoment, numbers),
-          ...(rows.length * 2 > contracts.length ? title : {}),
-        },
-      }),
-    ),
-  )
-  if (snapshots.length === 0)
+  const bySymbol = [...groupBy(contracts, (contract) => contract.symbol).values()].map((own) => {
+    const groups = splitByTime(own, observedAt)
+    return areLastTrades(groups, own) ? [{ moment: groups.at(-1).moment, rows: own }] : groups
+  })
+  const dates = new Set(bySymbol.flat().map(({ moment }) => moment?.date))
+  // In a history, --as-of picks a date: it cannot be the time of them all.
+  const isHistory = dates.size > 1 || bySymbol.some((groups) => groups.length > 1)
+  if (isHistory && dates.has(undefined)) refuse(SOME_UNDATED)
+  const groups = isHistory ? onDate(bySymbol.flat(), asOf) : bySymbol.flat().map(dated)
+  if (groups.length === 0)
     refuse(`it holds several dates, and none is ${asOf.date}, the one that --as-of names`)
-  return snapshots
+
+  return groups.map(({ moment, rows, priceMoment = moment }) =>
+    buildSnapshot({
+      symbol: rows[0].symbol,
+      time: instantOf(moment),
+      rate,
+      contracts: rows,
+      // A title speaks of one underlying: the one that most of the file is about.
+      underlying: { ...pricesIn(rows, priceMoment), ...(rows.length * 2 > contracts.length ? title : {}) },
+    }),
+  )
 }

@@ -15,8 +15,10 @@ export function readDirectoryTable(table) {
   } = table.fields
   const numbers = numberReaders(table, ['marketValue'])
   const listings = []
+  let rowCount = 0
 
   eachRow(table, (cells) => {
+    rowCount++
     const text = (columns) => {
       const value = cellText(cells, columns?.[0]).slice(0, MAX_TEXT)
       return isEmptyCell(value) ? null : value
@@ -27,7 +29,6 @@ export function readDirectoryTable(table) {
     const value = numbers.number(cells, marketValue?.[0])
     listings.push({ symbol, name: text(name), sector: text(sector), marketValue: value > 0 ? value : null })
   })
-  if (listings.length * 2 <= table.rows.length)
-    throw new UnrelatedFile('its symbol column holds no stock symbols')
+  if (listings.length * 2 <= rowCount) throw new UnrelatedFile('its symbol column holds no stock symbols')
   return listings
 }

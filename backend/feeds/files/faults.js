@@ -19,7 +19,10 @@ export function locate(place, read) {
   try {
     return read()
   } catch (error) {
-    if (error instanceof Refusal) error.message = `${place()}: ${error.message}`
+    // A look ahead through the rows has already named its own.
+    const where = place()
+    const isLocated = where.startsWith('row ') && error.message.startsWith('row ')
+    if (error instanceof Refusal && !isLocated) error.message = `${where}: ${error.message}`
     throw error
   }
 }

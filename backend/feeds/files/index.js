@@ -11,11 +11,12 @@ import { readDirectoryTable } from './directoryTable.js'
 import { locate, quoted, refuse } from './faults.js'
 import { readFileName } from './fileName.js'
 import { parseMoment } from './moments.js'
-import { readTable } from './table.js'
+import { findTable } from './table.js'
 
 const TOO_LARGE = `it is larger than ${MAX_MEGABYTES} MB, which is the limit`
 
-function parseAsOf(text) {
+/** Refuses an `--as-of` that is no date. */
+export function parseAsOf(text) {
   const moment = parseMoment(text.trim()) ?? refuse(`--as-of ${quoted(text)} is not a date or an ISO time`)
   return { ...moment, isMidnight: false }
 }
@@ -28,7 +29,7 @@ function readContent(text, name, options) {
   if (/^(\{|\[\s*[[{"\d\]])/.test(start)) return { snapshots: [readCboeJson(text, fromName, options)] }
   if (/\.json(\.gz)?$/i.test(name)) refuse(`it is not JSON but ${quoted(start)}, so the download failed`)
 
-  const table = readTable(text)
+  const table = findTable(text)
   if (table.kind === 'chain') return { snapshots: readChainTable(table, fromName, options) }
   if (table.kind === 'candles') return { candleSets: readCandleTable(table, fromName, options) }
   return { listings: readDirectoryTable(table) }

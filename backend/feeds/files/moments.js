@@ -11,7 +11,7 @@ import {
 } from '../../../shared/index.js'
 import { quoted, refuse } from './faults.js'
 import { isEmptyCell } from './numbers.js'
-import { cellText } from './table.js'
+import { cellText, eachRow } from './table.js'
 
 const require = createRequire(import.meta.url)
 
@@ -96,10 +96,14 @@ export const instantOf = (moment) =>
   isWholeDay(moment) ? newYorkInstant(moment.date, 24 * 60) - 1000 : moment.time
 
 // 03/04/25 is March in a US file, unless the file's other dates, or the exchange's calendar, show otherwise.
-function isDayFirst(texts, looksForeign) {
-  const dates = [
-    ...new Set(texts.filter((text) => YEAR_LAST.test(text)).map((text) => text.split(/[\s,]/)[0])),
-  ]
+function isDayFirst(table, columns, looksForeign) {
+  const found = new Set()
+  eachRow(table, (cells) => {
+    for (const text of columns.map((column) => cellText(cells, column))) {
+      if (YEAR_LAST.test(text)) found.add(text.split(/[\s,]/)[0])
+    }
+  })
+  const dates = [...found]
   const reading = (dayFirst) => dates.map((text) => parseMoment(text, dayFirst)?.date)
   const [asUs, asForeign] = [reading(false), reading(true)]
   const differing = dates.find((_, index) => asUs[index] !== asForeign[index])
@@ -116,14 +120,12 @@ function isDayFirst(texts, looksForeign) {
 
 /** Readers of a table's dates. `optional` gives null where `required` refuses; both give null for an empty cell. */
 export function momentReaders(table, columns, decimalMark) {
-  const texts = () =>
-    columns.flatMap((column) => (column ? table.rows.map(({ cells }) => cellText(cells, column)) : []))
   const seen = new Map()
   let dayFirst
 
   function optional(text) {
     if (!seen.has(text)) {
-      if (YEAR_LAST.test(text)) dayFirst ??= isDayFirst(texts(), decimalMark === ',')
+      if (YEAR_LAST.test(text)) dayFirst ??= isDayFirst(table, columns, decimalMark === ',')
       seen.set(text, isEmptyCell(text) ? null : parseMoment(text, dayFirst))
     }
     return seen.get(text)

@@ -23,7 +23,7 @@ function readStamp(cells) {
 }
 
 /** The moment in a "Date:" or "as of" line, or null. One with a clock beats a bare date. */
-export function statedMoment({ titles, footers }) {
+export function statedMoment(titles, footers) {
   let bareDate = null
   for (const cells of [...titles.toReversed(), ...footers]) {
     const moment = readStamp(cells)
@@ -34,7 +34,7 @@ export function statedMoment({ titles, footers }) {
 }
 
 /** Cboe's two title layouts: `Tesla Inc,Last: 213.88,Change: 4.67` and `SPY (SPDR S&P 500),310.68,1.98`. */
-export function statedUnderlying({ titles }, decimalMark) {
+export function statedUnderlying(titles, decimalMark) {
   const rows = titles.map(shorten)
   const number = (text = '') =>
     [decimalMark, '.'].map((mark) => parseNumber(text, mark)).find(Number.isFinite)

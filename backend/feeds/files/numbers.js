@@ -1,6 +1,6 @@
 import { MAX_COUNT, MAX_PRICE } from '../real/limits.js'
 import { quoted, refuse } from './faults.js'
-import { cellText } from './table.js'
+import { cellText, eachRow } from './table.js'
 
 const EMPTY = /^(|-+|[–—]|#?n\/?a|nan|nat|null|none|unch|<empty>|<na>)$/i
 const PLAIN = { '.': /^\d+(?:\.\d+)?$/, ',': /^\d+$/ }
@@ -11,6 +11,7 @@ const WELL_FORMED = {
 }
 const EXPONENTS = { '': 0, '%': -2, k: 3, m: 6, b: 9, t: 12 }
 const MAX_LENGTH = 40
+const ROWS_SAMPLED = 300
 
 export const isEmptyCell = (text) => EMPTY.test(text)
 
@@ -36,7 +37,7 @@ const readingsOf = (text, isValid) => MARKS.filter((mark) => isValid(parseNumber
 
 // 1,234 reads both ways. A column's decimal mark is that of its first cell that reads only one way.
 function markShownBy(rows, column, isValid) {
-  for (const { cells } of rows) {
+  for (const cells of rows) {
     const text = cellText(cells, column)
     const marks = /[.,]/.test(text) ? readingsOf(text, isValid) : []
     if (marks.length === 1) return marks[0]
@@ -45,7 +46,10 @@ function markShownBy(rows, column, isValid) {
 }
 
 /** Readers of a table's numbers. Each gives null for an empty cell, and refuses anything else that is no number. */
-export function numberReaders({ rows, fields, delimiter }, priceFields, countFields = []) {
+export function numberReaders(table, priceFields, countFields = []) {
+  const { fields, delimiter } = table
+  const rows = []
+  eachRow(table, (cells) => rows.push(cells), ROWS_SAMPLED)
   const marksIn = (names, isValid) =>
     names.flatMap((name) => fields[name] ?? []).map((column) => [column, markShownBy(rows, column, isValid)])
   const shownBy = (pairs) => new Set(pairs.map(([, mark]) => mark).filter(Boolean))
@@ -81,7 +85,11 @@ export function numberReaders({ rows, fields, delimiter }, priceFields, countFie
     // "1.2K" is refused: open interest that has been rounded can move max pain.
     count: reader(
       'an exact count of contracts',
-      (value, text) => Number.isInteger(value) && value >= 0 && value <= MAX_COUNT && !/[%kmbt]$/i.test(text),
+      (value, text) =>
+        Number.isInteger(value) &&
+        value >= 0 &&
+        value <= MAX_COUNT &&
+        !(text.at(-1).toLowerCase() in EXPONENTS),
     ),
   }
 }

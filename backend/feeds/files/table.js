@@ -17,6 +17,7 @@ const SENTENCE = /^\D\S* \S+ \S/
 const TOTALS = /^\s*(grand |sub)?totals?\s*:?\s*$/i
 
 const isFilled = (cell) => cell !== '' && cell.trim() !== ''
+const isSentence = ([first, second = '']) => SENTENCE.test(first) && /^( |$)/.test(second)
 const splitLine = (line, delimiter) => Papa.parse(line, { delimiter, newline: '\n' }).data[0] ?? []
 const kindHeadedBy = (cells) =>
   cells.length > 1 && cells.length <= MAX_COLUMNS && tableKind(matchHeaders(cells))
@@ -51,7 +52,7 @@ function rowTester({ kind, fields, header }) {
 
   function isData(cells) {
     // A sentence that holds the separator splits into a few cells.
-    if (cells.length <= 3 && cells.length < header.length && SENTENCE.test(cells[0])) return false
+    if (cells.length <= 3 && cells.length < header.length && isSentence(cells)) return false
     if (TOTALS.test(cells[0]) || (cells[0] === header[0] && isHeader(cells))) return false
     let filled = 0
     let hasData = false
@@ -71,65 +72,65 @@ function rowTester({ kind, fields, header }) {
     if (header.length > 3 && SEPARATORS.some(isUnsplit))
       refuse('its cells are not separated as those of the header are')
   }
-  return {
-    isData,
-    checkNote,
-    unused: [...header.keys()].filter((index) => index > 0 && !used.includes(index)),
+  return { isData, checkNote }
+}
+
+// Too little of a row to read looks like a footer, but it has no words, or starts as the row above does.
+const isRowStub = ([first], above = ['']) =>
+  /^\S*\d\S*$/.test(first.slice(0, 99)) || above[0].startsWith(first.slice(0, 3))
+
+function checkWidth(cells, { kind, fields, header }) {
+  // Some programs leave a row's last cells out when they are empty, which is safe beyond these columns.
+  const isShort =
+    kind !== 'directory' &&
+    indexesOf([fields.volume, fields.openInterest]).some((index) => index >= cells.length)
+  if (isShort || cells.slice(header.length).some(isFilled)) {
+    refuse(`it has ${cells.length} cells, and the header has ${header.length}`)
   }
 }
 
-/** `{ kind, fields, delimiter, header, rows: [{ number, cells }], titles, footers }` */
-export function readTable(rawText) {
+/** `{ kind, fields, delimiter, header, titles, body }`. The rows stay text until `eachRow` reads them. */
+export function findTable(rawText) {
   const text = rawText.replace(/\r\n?/g, '\n')
-  const { bodyStart, ...found } = findHeader(text)
-  const { kind, delimiter, header, titles } = found
-  const fields = matchHeaders(header)
-  const table = { ...found, fields, rows: [], footers: [] }
-  const { isData, checkNote, unused } = rowTester(table)
-  const body = text.slice(bodyStart)
+  const { bodyStart, ...table } = findHeader(text)
+  return { ...table, fields: matchHeaders(table.header), body: text.slice(bodyStart) }
+}
+
+/**
+ * Calls `read` with the cells of each row of figures, or of those among the first `preview` lines, and gives
+ * the last few footers. A refusal names the row. No row is kept, so a wide file costs no memory.
+ */
+export function eachRow(table, read, preview = 0) {
+  const { kind, delimiter, header, titles, body } = table
+  const { isData, checkNote } = rowTester(table)
   const width = header.findLastIndex(isFilled) + 1
-  // Some programs leave a row's last cells out when they are empty, which is safe beyond these.
-  const leastWidth =
-    kind === 'directory' ? 0 : Math.max(0, ...indexesOf([fields.volume, fields.openInterest])) + 1
+  const footers = []
+  let above
   let number = titles.length + 1
+  let count = 0
 
   function step({ data: cells, errors, meta }) {
     number++
     if (errors.length > 0) refuse('a quotation mark is out of place, so the download may be unfinished')
-    if (!isData(cells)) {
-      if (!cells.some(isFilled)) return
-      checkNote(cells)
-      table.footers = [...table.footers.slice(1 - FOOTERS_KEPT), cells]
-      return
-    }
-    if (cells.length < width && meta.cursor === body.length && !body.endsWith('\n')) {
+    const isUnfinished = cells.length < width && meta.cursor >= body.length && !body.endsWith('\n')
+    if (isUnfinished && (isData(cells) || (isFilled(cells[0]) && isRowStub(cells, above)))) {
       refuse('the file stops in the middle of this row, so the download may be unfinished')
     }
-    if (
-      cells.length < leastWidth ||
-      (cells.length > header.length && cells.slice(header.length).some(isFilled))
-    ) {
-      refuse(`it has ${cells.length} cells, and the header has ${header.length}`)
+    if (isData(cells)) {
+      if (cells.length !== header.length) checkWidth(cells, table)
+      checkCount(++count, ROW_NAMES[kind])
+      read((above = cells))
+    } else if (cells.some(isFilled)) {
+      checkNote(cells)
+      if (footers.push(cells) > FOOTERS_KEPT) footers.shift()
     }
-    // Wide files hold mostly Greeks and sizes, which need not stay in memory.
-    for (const index of unused) if (index < cells.length) cells[index] = ''
-    checkCount(table.rows.push({ number, cells }), ROW_NAMES[kind])
   }
 
   locate(
     () => `row ${number}`,
-    () => Papa.parse(body, { delimiter, newline: '\n', step }),
+    () => Papa.parse(body, { delimiter, newline: '\n', step, preview, fastMode: false }),
   )
-  return table
-}
-
-/** Calls `read` with each row's cells; a refusal names the row. */
-export function eachRow({ rows }, read) {
-  let current
-  locate(
-    () => `row ${current.number}`,
-    () => rows.forEach((row) => read((current = row).cells)),
-  )
+  return footers
 }
 
 export const cellText = (cells, column) => (column ? (cells[column.index]?.trim() ?? '') : '')

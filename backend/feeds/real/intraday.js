@@ -16,6 +16,7 @@ import {
   minuteOf,
   prefixes,
   pricedDateOf,
+  timeOf,
   toEntry,
   under,
 } from './records.js'
@@ -37,18 +38,13 @@ export function moneyPoint(chain) {
 // A minute keeps its highest and lowest price beside its last, so that an alert sees a spike between two polls.
 function withObservation(entries, entry) {
   if (!entries) return [entry]
-  const observations = [entry, ...entries]
-    .map((item) => ({ item, time: fromEntry(item).time, price: alertPrice(fromEntry(item)) }))
-    .filter(({ time }, index, all) => index === 0 || time !== all[0].time)
-    .sort((a, b) => a.time - b.time)
-  const prices = observations.map(({ price }) => price)
+  const all = entries.filter((other) => timeOf(other) !== timeOf(entry))
+  all.splice(all.findLastIndex((other) => timeOf(other) < timeOf(entry)) + 1, 0, entry)
+  const prices = all.map((item) => alertPrice(fromEntry(item)))
   const known = prices.filter((price) => price !== null)
-  const kept = [
-    prices.lastIndexOf(Math.min(...known)),
-    prices.lastIndexOf(Math.max(...known)),
-    prices.length - 1,
-  ]
-  return observations.filter((_, index) => kept.includes(index)).map(({ item }) => item)
+  const lowest = prices.lastIndexOf(Math.min(...known))
+  const highest = prices.lastIndexOf(Math.max(...known))
+  return all.filter((_, index) => index === lowest || index === highest || index === all.length - 1)
 }
 
 async function recordMinute(draft, { time, chains }) {

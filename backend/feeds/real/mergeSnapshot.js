@@ -13,7 +13,7 @@ import {
 import { Refusal } from '../../errors.js'
 import { intradayStart, moneyPoint, recordIntraday } from './intraday.js'
 import { MAX_SERIES_CONTRACTS } from './limits.js'
-import { entryName, fromEntry, prefixes, pricedDateOf, toChain, toEntry } from './records.js'
+import { entryName, fromEntry, prefixes, pricedDateOf, timeOf, toChain, toEntry } from './records.js'
 
 function mergeEntries(stored, { root, expiry, time, contracts }) {
   const ms = Date.parse(time)
@@ -21,7 +21,7 @@ function mergeEntries(stored, { root, expiry, time, contracts }) {
   for (const contract of contracts) {
     const name = entryName(contract.contractSymbol)
     // At equal times the later arrival wins, so that a finished download replaces its own first half.
-    if (!entries[name] || fromEntry(entries[name]).time <= ms) entries[name] = toEntry(contract, ms)
+    if (!entries[name] || timeOf(entries[name]) <= ms) entries[name] = toEntry(contract, ms)
   }
   if (Object.keys(entries).length > MAX_SERIES_CONTRACTS) {
     throw new Refusal(

@@ -57,14 +57,16 @@ export const toEntry = ({ bid, ask, last, volume, openInterest, iv }, time) => [
   openInterest,
   iv,
 ]
-export const fromEntry = ([time, bid, ask, last, volume, openInterest, iv]) => ({
-  time,
-  bid,
-  ask,
-  last,
-  volume,
-  openInterest,
-  iv,
+export const timeOf = (entry) => entry[0]
+// By index, since destructuring an array is slow on this path, which every contract of every push takes.
+export const fromEntry = (entry) => ({
+  time: entry[0],
+  bid: entry[1],
+  ask: entry[2],
+  last: entry[3],
+  volume: entry[4],
+  openInterest: entry[5],
+  iv: entry[6],
 })
 
 export const pricedDateOf = ({ pricedAt }) => newYorkDate(Date.parse(pricedAt))

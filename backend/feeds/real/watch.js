@@ -4,7 +4,7 @@ import { basename, resolve } from 'node:path'
 import { watch } from 'chokidar'
 import { Refusal } from '../../errors.js'
 import { UnrelatedFile } from '../files/faults.js'
-import { readMarketFile } from '../files/index.js'
+import { parseAsOf, readMarketFile } from '../files/index.js'
 
 // A browser's unfinished download (.crdownload, .part) has none of these endings until it is whole.
 const READABLE = /\.(csv|tsv|txt|dat|json)(\.gz)?$/i
@@ -29,6 +29,7 @@ function summarize({ snapshots, candleSets, listings }) {
 
 /** Gives `{ isReady, close }`. Files are read one at a time, and a bad one only costs a line in the log. */
 export async function watchFiles({ paths, fileOptions, ingest, log }) {
+  if (fileOptions.asOf) parseAsOf(fileOptions.asOf)
   const named = new Set(paths.map((path) => resolve(path)))
   for (const path of named) {
     await stat(path).catch(() => Promise.reject(new Error(`--files: cannot find ${path}`)))

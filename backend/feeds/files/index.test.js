@@ -1,0 +1,47 @@
+import { truncateSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { gzipSync } from 'node:zlib'
+import { expect, test } from 'vitest'
+import { generateCboeCsv } from '../../testing/chainFiles.js'
+import { temporaryFolder } from '../../testing/realFeed.js'
+import { MAX_BYTES } from '../real/limits.js'
+import { readMarketFile } from './index.js'
+
+function saved(name, content) {
+  const path = join(temporaryFolder(), name)
+  writeFileSync(path, content)
+  return path
+}
+const read = (path) => readMarketFile(path, { rate: 0.04 })
+
+test('gzip and a byte-order mark change nothing', async () => {
+  const text = generateCboeCsv(10)
+  const plain = await read(saved('a.csv', text))
+  expect(plain.snapshots[0].chains[0].contracts).toHaveLength(10)
+  expect(await read(saved('a.CSV.GZ', gzipSync(text)))).toEqual(plain)
+  expect(await read(saved('a.csv', `\ufeff${text}`))).toEqual(plain)
+})
+
+test('a file over 64 MB is refused, zipped or not', async () => {
+  const large = saved('large.csv', '')
+  truncateSync(large, MAX_BYTES + 1)
+  await expect(read(large)).rejects.toThrow('large.csv: it is larger than 64 MB')
+  const bomb = saved('bomb.csv.gz', gzipSync(Buffer.alloc(MAX_BYTES + 1), { level: 1 }))
+  await expect(read(bomb)).rejects.toThrow('bomb.csv.gz: unzipped, it is larger than 64 MB')
+})
+
+test('a file over 200,000 contracts is refused', async () => {
+  await expect(read(saved('many.csv', generateCboeCsv(200_002)))).rejects.toThrow(
+    'more than 200,000 contracts',
+  )
+})
+
+test('a missing file, a folder and half a gzip each say so', async () => {
+  const folder = temporaryFolder()
+  await expect(read(join(folder, 'gone.csv'))).rejects.toThrow('gone.csv: no such file or directory')
+  await expect(read(folder)).rejects.toThrow('it is not a file')
+  const half = gzipSync(generateCboeCsv(100)).subarray(0, 300)
+  await expect(read(saved('half.csv.gz', half))).rejects.toThrow(
+    'half.csv.gz: its gzip data is damaged or cut off',
+  )
+})

@@ -1,0 +1,306 @@
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { contract, JULY, JUNE, openTestFeed, snapshot } from '../../testing/realFeed.js'
+import { describeEachStore } from '../../testing/stores.js'
+import { MAX_SERIES_CONTRACTS } from './limits.js'
+
+const MONDAY = '2025-06-09T15:00:00.000Z'
+const MONDAY_LATER = '2025-06-09T17:00:00.000Z'
+const TUESDAY = '2025-06-10T15:00:00.000Z'
+
+const ladder = (...interests) =>
+  interests.map((openInterest, index) => contract({ strike: 90 + 10 * index, openInterest }))
+const interestsOf = async (feed, series = JUNE) =>
+  (await feed.chain('ACME', series)).contracts.map(({ strike, openInterest }) => [strike, openInterest])
+
+describeEachStore('snapshots', (openStore) => {
+  const openFeed = async () => openTestFeed(await openStore())
+
+  test('a push becomes a chain, a listing, a quote and a directory entry', async () => {
+    const feed = await openFeed()
+    await feed.push(
+      snapshot(
+        MONDAY,
+        [contract({ type: 'put', strike: 102.5, bid: null }), contract({ strike: 102.5, iv: 0.3 })],
+        { rate: 0.043 },
+      ),
+    )
+    const shared = {
+      underlying: 'ACME',
+      expiry: JUNE.expiry,
+      strike: 102.5,
+      ask: 2.1,
+      last: 2.05,
+      volume: 10,
+      openInterest: 50,
+    }
+    expect(await feed.chain('ACME', JUNE)).toEqual({
+      symbol: 'ACME',
+      ...JUNE,
+      settlement: 'pm',
+      underlyingPrice: 100,
+      previousClose: null,
+      rate: 0.043,
+      time: MONDAY,
+      pricedAt: MONDAY,
+      oiDate: '2025-06-09',
+      contracts: [
+        { ...shared, contractSymbol: 'ACME250620C00102500', type: 'call', bid: 2, iv: 0.3 },
+        { ...shared, contractSymbol: 'ACME250620P00102500', type: 'put', bid: null, iv: null },
+      ],
+    })
+    expect(await feed.listing('ACME')).toEqual({
+      time: MONDAY,
+      pricedAt: MONDAY,
+      underlyingPrice: 100,
+      series: [JUNE],
+    })
+    const entry = { symbol: 'ACME', name: 'ACME', type: 'stock', sector: null, marketValue: null }
+    expect(await feed.directory()).toEqual([entry])
+    expect(await feed.optionSymbols()).toEqual(['ACME'])
+    expect(await feed.quotes(['NONE', 'ACME'])).toEqual([
+      {
+        ...entry,
+        last: 100,
+        change: null,
+        changePct: null,
+        previousClose: null,
+        session: 'regular',
+        extPrice: null,
+        volume: null,
+        time: MONDAY,
+      },
+    ])
+  })
+
+  test('an unknown symbol has nothing', async () => {
+    const feed = await openFeed()
+    const answers = [
+      feed.version('X'),
+      feed.listing('X'),
+      feed.chain('X', JUNE),
+      feed.dailyStats('X'),
+      feed.candles('X', '1D'),
+      feed.contractHistory('X250620C00100000'),
+      feed.contractHistory('?'),
+      feed.ivHistory('X'),
+      feed.baselines('X', JUNE),
+    ]
+    expect(await Promise.all(answers)).toEqual([
+      null,
+      null,
+      null,
+      [],
+      [],
+      [],
+      [],
+      { points: [], previousClose: null },
+      new Map(),
+    ])
+  })
+
+  test('within a day it merges by contract; a later day replaces the series and leaves the others', async () => {
+    const feed = await openFeed()
+    await feed.push(snapshot(MONDAY, [...ladder(1, 2, 3), contract({ expiry: JULY.expiry })]))
+    await feed.push(snapshot(MONDAY_LATER, [contract({ openInterest: 9 })]))
+    expect(await interestsOf(feed)).toEqual([
+      [90, 1],
+      [100, 9],
+      [110, 3],
+    ])
+
+    await feed.push(snapshot(TUESDAY, ladder(5, 6)))
+    expect(await interestsOf(feed)).toEqual([
+      [90, 5],
+      [100, 6],
+    ])
+    expect(await feed.chain('ACME', JULY)).toMatchObject({ time: MONDAY, oiDate: '2025-06-09' })
+    expect(await feed.listing('ACME')).toMatchObject({ time: TUESDAY, series: [JUNE, JULY] })
+  })
+
+  test('an older snapshot fills history and gaps, and replaces nothing newer', async () => {
+    const feed = await openFeed()
+    await feed.push(snapshot('2025-06-10T19:00:00Z', ladder(7), { underlyingPrice: 105 }))
+    await feed.push(snapshot(TUESDAY, ladder(5, 6)))
+    await feed.push(snapshot(MONDAY, ladder(1, 2, 3)))
+    expect(await interestsOf(feed)).toEqual([
+      [90, 7],
+      [100, 6],
+    ])
+    expect(await feed.chain('ACME', JUNE)).toMatchObject({
+      underlyingPrice: 105,
+      time: '2025-06-10T19:00:00.000Z',
+    })
+    expect((await feed.quotes(['ACME']))[0].last).toBe(105)
+    expect((await feed.dailyStats('ACME')).map(({ date, totalCallOI }) => [date, totalCallOI])).toEqual([
+      ['2025-06-09', 6],
+      ['2025-06-10', 13],
+    ])
+  })
+
+  test('the same snapshot twice changes nothing, however old', async () => {
+    const feed = await openFeed()
+    const pair = [contract(), contract({ type: 'put' })]
+    const bodies = ['2025-01-06T21:00:00Z', MONDAY, '2025-06-09T15:00:30Z', TUESDAY].map((time) =>
+      snapshot(time, pair),
+    )
+    bodies.push(snapshot('2025-01-03T15:00:00Z', [contract({ expiry: '2025-01-10' })]))
+    for (const body of bodies) expect((await feed.push(body)).changed).toBe(true)
+    const version = await feed.version('ACME')
+    for (const body of bodies) expect((await feed.push(body)).changed).toBe(false)
+    expect(await feed.version('ACME')).toBe(version)
+  })
+
+  test('a chain and the directory stay the same objects until they change', async () => {
+    const feed = await openFeed()
+    await feed.push(snapshot(MONDAY, [contract(), contract({ expiry: JULY.expiry })]))
+    const look = () =>
+      Promise.all([
+        feed.chain('ACME', JUNE),
+        feed.chain('ACME', JULY),
+        feed.directory(),
+        feed.version('ACME'),
+      ])
+    const before = await look()
+    await feed.push(snapshot(MONDAY_LATER))
+    expect((await look()).map((value, index) => value === before[index])).toEqual([false, true, true, false])
+  })
+
+  test('live series follow the newest snapshot: at noon on a third Friday SPX has expired and SPXW has not', async () => {
+    const feed = await openFeed()
+    const contracts = ['SPXW250620C05000000', 'SPX250620C05000000'].map((contractSymbol) =>
+      contract({ contractSymbol, strike: 5000 }),
+    )
+    const rootsAt = async (time) => {
+      await feed.push(snapshot(time, contracts, { symbol: '^spx' }))
+      return (await feed.listing('SPX')).series.map(({ root }) => root)
+    }
+    expect(await rootsAt(MONDAY)).toEqual(['SPX', 'SPXW'])
+    expect(await rootsAt('2025-06-20T16:00:00Z')).toEqual(['SPXW'])
+  })
+
+  test("a day's stat is replaced only when its open interest is corrected", async () => {
+    const feed = await openFeed()
+    const tie = (putInterest) => [
+      contract({ strike: 90, openInterest: 10 }),
+      contract({ strike: 110, type: 'put', openInterest: putInterest }),
+    ]
+    const stat = { underlying: 'ACME', ...JUNE, date: '2025-06-09', totalCallOI: 10 }
+    await feed.push(snapshot(MONDAY, tie(10), { underlyingPrice: 95 }))
+    await feed.push(snapshot(MONDAY_LATER, tie(10), { underlyingPrice: 108 }))
+    expect(await feed.dailyStats('ACME')).toEqual([{ ...stat, maxPain: 90, totalPutOI: 10 }])
+    await feed.push(snapshot('2025-06-09T18:00:00Z', tie(11), { underlyingPrice: 95 }))
+    expect(await feed.dailyStats('ACME')).toEqual([{ ...stat, maxPain: 110, totalPutOI: 11 }])
+  })
+
+  test("the previous close is yesterday's price at the bell, unless a quote states it", async () => {
+    const feed = await openFeed()
+    const change = async () => (await feed.quotes(['ACME']))[0].change
+    await feed.push(snapshot(TUESDAY, undefined, { underlyingPrice: 102 }))
+    await feed.push(snapshot(MONDAY, undefined, { underlyingPrice: 90 }))
+    expect([await change(), (await feed.chain('ACME', JUNE)).previousClose]).toEqual([null, null])
+    await feed.push(snapshot('2025-06-09T20:00:00Z'))
+    expect([await change(), (await feed.chain('ACME', JUNE)).previousClose]).toEqual([2, 100])
+
+    const quote = {
+      last: 102,
+      change: 1.5,
+      extPrice: 103,
+      volume: 7,
+      name: 'Acme Corp',
+      sector: 'Industrials',
+    }
+    await feed.push({ symbol: 'ACME', time: '2025-06-10T22:00:00Z', quote })
+    expect(await feed.quotes(['ACME'])).toMatchObject([
+      { ...quote, previousClose: 100.5, changePct: 1.4925, session: 'post' },
+    ])
+    expect((await feed.listing('ACME')).time).toBe(TUESDAY)
+  })
+
+  test('a snapshot is stored whole or not at all', async () => {
+    const feed = await openFeed()
+    const tooMany = Array.from({ length: MAX_SERIES_CONTRACTS + 1 }, (_, index) =>
+      contract({ expiry: JULY.expiry, strike: index + 1 }),
+    )
+    await expect(feed.push(snapshot(MONDAY, [contract(), ...tooMany]))).rejects.toThrow(
+      'the limit of a series',
+    )
+    expect([await feed.version('ACME'), await feed.directory(), await feed.dailyStats('ACME')]).toEqual([
+      null,
+      [],
+      [],
+    ])
+  })
+
+  test('servers that share a store see each other, and pushes at once lose nothing', async () => {
+    const store = await openStore()
+    const feeds = await Promise.all([1, 2, 3].map(() => openTestFeed(store)))
+    expect(await feeds[0].directory()).toEqual([])
+    const strikes = Array.from({ length: 24 }, (_, index) => 80 + index)
+    await Promise.all([
+      ...strikes.map((strike) => feeds[strike % 3].push(snapshot(MONDAY, [contract({ strike })]))),
+      ...feeds.map((feed, index) => feed.push(snapshot(MONDAY, undefined, { symbol: 'BCD'[index] }))),
+    ])
+    for (const feed of feeds) {
+      expect((await interestsOf(feed)).map(([strike]) => strike)).toEqual(strikes)
+      expect(await feed.optionSymbols()).toEqual(['ACME', 'B', 'C', 'D'])
+    }
+  })
+
+  test('snapshots give the same chains and history in any order', async () => {
+    const feed = await openFeed()
+    const times = [
+      '2025-05-19T15:00:00Z',
+      '2025-06-06T15:00:00Z',
+      '2025-06-08T15:00:00Z',
+      MONDAY,
+      '2025-06-09T15:00:20Z',
+      MONDAY_LATER,
+      TUESDAY,
+    ]
+    const content = fc.uniqueArray(
+      fc.record({
+        expiry: fc.constantFrom(JUNE.expiry, JULY.expiry),
+        strike: fc.constantFrom(90, 100),
+        openInterest: fc.nat(3),
+      }),
+      { minLength: 1, selector: ({ expiry, strike }) => expiry + strike },
+    )
+    let symbols = 0
+
+    async function outcome(order, contents) {
+      const symbol = `S${String.fromCharCode(65 + Math.floor(symbols / 26), 65 + (symbols++ % 26))}`
+      for (const index of order)
+        await feed.push(
+          snapshot(times[index], contents[index].map(contract), { symbol, underlyingPrice: 100 + index }),
+        )
+      const listing = await feed.listing(symbol)
+      const chains = await Promise.all(listing.series.map((series) => feed.chain(symbol, series)))
+      const baselines = await Promise.all(
+        listing.series.map(async (series) => [...(await feed.baselines(symbol, series))].sort()),
+      )
+      const state = [
+        listing,
+        chains,
+        baselines,
+        await feed.quotes([symbol]),
+        await feed.dailyStats(symbol),
+        await feed.contractHistory(`${symbol}250620C00100000`),
+      ]
+      return JSON.parse(JSON.stringify(state).replaceAll(symbol, 'S'))
+    }
+
+    const inOrder = [...times.keys()]
+    const shuffled = fc.shuffledSubarray(inOrder, { minLength: times.length })
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(content, { minLength: times.length, maxLength: times.length }),
+        shuffled,
+        async (contents, order) => {
+          expect(await outcome(order, contents)).toEqual(await outcome(inOrder, contents))
+        },
+      ),
+      { seed: 7, numRuns: 12 },
+    )
+  })
+})

@@ -1,0 +1,54 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { onTestFinished } from 'vitest'
+import { optionPrice, yearsToExpiry } from '../../shared/index.js'
+import { openRealFeed } from '../feeds/real/index.js'
+
+export const JUNE = { root: 'ACME', expiry: '2025-06-20' }
+export const JULY = { root: 'ACME', expiry: '2025-07-18' }
+
+export function temporaryFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'ovc-test-'))
+  onTestFinished(() => rmSync(folder, { recursive: true }))
+  return folder
+}
+
+/** A real feed for one test. `logs` collects its lines. */
+export async function openTestFeed(store, options) {
+  const logs = []
+  const feed = await openRealFeed({ store, log: (line) => logs.push(line), ...options })
+  onTestFinished(() => feed.close())
+  return Object.assign(feed, { logs })
+}
+
+/** A pushed contract: by default ACME's June 100 call. */
+export const contract = (fields) => ({
+  expiry: JUNE.expiry,
+  strike: 100,
+  type: 'call',
+  bid: 2,
+  ask: 2.1,
+  last: 2.05,
+  volume: 10,
+  openInterest: 50,
+  ...fields,
+})
+
+/** A body for POST /feed. */
+export const snapshot = (time, contracts = [contract()], fields) => ({
+  symbol: 'ACME',
+  time,
+  underlyingPrice: 100,
+  rate: 0,
+  contracts,
+  ...fields,
+})
+
+/** The 100 call and put of a series, both priced at `iv` on a forward of 100. */
+export const straddleAt = (time, iv, series = JUNE) =>
+  ['call', 'put'].map((type) => {
+    const years = yearsToExpiry(series, Date.parse(time))
+    const price = optionPrice({ type, forward: 100, strike: 100, years, rate: 0, iv })
+    return contract({ expiry: series.expiry, type, bid: price, ask: price })
+  })
