@@ -1,4 +1,4 @@
-import { lowerBound, normalizeSymbol } from '../../shared/index.js'
+import { normalizeSymbol } from '../../shared/index.js'
 
 const MAX_MATCHES = 20
 // Market value ranks companies, but says nothing of the indexes and funds that options traders watch most.
@@ -12,26 +12,48 @@ const bestKnownFirst = (a, b) =>
   a.symbol.length - b.symbol.length ||
   (a.symbol < b.symbol ? -1 : 1)
 
-// Each word follows a space, so " COLA" finds the start of a word in "Coca-Cola".
 const toWords = (text) =>
-  ` ${text
+  text
     .normalize('NFD')
     .toUpperCase()
     .replace(/[\u0300-\u036f'’.]/g, '')
     .replace(/[^A-Z0-9&]+/g, ' ')
-    .trim()}`
+    .trim()
+
+// Texts by their first letter, so that a search reads only those that can match.
+function createPrefixTable() {
+  const shelves = new Map()
+  return {
+    add(text, entry) {
+      if (!shelves.has(text[0])) shelves.set(text[0], [])
+      shelves.get(text[0]).push({ text, entry })
+    },
+    collect(prefix, matches) {
+      for (const { text, entry } of shelves.get(prefix[0]) ?? []) {
+        if (matches.size === MAX_MATCHES) return
+        if (text.startsWith(prefix)) matches.add(entry)
+      }
+    },
+  }
+}
 
 function buildIndex(directory) {
   const entries = [...directory].sort(bestKnownFirst)
-  const names = entries.map(({ name }) => toWords(name ?? ''))
-  const lines = entries.map(({ symbol }, place) => `${symbol.replace('.', '')}${names[place]}\n`)
-  let length = 0
+  const [symbols, names, laterWords] = Array.from({ length: 3 }, createPrefixTable)
+  for (const entry of entries) {
+    const name = toWords(entry.name ?? '')
+    symbols.add(entry.symbol, entry)
+    names.add(name, entry)
+    for (let space = name.indexOf(' '); space >= 0; space = name.indexOf(' ', space + 1)) {
+      laterWords.add(name.slice(space + 1), entry)
+    }
+  }
   return {
     entries,
-    names,
     bySymbol: new Map(entries.map((entry) => [entry.symbol, entry])),
-    text: lines.join(''),
-    lineEnds: lines.map((line) => (length += line.length)),
+    symbols,
+    names,
+    laterWords,
   }
 }
 
@@ -42,43 +64,18 @@ function indexOf(directory) {
   return indexes.get(directory)
 }
 
-// One search through the joined text is far quicker than one in each entry.
-function* placesHolding({ text, lineEnds }, word) {
-  for (let found = text.indexOf(word); found >= 0;) {
-    const place = lowerBound(lineEnds, found + 1)
-    yield place
-    found = text.indexOf(word, lineEnds[place])
-  }
-}
-
 const toMatch = ({ symbol, name, type, sector }) => ({ symbol, name, type, sector })
 
-/** The exact symbol, then symbols, names and words that start with the query, then any that hold it. */
+/** The exact symbol, then the symbols, the names and the later words of names that start with the query. */
 export function searchSymbols(directory, query) {
-  const index = indexOf(directory)
-  const { entries, names, bySymbol } = index
-  const exact = normalizeSymbol(query)
-  const words = toWords(query)
-  const letters = words.slice(1)
-  if (!letters) return []
-
-  function rankOf(symbol, name) {
-    if (symbol === exact) return -1
-    if (symbol.startsWith(exact) || symbol.startsWith(letters)) return 1
-    const inName = name.indexOf(letters)
-    if (inName === 1) return 2
-    if (inName > 1 && name.includes(words)) return 3
-    return letters.length > 1 && (inName > 1 || symbol.includes(letters)) ? 4 : -1
-  }
-
-  const ranks = [bySymbol.has(exact) ? [bySymbol.get(exact)] : [], [], [], [], []]
-  for (const place of placesHolding(index, letters.split(' ')[0])) {
-    const rank = rankOf(entries[place].symbol, names[place])
-    if (rank > 0 && ranks[rank].length < MAX_MATCHES) ranks[rank].push(entries[place])
-    // Entries come best first, so once this rank is full nothing later can displace a match.
-    if (ranks[1].length === MAX_MATCHES) break
-  }
-  return ranks.flat().slice(0, MAX_MATCHES).map(toMatch)
+  const { bySymbol, symbols, names, laterWords } = indexOf(directory)
+  const [symbol, words] = [normalizeSymbol(query), toWords(query)]
+  if (!words) return []
+  const matches = new Set(bySymbol.has(symbol) ? [bySymbol.get(symbol)] : [])
+  symbols.collect(symbol, matches)
+  names.collect(words, matches)
+  laterWords.collect(words, matches)
+  return [...matches].map(toMatch)
 }
 
 /** What to offer before anything is typed. */

@@ -25,8 +25,8 @@ const directory = [
 ]
 const find = (query) => searchSymbols(directory, query).map(({ symbol }) => symbol)
 
-test('the exact symbol leads, then symbols by size, names, words and fragments', () => {
-  expect(find('app')).toEqual(['APP', 'APPF', 'APPN', 'AAPL', 'GAPP', 'PINE'])
+test('the exact symbol leads, then symbols by size, then names, then later words', () => {
+  expect(find('app')).toEqual(['APP', 'APPF', 'APPN', 'AAPL', 'GAPP'])
 })
 
 test.each([
@@ -39,6 +39,7 @@ test.each([
   ['BRK-B', 'BRK.B'],
   ['brk.b', 'BRK.B'],
   ['coca cola', 'KO'],
+  ['cola', 'KO'],
   ["mcdonald's", 'MCD'],
   ['estee', 'EL'],
   ['bare', 'BARE'],
