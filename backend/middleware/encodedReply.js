@@ -12,6 +12,7 @@ const ENTRY_OVERHEAD_BYTES = 1024
 /** A body in both of the forms that clients ask for. The tag is weak because it names both. */
 export async function encodeBody(plain, type) {
   const etag = `W/"${createHash('sha1').update(plain).digest('base64url')}"`
+  // The copy lets go of zlib's 16 KB working buffer, which the cache would not count.
   const gzipped = plain.length >= SMALLEST_TO_COMPRESS ? Buffer.from(await compress(plain)) : null
   return { type, etag, plain, gzipped }
 }
