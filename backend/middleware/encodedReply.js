@@ -1,13 +1,16 @@
 import { createHash } from 'node:crypto'
 import { promisify } from 'node:util'
-import { gzip } from 'node:zlib'
+import { gzip, gzipSync } from 'node:zlib'
 import { LRUCache } from 'lru-cache'
 
-const compress = promisify(gzip)
 // Below this, gzip's own header eats the saving.
 const SMALLEST_TO_COMPRESS = 512
+// About a millisecond's work. Below it, the hand-over to another thread costs more than it frees.
+const LARGEST_TO_COMPRESS_INLINE = 64 * 1024
 const CACHE_BYTES = 32 * 2 ** 20
 const ENTRY_OVERHEAD_BYTES = 1024
+
+const compress = (plain) => (plain.length <= LARGEST_TO_COMPRESS_INLINE ? gzipSync : promisify(gzip))(plain)
 
 /** A body in both of the forms that clients ask for. The tag is weak because it names both. */
 export async function encodeBody(plain, type) {
