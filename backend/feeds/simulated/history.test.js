@@ -6,7 +6,9 @@ import { chainsOf, feedAt } from '../../testing/simulated.js'
 const NOW = '2026-07-15T16:02:20.000Z'
 const AUGUST = { root: 'AAPL', expiry: '2026-08-21' }
 const closeOf = (date) => new Date(marketClose(date)).toISOString()
-const busiest = ({ contracts }) => contracts.reduce((a, b) => (b.volume > a.volume ? b : a))
+const CALL = 'AAPL260821C00210000'
+// Half-way strikes are listed 50 days before expiry.
+const LATE_CALL = 'AAPL260821C00212500'
 const contractAt = async (time, name) =>
   (await feedAt(time).chain('AAPL', AUGUST)).contracts.find(({ contractSymbol }) => contractSymbol === name)
 
@@ -26,8 +28,7 @@ test("30 days of daily stats match each day's own chain", async () => {
 describe('a contract', () => {
   test('has daily points, then minutes, and each is what the chain showed then', async () => {
     const feed = feedAt(NOW)
-    const { contractSymbol } = busiest(await feed.chain('AAPL', AUGUST))
-    const points = await feed.contractHistory(contractSymbol)
+    const points = await feed.contractHistory(CALL)
     const times = points.map(({ time }) => time)
     expect(times).toEqual([...new Set(times)].sort())
     expect([...times.slice(24, 27), times.at(-1)]).toEqual([
@@ -37,33 +38,38 @@ describe('a contract', () => {
       NOW,
     ])
     for (const { time, ...prices } of [points[0], points[100], points.at(-400), points.at(-1)]) {
-      expect(await contractAt(time, contractSymbol)).toMatchObject(prices)
+      expect(await contractAt(time, CALL)).toMatchObject(prices)
     }
-    expect(await feed.contractHistory(contractSymbol, Date.parse('2026-07-15T16:01Z'))).toEqual(
-      points.slice(-3),
-    )
+    expect(await feed.contractHistory(CALL, Date.parse('2026-07-15T16:01Z'))).toEqual(points.slice(-3))
   })
 
   test('keeps its history after it expires, and one that was never listed has none', async () => {
-    const { contractSymbol } = busiest(await feedAt(NOW).chain('AAPL', AUGUST))
     const later = feedAt('2026-08-25T16:00:00Z')
-    expect((await later.contractHistory(contractSymbol)).at(-1).time).toBe('2026-08-21T19:59:00.000Z')
+    expect((await later.contractHistory(CALL)).at(-1).time).toBe('2026-08-21T19:59:00.000Z')
     for (const name of ['AAPL260918C00201230', 'AAPL260919C00200000', 'NOPE260918C00200000', 'AAPL']) {
       expect(await later.contractHistory(name)).toEqual([])
     }
   })
 
-  test("has baselines that add up the last 20 days' own chains", async () => {
-    const feed = feedAt(NOW)
-    const { contractSymbol } = busiest(await feed.chain('AAPL', AUGUST))
+  test("has baselines that add up the last 20 days' own chains, however lately its strike was added", async () => {
     const past = []
-    for (let date = '2026-07-14'; past.length < 20; date = previousTradingDay(date))
-      past.push(await contractAt(closeOf(date), contractSymbol))
-    expect((await feed.baselines('AAPL', AUGUST)).get(contractSymbol)).toEqual({
-      days: 20,
-      totalVolume: past.reduce((sum, { volume }) => sum + volume, 0),
-      previousOpenInterest: past[0].openInterest,
-    })
+    for (let date = '2026-07-14'; past.length < 20; date = previousTradingDay(date)) {
+      past.push((await feedAt(closeOf(date)).chain('AAPL', AUGUST)).contracts)
+    }
+    const baselines = await feedAt(NOW).baselines('AAPL', AUGUST)
+    for (const [name, baseline] of baselines) {
+      const days = past.map((contracts) => contracts.find(({ contractSymbol }) => contractSymbol === name))
+      expect(baseline).toEqual({
+        days: days.filter(Boolean).length,
+        totalVolume: days.reduce((sum, contract) => sum + (contract?.volume ?? 0), 0),
+        previousOpenInterest: days[0]?.openInterest ?? null,
+      })
+    }
+    expect([baselines.get(CALL).days, baselines.get(LATE_CALL).days]).toEqual([20, 8])
+  })
+
+  test('has no history from before its strike was added', async () => {
+    expect((await feedAt(NOW).contractHistory(LATE_CALL))[0].time).toBe(closeOf('2026-07-02'))
   })
 
   test('has no record on the day it is listed', async () => {
