@@ -8,10 +8,11 @@ import { Page } from '@/src/components/common/Screen'
 import { EmptyState, PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
 import { LinkedListScreen } from '@/src/components/watchlists/LinkedListScreen'
-import { newestTime } from '@/src/components/watchlists/quoteRows'
+import { newestTime, quoteRows } from '@/src/components/watchlists/quoteRows'
 import { refreshMarket } from '@/src/hooks/feedStatus'
 import { useQuotes } from '@/src/hooks/market'
 import { formatPercent } from '@/src/utils/format'
+import { formatMarketTime } from '@/src/utils/formatDates'
 import { symbolLink } from '@/src/utils/links'
 import { groupBySector } from './sectors'
 import { TintLegend } from './TintLegend'
@@ -23,11 +24,18 @@ const open = (symbol) => router.push(symbolLink(symbol))
 const formatShare = (share) => formatPercent(share * 100, 1)
 
 // A small company's tile is too small to read or tap, so every symbol is also a row.
-function SectorCard({ sector: { name, share, members } }) {
+function SectorCard({ sector: { name, share, members }, staleTimes }) {
+  const age = (symbol) =>
+    staleTimes.has(symbol) ? ` · as of ${formatMarketTime(staleTimes.get(symbol))}` : ''
   return (
     <Card title={name} aside={<Text tone="muted">{formatShare(share)}</Text>} style={{ gap: 0 }}>
       {members.map(({ symbol, share: own, changePct }) => (
-        <Row key={symbol} label={symbol} detail={`Weight ${formatShare(own)}`} onPress={() => open(symbol)}>
+        <Row
+          key={symbol}
+          label={symbol}
+          detail={`Weight ${formatShare(own)}${age(symbol)}`}
+          onPress={() => open(symbol)}
+        >
           <Change percent={changePct} />
         </Row>
       ))}
@@ -47,6 +55,8 @@ function Sectors({ list: { name, symbols } }) {
 
   const { quotes, source } = query.data
   const sectors = groupBySector(symbols, quotes)
+  const stale = quoteRows(symbols, quotes).filter(({ staleTime }) => staleTime)
+  const staleTimes = new Map(stale.map(({ symbol, staleTime }) => [symbol, staleTime]))
   return (
     <Page onRefresh={refreshMarket}>
       <Card title={name} aside={<FeedLine source={source} time={newestTime(quotes)} />}>
@@ -55,9 +65,14 @@ function Sectors({ list: { name, symbols } }) {
         <Text variant="caption" tone="muted">
           Colour is the day’s change. Size is market value; a symbol without one takes an equal share.
         </Text>
+        {stale.length > 0 && (
+          <Text variant="caption" tone="warning">
+            Some quotes are older than the time above. Their rows say when.
+          </Text>
+        )}
       </Card>
       {sectors.map((sector) => (
-        <SectorCard key={sector.name} sector={sector} />
+        <SectorCard key={sector.name} sector={sector} staleTimes={staleTimes} />
       ))}
     </Page>
   )

@@ -19,7 +19,11 @@ export function tintOf(changePct) {
 
 const sum = (values) => values.reduce((total, value) => total + value, 0)
 const largestFirst = (a, b) => b.share - a.share
-const sectorOf = (quote) => quote?.sector ?? (quote?.type === 'index' ? 'Indexes' : 'Other')
+
+function sectorOf(quote) {
+  if (!quote) return 'No quote'
+  return quote.sector ?? (quote.type === 'index' ? 'Indexes' : 'Other')
+}
 
 /**
  * `[{ name, share, members: [{ symbol, share, changePct }] }]`, largest first; shares add up to 1.

@@ -31,7 +31,7 @@ test('an index, and a symbol without data, each get an equal share', () => {
   const quotes = [quote('A', 'Tech', 300), quote('B', 'Tech', 100), { symbol: 'SPX', type: 'index' }]
   const sectors = groupBySector(['A', 'B', 'SPX', 'GONE'], [...quotes, quote('UNLISTED', 'Tech', 900)])
   expect(sharesOf(sectors)).toEqual({ A: 0.375, B: 0.125, SPX: 0.25, GONE: 0.25 })
-  expect(sectors.map(({ name }) => name)).toEqual(['Tech', 'Indexes', 'Other'])
+  expect(sectors.map(({ name }) => name)).toEqual(['Tech', 'Indexes', 'No quote'])
 })
 
 test('tiles are in proportion, inside the frame and apart', () => {

@@ -69,5 +69,5 @@ const listStyles = ({ colors }) => ({
     borderColor: colors.border,
   },
   changeHead: { width: CHANGE_WIDTH, paddingRight: 8, textAlign: 'right' },
-  feed: { justifyContent: 'center', minHeight: 28, paddingHorizontal: SPACE.page },
+  feed: { justifyContent: 'center', minHeight: 28, paddingHorizontal: SPACE.page, paddingVertical: 4 },
 })
