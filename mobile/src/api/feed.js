@@ -20,10 +20,10 @@ function adoptSource(source) {
   if (previous) queryClient.resetQueries({ queryKey: [MARKET_KEY] })
 }
 
-/** The body of a market route's reply. */
+/** The body of a market route's reply, with its `etag`. */
 export async function getMarket(path, params, signal) {
   const { data, headers } = await client.http.get(path, { params, signal })
   lastReply = { now: Date.parse(headers['x-feed-now']), receivedAt: performance.now() }
   adoptSource(data.source)
-  return data
+  return { ...data, etag: headers.etag }
 }

@@ -38,6 +38,7 @@ async function fetchOrRestore({ queryKey, signal }, request, offlineCopy) {
   const timer = setTimeout(restore, SHOW_SAVED_AFTER_MS)
   try {
     const reply = await request(signal)
+    if (reply.etag && reply.etag === held()?.etag) return held()
     offlineCopy.save(reply).catch(() => {})
     return reply
   } catch (error) {

@@ -34,6 +34,6 @@ export const useQuotes = (symbols) =>
 
 export const useQuote = (symbol) => usePolling(quotesQuery([symbol]))
 export const useExpiries = (symbol) => usePolling(expiriesQuery(symbol))
-export const useChain = (symbol, series) => usePolling(chainQuery(symbol, series))
+export const useChain = (symbol, series, options) => usePolling({ ...chainQuery(symbol, series), ...options })
 export const useOiStats = (symbol) => usePolling(oiStatsQuery(symbol))
 export const useCandles = (symbol, interval) => usePolling(candlesQuery(symbol, interval))

@@ -1,5 +1,5 @@
 import { seriesKey } from '@ovc/shared'
-import { useEffect, useMemo, useRef, useState } from 'react'
+import { memo, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { Icon } from '@/src/components/common/Icon'
@@ -8,26 +8,19 @@ import { Touchable } from '@/src/components/common/Touchable'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useLatest } from '@/src/hooks/useLatest'
+import { afterPaint } from '@/src/hooks/useSettled'
 import { ExpirySheet } from './ExpirySheet'
-import { seriesLabel } from './seriesLabel'
+import { seriesDetail, seriesTitle } from './seriesLabel'
 import { neighbours } from './seriesList'
 import { StepArrow } from './StepArrow'
 import { stepFeedback } from './stepFeedback'
 import { useArrowKeys } from './useArrowKeys'
 
 const SWIPE_DISTANCE = 24
-const CARET = <Icon name="caret-down" tone="muted" size={12} />
-const FUNNEL = <Icon name="funnel" tone="primary" size={12} />
 
-function useStepFeedback(series, announcement) {
-  const key = seriesKey(series)
-  const announced = useRef(key)
-  const announce = useLatest(() => stepFeedback(announcement))
-  useEffect(() => {
-    if (announced.current !== key) announce()
-    announced.current = key
-  }, [key, announce])
-}
+// Bare words, so that a step renders them and not the label around them.
+const Title = () => seriesTitle(useExpiry())
+const Detail = () => seriesDetail(useExpiry())
 
 /** A swipe to the left turns to the next expiry, as with a page. `swiping` tells it from a tap on the label. */
 function useSwipe(step) {
@@ -38,7 +31,6 @@ function useSwipe(step) {
         .withTestId('expiry-swipe')
         .runOnJS(true)
         .activeOffsetX([-10, 10])
-        .onBegin(() => (swiping.current = false))
         .onStart(() => (swiping.current = true))
         .onEnd(
           ({ translationX }) => Math.abs(translationX) >= SWIPE_DISTANCE && step(-Math.sign(translationX)),
@@ -49,25 +41,14 @@ function useSwipe(step) {
   return { gesture, swiping }
 }
 
-/** The arrows and the label that opens the list of expiries. Use it under `OptionsGate`. */
-export function ExpiryControl() {
-  const { series, list, stops, time, filter, step } = useExpiry()
+const Controls = memo(function Controls({ atFirst, atLast, filtered, step }) {
   const [listing, setListing] = useState(false)
-  const { title, detail } = seriesLabel(series, { list, stops, time })
   const { gesture, swiping } = useSwipe(step)
   useArrowKeys(step)
-  useStepFeedback(series, `${title}, ${detail}`)
 
-  const arrow = (direction) => (
-    <StepArrow
-      direction={direction}
-      disabled={neighbours(stops, series, direction).length === 0}
-      onStep={step}
-    />
-  )
   return (
     <View style={styles.control}>
-      {arrow(-1)}
+      <StepArrow direction={-1} disabled={atFirst} onStep={step} />
       <GestureDetector gesture={gesture}>
         <Touchable
           testID="expiry-label"
@@ -78,19 +59,38 @@ export function ExpiryControl() {
         >
           <View style={styles.title}>
             <Text variant="strong" style={styles.date} adjustsFontSizeToFit {...TIGHT}>
-              {title}
+              <Title />
             </Text>
-            {filter === 'all' ? CARET : FUNNEL}
+            <Icon name={filtered ? 'funnel' : 'caret-down'} tone={filtered ? 'primary' : 'muted'} size={12} />
           </View>
           <Text variant="caption" tone="muted" {...TIGHT}>
-            {detail}
+            <Detail />
           </Text>
         </Touchable>
       </GestureDetector>
-      {arrow(1)}
+      <StepArrow direction={1} disabled={atLast} onStep={step} />
       {listing && <ExpirySheet onClose={() => setListing(false)} />}
     </View>
   )
+})
+
+function useStepFeedback(expiry) {
+  const key = seriesKey(expiry.series)
+  const announced = useRef(key)
+  const announce = useLatest(() => {
+    if (announced.current !== key) stepFeedback(`${seriesTitle(expiry)}, ${seriesDetail(expiry)}`)
+    announced.current = key
+  })
+  useEffect(() => afterPaint(announce), [key, announce])
+}
+
+/** The arrows and the label that opens the list of expiries. Use it under `OptionsGate`. */
+export function ExpiryControl() {
+  const expiry = useExpiry()
+  const { series, stops, filter, step } = expiry
+  useStepFeedback(expiry)
+  const atEnd = (direction) => neighbours(stops, series, direction).length === 0
+  return <Controls atFirst={atEnd(-1)} atLast={atEnd(1)} filtered={filter !== 'all'} step={step} />
 }
 
 const styles = StyleSheet.create({

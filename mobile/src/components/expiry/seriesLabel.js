@@ -20,8 +20,8 @@ function placeLabel(series, list, stops) {
   return 'adjusted'
 }
 
-/** The two lines of the expiry control. */
-export const seriesLabel = (series, { list, stops, time }) => ({
-  title: [formatDate(series.expiry, 'EEE, MMM d, yyyy'), rootLabel(series, list)].filter(Boolean).join(' · '),
-  detail: `${timeLeftLabel(series, time)} · ${placeLabel(series, list, stops)}`,
-})
+export const seriesTitle = ({ series, list }) =>
+  [formatDate(series.expiry, 'EEE, MMM d, yyyy'), rootLabel(series, list)].filter(Boolean).join(' · ')
+
+export const seriesDetail = ({ series, list, stops, time }) =>
+  `${timeLeftLabel(series, time)} · ${placeLabel(series, list, stops)}`

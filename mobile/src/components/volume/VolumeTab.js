@@ -16,7 +16,8 @@ import { refreshMarket } from '@/src/hooks/feedStatus'
 import { useLandscape } from '@/src/hooks/useLandscape'
 import { useStyles } from '@/src/hooks/useStyles'
 import { ChartToggles, MetricChips, StrikeLegend, StyleChips } from './ChartControls'
-import { maxPainText, SeriesTiles } from './SeriesTiles'
+import { seriesFigures } from './seriesFigures'
+import { Figure, SeriesTiles } from './SeriesTiles'
 import { StrikeChart } from './StrikeChart'
 import { strikeColumns } from './strikeColumns'
 
@@ -24,22 +25,14 @@ import { strikeColumns } from './strikeColumns'
 const AROUND_CHART = 490
 const SHORTEST_CHART = 260
 
-// These four are all that render on a step.
-function useColumns() {
-  const { data: chain } = useSelectedChain()
-  return { chain, columns: chain && strikeColumns(chain) }
-}
-
 function SelectedChart(props) {
   const query = useSelectedChain()
   if (!query.data) return <PendingState query={query} />
   return <StrikeChart columns={strikeColumns(query.data)} seriesKey={seriesKey(query.data)} {...props} />
 }
 
-const SelectedTiles = () => <SeriesTiles {...useColumns()} />
-
 function SelectedFeedLine({ style }) {
-  const { chain } = useColumns()
+  const { data: chain } = useSelectedChain()
   return chain ? <FeedLine source={chain.source} time={chain.time} style={style} /> : <View style={style} />
 }
 
@@ -51,7 +44,7 @@ function SelectedMaxPain() {
         Max pain
       </Text>
       <Text variant="figure" tone="warning" testID="max-pain-value" {...TIGHT}>
-        {maxPainText(useColumns().columns)}
+        <Figure name="maxPain" />
       </Text>
     </View>
   )
@@ -79,7 +72,7 @@ export const VolumeTab = memo(function VolumeTab({ symbol, strikeWindow, onOpenT
   )
 
   return (
-    <SelectedChain prepare={strikeColumns}>
+    <SelectedChain prepare={seriesFigures}>
       <ExpiryBar symbol={symbol}>{landscape && <SelectedMaxPain />}</ExpiryBar>
       {landscape ? (
         <View style={styles.sideways}>
@@ -103,7 +96,7 @@ export const VolumeTab = memo(function VolumeTab({ symbol, strikeWindow, onOpenT
             <StyleChips />
             <SelectedFeedLine style={styles.feed} />
           </Card>
-          <SelectedTiles />
+          <SeriesTiles />
           <ByExpiryCard />
           <MaxPainByDayCard />
         </Page>

@@ -1,6 +1,5 @@
 import { maxPain, painReference, pairByStrike, seriesTotals } from '@ovc/shared'
-
-const byChain = new WeakMap()
+import { memoizeByObject } from '@/src/utils/memoizeByObject'
 
 function largest(strikes, counts) {
   const count = counts.reduce((a, b) => Math.max(a, b), 0)
@@ -28,7 +27,4 @@ function build(chain) {
 }
 
 /** Everything that the Options Volume tab shows of a chain, as columns by strike. Worked out once a reply. */
-export function strikeColumns(chain) {
-  if (!byChain.has(chain)) byChain.set(chain, build(chain))
-  return byChain.get(chain)
-}
+export const strikeColumns = memoizeByObject(build)
