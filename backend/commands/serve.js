@@ -15,7 +15,9 @@ function parseClock(text) {
   throw new InvalidArgumentError('Expected an ISO time from 2010 to 2089, such as 2026-07-17T16:00:00Z.')
 }
 
-function chooseSource({ feed, files, clock, seed }) {
+function chooseSource({ feed, files, clock, seed, symbol, asOf }) {
+  if (!files && (symbol ?? asOf))
+    throw new Error('--symbol and --as-of describe files, so they need --files.')
   const source = feed ?? (files ? 'real' : 'simulated')
   if (source === 'simulated' && files) throw new Error('--files needs the real feed, not --feed simulated.')
   if (source === 'real' && (clock ?? seed) !== undefined) {

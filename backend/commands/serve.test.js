@@ -2,7 +2,9 @@ import { execFile } from 'node:child_process'
 import { once } from 'node:events'
 import { request } from 'node:http'
 import { describe, expect, onTestFinished, test } from 'vitest'
+import { summarizeChain } from '../../shared/index.js'
 import { CLI, startServerProcess, waitUntil } from '../testing/processes.js'
+import { feedAt } from '../testing/simulated.js'
 
 async function start(args, env) {
   const server = await startServerProcess(['--memory', ...args], env)
@@ -32,6 +34,15 @@ test.each(['2024-03-15T16:00:00Z', '2024-03-15T12:00'])(
   },
 )
 
+test('--seed and --rate reach the simulated market', async () => {
+  const { url } = await start(['--clock', '2026-07-15T15:00:00Z', '--seed', '7', '--rate', '0.1'])
+  const series = { root: 'TSLA', expiry: '2027-01-15' }
+  const chain = await (await fetch(`${url}/options/chain?symbol=TSLA&expiry=${series.expiry}`)).json()
+  const { previousClose } = await feedAt(chain.time, 7).chain('TSLA', series)
+  expect(chain).toMatchObject({ rate: 0.1, previousClose })
+  expect(summarizeChain(chain).forward / chain.underlyingPrice).toBeCloseTo(Math.exp(0.1 * 0.505), 2)
+})
+
 describe('refuses in one line', () => {
   test.each([
     [['--memory', '--sandbox'], 'NODE_ENV', { NODE_ENV: 'production' }],
@@ -39,6 +50,7 @@ describe('refuses in one line', () => {
     [['--memory', '--clock', '2026-02-30T12:00:00Z'], '--clock'],
     [['--memory', '--feed', 'real', '--seed', '0'], '--seed'],
     [['--memory', '--feed', 'simulated', '--files', 'chain.csv'], '--files'],
+    [['--memory', '--as-of', '2024-03-15'], '--files'],
     [['--memory', '--data-dir', 'data'], '--data-dir'],
     [['--data-dir', CLI], 'Cannot open the database'],
   ])('%j', async (args, text, env) => {
