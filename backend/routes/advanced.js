@@ -1,3 +1,87 @@
-import { Router } from 'express'
+import { json, Router } from 'express'
+import Joi from 'joi'
+import {
+  ALERT_CONDITIONS,
+  formatContractSymbol,
+  IV_TYPES,
+  LIMITS,
+  parseContractSymbol,
+  SCAN_KINDS,
+  SCAN_SORTS,
+} from '../../shared/index.js'
+import { requirePlan } from '../middleware/auth.js'
+import { createMarketReplier } from '../middleware/encodedReply.js'
+import { symbolField } from '../middleware/marketFields.js'
+import { validate } from '../middleware/validate.js'
+import { HISTORY_RANGES } from '../services/history.js'
 
-export const advancedRoutes = () => Router()
+const choice = (values) => Joi.valid(...values).empty('')
+
+const contractField = Joi.string().custom((text, helpers) => {
+  const contract = parseContractSymbol(text)
+  return contract
+    ? formatContractSymbol(contract)
+    : helpers.message('{{#label}} must be a contract such as AAPL260717C00200000')
+})
+
+const SCAN_FIELDS = {
+  kind: choice(SCAN_KINDS).required(),
+  type: choice(['all', 'call', 'put']),
+  minMultiplier: Joi.number().min(0).empty(''),
+  ivType: choice(IV_TYPES),
+  direction: choice(['all', 'up', 'down']),
+  sort: Joi.when('kind', {
+    switch: SCAN_KINDS.map((kind) => ({ is: kind, then: choice(SCAN_SORTS[kind]) })),
+  }),
+  order: choice(['asc', 'desc']),
+}
+
+const HISTORY_FIELDS = {
+  contract: contractField.required(),
+  range: choice(Object.keys(HISTORY_RANGES)).default('all'),
+}
+
+const ALERT_CHECK = Joi.object({
+  alerts: Joi.array()
+    .max(LIMITS.activeAlerts)
+    .items({
+      id: Joi.string().max(LIMITS.recordId).required(),
+      contractSymbol: contractField.required(),
+      condition: choice(ALERT_CONDITIONS).required(),
+      price: Joi.number().positive().unsafe().required(),
+      source: Joi.string(),
+      createdAt: Joi.string().isoDate().required(),
+      checkedTo: Joi.string().isoDate().allow(null).default(null),
+    })
+    .required(),
+})
+
+export function advancedRoutes({ feed, services }) {
+  const { alerts, history, market, scans } = services
+  const router = Router()
+  const reply = createMarketReplier(feed)
+  const subscribers = requirePlan(services)
+
+  function route(path, fields, build, versionOf) {
+    router.get(path, subscribers, validate('query', Joi.object(fields)), async (req, res) => {
+      const { input } = req
+      const key = path + JSON.stringify(input)
+      await reply(req, res, { key, version: await versionOf(input), build: () => build(input) })
+    })
+  }
+
+  route('/scans', SCAN_FIELDS, scans.run, scans.version)
+  route('/options/history', HISTORY_FIELDS, history.contract, history.contractVersion)
+  route('/iv/intraday', { symbol: symbolField.required() }, history.intradayIv, ({ symbol }) =>
+    market.version(symbol),
+  )
+
+  router.post(
+    '/options/crossings',
+    subscribers,
+    json({ limit: '32kb' }),
+    validate('body', ALERT_CHECK),
+    async (req, res) => res.json({ success: true, ...(await alerts.check(req.input, req.plan)) }),
+  )
+  return router
+}

@@ -21,8 +21,8 @@ export function firstCrossing(alert, points) {
   return point ? { time: point.time, price: alertPrice(point) } : null
 }
 
-/** An alert fires only on the feed that it was set on. */
-export const isWatchedOn = (alert, source) => alert.state === 'active' && alert.source === source
+/** An alert fires only on the feed that it was set on. One synced by another client may name no feed. */
+export const isSetOn = (alert, source) => (alert.source ?? source) === source
 
 const WITH_THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+(\.\d{0,4})?$/
 const PLAIN = /^\d*[.,]?\d{0,4}$/

@@ -5,6 +5,7 @@ import { settlementTime } from './series.js'
 import { TICKS_PER_DOLLAR, toTicks } from './ticks.js'
 
 export const ABNORMALITY_LEVELS = [2, 3, 5, 10]
+export const IV_TYPES = ['both', 'call', 'put']
 export const MIN_HISTORY_DAYS = 5
 const MIN_CONTRACTS = 500
 const MIN_PREMIUM = 1_000_000
@@ -24,8 +25,11 @@ export const SCAN_KINDS = Object.keys(SCAN_SORTS)
 const volumeMultiplier = (volume, { days, totalVolume }) =>
   days < MIN_HISTORY_DAYS ? null : (volume * days) / Math.max(days, totalVolume)
 
-const averageVolume = ({ days, totalVolume }) =>
-  days < MIN_HISTORY_DAYS ? null : Math.max(1, Math.round(totalVolume / days))
+// ScanHit's `avgVolume` is whole, which on a quiet contract would not divide into its multiplier.
+function averagesOf({ days, totalVolume }) {
+  const exactAvgVolume = Math.max(1, totalVolume / days)
+  return days < MIN_HISTORY_DAYS ? null : { avgVolume: Math.round(exactAvgVolume), exactAvgVolume }
+}
 
 const premiumOf = ({ volume, last }) =>
   last > 0 ? (volume * toTicks(last)) / (TICKS_PER_DOLLAR / SHARES_PER_CONTRACT) : null
@@ -49,6 +53,7 @@ function hitOf(kind, chain, contract, { multiplier = null, ...figures }) {
     volume,
     openInterest,
     avgVolume: null,
+    exactAvgVolume: null,
     multiplier,
     abnormality: abnormalityOf(multiplier),
     premium: premiumOf(contract),
@@ -69,7 +74,7 @@ export function scanChain(chain, baselines) {
   const scans = { unusualVolume: tally(), unusualOI: tally(), bigMoney: tally() }
 
   function report(kind, contract, baseline, figures) {
-    scans[kind].hits.push(hitOf(kind, chain, contract, { avgVolume: averageVolume(baseline), ...figures }))
+    scans[kind].hits.push(hitOf(kind, chain, contract, { ...averagesOf(baseline), ...figures }))
   }
 
   for (const contract of chain.contracts) {
@@ -120,6 +125,11 @@ function filterFor({ kind, type = 'all', minMultiplier, ivType, direction = 'all
   return (hit) => hit.ivType === wanted && (!sign || Math.sign(hit.ivChange) === sign)
 }
 
+const SORT_VALUES = {
+  move: ({ ivChangePct }) => ivChangePct && Math.abs(ivChangePct),
+  avgVolume: ({ exactAvgVolume }) => exactAvgVolume,
+}
+
 const compare = (a, b) => (a < b ? -1 : Number(a > b))
 
 /** Names run from A and figures from the largest, unless the user turns them round. */
@@ -129,7 +139,7 @@ export const naturalOrder = (sort) => (sort === 'symbol' ? 'asc' : 'desc')
 export function selectHits(hits, { sort, order, ...filters }) {
   const field = sort ?? SCAN_SORTS[filters.kind][0]
   const sign = (order ?? naturalOrder(field)) === 'asc' ? 1 : -1
-  const valueOf = (hit) => (field === 'move' ? hit.ivChangePct && Math.abs(hit.ivChangePct) : hit[field])
+  const valueOf = SORT_VALUES[field] ?? ((hit) => hit[field])
   return hits.filter(filterFor(filters)).sort((a, b) => {
     const [first, second] = [valueOf(a), valueOf(b)]
     const byField = (first === null) - (second === null) || sign * compare(first, second)

@@ -45,6 +45,7 @@ describe('unusual volume', () => {
         volume: 700,
         last: 2.5,
         avgVolume: 101,
+        exactAvgVolume: 100.5,
         multiplier: 700 / 100.5,
         abnormality: 5,
         premium: 175_000,

@@ -1,0 +1,49 @@
+import {
+  alertPrice,
+  newYorkDate,
+  newYorkInstant,
+  oiDateOf,
+  parseContractSymbol,
+  previousTradingDay,
+  pricedAtOf,
+  underlyingOfRoot,
+} from '../../shared/index.js'
+
+// Counted back from the newest point, so that an old file or an expired contract still has a last day.
+function lastSessions(points, count) {
+  if (points.length === 0) return points
+  let date = newYorkDate(pricedAtOf(Date.parse(points.at(-1).time)))
+  for (let day = 1; day < count; day++) date = previousTradingDay(date)
+  const start = newYorkInstant(date, 0)
+  return points.filter(({ time }) => Date.parse(time) >= start)
+}
+
+function lastOfEachDay(points) {
+  const byDay = new Map(points.map((point) => [oiDateOf(Date.parse(point.time)), point]))
+  return [...byDay.values()]
+}
+
+export const HISTORY_RANGES = {
+  '1D': (points) => lastSessions(points, 1),
+  '5D': (points) => lastSessions(points, 5),
+  daily: lastOfEachDay,
+  all: (points) => points,
+}
+
+export function createHistoryService({ feed }) {
+  async function contract({ contract: contractSymbol, range }) {
+    const points = HISTORY_RANGES[range](await feed.contractHistory(contractSymbol))
+    return { contractSymbol, points: points.map((point) => ({ ...point, price: alertPrice(point) })) }
+  }
+
+  async function intradayIv({ symbol }) {
+    const { points, previousClose } = await feed.ivHistory(symbol)
+    return { symbol, previousClose, points: lastSessions(points, 1) }
+  }
+
+  // A root whose symbol the feed spells in another way has no version, and is never served from the cache.
+  const contractVersion = async (input) =>
+    (await feed.version(underlyingOfRoot(parseContractSymbol(input.contract).root))) ?? Symbol()
+
+  return { contract, contractVersion, intradayIv }
+}
