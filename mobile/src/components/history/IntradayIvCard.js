@@ -1,1 +1,54 @@
-export const IntradayIvCard = () => null
+import { memo } from 'react'
+import { FeedLine } from '@/src/components/common/FeedLine'
+import { EmptyState, PendingState } from '@/src/components/common/StateViews'
+import { AdvancedCard } from '@/src/components/plan/AdvancedCard'
+import { useTheme } from '@/src/context/ThemeContext'
+import { useIntradayIv } from '@/src/hooks/advanced'
+import { formatIv } from '@/src/utils/format'
+import { TimeChart } from './TimeChart'
+
+function IntradayIv({ symbol }) {
+  const { colors } = useTheme()
+  const query = useIntradayIv(symbol)
+  if (!query.data) return <PendingState query={query} />
+  const { source, points, previousClose } = query.data
+  if (points.length === 0) {
+    return (
+      <EmptyState title="No IV on record" message="The chart starts with the next chain that has quotes." />
+    )
+  }
+
+  // Call and put IV nearly coincide, so one line of their mean is all that can be read.
+  const lines = [{ label: '30-day IV', values: points.map(({ both }) => both), color: colors.primary }]
+  if (previousClose) {
+    lines.push({
+      label: 'Previous close',
+      values: points.map(() => previousClose.both),
+      color: colors.muted,
+      dashed: true,
+    })
+  }
+  return (
+    <>
+      <TimeChart
+        testID="intraday-iv-chart"
+        label="Intraday IV"
+        points={points}
+        lines={lines}
+        formatY={(iv) => formatIv(iv, 2)}
+      />
+      <FeedLine source={source} time={points.at(-1).time} />
+    </>
+  )
+}
+
+export const IntradayIvCard = memo(function IntradayIvCard({ symbol }) {
+  return (
+    <AdvancedCard
+      title="Intraday IV"
+      description="Current IV minute by minute through the day, against the previous close."
+    >
+      <IntradayIv symbol={symbol} />
+    </AdvancedCard>
+  )
+})

@@ -1,0 +1,26 @@
+import { router } from 'expo-router'
+import { Badge } from '@/src/components/common/Badge'
+import { Button } from '@/src/components/common/Button'
+import { Card } from '@/src/components/common/Card'
+import { LoadingState } from '@/src/components/common/StateViews'
+import { Text } from '@/src/components/common/Text'
+import { usePlan } from '@/src/context/PlanContext'
+
+/** A card whose children are mounted only for subscribers. Others get its `description` and a way to the paywall. */
+export function AdvancedCard({ title, description, children }) {
+  const { ready, advanced } = usePlan()
+  if (!ready || advanced) return <Card title={title}>{ready ? children : <LoadingState />}</Card>
+  return (
+    <Card title={title} aside={<Badge label="Advanced" />}>
+      <Text variant="cell" tone="muted">
+        {description}
+      </Text>
+      <Button
+        kind="secondary"
+        icon="lock-closed-outline"
+        label="See Advanced"
+        onPress={() => router.push('/paywall')}
+      />
+    </Card>
+  )
+}

@@ -1,0 +1,112 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+import { Badge } from '@/src/components/common/Badge'
+import { Button } from '@/src/components/common/Button'
+import { Card } from '@/src/components/common/Card'
+import { Icon } from '@/src/components/common/Icon'
+import { Page } from '@/src/components/common/Screen'
+import { Text } from '@/src/components/common/Text'
+import { RADIUS, SPACE } from '@/src/config/theme'
+import { usePlan } from '@/src/context/PlanContext'
+import { useAttempt } from '@/src/hooks/useAttempt'
+import { useStyles } from '@/src/hooks/useStyles'
+import { showToast } from '@/src/services/toast'
+
+const FEATURES = [
+  {
+    icon: 'flame-outline',
+    title: 'Unusual volume and OI',
+    detail: 'Contracts at 2× to 10× their usual level',
+  },
+  { icon: 'cash-outline', title: 'Big money', detail: 'Contracts trading $1 million or more today' },
+  { icon: 'trending-up-outline', title: 'Top IV', detail: 'The largest rises and falls since the close' },
+  {
+    icon: 'analytics-outline',
+    title: 'Option price and IV charts',
+    detail: 'Minute by minute through the day',
+  },
+  {
+    icon: 'notifications-outline',
+    title: 'Option price alerts',
+    detail: 'Up to 50, above or below your price',
+  },
+]
+
+function Feature({ icon, title, detail }) {
+  const styles = useStyles(paywallStyles)
+  return (
+    <View style={styles.feature} accessible>
+      <View style={styles.icon}>
+        <Icon name={icon} tone="primary" size={20} />
+      </View>
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="cell" tone="muted">
+          {detail}
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+/** The Advanced plan's features, with subscribe and restore. */
+export function Paywall() {
+  const styles = useStyles(paywallStyles)
+  const { sandbox, purchase, restore } = usePlan()
+  const { attempt, busy, error } = useAttempt()
+  const [restoring, setRestoring] = useState(false)
+
+  function obtain(action) {
+    setRestoring(action === restore)
+    attempt(async () => {
+      if ((await action()) !== 'advanced') throw new Error('No active subscription was found.')
+      showToast({ tone: 'success', title: 'Advanced is on', seconds: 3 })
+    })
+  }
+
+  return (
+    <Page testID="paywall" contentStyle={styles.page}>
+      <View style={styles.intro}>
+        <Text variant="display" role="heading" aria-level={2}>
+          Advanced
+        </Text>
+        <Text tone="muted">A monthly plan that scans the whole market and watches your contracts.</Text>
+      </View>
+      <Card style={styles.features}>
+        {FEATURES.map((feature) => (
+          <Feature key={feature.title} {...feature} />
+        ))}
+      </Card>
+      {sandbox && (
+        <View style={styles.feature}>
+          <Badge label="Sandbox" tone="warning" />
+          <Text variant="caption" tone="muted" style={styles.words}>
+            A test purchase of one month. Nothing is charged.
+          </Text>
+        </View>
+      )}
+      {error && (
+        <Text role="alert" variant="cell" tone="put">
+          {error.message}
+        </Text>
+      )}
+      <Button label="Subscribe" busy={busy && !restoring} disabled={busy} onPress={() => obtain(purchase)} />
+      <Button
+        kind="plain"
+        label="Restore purchase"
+        busy={busy && restoring}
+        disabled={busy}
+        onPress={() => obtain(restore)}
+      />
+    </Page>
+  )
+}
+
+const paywallStyles = ({ colors }) => ({
+  page: { width: '100%', maxWidth: 520, alignSelf: 'center' },
+  intro: { gap: 4, paddingVertical: 4 },
+  features: { gap: 16, padding: SPACE.page },
+  feature: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  icon: { padding: 9, borderRadius: RADIUS.button, backgroundColor: colors.primarySoft },
+  words: { flex: 1 },
+})

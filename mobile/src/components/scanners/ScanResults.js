@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list'
+import { StyleSheet, View } from 'react-native'
+import { FeedLine } from '@/src/components/common/FeedLine'
+import { Notice } from '@/src/components/common/Notice'
+import { usePullToRefresh } from '@/src/components/common/Screen'
+import { EmptyState, PendingState } from '@/src/components/common/StateViews'
+import { Text } from '@/src/components/common/Text'
+import { SPACE } from '@/src/config/theme'
+import { useScan } from '@/src/hooks/advanced'
+import { formatCount, formatNumber } from '@/src/utils/format'
+import { formatMarketDate } from '@/src/utils/formatDates'
+import { SCANNERS } from './scanners'
+import { HitRow } from './ScanTable'
+
+// Otherwise the list would follow its top row down when another overtakes it.
+const KEEP_OFFSET = { disabled: true }
+
+function shortHistoryNote({ bySymbol, needs }, { scanned, shortHistory }) {
+  if (shortHistory === 0) return null
+  const count = `${formatNumber(shortHistory)} of ${formatCount(scanned, bySymbol ? 'symbol' : 'contract')}`
+  return `History is short for ${count}: this scan needs ${needs} on record.`
+}
+
+function countOf({ hits, total }) {
+  if (total === null) return null
+  return total > hits.length
+    ? `First ${hits.length} of ${formatNumber(total)}`
+    : formatCount(total, 'match', 'matches')
+}
+
+export function ScanResults({ filters }) {
+  const query = useScan(filters)
+  const refreshControl = usePullToRefresh(query.refetch)
+  const { data, error } = query
+  if (!data) return <PendingState query={query} />
+
+  const scanner = SCANNERS[filters.kind]
+  const day = data.time && formatMarketDate(data.time)
+  const shortNote = shortHistoryNote(scanner, data)
+  // Newly listed series always lack history. It is a warning only when it hides most of the market.
+  const mostlyShort = data.shortHistory > data.scanned / 2
+  const advice =
+    data.scanned === 0 ? 'This feed has no chain to scan yet.' : 'The scan runs again every 5 seconds.'
+  return (
+    <>
+      {error && !error.offline && <Notice message={error.message} />}
+      {mostlyShort && <Notice icon="time-outline" message={shortNote} />}
+      <FlashList
+        // Other filters start from the top.
+        key={JSON.stringify(filters)}
+        data={data.hits}
+        keyExtractor={({ contractSymbol, symbol }) => (scanner.bySymbol ? symbol : contractSymbol)}
+        renderItem={({ item }) => <HitRow hit={item} scanner={scanner} day={day} />}
+        maintainVisibleContentPosition={KEEP_OFFSET}
+        refreshControl={refreshControl}
+        ListEmptyComponent={
+          <EmptyState icon="funnel-outline" title="No matches for these filters" message={advice} />
+        }
+        ListFooterComponent={
+          <Text variant="caption" tone="muted" style={styles.rule}>
+            {mostlyShort || !shortNote ? scanner.rule : `${scanner.rule} ${shortNote}`}
+          </Text>
+        }
+      />
+      <View style={styles.status}>
+        <FeedLine source={data.source} time={data.time} />
+        <Text variant="caption" tone="muted">
+          {countOf(data)}
+        </Text>
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  rule: { padding: SPACE.page },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.gap,
+    paddingHorizontal: SPACE.page,
+    paddingVertical: 6,
+  },
+})

@@ -1,0 +1,8 @@
+import { randomUUID } from 'expo-crypto'
+import { client } from '@/src/api/client'
+import { session } from '@/src/services/records'
+import * as secrets from '@/src/services/storage/secrets'
+import { createSandboxBilling } from './createSandboxBilling'
+
+/** `{ sandbox, purchase(), restore(), currentPlan() }`. A store's own billing would take the sandbox's place here. */
+export const BillingService = createSandboxBilling({ http: client.http, session, secrets, newId: randomUUID })
