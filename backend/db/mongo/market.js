@@ -19,13 +19,22 @@ export function createMarketStore(connection) {
     await versions.bulkWrite(moves, { session }).catch((error) => {
       throw error.code === DUPLICATE_KEY ? new VersionMoved() : error
     })
-    const writes = changes.flatMap(({ scope, put, remove }) => [
-      ...put.map(([key, value]) => ({
-        replaceOne: { filter: { scope, key }, replacement: { scope, key, value }, upsert: true },
-      })),
-      ...remove.map((range) => ({ deleteMany: { filter: inRange(scope, range) } })),
-    ])
-    await records.bulkWrite(writes, { session })
+    const puts = changes.flatMap(({ scope, put }) =>
+      put.map(({ key, value, isNew }) => {
+        const document = { scope, key, value }
+        // Inserts are several times faster than upserts.
+        return isNew
+          ? { insertOne: { document } }
+          : { replaceOne: { filter: { scope, key }, replacement: document, upsert: true } }
+      }),
+    )
+    await records.bulkWrite(puts, { session, ordered: false })
+    const ranges = changes.flatMap(({ scope, remove }) => remove.map((range) => inRange(scope, range)))
+    if (ranges.length > 0)
+      await records.bulkWrite(
+        ranges.map((filter) => ({ deleteMany: { filter } })),
+        { session },
+      )
   }
 
   return {

@@ -23,7 +23,7 @@ export function createMarketStore(db) {
     if (changes.some(({ scope, expected }) => (sql.version.get(scope) ?? null) !== expected)) return false
     for (const { scope, version, put, remove } of changes) {
       sql.setVersion.run(scope, version)
-      for (const [key, value] of put) sql.put.run(scope, key, JSON.stringify(value))
+      for (const { key, value } of put) sql.put.run(scope, key, JSON.stringify(value))
       for (const range of remove) sql.remove.run({ scope, ...range })
     }
     return true

@@ -55,13 +55,17 @@ function describeHeader(text) {
     const parts = pattern.exec(key)?.groups
     if (KNOWN.has(parts?.key)) return { key: parts.key, side: sideNamed(parts.side) }
   }
-  return { key, side: null }
+  return null
 }
 
 /** The fields in a header row, each with its columns from left to right: `{ bid: [{ index, side, title }] }`. */
 export function matchHeaders(cells) {
-  const columns = cells.map((title, index) => ({ index, title: title.trim(), ...describeHeader(title) }))
+  const columns = cells.flatMap((title, index) => {
+    const known = describeHeader(title)
+    return known ? [{ index, title: title.trim(), ...known }] : []
+  })
   const fields = {}
+  if (columns.length === 0) return fields
   for (const [field, names] of NAMES) {
     const bestOn = (side) => {
       const own = columns.filter((column) => column.side === side)

@@ -18,7 +18,8 @@ const TOTALS = /^\s*(grand |sub)?totals?\s*:?\s*$/i
 
 const isFilled = (cell) => cell !== '' && cell.trim() !== ''
 const isSentence = ([first, second = '']) => SENTENCE.test(first) && /^( |$)/.test(second)
-const splitLine = (line, delimiter) => Papa.parse(line, { delimiter, newline: '\n' }).data[0] ?? []
+const splitLine = (line, delimiter) =>
+  line.includes('"') ? Papa.parse(line, { delimiter, newline: '\n' }).data[0] : line.split(delimiter)
 const kindHeadedBy = (cells) =>
   cells.length > 1 && cells.length <= MAX_COLUMNS && tableKind(matchHeaders(cells))
 

@@ -21,7 +21,9 @@ function openScope(market, scope, expected) {
     set: (key, value) => void edited.set(key, value),
     remove: (range) => void remove.push(range),
     change() {
-      const put = [...edited].filter(([key, value]) => !isDeepStrictEqual(value, stored.get(key)))
+      const put = [...edited]
+        .filter(([key, value]) => !isDeepStrictEqual(value, stored.get(key)))
+        .map(([key, value]) => ({ key, value, isNew: stored.get(key) === null }))
       // A random version, unlike a counter, never comes again after a database is emptied or restored.
       return put.length > 0 ? [{ scope, expected, version: randomUUID(), put, remove }] : []
     },
