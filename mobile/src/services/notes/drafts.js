@@ -38,3 +38,10 @@ export const deleteNote = inTurn(async (id) => {
   if (await storedNote(id)) await removeRecord('notes', id)
   await dropDraft(id)
 })
+
+/** For an account that is being deleted. */
+export const dropDraftsOf = (account) =>
+  setPreference(
+    DRAFTS,
+    allDrafts().filter((draft) => draft.account !== account),
+  )
