@@ -1,17 +1,18 @@
 // W. J. Cody, "Rational Chebyshev approximations for the error function", Mathematics of Computation 23 (1969).
 // The polynomials are written out because loops over coefficients are slow without a JIT.
-const INVERSE_ROOT_PI = 1 / Math.sqrt(Math.PI)
+const { abs, exp, sqrt, PI, SQRT1_2 } = Math
+const INVERSE_ROOT_PI = 1 / sqrt(PI)
 
 /** exp(x²)·erfc(x), which keeps its precision far into the tail. */
 export function scaledErfc(x) {
-  if (x < -0.46875) return 2 * Math.exp(x * x) - scaledErfc(-x)
+  if (x < -0.46875) return 2 * exp(x * x) - scaledErfc(-x)
   if (x <= 0.46875) {
     const z = x * x
     // prettier-ignore
     const erf = x *
       ((((0.18577770618460315 * z + 3.1611237438705655) * z + 113.86415415105016) * z + 377.485237685302) * z + 3209.3775891384694) /
       ((((z + 23.601290952344122) * z + 244.02463793444417) * z + 1282.6165260773723) * z + 2844.236833439171)
-    return Math.exp(z) * (1 - erf)
+    return exp(z) * (1 - erf)
   }
   if (x <= 4) {
     // prettier-ignore
@@ -31,6 +32,6 @@ export function scaledErfc(x) {
 }
 
 export function normalCdf(x) {
-  const tail = 0.5 * Math.exp(-0.5 * x * x) * scaledErfc(Math.abs(x) * Math.SQRT1_2)
+  const tail = 0.5 * exp(-0.5 * x * x) * scaledErfc(abs(x) * SQRT1_2)
   return x < 0 ? tail : 1 - tail
 }

@@ -1,17 +1,18 @@
 import { impliedDeviation } from './impliedVolatility.js'
 import { normalCdf } from './normal.js'
 
-const INVERSE_ROOT_TWO_PI = 1 / Math.sqrt(2 * Math.PI)
+const { abs, exp, log, sqrt, PI } = Math
+const INVERSE_ROOT_TWO_PI = 1 / sqrt(2 * PI)
 // Time value below this share of the price is rounding noise from taking off the intrinsic value.
 const NOISE = 1e-12
 
 /** The fair price at a given volatility, under either model. */
 export function optionPrice({ type, forward, strike, years, rate, iv }) {
   const sign = type === 'call' ? 1 : -1
-  const deviation = iv * Math.sqrt(years)
-  const d1 = Math.log(forward / strike) / deviation + deviation / 2
+  const deviation = iv * sqrt(years)
+  const d1 = log(forward / strike) / deviation + deviation / 2
   const payoff = forward * normalCdf(sign * d1) - strike * normalCdf(sign * (d1 - deviation))
-  return Math.exp(-rate * years) * sign * payoff
+  return exp(-rate * years) * sign * payoff
 }
 
 /**
@@ -23,24 +24,25 @@ export function valueOption({ model, type, price, spot, forward, strike, years, 
   if (!(price > 0 && years > 0 && strike > 0 && forward > 0 && underlying > 0)) return null
 
   const sign = type === 'call' ? 1 : -1
-  const discount = Math.exp(-rate * years)
+  const discount = exp(-rate * years)
   const undiscounted = price / discount
   const intrinsic = sign * (forward - strike)
   const timeValue = intrinsic > 0 ? undiscounted - intrinsic : undiscounted
   if (!(timeValue > NOISE * undiscounted && timeValue < (forward < strike ? forward : strike))) return null
 
-  const moneyness = Math.log(forward / strike)
-  const deviation = impliedDeviation(Math.abs(moneyness), timeValue / Math.sqrt(forward * strike))
+  const moneyness = log(forward / strike)
+  const scale = sqrt(forward * strike)
+  const deviation = impliedDeviation(abs(moneyness), abs(intrinsic) / scale, timeValue / scale)
   if (deviation === null) return null
 
-  const rootYears = Math.sqrt(years)
+  const rootYears = sqrt(years)
   const iv = deviation / rootYears
   const d1 = moneyness / deviation + deviation / 2
-  const density = discount * forward * INVERSE_ROOT_TWO_PI * Math.exp(-0.5 * d1 * d1)
+  const density = discount * forward * INVERSE_ROOT_TWO_PI * exp(-0.5 * d1 * d1)
   // The price is the first leg less the second.
   const assetLeg = sign * discount * forward * normalCdf(sign * d1)
   const cashLeg = assetLeg - price
-  const carry = model === 'black-76' ? 0 : Math.log(forward / spot) / years
+  const carry = model === 'black-76' ? 0 : log(forward / spot) / years
 
   return {
     iv,
