@@ -1,7 +1,8 @@
 import { seriesKey } from '@ovc/shared'
 import { database } from '@/src/services/storage/database'
 import { createMarketCacheStore } from '@/src/services/storage/marketCache'
-import { feedSource, getMarket, MARKET_KEY } from './feed'
+import { feedNow, feedSource, getMarket, MARKET_KEY } from './feed'
+import { newerReply } from './newerReply'
 import { queryClient } from './queryClient'
 
 export const POLL_MS = 5000
@@ -78,6 +79,7 @@ export const chainQuery = (symbol, { root, expiry }) => ({
     { offlineCopy: wholeReply('chain', seriesKey({ root, expiry })) },
   ),
   gcTime: Infinity,
+  structuralSharing: (held, reply) => newerReply(held, reply, feedNow()),
 })
 
 export const oiStatsQuery = (symbol) =>
