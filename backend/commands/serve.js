@@ -37,6 +37,8 @@ function closeOnSignal(server) {
 async function serve(options) {
   const { host, port, dataDir, memory, files = [], clock, seed, symbol, asOf, rate } = options
   const source = chooseSource(options)
+  // The server outlives whatever was reading its log.
+  process.stdout.on('error', () => {})
   const { readSettings } = await import('../config/settings.js')
   const settings = readSettings(options)
   const { startServer } = await import('../server.js')
