@@ -1,0 +1,102 @@
+import { describe, expect, test } from 'vitest'
+import { plotFrame } from './frame'
+import { barSlots, pairedBarPaths } from './pairedBars'
+import { linePath } from './paths'
+import { layerTransform, needsRedraw, panned, snapAtPixel, valueAtPixel, zoomed } from './viewport'
+
+const WINDOW = { from: 100, to: 200 }
+const LIMITS = { from: 0, to: 1000, minSpan: 20 }
+const frameOf = (window) => plotFrame({ width: 440, height: 120, window })
+
+describe('the viewport', () => {
+  test('follows the finger, and stops at the limits', () => {
+    expect(panned(WINDOW, 400, -100, LIMITS)).toEqual({ from: 125, to: 225 })
+    expect(panned(WINDOW, 400, 9999, LIMITS)).toEqual({ from: 0, to: 100 })
+  })
+
+  test('does not jump when a window kept from another series lies past the limits', () => {
+    expect(panned(WINDOW, 400, -4, { ...LIMITS, from: 150 })).toEqual({ from: 101, to: 201 })
+  })
+
+  test('zooms about the fingers, between the narrowest and widest views', () => {
+    expect(valueAtPixel(zoomed(WINDOW, 400, 100, 2, LIMITS), 400, 100)).toBe(125)
+    expect(zoomed(WINDOW, 400, 200, 99, LIMITS)).toEqual({ from: 140, to: 160 })
+    expect(zoomed(WINDOW, 400, 200, 0.001, LIMITS)).toEqual({ from: 0, to: 1000 })
+  })
+
+  test('a transformed layer puts a value where a redraw would', () => {
+    const live = { from: 130, to: 210 }
+    const [{ translateX }, { scaleX }] = layerTransform(WINDOW, live, 400)
+    expect((frameOf(WINDOW).x(170) - 200) * scaleX + 200 + translateX).toBeCloseTo(frameOf(live).x(170))
+  })
+
+  test('asks for a redraw only as the margin runs low or the bars stretch', () => {
+    const views = [
+      { from: 110, to: 210 },
+      { from: 140, to: 240 },
+      { from: 120, to: 180 },
+    ]
+    expect(views.map((live) => needsRedraw(WINDOW, live, 400, 200))).toEqual([false, true, true])
+  })
+
+  test('snaps to the nearest value that is in view', () => {
+    expect([0, 260, 400].map((x) => snapAtPixel([99, 150, 170, 201], WINDOW, 400, x))).toEqual([
+      150, 170, 170,
+    ])
+    expect(snapAtPixel([99, 201], WINDOW, 400, 0)).toBeNull()
+  })
+})
+
+describe('bars', () => {
+  const SCALE = { y: (count) => 100 - count, bottom: 100 }
+  const SLOT = [{ x: 50, width: 12, first: 0, end: 1 }]
+  const draw = (style, call, put) => pairedBarPaths(SLOT, { calls: [call], puts: [put] }, style, SCALE, 0)
+
+  test('stand at their strike on an uneven ladder, and do not overlap', () => {
+    const slots = barSlots(frameOf(WINDOW), [110, 120, 122.5, 190], [0, 4], 10)
+    expect(slots.map(({ x }) => x)).toEqual([40, 80, 90, 360])
+    expect(slots.map(({ width }) => Math.round(width))).toEqual([33, 8, 8, 33])
+  })
+
+  test('are side by side when grouped, and puts on calls when stacked', () => {
+    expect(draw('grouped', 30, 50)).toMatchObject({ calls: 'M44 100V70h6V100z', puts: 'M50 100V50h6V100z' })
+    expect(draw('stacked', 30, 50)).toMatchObject({ calls: 'M44 100V70h12V100z', puts: 'M44 70V20h12V70z' })
+  })
+
+  test('have the shorter in front when mixed', () => {
+    expect(draw('mixed', 30, 50)).toEqual({
+      calls: '',
+      puts: 'M44 100V50h12V100z',
+      frontCalls: 'M46 100V70h8V100z',
+    })
+    expect(draw('mixed', 50, 30)).toEqual({
+      calls: 'M44 100V50h12V100z',
+      puts: 'M46 100V70h8V100z',
+      frontCalls: '',
+    })
+  })
+
+  test('show a tiny count, hide a zero, and stop at the ceiling', () => {
+    expect(draw('grouped', 0.01, 0)).toMatchObject({ calls: 'M44 100V99h6V100z', puts: '' })
+    expect(draw('grouped', 500, 0).calls).toBe('M44 100V0h6V100z')
+  })
+
+  test('too close to tell apart show their tallest, not their sum', () => {
+    const slots = barSlots(frameOf(WINDOW), [150, 150.1], [0, 2], 0.1)
+    expect(pairedBarPaths(slots, { calls: [10, 40], puts: [35, 20] }, 'stacked', SCALE, 0)).toMatchObject({
+      calls: 'M199 100V60h2V100z',
+      puts: 'M199 60V40h2V60z',
+    })
+  })
+})
+
+test('a line breaks where a value is missing', () => {
+  expect(
+    linePath(
+      [0, 4],
+      (index) => index * 10,
+      [1, 2, null, 4],
+      (value) => value,
+    ),
+  ).toBe('M0 1h0L10 2M30 4h0')
+})
