@@ -1,4 +1,5 @@
 const FRAME_MS = 16
+const SLOP = 18
 
 /** Real touch events, through the DevTools protocol. Points are `{ x, y }` on the page. */
 export async function fingers(page) {
@@ -33,8 +34,14 @@ export async function fingers(page) {
     },
     /** Rests before lifting, so that there is no momentum, unless it is a `fling`. */
     async drag(from, to, { fling = false, steps } = {}) {
-      await down(from)
-      await slide([from], [to], steps)
+      // The first move goes with the touch, or a busy machine would turn the drag into a hold.
+      const started = {
+        ...from,
+        x: from.x + Math.sign(to.x - from.x) * SLOP,
+        y: from.y + Math.sign(to.y - from.y) * SLOP,
+      }
+      await Promise.all([down(from), send('touchMove', [started])])
+      await slide([started], [to], steps)
       if (!fling) await slide([to], [{ ...to, y: to.y + 2 }], 12)
       await up()
     },

@@ -22,7 +22,7 @@ const light = {
   warning: '#D97706',
   warningText: '#A14A08',
   warningSoft: '#FEF3DC',
-  inTheMoney: '#F3F8FC',
+  inTheMoney: '#E7F1FB',
   painZone: 'rgba(217, 119, 6, 0.16)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   lines: ['#005B96', '#D97706', '#7C3AED', '#0E7490', '#BE185D', '#4D7C0F'],

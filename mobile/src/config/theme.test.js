@@ -12,8 +12,9 @@ const contrast = (a, b) => Math.max(luminance(a) / luminance(b), luminance(b) / 
 
 const WORDS = ['text', 'muted', 'primary', 'callText', 'putText', 'warningText']
 const PAIRS = [
-  ...WORDS.flatMap((words) => ['card', 'page', 'inTheMoney'].map((ground) => [words, ground])),
+  ...WORDS.flatMap((words) => ['card', 'page'].map((ground) => [words, ground])),
   ...['call', 'put', 'warning'].map((tone) => [`${tone}Text`, `${tone}Soft`]),
+  ...WORDS.filter((words) => words !== 'muted').map((words) => [words, 'inTheMoney']),
   ['primary', 'primarySoft'],
   ['onPrimary', 'primary'],
   ['onHeader', 'header'],

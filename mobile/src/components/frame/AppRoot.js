@@ -6,6 +6,7 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { queryClient } from '@/src/api/queryClient'
+import { SignInPrompt } from '@/src/components/account/SignInPrompt'
 import { AlertWatcher } from '@/src/components/alerts/AlertWatcher'
 import { ToastHost } from '@/src/components/common/ToastHost'
 import { LockGate } from '@/src/components/lock/LockGate'
@@ -49,6 +50,7 @@ function App() {
           <LockGate>
             <RootStack />
             <ToastHost />
+            <SignInPrompt />
           </LockGate>
         </PlanProvider>
       </AccountProvider>
