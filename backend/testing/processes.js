@@ -23,9 +23,9 @@ export async function waitUntil(check, what, timeout = 60_000) {
 }
 
 /** Runs `serve` on a free loopback port until it is ready. The developer's own settings are kept out. */
-export async function startServerProcess(args = ['--memory'], env = {}) {
+export async function startServerProcess(args = ['--memory'], env = {}, cli = CLI) {
   const port = await freePort()
-  const child = spawn(process.execPath, [CLI, 'serve', '--port', String(port), ...args], {
+  const child = spawn(process.execPath, [cli, 'serve', '--port', String(port), ...args], {
     env: { ...process.env, DATABASE_URL: '', FEED_TOKEN: '', NODE_ENV: 'development', ...env },
   })
   let output = ''
