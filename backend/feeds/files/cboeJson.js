@@ -50,7 +50,7 @@ function timeOf(file, data, fromName) {
   const trades = [data, ...data.options].map((record) => parseIsoMoment(record.last_trade_time))
   const known = trades.filter(Boolean).map(instantOf)
   if (known.length > 0) return known.reduce((a, b) => Math.max(a, b))
-  if (!fromName.date) refuse('it has no timestamp; pass --as-of with the date')
+  if (!fromName.date) refuse('it has no timestamp in ISO form; pass --as-of with the date')
   return instantOf({ date: fromName.date, time: null })
 }
 

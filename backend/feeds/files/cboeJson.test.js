@@ -43,6 +43,13 @@ test('in regular hours the price is the current one', () => {
   expect(read(file('2025-06-06 15:00:00')).underlyingPrice).toBe(104.5)
 })
 
+test('a price too small to divide by is no price', () => {
+  expect(read(file('2025-06-08 00:42:28', { close: 5e-324 })).underlyingPrice).toBeCloseTo(
+    100 * Math.exp((-0.04 * 14) / 365),
+    4,
+  )
+})
+
 test('an adjusted root is its own series, and contracts come call first', () => {
   const { chains } = read(file('2025-06-06 15:00:00'))
   expect(chains.map(({ root, contracts }) => [root, contracts.map(({ type }) => type)])).toEqual([

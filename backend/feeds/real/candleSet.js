@@ -12,6 +12,7 @@ import {
 } from '../../../shared/index.js'
 import { refuse } from '../files/faults.js'
 import { isWholeDay } from '../files/moments.js'
+import { MIN_PRICE } from './limits.js'
 import { toIso } from './snapshot.js'
 
 // Adjusted prices are rounded one by one, which can leave a close a hair above the high.
@@ -21,7 +22,7 @@ const FIGURES = ['open', 'high', 'low', 'close', 'volume']
 /** What is wrong with a candle's prices, or null. */
 export function candleFault({ open, high, low, close }) {
   const [bottom, top] = [Math.min(open, close), Math.max(open, close)]
-  const isSound = bottom > 0 && low > 0 && low <= bottom * ROUNDING && top <= high * ROUNDING
+  const isSound = bottom >= MIN_PRICE && low > 0 && low <= bottom * ROUNDING && top <= high * ROUNDING
   return isSound ? null : 'it needs an open and a close above zero, between its low and its high'
 }
 

@@ -8,6 +8,8 @@ export const MAX_RECORDS = 200_000
 export const MAX_SERIES_CONTRACTS = 40_000
 /** A mistyped year would otherwise outrank every true snapshot from then on. */
 export const MAX_DAYS_AHEAD = 7
+/** Dividing by a smaller price could overflow. */
+export const MIN_PRICE = 0.0001
 // These keep every sum of money and contracts exact, and every strike within a contract symbol's digits.
 export const MAX_STRIKE = 99_999.999
 export const MAX_PRICE = 10_000_000

@@ -13,7 +13,7 @@ import { rootFor } from '../files/contractNames.js'
 import { refuse } from '../files/faults.js'
 import { instantOf, parseIsoMoment } from '../files/moments.js'
 import { buildCandleSet, candleFault } from './candleSet.js'
-import { MAX_COUNT, MAX_PRICE, MAX_RECORDS, MAX_STRIKE } from './limits.js'
+import { MAX_COUNT, MAX_PRICE, MAX_RECORDS, MAX_STRIKE, MIN_PRICE } from './limits.js'
 import { buildSnapshot, roundPrice, toIso } from './snapshot.js'
 
 const NOT_A_TIME = 'must be an ISO time such as 2026-07-17T15:30:00Z'
@@ -22,7 +22,7 @@ const time = Joi.any().custom((text, helpers) => {
   const moment = parseIsoMoment(text)
   return moment ? (moment.time ?? instantOf(moment)) : helpers.message(`{{#label}} ${NOT_A_TIME}`)
 })
-const price = Joi.number().strict().positive().max(MAX_PRICE)
+const price = Joi.number().strict().min(MIN_PRICE).max(MAX_PRICE)
 const optional = (schema) => schema.empty(null)
 const list = optional(Joi.array())
 

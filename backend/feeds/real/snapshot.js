@@ -15,6 +15,7 @@ import {
   yearsToExpiry,
 } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
+import { MIN_PRICE } from './limits.js'
 
 const FIGURES = ['bid', 'ask', 'last', 'volume', 'openInterest']
 
@@ -24,7 +25,7 @@ export const compareContracts = (a, b) => a.strike - b.strike || (a.type === 'pu
 
 // Vendors write -1 for no quote, and 0 for a contract that has never traded or has no IV.
 const quotedPrice = (value) => (value != null && value >= 0 ? value : null)
-const positive = (value) => (value > 0 ? value : null)
+const positive = (value) => (value >= MIN_PRICE ? value : null)
 
 const toContract = (given, underlying) => ({
   contractSymbol: formatContractSymbol(given),
@@ -76,7 +77,7 @@ function priceImpliedBy(seriesList, pricedAt, rate) {
     const years = yearsToExpiry(series, pricedAt)
     if (years <= 0 || isAdjustedRoot(series.root)) continue
     const forward = impliedForward(pairByStrike(series.contracts), rate, years)
-    if (forward !== null) return roundPrice(forward * Math.exp(-rate * years))
+    if (forward !== null) return positive(roundPrice(forward * Math.exp(-rate * years)))
   }
   return null
 }
