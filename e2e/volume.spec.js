@@ -52,6 +52,8 @@ test('acceptance 3: a long press shows the strike, volumes, open interest and ma
   await touch.slide(onBar, { ...onBar, x: box.x + 2 })
   await expect(tooltip).toContainText('Strike 90')
   await expect(tooltip).toBeInViewport({ ratio: 1 })
+  // Lifted at speed, the browser would take the next tap as stopping a fling.
+  await page.waitForTimeout(500)
   await touch.up()
   await tooltip.getByRole('button', { name: 'Open in chain' }).tap()
   await expect(page).toHaveURL(/tab=chain/)

@@ -47,7 +47,7 @@ export function indexTicks(frame, count, labelAt, spacing = 64) {
 /** A value axis over the pixels `top` to `bottom`: `y(value)`, and round `ticks` as `[{ y, label }]`. */
 export function valueScale({ low, high, top, bottom, format, nice = true, whole = false }) {
   const pad = low === high ? Math.abs(low) * 0.02 || 1 : 0
-  const count = Math.max(2, Math.round((bottom - top) / 56))
+  const count = Math.max(3, Math.round((bottom - top) / 48))
   const scale = scaleLinear([low - pad, high + pad], [bottom, top])
   if (nice) scale.nice(count)
   const [least, most] = scale.domain()

@@ -6,14 +6,14 @@ const STRIKES_EACH_SIDE = 6
 const QUIET_TAIL = 0.02
 const FEWEST_STRIKES_ZOOMED = 4
 
-/** The median gap between the strikes `[first, end)`. A lone strike gets a fiftieth of its value. */
-export function typicalGap(strikes, [first, end] = [0, strikes.length]) {
+/** The gap that a `share` of those between the strikes `[first, end)` lie under. A lone strike gets a fiftieth of its value. */
+export function typicalGap(strikes, [first, end] = [0, strikes.length], share = 0.5) {
   if (strikes.length < 2) return strikes[0] / 50
   const from = Math.max(1, Math.min(first, strikes.length - 1))
   const gaps = new Float64Array(Math.max(1, end - from))
   for (let index = 0; index < gaps.length; index++)
     gaps[index] = strikes[from + index] - strikes[from + index - 1]
-  return gaps.sort()[(gaps.length - 1) >> 1]
+  return gaps.sort()[Math.floor((gaps.length - 1) * share)]
 }
 
 function padded(values, gap) {
