@@ -1,5 +1,5 @@
 import { IV_TYPES, nearestThirtyDaysFirst, scanChain, selectHits, topIvHit } from '../../shared/index.js'
-import { createCache } from '../feeds/real/cache.js'
+import { createCache } from '../cache.js'
 import { mapInSlices } from '../timeSlices.js'
 import { describeSeries } from './market.js'
 

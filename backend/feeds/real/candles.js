@@ -6,7 +6,7 @@ import {
   MINUTE,
   resampleCandles,
 } from '../../../shared/index.js'
-import { createCache } from './cache.js'
+import { createCache } from '../../cache.js'
 import { prefixes, under } from './records.js'
 
 const MAX_CANDLES = 10_000

@@ -1,7 +1,7 @@
 // The feed's present: symbols, quotes and chains. Every call asks the store for the version, so that each
 // server sees the others' writes at once; what is already in memory at that version is not read again.
 import { INDEXES, marketSession, seriesKey, symbolType } from '../../../shared/index.js'
-import { createCache } from './cache.js'
+import { createCache } from '../../cache.js'
 import { CATALOG, closeBefore, EMPTY_HEAD, HEAD, liveSeries, prefixes, toChain, under } from './records.js'
 import { roundPrice } from './snapshot.js'
 

@@ -9,7 +9,7 @@ import {
   standardRoot,
   underlyingOfRoot,
 } from '../../../shared/index.js'
-import { createCache } from './cache.js'
+import { createCache } from '../../cache.js'
 import { intradayStart } from './intraday.js'
 import {
   closeBefore,
