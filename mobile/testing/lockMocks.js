@@ -10,3 +10,6 @@ jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
   disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
 }))
+
+// bcryptjs keeps the setImmediate that it finds at import, and one test's fake is dead in the next.
+require('bcryptjs')
