@@ -1,26 +1,18 @@
-import { memo, useEffect, useRef } from 'react'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatStrike } from '@/src/utils/format'
 import { Cell } from './Cell'
-import { Flash } from './Flash'
-import { looksTheSame, priceMoves, spokenSide } from './rowViews'
+import { looksTheSame, spokenSide } from './rowViews'
 import { ROW_HEIGHT, shrunkSize } from './tableLayout'
 import { Track } from './Track'
 
-function useMoves(side, columns) {
-  const shown = useRef({ side, columns })
-  useEffect(() => void (shown.current = { side, columns }))
-  return shown.current.columns === columns ? priceMoves(shown.current.side, side) : []
-}
-
 function Side({ view, type, left, frame }) {
   const styles = useStyles(rowStyles)
-  const { columns, layout, flashes, onOpen } = frame
+  const { columns, layout, onOpen } = frame
   const side = view[type]
-  const moves = useMoves(side, columns)
   return (
     <Touchable
       aria-label={spokenSide(view, type, columns)}
@@ -31,14 +23,6 @@ function Side({ view, type, left, frame }) {
       style={side.inTheMoney ? styles.inTheMoney : styles.side}
     >
       <Track left={left} frame={frame}>
-        {flashes && moves.length > 0 && (
-          <Flash
-            key={side.cells.map(({ price }) => price).join()}
-            moves={moves}
-            left={left}
-            columnWidth={layout.columnWidth}
-          />
-        )}
         {/* Muted text has too little contrast on the shading. */}
         {side.cells.map(({ text, faint, bar, flag }, index) => (
           <Cell

@@ -80,6 +80,7 @@ const tabStyles = ({ colors }) => {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
+      alignContent: 'center',
       justifyContent: 'space-between',
       columnGap: SPACE.gap,
       minHeight: 24,

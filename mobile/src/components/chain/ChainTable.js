@@ -11,6 +11,7 @@ import { chainModel } from './chainModel'
 import { useColumnKeys, useSides, useStrikeCount } from './chainOptions'
 import { ChainRow } from './ChainRow'
 import { columnsOf } from './columns'
+import { Flashes } from './Flashes'
 import { rowViews } from './rowViews'
 import { SpotDivider } from './SpotDivider'
 import { StrikeList } from './StrikeList'
@@ -36,11 +37,10 @@ function useFrame(width) {
     [width, textScale, mirrored, columns],
   )
   const scroll = useSideScroll(layout, columns, mirrored)
-  const flashes = !useReducedMotion()
   return useMemo(() => {
     const onOpen = (contract) => !scroll.dragging.current && router.navigate(contractLink(contract))
-    return { columns, sides, mirrored, layout, scroll, flashes, onOpen }
-  }, [columns, sides, mirrored, layout, scroll, flashes])
+    return { columns, sides, mirrored, layout, scroll, onOpen }
+  }, [columns, sides, mirrored, layout, scroll])
 }
 
 /**
@@ -51,22 +51,42 @@ export function ChainTable({ size, request, onFindStrike }) {
   const query = useSelectedChain()
   const model = query.data && chainModel(query.data)
   const frame = useFrame(size.width)
+  const reducedMotion = useReducedMotion()
   const table = useRef(null)
   useWheel(table, frame.scroll)
 
   const [count, setCount] = useStrikeCount()
   const listKey = model && `${query.data.source} ${seriesKey(query.data)} ${count}`
-  const { first, strikes } = useShownStrikes(model, count, listKey, request)
+  const strikes = useShownStrikes(model, count, listKey, request)
   const height = size.height - HEADER_HEIGHT
   const list = useMemo(
     () => ({ strikes, money: model?.money, height, listKey, request }),
     [strikes, model, height, listKey, request],
   )
-  const viewAt = useMemo(() => rowViews(model, frame.columns, frame.sides.filter(Boolean)), [model, frame])
+  const viewOf = useMemo(() => rowViews(model, frame.columns, frame.sides.filter(Boolean)), [model, frame])
   const chosen = request.strike ? nearestIndex(strikes, request.strike) : null
 
   const renderRow = (index, slot) => (
-    <ChainRow key={slot} view={viewAt(first + index)} index={index} chosen={index === chosen} frame={frame} />
+    <ChainRow
+      key={slot}
+      view={viewOf(strikes[index])}
+      index={index}
+      chosen={index === chosen}
+      frame={frame}
+    />
+  )
+  const renderOverlay = (onScreen) => (
+    <>
+      {!reducedMotion && <Flashes viewOf={viewOf} strikes={strikes} onScreen={onScreen} frame={frame} />}
+      {model?.spot > 0 && (
+        <SpotDivider
+          spot={model.spot}
+          index={lowerBound(strikes, model.spot)}
+          rowCount={strikes.length}
+          mirrored={frame.mirrored}
+        />
+      )}
+    </>
   )
   const footer = model && strikes.length < model.strikes.length && (
     <Button kind="plain" label={`Show all ${model.strikes.length} strikes`} onPress={() => setCount('all')} />
@@ -75,16 +95,13 @@ export function ChainTable({ size, request, onFindStrike }) {
   return (
     <View ref={table} style={StyleSheet.absoluteFill}>
       <TableHeader frame={frame} onFindStrike={onFindStrike} />
-      <StrikeList list={list} gesture={frame.scroll.rowsGesture} renderRow={renderRow} footer={footer}>
-        {model?.spot > 0 && (
-          <SpotDivider
-            spot={model.spot}
-            index={lowerBound(strikes, model.spot)}
-            rowCount={strikes.length}
-            mirrored={frame.mirrored}
-          />
-        )}
-      </StrikeList>
+      <StrikeList
+        list={list}
+        gesture={frame.scroll.rowsGesture}
+        renderRow={renderRow}
+        renderOverlay={renderOverlay}
+        footer={footer}
+      />
       {!model && (
         <View style={[StyleSheet.absoluteFill, { top: HEADER_HEIGHT }]}>
           <PendingState query={query} />

@@ -3,11 +3,9 @@ import { ScrollView, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { usePullToRefresh } from '@/src/components/common/Screen'
 import { refreshMarket } from '@/src/hooks/feedStatus'
-import { mountedRows, placeList } from './placement'
+import { mountedRows, placeList, rowAt, rowsOnScreen } from './placement'
 import { KEEPS_POSITION, ScrollKeeper } from './ScrollKeeper'
 import { ROW_HEIGHT } from './tableLayout'
-
-const rowAt = (offset) => Math.floor(offset / ROW_HEIGHT)
 
 function useJumps(scroller, offset, placement) {
   const rowCount = useRef(0)
@@ -33,9 +31,10 @@ function useJumps(scroller, offset, placement) {
 /**
  * A list of strikes that mounts only the rows near the screen, and reuses them as it scrolls. FlashList guesses the
  * height of rows that it has not drawn and corrects itself later, so it cannot open on or hold an exact position.
- * `list` is as in placement.js. `renderRow(index, key)` places its row; `children` lie over the rows.
+ * `list` is as in placement.js. `renderRow(index, key)` places its row, and
+ * `renderOverlay({ first, end })` draws over the rows, given those on screen.
  */
-export function StrikeList({ list, gesture, renderRow, footer, children }) {
+export function StrikeList({ list, gesture, renderRow, renderOverlay, footer }) {
   const scroller = useRef(null)
   const offset = useRef(0)
   const [held, setPlacement] = useState(() => placeList(list))
@@ -56,13 +55,7 @@ export function StrikeList({ list, gesture, renderRow, footer, children }) {
     setTop(rowAt(offset.current))
   }
 
-  const { first, end, slots } = mountedRows(list, top)
-  const rows = []
-  for (let index = first; index < end; index++) {
-    // Less the drift, so that a strike keeps its row when others are added above it.
-    const slot = (((index - held.drift) % slots) + slots) % slots
-    rows.push(renderRow(index, slot))
-  }
+  const rows = mountedRows(held, top).map(({ index, slot }) => renderRow(index, slot))
 
   return (
     <ScrollView
@@ -79,7 +72,7 @@ export function StrikeList({ list, gesture, renderRow, footer, children }) {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={{ height: list.strikes.length * ROW_HEIGHT }}>
           {rows}
-          {children}
+          {renderOverlay(rowsOnScreen(list, top))}
         </View>
       </GestureDetector>
       {footer}

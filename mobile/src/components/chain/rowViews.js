@@ -1,4 +1,4 @@
-import { intrinsicValue, parityAt, valueContract } from '@ovc/shared'
+import { intrinsicValue, lowerBound, parityAt, valueContract } from '@ovc/shared'
 import { MISSING } from '@/src/utils/format'
 
 const NO_CELL = { text: MISSING, faint: true }
@@ -24,22 +24,38 @@ function rowView({ rows, inputs, spot, maxPain, peaks }, index, columns, types) 
   return view
 }
 
-/** A function from a row's index to all that the row shows, as plain data. Each is valued on first use. */
+/** A function from a strike to all that its row shows, as plain data, or null. Each is valued on first use. */
 export function rowViews(model, columns, types) {
-  const views = []
-  return (index) => (views[index] ??= rowView(model, index, columns, types))
+  const views = new Map()
+  return (strike) => {
+    if (model && !views.has(strike)) {
+      const index = lowerBound(model.strikes, strike)
+      views.set(strike, model.strikes[index] === strike ? rowView(model, index, columns, types) : null)
+    }
+    return views.get(strike) ?? null
+  }
 }
 
 export const looksTheSame = (a, b) =>
   a === b || (a.strike === b.strike && JSON.stringify(a) === JSON.stringify(b))
 
-/** The prices that moved between two views of one side, as `[{ column, up }]`. Another contract has none. */
-export function priceMoves(before, after) {
-  if (before.contractSymbol !== after.contractSymbol) return []
-  return after.cells.flatMap(({ price }, column) => {
-    const earlier = before.cells[column].price
-    return price != null && earlier != null && price !== earlier ? [{ column, up: price > earlier }] : []
-  })
+/** The prices that moved between two `rowViews` in the rows `[first, end)`, as `[{ index, type, column, up }]`. */
+export function priceMoves(viewBefore, viewAfter, strikes, { first, end }) {
+  const moves = []
+  for (let index = first; index < end; index++) {
+    for (const type of ['call', 'put']) {
+      const before = viewBefore(strikes[index])?.[type]
+      const after = viewAfter(strikes[index])[type]
+      // The same strike of another expiry is another contract.
+      if (!before || before.contractSymbol !== after.contractSymbol) continue
+      after.cells.forEach(({ price }, column) => {
+        const earlier = before.cells[column].price
+        if (price != null && earlier != null && price !== earlier)
+          moves.push({ index, type, column, up: price > earlier })
+      })
+    }
+  }
+  return moves
 }
 
 /** One side of a row, for a screen reader. */

@@ -20,9 +20,5 @@ export function rangeAround(strikes, money, count, target) {
 export const hasLeft = ({ low, high }, strikes, money) =>
   (money < low && strikes[0] < low) || (money > high && strikes.at(-1) > high)
 
-/** The strikes within a range, and the index of the `first` among all. */
-export function strikesWithin(strikes, { low, high }) {
-  const first = lowerBound(strikes, low)
-  const end = lowerBound(strikes, high)
-  return { first, strikes: strikes.slice(first, strikes[end] === high ? end + 1 : end) }
-}
+export const strikesWithin = (strikes, { low, high }) =>
+  strikes.filter((strike) => strike >= low && strike <= high)

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react'
 import { hasLeft, rangeAround, strikesWithin } from './strikeRange'
 
-const NONE = { first: 0, strikes: [] }
+const NONE = []
 
 /**
  * The strikes that the table lists. The range is fixed for each `listKey` and `request`: if it followed the spot,

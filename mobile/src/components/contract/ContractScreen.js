@@ -1,4 +1,4 @@
-import { parseContractSymbol, underlyingOfRoot } from '@ovc/shared'
+import { alertPrice, formatContractSymbol, parseContractSymbol, underlyingOfRoot } from '@ovc/shared'
 import { router, useLocalSearchParams } from 'expo-router'
 import { useMemo } from 'react'
 import { SetAlertButton } from '@/src/components/alerts/SetAlertButton'
@@ -8,7 +8,7 @@ import { NotFoundScreen } from '@/src/components/frame/NotFoundScreen'
 import { OptionPriceCard } from '@/src/components/history/OptionPriceCard'
 import { refreshMarket } from '@/src/hooks/feedStatus'
 import { useChain } from '@/src/hooks/market'
-import { formatStrike } from '@/src/utils/format'
+import { formatContract } from '@/src/utils/formatContract'
 import { formatDate } from '@/src/utils/formatDates'
 import { symbolLink } from '@/src/utils/links'
 import { contractFacts } from './contractFacts'
@@ -16,11 +16,11 @@ import { GreeksCard, InputsCard, ParityCard, ValueCard } from './FactCards'
 import { QuoteCard } from './QuoteCard'
 
 function Details({ chain, facts }) {
-  const { contractSymbol, last } = facts.contract
+  const { contractSymbol } = facts.contract
   return (
     <Page onRefresh={refreshMarket}>
       <QuoteCard chain={chain} facts={facts} />
-      <SetAlertButton contractSymbol={contractSymbol} price={facts.mid ?? (last || null)} />
+      <SetAlertButton contractSymbol={contractSymbol} price={alertPrice(facts.contract)} />
       <GreeksCard facts={facts} />
       <OptionPriceCard contractSymbol={contractSymbol} />
       <ValueCard facts={facts} />
@@ -40,12 +40,15 @@ function LiveContract({ root, expiry, strike, type }) {
   function body() {
     if (error?.status === 404 || facts === null) {
       return (
-        <EmptyState
-          icon="time-outline"
-          title="No quote for this contract"
-          message="It has expired, or the feed does not list it."
-          action={{ label: `Open the ${symbol} chain`, onPress: () => openChain() }}
-        />
+        <Page>
+          <EmptyState
+            icon="time-outline"
+            title="No quote for this contract"
+            message="It has expired, or the feed does not list it."
+            action={{ label: `Open the ${symbol} chain`, onPress: () => openChain() }}
+          />
+          <OptionPriceCard contractSymbol={formatContractSymbol({ root, expiry, strike, type })} />
+        </Page>
       )
     }
     return facts ? <Details chain={chain} facts={facts} /> : <PendingState query={query} />
@@ -54,7 +57,7 @@ function LiveContract({ root, expiry, strike, type }) {
   return (
     <Screen
       back
-      title={`${root} ${formatStrike(strike)} ${type === 'call' ? 'Call' : 'Put'}`}
+      title={formatContract({ root, strike, type })}
       subtitle={formatDate(expiry, 'EEE, MMM d, yyyy')}
       actions={[
         {

@@ -3,9 +3,9 @@ import { Card } from '@/src/components/common/Card'
 import { Row } from '@/src/components/common/Row'
 import { Text } from '@/src/components/common/Text'
 import { formatIv, formatNumber, formatPrice, formatSigned, formatSignedPercent } from '@/src/utils/format'
+import { formatExactPrice } from '@/src/utils/formatContract'
 import { formatMarketTime } from '@/src/utils/formatDates'
 import { formatTimeLeft } from './contractFacts'
-import { formatPremium } from './formatPremium'
 
 const MODEL_NAMES = { 'black-scholes': 'Black-Scholes', 'black-76': 'Black-76' }
 
@@ -56,9 +56,9 @@ export function ValueCard({ facts: { intrinsic, timeValue, breakEven, inputs } }
     <FactCard
       title="Value"
       facts={[
-        { label: 'Intrinsic value', detail: 'Against the spot price', value: formatPremium(intrinsic) },
-        { label: 'Time value', detail: 'The mid less intrinsic value', value: formatPremium(timeValue) },
-        { label: 'Break-even', detail: `At expiry${distance}`, value: formatPremium(breakEven) },
+        { label: 'Intrinsic value', detail: 'Against the spot price', value: formatExactPrice(intrinsic) },
+        { label: 'Time value', detail: 'The mid less intrinsic value', value: formatExactPrice(timeValue) },
+        { label: 'Break-even', detail: `At expiry${distance}`, value: formatExactPrice(breakEven) },
       ]}
     />
   )

@@ -5,7 +5,7 @@ import { FeedLine } from '@/src/components/common/FeedLine'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatIv, formatNumber } from '@/src/utils/format'
-import { formatPremium } from './formatPremium'
+import { formatExactPrice } from '@/src/utils/formatContract'
 
 function Figure({ label, value, variant = 'strong', style }) {
   return (
@@ -24,17 +24,17 @@ export function QuoteCard({ chain, facts }) {
   const styles = useStyles(quoteStyles)
   const { contract, mid, spread, values, intrinsic } = facts
   const figures = [
-    ['Bid', formatPremium(contract.bid)],
-    ['Ask', formatPremium(contract.ask)],
-    ['Spread', formatPremium(spread)],
-    ['Last', formatPremium(contract.last || null)],
+    ['Bid', formatExactPrice(contract.bid)],
+    ['Ask', formatExactPrice(contract.ask)],
+    ['Spread', formatExactPrice(spread)],
+    ['Last', formatExactPrice(contract.last || null)],
     ['Volume', formatNumber(contract.volume)],
     ['OI', formatNumber(contract.openInterest)],
   ]
   return (
     <Card>
       <View style={styles.figures}>
-        <Figure label="Mid" value={formatPremium(mid)} variant="display" style={styles.lead} />
+        <Figure label="Mid" value={formatExactPrice(mid)} variant="display" style={styles.lead} />
         <Figure label="IV" value={formatIv(values?.iv, 2)} variant="display" style={styles.leadEnd} />
       </View>
       <View style={styles.badges}>

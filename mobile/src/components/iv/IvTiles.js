@@ -1,6 +1,6 @@
 import { currentIv } from '@ovc/shared'
-import { FeedLine } from '@/src/components/common/FeedLine'
 import { StatGrid, StatTile } from '@/src/components/common/StatTile'
+import { Text } from '@/src/components/common/Text'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useQuote } from '@/src/hooks/market'
 import { formatIv, formatPrice, formatSigned, formatSignedPercent } from '@/src/utils/format'
@@ -21,20 +21,19 @@ function VolatilityIndexTile({ time }) {
     quote.change == null ? '' : ` ${formatSigned(quote.change)} (${formatSignedPercent(quote.changePct, 1)})`
   // Files can be months apart, and then the two figures are not to be compared.
   const day = formatMarketDate(quote.time)
-  const when = day === formatMarketDate(time) ? '30 days, S&P 500' : `As of ${day}`
+  const when = day === formatMarketDate(time) ? '' : `\nAs of ${day}`
   return (
     <StatTile
       label={label}
       value={formatPrice(quote.last)}
-      detail={`VIX${change}\n${when}`}
+      detail={`VIX${change}${when}`}
       testID="volatility-index"
     />
   )
 }
 
 export function IvTiles() {
-  const { list, listing } = useExpiry()
-  const { source, time } = listing.data
+  const { list, time } = useExpiry()
   const termStructure = list.map(({ atTheMoney }) => atTheMoney)
   const iv = (type) => formatIv(currentIv(termStructure, type))
   return (
@@ -48,7 +47,9 @@ export function IvTiles() {
         />
         <VolatilityIndexTile time={time} />
       </StatGrid>
-      <FeedLine source={source} time={time} />
+      <Text variant="caption" tone="muted">
+        Current IV is at the money and 30 days out. The VIX looks 30 days ahead for the S&P 500.
+      </Text>
     </>
   )
 }
