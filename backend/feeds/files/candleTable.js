@@ -1,4 +1,4 @@
-import { isSymbol, normalizeSymbol } from '../../../shared/index.js'
+import { isSymbol, normalizeSymbol } from '../../../shared/market/symbols.js'
 import { buildCandleSet, candleFault } from '../real/candleSet.js'
 import { groupBy } from '../real/groupBy.js'
 import { quoted, refuse } from './faults.js'

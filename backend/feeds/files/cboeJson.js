@@ -1,4 +1,5 @@
-import { isSymbol, normalizeSymbol, parseContractSymbol, underlyingOfRoot } from '../../../shared/index.js'
+import { isSymbol, normalizeSymbol, underlyingOfRoot } from '../../../shared/market/symbols.js'
+import { parseContractSymbol } from '../../../shared/options/contractSymbol.js'
 import { checkCount, MAX_COUNT, MAX_PRICE } from '../real/limits.js'
 import { buildSnapshot } from '../real/snapshot.js'
 import { locate, quoted, refuse, UnrelatedFile } from './faults.js'

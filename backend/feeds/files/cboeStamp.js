@@ -1,6 +1,6 @@
 // Cboe's page writes its time with the browser's Intl, in the downloader's language. chrono's own locales miss
 // many of those spellings (Italian, Swedish, Russian, Korean), so Intl itself says which date was written.
-import { makeDate, utcToDate } from '../../../shared/index.js'
+import { makeDate, utcToDate } from '../../../shared/market/dates.js'
 import { atClock } from './moments.js'
 
 const LANGUAGES =

@@ -1,5 +1,5 @@
 // Reads each row of a chain table into its contracts.
-import { isSymbol, normalizeSymbol, underlyingOfRoot } from '../../../shared/index.js'
+import { isSymbol, normalizeSymbol, underlyingOfRoot } from '../../../shared/market/symbols.js'
 import { checkCount, MAX_STRIKE } from '../real/limits.js'
 import { chainLayout } from './chainLayout.js'
 import { parseContractName, parseType, rootFor } from './contractNames.js'

@@ -1,4 +1,4 @@
-import { isSymbol, normalizeSymbol } from '../../../shared/index.js'
+import { isSymbol, normalizeSymbol } from '../../../shared/market/symbols.js'
 import { UnrelatedFile } from './faults.js'
 import { isEmptyCell, numberReaders } from './numbers.js'
 import { cellText, eachRow } from './table.js'

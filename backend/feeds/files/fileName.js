@@ -1,4 +1,5 @@
-import { isDate, isSymbol, normalizeSymbol } from '../../../shared/index.js'
+import { isDate } from '../../../shared/market/dates.js'
+import { isSymbol, normalizeSymbol } from '../../../shared/market/symbols.js'
 
 const BARCHART = /^(.+?)-(?:options|volatility-greeks)-exp-(\d{4}-\d\d-\d\d)(?:-(weekly|monthly))?/i
 const EXPIRY = /exp(?:iry|iration)?[-_ ]?(\d{4})-?(\d\d)-?(\d\d)/i

@@ -4,6 +4,7 @@ import { formatContractSymbol, isDate, parseContractSymbol } from '../../../shar
 import { Refusal } from '../../errors.js'
 import { generateCboeCsv } from '../../testing/chainFiles.js'
 import { readMarketText } from './index.js'
+import { parseNumber } from './numbers.js'
 import { chainReport, formatChainReport } from './report.js'
 
 const RUNS = {
@@ -137,6 +138,18 @@ test.each(['"', '""', '",', '"a"b', ',', ' ', '1', '1,', '\n', '(', 'a b ', '1 '
     }
   },
 )
+
+test('a plain decimal reads exactly as Number reads it', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^[0-9]{1,9}\.[0-9]{0,12}$/), (text) => {
+      expect([parseNumber(text, '.'), parseNumber(text.replace('.', ','), ',')]).toEqual([
+        Number(text),
+        Number(text),
+      ])
+    }),
+    RUNS,
+  )
+})
 
 test('a contract symbol is null or spells itself again', () => {
   const nearMisses = fc.stringMatching(

@@ -1,7 +1,6 @@
+// The readers import shared/ file by file: loading all of it would slow `inspect` down.
 import { readFile, stat } from 'node:fs/promises'
 import { basename } from 'node:path'
-import { getSystemErrorMap } from 'node:util'
-import { gunzipSync } from 'node:zlib'
 import { Refusal } from '../../errors.js'
 import { MAX_BYTES, MAX_MEGABYTES } from '../real/limits.js'
 import { readCandleTable } from './candleTable.js'
@@ -50,14 +49,16 @@ async function readBytes(path) {
   if (!stats.isFile()) refuse('it is not a file')
   if (stats.size > MAX_BYTES) refuse(TOO_LARGE)
   const bytes = await readFile(path)
-  return /\.gz$/i.test(path) ? gunzipSync(bytes, { maxOutputLength: MAX_BYTES }) : bytes
+  if (!/\.gz$/i.test(path)) return bytes
+  const { gunzipSync } = await import('node:zlib')
+  return gunzipSync(bytes, { maxOutputLength: MAX_BYTES })
 }
 
 function causeOf(error) {
   if (error.code === 'ERR_BUFFER_TOO_LARGE') return `unzipped, ${TOO_LARGE}`
   if (error.code?.startsWith('Z_'))
     return 'its gzip data is damaged or cut off, so the download may be unfinished'
-  return getSystemErrorMap().get(error.errno)?.[1] ?? error.message
+  return /^E[A-Z]+: ([^,]+)/.exec(error.message)?.[1] ?? error.message
 }
 
 export async function readMarketFile(path, options) {

@@ -1,14 +1,8 @@
 // A moment is `{ date, time, zoned, isMidnight }`: the date as written, and the instant in ms (null for a bare date).
 import { createRequire } from 'node:module'
-import {
-  dateToUtc,
-  DAY,
-  isDate,
-  isTradingDay,
-  MINUTE,
-  newYorkInstant,
-  utcToDate,
-} from '../../../shared/index.js'
+import { isTradingDay } from '../../../shared/market/calendar.js'
+import { dateToUtc, DAY, isDate, MINUTE, utcToDate } from '../../../shared/market/dates.js'
+import { newYorkInstant } from '../../../shared/market/newYork.js'
 import { quoted, refuse } from './faults.js'
 import { isEmptyCell } from './numbers.js'
 import { cellText, eachRow } from './table.js'

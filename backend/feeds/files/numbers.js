@@ -3,22 +3,39 @@ import { quoted, refuse } from './faults.js'
 import { cellText, eachRow } from './table.js'
 
 const EMPTY = /^(|-+|[–—]|#?n\/?a|nan|nat|null|none|unch|<empty>|<na>)$/i
-const PLAIN = { '.': /^\d+(?:\.\d+)?$/, ',': /^\d+$/ }
 const DECORATED = /^([+-]?)\$?([+-]?)([\d.,]+)(e[+-]?\d+)?\$?([%kmbt]?)$/i
 const WELL_FORMED = {
   '.': /^(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/,
   ',': /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/,
 }
 const EXPONENTS = { '': 0, '%': -2, k: 3, m: 6, b: 9, t: 12 }
+const ABBREVIATIONS = '%kmbtKMBT'
 const MAX_LENGTH = 40
-const ROWS_SAMPLED = 300
+const ROWS_SAMPLED = 200
 
 export const isEmptyCell = (text) => EMPTY.test(text)
+
+// Nearly every cell is a few digits and a mark. Up to 15 digits, this division is as exact as Number().
+function parseSimple(text, mark) {
+  if (text.length > 15) return null
+  let digits = 0
+  let scale = 0
+  for (let index = 0; index < text.length; index++) {
+    const digit = text.charCodeAt(index) - 48
+    if (digit >= 0 && digit <= 9) {
+      digits = digits * 10 + digit
+      scale *= 10
+    } else if (text[index] === mark && scale === 0 && index > 0) scale = 1
+    else return null
+  }
+  return text === '' ? null : digits / (scale || 1)
+}
 
 /** The number in `text` when `mark` is the decimal mark; NaN when there is none. */
 export function parseNumber(text, mark) {
   if (text.length > MAX_LENGTH) return NaN
-  if (PLAIN[mark].test(text)) return Number(text)
+  const simple = parseSimple(text, mark)
+  if (simple !== null) return simple
   const tidy = text
     .replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))|(?<!\d)\s|\s(?!\d)/g, '')
     .replace('−', '-')
@@ -89,7 +106,7 @@ export function numberReaders(table, priceFields, countFields = []) {
         Number.isInteger(value) &&
         value >= 0 &&
         value <= MAX_COUNT &&
-        !(text.at(-1).toLowerCase() in EXPONENTS),
+        !ABBREVIATIONS.includes(text[text.length - 1]),
     ),
   }
 }

@@ -1,12 +1,8 @@
 // What `inspect` prints.
-import {
-  normalizeSymbol,
-  pairByStrike,
-  parityAt,
-  pricingInputs,
-  summarizeChain,
-  valueContract,
-} from '../../../shared/index.js'
+import { normalizeSymbol } from '../../../shared/market/symbols.js'
+import { parityAt, pricingInputs, valueContract } from '../../../shared/options/chainValues.js'
+import { pairByStrike } from '../../../shared/options/strikes.js'
+import { summarizeChain } from '../../../shared/options/summary.js'
 import { refuse } from './faults.js'
 
 const GREEKS = ['iv', 'delta', 'gamma', 'theta', 'vega', 'rho']

@@ -1,15 +1,7 @@
 // Files and pushes both become sets of candles here.
-import {
-  dateToUtc,
-  DAY,
-  INTERVAL_MINUTES,
-  INTERVALS,
-  isIntraday,
-  MINUTE,
-  newYorkDate,
-  newYorkInstant,
-  newYorkMinutes,
-} from '../../../shared/index.js'
+import { INTERVAL_MINUTES, INTERVALS, isIntraday } from '../../../shared/market/candles.js'
+import { dateToUtc, DAY, MINUTE } from '../../../shared/market/dates.js'
+import { newYorkDate, newYorkInstant, newYorkMinutes } from '../../../shared/market/newYork.js'
 import { refuse } from '../files/faults.js'
 import { isWholeDay } from '../files/moments.js'
 import { MIN_PRICE } from './limits.js'

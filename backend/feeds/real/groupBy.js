@@ -1,11 +1,14 @@
 /** Map.groupBy, which Node 20 lacks. */
 export function groupBy(items, keyOf) {
   const groups = new Map()
+  let lastKey
+  let group
   for (const item of items) {
     const key = keyOf(item)
-    const group = groups.get(key)
+    // Most input comes in runs of one key.
+    if (!group || key !== lastKey) group = groups.get((lastKey = key))
     if (group) group.push(item)
-    else groups.set(key, [item])
+    else groups.set(key, (group = [item]))
   }
   return groups
 }

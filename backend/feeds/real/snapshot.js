@@ -1,19 +1,11 @@
 // Files and pushes both become snapshots here.
-import {
-  compareSeries,
-  formatContractSymbol,
-  impliedForward,
-  isAdjustedRoot,
-  isIndex,
-  marketSession,
-  newYorkDate,
-  oiDateOf,
-  pairByStrike,
-  pricedAtOf,
-  seriesKey,
-  settlementOf,
-  yearsToExpiry,
-} from '../../../shared/index.js'
+import { marketSession, oiDateOf, pricedAtOf } from '../../../shared/market/calendar.js'
+import { newYorkDate } from '../../../shared/market/newYork.js'
+import { isAdjustedRoot, isIndex, settlementOf } from '../../../shared/market/symbols.js'
+import { formatContractSymbol } from '../../../shared/options/contractSymbol.js'
+import { impliedForward } from '../../../shared/options/forward.js'
+import { compareSeries, seriesKey, yearsToExpiry } from '../../../shared/options/series.js'
+import { pairByStrike } from '../../../shared/options/strikes.js'
 import { Refusal } from '../../errors.js'
 import { MIN_PRICE } from './limits.js'
 
