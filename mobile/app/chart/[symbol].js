@@ -1,0 +1,1 @@
+export { FullScreenChart as default } from '@/src/components/stockChart/FullScreenChart'

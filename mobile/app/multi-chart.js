@@ -1,0 +1,1 @@
+export { MultiChartScreen as default } from '@/src/components/multiChart/MultiChartScreen'

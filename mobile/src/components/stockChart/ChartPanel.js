@@ -1,0 +1,115 @@
+import { isIntraday } from '@ovc/shared'
+import { useMemo, useState } from 'react'
+import { View } from 'react-native'
+import { ChartBox } from '@/src/components/charts/ChartBox'
+import { Legend } from '@/src/components/charts/Legend'
+import { Button, IconButton } from '@/src/components/common/Button'
+import { Chips } from '@/src/components/common/Chips'
+import { EmptyState, PendingState } from '@/src/components/common/StateViews'
+import { SPACE } from '@/src/config/theme'
+import { useTheme } from '@/src/context/ThemeContext'
+import { useLandscape } from '@/src/hooks/useLandscape'
+import { useStyles } from '@/src/hooks/useStyles'
+import { CandleChart } from './CandleChart'
+import { CandleFeedLine } from './CandleFeedLine'
+import { INTERVAL_OPTIONS, useChartPrefs } from './chartPrefs'
+import { IndicatorSheet } from './IndicatorSheet'
+import { computeStudies, legendLabel, priceFormat } from './studies'
+import { useCandleColumns } from './useCandleColumns'
+
+function WithoutCandles({ query, symbol, interval }) {
+  if (!query.data) return <PendingState query={query} />
+  const remedy = isIntraday(interval) ? 'Try a longer interval, or add' : 'Add'
+  const message =
+    query.data.source === 'real'
+      ? `The server has no ${interval} candles for ${symbol}. ${remedy} a file of them to the folder that it watches.`
+      : `The simulated market has no ${symbol}.`
+  return <EmptyState icon="stats-chart-outline" title="No candles" message={message} />
+}
+
+function StudyLegend({ studies, columns }) {
+  const { colors } = useTheme()
+  if (studies.length === 0) return null
+  const items = studies.map((study, place) => ({
+    label: legendLabel(study, priceFormat(columns)),
+    color: colors.lines[place],
+    mark: study.shape === 'dots' ? 'dashed' : 'line',
+  }))
+  return <Legend items={items} />
+}
+
+/** A symbol's candles with their controls. `title` leads the toolbar, and `action` is the IconButton that ends it. */
+export function ChartPanel({ symbol, title, action, testID }) {
+  const styles = useStyles(panelStyles)
+  const landscape = useLandscape()
+  const [{ interval, indicators }, savePrefs] = useChartPrefs(symbol)
+  const [picking, setPicking] = useState(false)
+  const { query, columns } = useCandleColumns(symbol, interval)
+  const studies = useMemo(() => (columns ? computeStudies(indicators, columns) : []), [indicators, columns])
+
+  const intervals = (
+    <Chips
+      label="Interval"
+      options={INTERVAL_OPTIONS}
+      value={interval}
+      onChange={(chosen) => savePrefs({ interval: chosen })}
+      style={landscape ? styles.packed : styles.spread}
+    />
+  )
+  const feedLine = <CandleFeedLine symbol={symbol} source={query.data?.source} columns={columns} />
+
+  return (
+    <View style={styles.panel}>
+      <View style={styles.toolbar}>
+        {title && <View style={styles.title}>{title}</View>}
+        {landscape && intervals}
+        <Button
+          kind="plain"
+          icon="analytics-outline"
+          label={indicators.length > 0 ? `Indicators (${indicators.length})` : 'Indicators'}
+          style={styles.indicators}
+          onPress={() => setPicking(true)}
+        />
+        <IconButton {...action} style={styles.action} />
+      </View>
+      <StudyLegend studies={studies} columns={columns} />
+      <ChartBox style={styles.chart} testID={`${testID}-box`}>
+        {(size) =>
+          columns ? (
+            <CandleChart
+              key={`${symbol} ${interval}`}
+              testID={testID}
+              label={`${symbol} ${interval} candles`}
+              columns={columns}
+              studies={studies}
+              size={size}
+            />
+          ) : (
+            <WithoutCandles query={query} symbol={symbol} interval={interval} />
+          )
+        }
+      </ChartBox>
+      {!landscape && intervals}
+      {feedLine}
+      {picking && (
+        <IndicatorSheet
+          indicators={indicators}
+          interval={interval}
+          onChange={(changed) => savePrefs({ indicators: changed })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  )
+}
+
+const panelStyles = ({ colors }) => ({
+  panel: { flex: 1, paddingHorizontal: SPACE.card, paddingBottom: 6, backgroundColor: colors.card },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginHorizontal: -8 },
+  title: { marginRight: 'auto' },
+  indicators: { paddingHorizontal: 8 },
+  action: { marginLeft: 'auto' },
+  chart: { flex: 1, marginTop: 2 },
+  spread: { justifyContent: 'space-between', columnGap: 0, width: '100%', maxWidth: 420 },
+  packed: { columnGap: 2, marginHorizontal: 8 },
+})

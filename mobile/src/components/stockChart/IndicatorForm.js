@@ -1,0 +1,80 @@
+import { describeRange, INDICATORS } from '@ovc/shared'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/src/components/common/Button'
+import { Chips } from '@/src/components/common/Chips'
+import { Text } from '@/src/components/common/Text'
+import { TextField } from '@/src/components/common/TextField'
+import { readDraft } from './indicatorDraft'
+
+const PERIOD_HINT = 'Auto is a day on intraday candles, a month on 1D and a year on 1W.'
+
+function PeriodField({ parameter: { label, choices }, text, onChange }) {
+  const options = choices.map((choice, place) => ({
+    value: String(place),
+    label: choice[0].toUpperCase() + choice.slice(1),
+  }))
+  return (
+    <View>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <Chips label={label} options={options} value={text} onChange={onChange} />
+      <Text variant="caption" tone="muted">
+        {PERIOD_HINT}
+      </Text>
+    </View>
+  )
+}
+
+function NumberField({ parameter, text, problem, onChange, onSubmit }) {
+  return (
+    <TextField
+      label={parameter.label}
+      value={text}
+      error={problem}
+      hint={`A ${describeRange(parameter)}.`}
+      inputMode={parameter.whole ? 'numeric' : 'decimal'}
+      selectTextOnFocus
+      onChangeText={onChange}
+      onSubmitEditing={onSubmit}
+    />
+  )
+}
+
+/** An indicator's parameters. Problems show from the first try to save. `action` labels the button that saves. */
+export function IndicatorForm({ indicator: { name, params }, others, action, onSave, onCancel }) {
+  const [texts, setTexts] = useState(() => params.map(String))
+  const [tried, setTried] = useState(false)
+  const { indicator, problems, repeats } = readDraft(name, texts, others)
+
+  function submit() {
+    setTried(true)
+    if (!repeats && !problems.some(Boolean)) onSave(indicator)
+  }
+
+  return (
+    <>
+      {INDICATORS[name].parameters.map((parameter, place) => {
+        const Field = parameter.choices ? PeriodField : NumberField
+        return (
+          <Field
+            key={parameter.label}
+            parameter={parameter}
+            text={texts[place]}
+            problem={tried ? problems[place] : null}
+            onChange={(typed) => setTexts(texts.map((text, at) => (at === place ? typed : text)))}
+            onSubmit={submit}
+          />
+        )
+      })}
+      {tried && repeats && (
+        <Text variant="caption" tone="put" role="alert">
+          The chart already has this one, with the same settings.
+        </Text>
+      )}
+      <Button label={action} onPress={submit} />
+      <Button kind="secondary" label="Cancel" onPress={onCancel} />
+    </>
+  )
+}

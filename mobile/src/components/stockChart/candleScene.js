@@ -1,0 +1,65 @@
+import { extentOf, plotFrame, valueScale } from '@/src/components/charts/frame'
+import { barPaths, mergeIntoBars } from './candleBars'
+import { candlesIn } from './candleView'
+import { priceFormat } from './studies'
+import { CHARACTER_WIDTH, studyPaths } from './studyPaths'
+import { timeTicks } from './timeTicks'
+
+export const TAG_HEIGHT = 16
+const TOP = 16
+const VOLUME_SHARE = 0.15
+const GAP = 8
+
+function volumeScale(bars, frame) {
+  const inView = bars.volume.filter(
+    (_, bar) => bars.x[bar] >= -bars.width && bars.x[bar] <= frame.width + bars.width,
+  )
+  const most = Math.max(0, ...inView)
+  const height = most > 0 ? frame.height * VOLUME_SHARE : 0
+  return { height, y: (volume) => frame.height - Math.min(volume / (most || 1), 1) * height }
+}
+
+// Pivots can lie far from the price, so levels do not stretch the axis.
+function priceScale({ columns }, studies, range, bottom, format) {
+  const followed = studies.flatMap(({ shape, lines }) =>
+    shape === 'levels' ? [] : lines.map(({ values }) => values),
+  )
+  const extent = extentOf([columns.high, columns.low, ...followed], range) ?? extentOf([columns.close])
+  // Ticks closer than the last digit would all read the same.
+  const pad = Math.max(0, (extent.low < 1 ? 0.001 : 0.1) - (extent.high - extent.low)) / 2
+  return valueScale({ low: extent.low - pad, high: extent.high + pad, top: TOP, bottom, format, nice: false })
+}
+
+/** All the geometry of a candle chart. Its cost follows the candles in view, not those loaded. */
+export function candleScene({ view, studies, size }) {
+  const { columns, origin, window } = view
+  const format = priceFormat(columns)
+  const newest = columns.count - 1
+  const price = columns.close[newest]
+  // Room for one more digit than the newest price has, which older ones may need.
+  const axisWidth = (format(price).length + 1) * CHARACTER_WIDTH + 6
+  const frame = plotFrame({ ...size, window, axisWidth })
+
+  const drawn = candlesIn(view, frame.drawn)
+  const bars = mergeIntoBars(view, drawn, frame)
+  const volume = volumeScale(bars, frame)
+  const { y, ticks } = priceScale(
+    view,
+    studies,
+    candlesIn(view, window),
+    frame.height - volume.height - GAP,
+    format,
+  )
+
+  const tagged = y(price) >= TAG_HEIGHT / 2 && y(price) <= frame.height
+  return {
+    frame,
+    xTicks: timeTicks(columns, drawn, (index) => frame.x(origin + index), frame.pixelsPerUnit),
+    yTicks: ticks.map((tick) =>
+      tagged && Math.abs(tick.y - y(price)) < TAG_HEIGHT - 2 ? { ...tick, label: '' } : tick,
+    ),
+    paths: barPaths(bars, y, volume.y),
+    studies: studyPaths(studies, { bars, y, frame, format }),
+    lastPrice: tagged ? { y: y(price), label: format(price), rising: price >= columns.open[newest] } : null,
+  }
+}

@@ -1,0 +1,94 @@
+import { linePath, px } from '@/src/components/charts/paths'
+
+export const CHARACTER_WIDTH = 6
+const LABEL_HEIGHT = 12
+
+// One value for each bar: that of its last candle.
+const atBars = (values, bars) => bars.last.map((index) => values[index])
+
+/** A line that starts afresh at each of `starts`. */
+function brokenLine({ values, starts = [] }, bars, y) {
+  const points = atBars(values, bars)
+  const xAt = (bar) => bars.x[bar]
+  let path = ''
+  let first = 0
+  let next = 0
+  bars.last.forEach((index, bar) => {
+    if (!(starts[next] <= index)) return
+    while (starts[next] <= index) next++
+    path += linePath([first, bar], xAt, points, y)
+    first = bar
+  })
+  return path + linePath([first, points.length], xAt, points, y)
+}
+
+const pointsOf = ({ values }, bars, y) =>
+  atBars(values, bars).flatMap((value, bar) =>
+    Number.isNaN(value) ? [] : `${px(bars.x[bar])} ${px(y(value))}`,
+  )
+
+function band([upper, middle, lower], { bars, y }) {
+  const [top, bottom] = [pointsOf(upper, bars, y), pointsOf(lower, bars, y)]
+  if (top.length === 0) return {}
+  return {
+    line: `M${top.join('L')}M${bottom.join('L')}`,
+    area: `M${top.join('L')}L${bottom.reverse().join('L')}z`,
+    dashed: brokenLine(middle, bars, y),
+  }
+}
+
+/** The stretches over which a level holds one value, as `[{ value, left, right }]`. */
+function stretchesOf({ values }, bars) {
+  const stretches = []
+  atBars(values, bars).forEach((value, bar, all) => {
+    if (Number.isNaN(value)) return
+    if (value !== all[bar - 1]) stretches.push({ value, left: bars.x[bar] - bars.width / 2 })
+    stretches.at(-1).right = bars.x[bar] + bars.width / 2
+  })
+  return stretches
+}
+
+const overlap = (a, b) => Math.abs(a.y - b.y) < LABEL_HEIGHT && a.x < b.x + b.width && b.x < a.x + a.width
+
+// Each level is labelled on its last stretch in view, unless another label is `placed` there already.
+function levels(lines, { bars, y, frame, format, placed }) {
+  let line = ''
+  const labels = []
+  for (const level of lines) {
+    const stretches = stretchesOf(level, bars)
+    for (const { value, left, right } of stretches) line += `M${px(left)} ${px(y(value))}H${px(right)}`
+
+    const last = stretches.filter(({ left, right }) => left < frame.width && right > 0).at(-1)
+    if (!last) continue
+    const text = `${level.name} ${format(last.value)}`
+    const width = text.length * CHARACTER_WIDTH
+    const label = {
+      text,
+      width,
+      x: Math.min(Math.max(last.left, 0), frame.width - width),
+      y: y(last.value) - 3,
+    }
+    if (label.y < LABEL_HEIGHT - 4 || label.y > frame.height || placed.some((other) => overlap(label, other)))
+      continue
+    labels.push(label)
+    placed.push(label)
+  }
+  return { level: line, labels }
+}
+
+const SHAPES = {
+  line: ([line], { bars, y }) => ({ line: brokenLine(line, bars, y) }),
+  dots: ([line], { bars, y }) => ({
+    dots: pointsOf(line, bars, y)
+      .map((point) => `M${point}h0.1`)
+      .join(''),
+  }),
+  band,
+  levels,
+}
+
+/** For each study, whichever it has of the paths `line`, `dashed`, `area`, `dots` and `level`, and its `labels`. */
+export function studyPaths(studies, canvas) {
+  const placed = []
+  return studies.map(({ shape, lines }) => SHAPES[shape](lines, { ...canvas, placed }))
+}

@@ -1,0 +1,53 @@
+import { CALENDAR_PERIODS, INTERVAL_MINUTES, isIntraday, MINUTE } from '@ovc/shared'
+import { formatMarketClock, formatMarketDate } from '@/src/utils/formatDates'
+
+const STEP_PIXELS = 56
+const LABEL_PIXELS = 44
+const SESSION_MINUTES = 390
+const { day, week, month, year } = CALENDAR_PERIODS
+
+const everyMinutes = (minutes) => ({
+  days: minutes / SESSION_MINUTES,
+  numberAt: ({ clocks }, index) => Math.floor(clocks[index] / (minutes * MINUTE)),
+})
+const everyMonths = (count) => ({
+  days: 21 * count,
+  numberAt: ({ months }, index) => Math.floor(months[index] / count),
+})
+
+// What ticks may stand apart by, shortest first, with its length in trading days.
+const STEPS = [
+  ...[5, 15, 30, 60, 120, 240].map(everyMinutes),
+  { days: 1, ...day },
+  { days: 5, ...week },
+  ...[1, 3, 6, 12, 24, 60, 120, 600].map(everyMonths),
+]
+
+const candlesADay = (interval) =>
+  isIntraday(interval) ? SESSION_MINUTES / INTERVAL_MINUTES[interval] : { '1D': 1, '1W': 0.2 }[interval]
+
+// A tick is named for the longest period that it starts.
+const NAMES = [
+  { period: year, label: (time) => formatMarketDate(time, 'yyyy') },
+  { period: month, label: (time) => formatMarketDate(time, 'MMM') },
+  { period: day, label: (time) => formatMarketDate(time, 'MMM d') },
+  { label: formatMarketClock },
+]
+
+/** `[{ x, label }]` at round New York times among the candles `[first, end)`. Of two too close, the longer period's stays. */
+export function timeTicks(columns, [first, end], xAt, pixelsPerCandle) {
+  const pixelsADay = pixelsPerCandle * candlesADay(columns.interval)
+  const step = STEPS.find(({ days }) => days * pixelsADay >= STEP_PIXELS) ?? STEPS.at(-1)
+  const starts = ({ numberAt }, index) => numberAt(columns, index) !== numberAt(columns, index - 1)
+
+  const ticks = []
+  for (let index = Math.max(first, 1); index < end; index++) {
+    if (!starts(step, index)) continue
+    const rank = NAMES.findIndex(({ period }) => !period || starts(period, index))
+    const tick = { index, rank, x: xAt(index) }
+    const crowded = ticks.length > 0 && tick.x - ticks.at(-1).x < LABEL_PIXELS
+    if (!crowded) ticks.push(tick)
+    else if (rank < ticks.at(-1).rank) ticks[ticks.length - 1] = tick
+  }
+  return ticks.map(({ x, index, rank }) => ({ x, label: NAMES[rank].label(columns.times[index]) }))
+}
