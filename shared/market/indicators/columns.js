@@ -12,12 +12,14 @@ export function candleColumns(candles, interval) {
   const columns = Object.fromEntries(COLUMNS.map((name) => [name, new Float64Array(count)]))
   let day
   let month
+  let dayCount = 0
   candles.forEach(({ time, open, high, low, close, volume }, index) => {
     const ms = Date.parse(time)
     const clock = ms + newYorkOffset(ms)
     if (Math.floor(clock / DAY) !== day) {
       const date = new Date(clock)
       day = Math.floor(clock / DAY)
+      dayCount++
       month = date.getUTCFullYear() * 12 + date.getUTCMonth()
     }
     columns.times[index] = ms
@@ -29,7 +31,7 @@ export function candleColumns(candles, interval) {
     columns.close[index] = close
     columns.volume[index] = volume ?? 0
   })
-  return { interval, count, ...columns }
+  return { interval, count, dayCount, ...columns }
 }
 
 /** A column with no value yet. */

@@ -103,6 +103,7 @@ export function EmptyCell({ number, onPickSymbol }) {
         kind="plain"
         icon="add"
         label="Add symbol"
+        style={styles.add}
         aria-label={`Add a symbol to chart ${number}`}
         onPress={onPickSymbol}
       />
@@ -117,5 +118,6 @@ const cellStyles = ({ colors }) => ({
   picker: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   interval: { alignItems: 'flex-end' },
   centred: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  add: { paddingHorizontal: 0 },
   words: { textAlign: 'center' },
 })

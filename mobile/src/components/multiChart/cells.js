@@ -1,4 +1,4 @@
-export const CELL_COUNT = 4
+const CELL_COUNT = 4
 
 /** Each cell's `{ symbol, interval }`. A cell that was never set takes the list's next symbol not yet shown, or is null. */
 export function fillCells(saved, symbols, interval) {

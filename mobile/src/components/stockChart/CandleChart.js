@@ -1,5 +1,5 @@
 import { memo, useId, useMemo, useState } from 'react'
-import { ClipPath, G, Rect } from 'react-native-svg'
+import { ClipPath, Defs, G, Rect } from 'react-native-svg'
 import { Line } from '@/src/components/charts/Line'
 import { horizontalPath } from '@/src/components/charts/paths'
 import { Plot } from '@/src/components/charts/Plot'
@@ -53,21 +53,20 @@ export const CandleChart = memo(function CandleChart({ columns, studies = NO_STU
       overlay={lastPrice && <PriceTag {...lastPrice} width={frame.axisWidth} />}
       {...candleTooltip(columns, studies, size.height)}
     >
-      <ClipPath id={clip}>
-        <Rect x={-frame.margin} width={frame.width + 2 * frame.margin} height={frame.height} />
-      </ClipPath>
+      <Defs>
+        <ClipPath id={clip}>
+          <Rect x={-frame.margin} width={frame.width + 2 * frame.margin} height={frame.height} />
+        </ClipPath>
+      </Defs>
       <G clipPath={`url(#${clip})`}>
         {lastPrice && (
           <Line d={horizontalPath(frame, lastPrice.y)} color={colors.control} width={0.75} dashed />
         )}
         <Candles paths={scene.paths} />
-        {scene.studies.map((paths, place) => (
+        {scene.marks.map((paths, place) => (
           <StudyMarks key={place} {...paths} color={colors.lines[place]} />
         ))}
-        {scene.studies.map(
-          ({ labels }, place) =>
-            labels && <LevelLabels key={place} labels={labels} color={colors.lines[place]} />,
-        )}
+        {scene.labels.length > 0 && <LevelLabels labels={scene.labels} />}
       </G>
     </Plot>
   )

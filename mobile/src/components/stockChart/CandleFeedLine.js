@@ -8,14 +8,14 @@ import { candlesAsOf } from './candleAge'
 import { candleTime } from './candleTooltip'
 
 /** Names the feed and the newest candle, which on a real feed may be much older than the quote. */
-export function CandleFeedLine({ symbol, source, columns, style }) {
+export function CandleFeedLine({ symbol, source, columns }) {
   const { data, error } = useQuote(symbol)
   const delayed = useDelayed(columns && (data || error) && candlesAsOf(columns, data?.quotes[0]))
   return (
-    <View style={[styles.line, style]}>
+    <View style={styles.line}>
       {columns && (
         <Text variant="caption" tone="muted" style={styles.words}>
-          {`${FEED_NAMES[source]} · to ${candleTime(columns.times.at(-1), columns.interval).replace('Week', 'week')}`}
+          {`${FEED_NAMES[source]} · last candle ${candleTime(columns.times.at(-1), columns.interval).replace('Week', 'week')}`}
         </Text>
       )}
       {delayed && <Badge label="Delayed" tone="warning" />}

@@ -32,11 +32,12 @@ export function StudyMarks({ area, line, dashed, dots, level, color }) {
 }
 
 /** On a patch of the ground's colour, so that they read over candles. */
-export function LevelLabels({ labels, color }) {
+export function LevelLabels({ labels }) {
+  const { colors } = useTheme()
   const patches = labels.map(({ x, y, width }) => `M${px(x)} ${px(y + 2)}h${width}v-11h${-width}z`)
   return (
-    <G fontFamily={FONTS.medium} fontSize={10} fill={color}>
-      <Path d={patches.join('')} fill={useTheme().colors.card} fillOpacity={0.8} />
+    <G fontFamily={FONTS.medium} fontSize={10} fill={colors.text}>
+      <Path d={patches.join('')} fill={colors.card} fillOpacity={0.8} />
       {labels.map(({ x, y, text }, place) => (
         <SvgText key={place} x={px(x + 2)} y={px(y)}>
           {text}

@@ -1,6 +1,6 @@
 import { isIntraday } from '@ovc/shared'
 import { useMemo, useState } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { ChartBox } from '@/src/components/charts/ChartBox'
 import { Legend } from '@/src/components/charts/Legend'
 import { Button, IconButton } from '@/src/components/common/Button'
@@ -14,8 +14,11 @@ import { CandleChart } from './CandleChart'
 import { CandleFeedLine } from './CandleFeedLine'
 import { INTERVAL_OPTIONS, useChartPrefs } from './chartPrefs'
 import { IndicatorSheet } from './IndicatorSheet'
-import { computeStudies, legendLabel, priceFormat } from './studies'
+import { computeStudies, legendLabel } from './studies'
 import { useCandleColumns } from './useCandleColumns'
+
+const LEGEND = { flexShrink: 1 }
+const ROOM_FOR_TITLE_AND_LABEL = 740
 
 function WithoutCandles({ query, symbol, interval }) {
   if (!query.data) return <PendingState query={query} />
@@ -31,17 +34,19 @@ function StudyLegend({ studies, columns }) {
   const { colors } = useTheme()
   if (studies.length === 0) return null
   const items = studies.map((study, place) => ({
-    label: legendLabel(study, priceFormat(columns)),
+    label: legendLabel(study, columns),
     color: colors.lines[place],
     mark: study.shape === 'dots' ? 'dashed' : 'line',
   }))
-  return <Legend items={items} />
+  return <Legend items={items} style={LEGEND} />
 }
 
 /** A symbol's candles with their controls. `title` leads the toolbar, and `action` is the IconButton that ends it. */
 export function ChartPanel({ symbol, title, action, testID }) {
   const styles = useStyles(panelStyles)
   const landscape = useLandscape()
+  const crowded = useWindowDimensions().width < ROOM_FOR_TITLE_AND_LABEL && Boolean(title)
+  const PickerButton = crowded ? IconButton : Button
   const [{ interval, indicators }, savePrefs] = useChartPrefs(symbol)
   const [picking, setPicking] = useState(false)
   const { query, columns } = useCandleColumns(symbol, interval)
@@ -63,16 +68,19 @@ export function ChartPanel({ symbol, title, action, testID }) {
       <View style={styles.toolbar}>
         {title && <View style={styles.title}>{title}</View>}
         {landscape && intervals}
-        <Button
-          kind="plain"
+        <PickerButton
+          {...(!crowded && { kind: 'plain' })}
           icon="analytics-outline"
           label={indicators.length > 0 ? `Indicators (${indicators.length})` : 'Indicators'}
           style={styles.indicators}
           onPress={() => setPicking(true)}
         />
-        <IconButton {...action} style={styles.action} />
+        <IconButton {...action} style={!title && styles.action} />
       </View>
-      <StudyLegend studies={studies} columns={columns} />
+      <View style={landscape && styles.captions}>
+        <StudyLegend studies={studies} columns={columns} />
+        {landscape && feedLine}
+      </View>
       <ChartBox style={styles.chart} testID={`${testID}-box`}>
         {(size) =>
           columns ? (
@@ -90,7 +98,7 @@ export function ChartPanel({ symbol, title, action, testID }) {
         }
       </ChartBox>
       {!landscape && intervals}
-      {feedLine}
+      {!landscape && feedLine}
       {picking && (
         <IndicatorSheet
           indicators={indicators}
@@ -109,6 +117,7 @@ const panelStyles = ({ colors }) => ({
   title: { marginRight: 'auto' },
   indicators: { paddingHorizontal: 8 },
   action: { marginLeft: 'auto' },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 16 },
   chart: { flex: 1, marginTop: 2 },
   spread: { justifyContent: 'space-between', columnGap: 0, width: '100%', maxWidth: 420 },
   packed: { columnGap: 2, marginHorizontal: 8 },

@@ -43,13 +43,8 @@ export function candleScene({ view, studies, size }) {
   const drawn = candlesIn(view, frame.drawn)
   const bars = mergeIntoBars(view, drawn, frame)
   const volume = volumeScale(bars, frame)
-  const { y, ticks } = priceScale(
-    view,
-    studies,
-    candlesIn(view, window),
-    frame.height - volume.height - GAP,
-    format,
-  )
+  const floor = frame.height - volume.height
+  const { y, ticks } = priceScale(view, studies, candlesIn(view, window), floor - GAP, format)
 
   const tagged = y(price) >= TAG_HEIGHT / 2 && y(price) <= frame.height
   return {
@@ -59,7 +54,7 @@ export function candleScene({ view, studies, size }) {
       tagged && Math.abs(tick.y - y(price)) < TAG_HEIGHT - 2 ? { ...tick, label: '' } : tick,
     ),
     paths: barPaths(bars, y, volume.y),
-    studies: studyPaths(studies, { bars, y, frame, format }),
+    ...studyPaths(studies, { bars, y, floor, frame, format }),
     lastPrice: tagged ? { y: y(price), label: format(price), rising: price >= columns.open[newest] } : null,
   }
 }

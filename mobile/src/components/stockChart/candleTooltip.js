@@ -1,42 +1,62 @@
 import { isIntraday } from '@ovc/shared'
 import { formatCompact, MISSING } from '@/src/utils/format'
 import { formatMarketDate, formatMarketTime } from '@/src/utils/formatDates'
-import { priceFormat } from './studies'
+import { nearestLevel, priceFormat } from './studies'
 
 const ROW_HEIGHT = 18
+// The title, five figures and the padding.
 const FIXED_ROWS = 7
+const PRICES = ['open', 'high', 'low', 'close']
 
 export function candleTime(time, interval) {
   if (isIntraday(interval)) return formatMarketTime(time)
   return (interval === '1W' ? 'Week of ' : '') + formatMarketDate(time)
 }
 
-function studyRows({ label, lines }, index, format, folded) {
+function priceRows(columns, index, format, folded) {
+  const [open, high, low, close] = PRICES.map((name) => format(columns[name][index]))
+  const tone = columns.close[index] >= columns.open[index] ? 'call' : 'put'
+  if (folded) {
+    return [
+      { label: 'Open / Close', value: `${open} / ${close}`, tone },
+      { label: 'High / Low', value: `${high} / ${low}` },
+    ]
+  }
+  const volume = columns.volume[index]
+  return [
+    { label: 'Open', value: open },
+    { label: 'High', value: high },
+    { label: 'Low', value: low },
+    { label: 'Close', value: close, tone },
+    { label: 'Volume', value: volume > 0 ? formatCompact(volume) : MISSING },
+  ]
+}
+
+function studyRows({ short, label, shape, lines }, columns, index, format, folded) {
+  if (shape === 'levels') {
+    const level = nearestLevel(lines, index, columns.close[index])
+    return level ? [{ label: `${short} ${level.name}`, value: format(level.value) }] : []
+  }
   const figures = lines.map(({ values }) => format(values[index]))
   if (folded || lines.length === 1) return [{ label, value: figures.join(' / ') }]
   return lines.map(({ name }, line) => ({ label: `${label} ${name}`, value: figures[line] }))
 }
 
-/** A Plot's `tooltipAt` and `tooltipWidth`. Levels are labelled where they lie, and bands fold when height is short. */
+/** A Plot's `tooltipAt` and `tooltipWidth`. Where `height` is short, rows fold into fewer and wider ones. */
 export function candleTooltip(columns, studies, height) {
   const format = priceFormat(columns)
-  const listed = studies.filter(({ shape, lack }) => shape !== 'levels' && !lack)
-  const lineCount = listed.flatMap(({ lines }) => lines).length
-  const folded = lineCount > listed.length && (FIXED_ROWS + lineCount) * ROW_HEIGHT > height
+  const listed = studies.filter(({ lack }) => !lack)
+  const bands = listed.filter(({ shape }) => shape === 'band').length
+  const spareRows = height / ROW_HEIGHT - FIXED_ROWS - listed.length
+  const foldBands = bands > 0 && spareRows < 2 * bands
+  const foldPrices = spareRows < 0
 
-  function tooltipAt(index) {
-    const [open, close, volume] = [columns.open[index], columns.close[index], columns.volume[index]]
-    return {
-      title: candleTime(columns.times[index], columns.interval),
-      rows: [
-        { label: 'Open', value: format(open) },
-        { label: 'High', value: format(columns.high[index]) },
-        { label: 'Low', value: format(columns.low[index]) },
-        { label: 'Close', value: format(close), tone: close >= open ? 'call' : 'put' },
-        { label: 'Volume', value: volume > 0 ? formatCompact(volume) : MISSING },
-        ...listed.flatMap((study) => studyRows(study, index, format, folded)),
-      ],
-    }
-  }
-  return { tooltipAt, tooltipWidth: folded ? 270 : 176 }
+  const tooltipAt = (index) => ({
+    title: candleTime(columns.times[index], columns.interval),
+    rows: [
+      ...priceRows(columns, index, format, foldPrices),
+      ...listed.flatMap((study) => studyRows(study, columns, index, format, foldBands)),
+    ],
+  })
+  return { tooltipAt, tooltipWidth: foldBands ? 280 : foldPrices ? 230 : 176 }
 }

@@ -1,4 +1,4 @@
-// A study is an indicator worked out over some candles: `{ label, shape, lines, lack }`.
+// A study is an indicator worked out over some candles: `{ short, label, shape, lines, lack }`.
 import { computeIndicator, indicatorLabel, INDICATORS } from '@ovc/shared'
 import { formatNumber } from '@/src/utils/format'
 
@@ -15,14 +15,25 @@ function lackOf(lines, needsVolume, { volume }) {
 
 export const computeStudies = (indicators, columns) =>
   indicators.map((indicator) => {
-    const { shape, needsVolume } = INDICATORS[indicator.name]
+    const { short, shape, needsVolume } = INDICATORS[indicator.name]
     const lines = computeIndicator(indicator, columns)
     const label = indicatorLabel(indicator, columns.interval)
-    return { label, shape, lines, lack: lackOf(lines, needsVolume, columns) }
+    return { short, label, shape, lines, lack: lackOf(lines, needsVolume, columns) }
   })
 
+/** Of the levels in force at a candle, the one nearest `price`, as `{ name, value }`. It may lie off the chart. */
+export function nearestLevel(lines, index, price) {
+  const [nearest] = lines
+    .map(({ name, values }) => ({ name, value: values[index] }))
+    .filter(({ value }) => Number.isFinite(value))
+    .sort((a, b) => Math.abs(a.value - price) - Math.abs(b.value - price))
+  return nearest
+}
+
 /** Its name with its newest value, or with the reason why it draws nothing. */
-export function legendLabel({ label, lines, lack }, format) {
+export function legendLabel({ label, shape, lines, lack }, columns) {
   if (lack) return `${label}: ${lack}`
-  return lines.length === 1 ? `${label}: ${format(lines[0].values.at(-1))}` : label
+  if (shape === 'band') return label
+  const level = nearestLevel(lines, columns.count - 1, columns.close.at(-1))
+  return [`${label}:`, level?.name, priceFormat(columns)(level?.value)].filter(Boolean).join(' ')
 }

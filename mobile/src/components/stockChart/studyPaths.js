@@ -50,30 +50,28 @@ function stretchesOf({ values }, bars) {
 
 const overlap = (a, b) => Math.abs(a.y - b.y) < LABEL_HEIGHT && a.x < b.x + b.width && b.x < a.x + a.width
 
-// Each level is labelled on its last stretch in view, unless another label is `placed` there already.
-function levels(lines, { bars, y, frame, format, placed }) {
+// Each level is labelled on its last stretch in view, unless one of the `labels` is there already.
+function levels(lines, { bars, y, floor, frame, format, labels }) {
   let line = ''
-  const labels = []
   for (const level of lines) {
     const stretches = stretchesOf(level, bars)
-    for (const { value, left, right } of stretches) line += `M${px(left)} ${px(y(value))}H${px(right)}`
+    const shows = ({ value }) => y(value) >= 0 && y(value) <= floor
+    for (const { value, left, right } of stretches.filter(shows))
+      line += `M${px(left)} ${px(y(value))}H${px(right)}`
 
     const last = stretches.filter(({ left, right }) => left < frame.width && right > 0).at(-1)
-    if (!last) continue
+    if (!last || !shows(last)) continue
     const text = `${level.name} ${format(last.value)}`
     const width = text.length * CHARACTER_WIDTH
     const label = {
       text,
       width,
       x: Math.min(Math.max(last.left, 0), frame.width - width),
-      y: y(last.value) - 3,
+      y: y(last.value) + (y(last.value) < LABEL_HEIGHT ? LABEL_HEIGHT - 1 : -3),
     }
-    if (label.y < LABEL_HEIGHT - 4 || label.y > frame.height || placed.some((other) => overlap(label, other)))
-      continue
-    labels.push(label)
-    placed.push(label)
+    if (!labels.some((other) => overlap(label, other))) labels.push(label)
   }
-  return { level: line, labels }
+  return { level: line }
 }
 
 const SHAPES = {
@@ -87,8 +85,8 @@ const SHAPES = {
   levels,
 }
 
-/** For each study, whichever it has of the paths `line`, `dashed`, `area`, `dots` and `level`, and its `labels`. */
+/** `marks` has, for each study, some of the paths `line`, `dashed`, `area`, `dots` and `level`. */
 export function studyPaths(studies, canvas) {
-  const placed = []
-  return studies.map(({ shape, lines }) => SHAPES[shape](lines, { ...canvas, placed }))
+  const labels = []
+  return { marks: studies.map(({ shape, lines }) => SHAPES[shape](lines, { ...canvas, labels })), labels }
 }

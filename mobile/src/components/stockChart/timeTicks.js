@@ -1,4 +1,4 @@
-import { CALENDAR_PERIODS, INTERVAL_MINUTES, isIntraday, MINUTE } from '@ovc/shared'
+import { CALENDAR_PERIODS, INTERVAL_MINUTES, MINUTE } from '@ovc/shared'
 import { formatMarketClock, formatMarketDate } from '@/src/utils/formatDates'
 
 const STEP_PIXELS = 56
@@ -7,7 +7,7 @@ const SESSION_MINUTES = 390
 const { day, week, month, year } = CALENDAR_PERIODS
 
 const everyMinutes = (minutes) => ({
-  days: minutes / SESSION_MINUTES,
+  minutes,
   numberAt: ({ clocks }, index) => Math.floor(clocks[index] / (minutes * MINUTE)),
 })
 const everyMonths = (count) => ({
@@ -15,16 +15,21 @@ const everyMonths = (count) => ({
   numberAt: ({ months }, index) => Math.floor(months[index] / count),
 })
 
-// What ticks may stand apart by, shortest first, with its length in trading days.
+// What ticks may stand apart by, shortest first, with its length in minutes or in trading days.
 const STEPS = [
   ...[5, 15, 30, 60, 120, 240].map(everyMinutes),
   { days: 1, ...day },
+  { days: 2, numberAt: (columns, index) => Math.floor(day.numberAt(columns, index) / 2) },
   { days: 5, ...week },
   ...[1, 3, 6, 12, 24, 60, 120, 600].map(everyMonths),
 ]
 
-const candlesADay = (interval) =>
-  isIntraday(interval) ? SESSION_MINUTES / INTERVAL_MINUTES[interval] : { '1D': 1, '1W': 0.2 }[interval]
+function candlesPerStep({ minutes, days }, { interval, count, dayCount }) {
+  if (minutes) return minutes / INTERVAL_MINUTES[interval]
+  if (interval === '1W') return days / 5
+  // A day with extended hours has more candles than a session.
+  return days * Math.max(SESSION_MINUTES / INTERVAL_MINUTES[interval], count / dayCount)
+}
 
 // A tick is named for the longest period that it starts.
 const NAMES = [
@@ -36,8 +41,8 @@ const NAMES = [
 
 /** `[{ x, label }]` at round New York times among the candles `[first, end)`. Of two too close, the longer period's stays. */
 export function timeTicks(columns, [first, end], xAt, pixelsPerCandle) {
-  const pixelsADay = pixelsPerCandle * candlesADay(columns.interval)
-  const step = STEPS.find(({ days }) => days * pixelsADay >= STEP_PIXELS) ?? STEPS.at(-1)
+  const step =
+    STEPS.find((each) => candlesPerStep(each, columns) * pixelsPerCandle >= STEP_PIXELS) ?? STEPS.at(-1)
   const starts = ({ numberAt }, index) => numberAt(columns, index) !== numberAt(columns, index - 1)
 
   const ticks = []

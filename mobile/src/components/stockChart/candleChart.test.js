@@ -1,0 +1,173 @@
+import { candleColumns, MINUTE } from '@ovc/shared'
+import { describe, expect, it } from 'vitest'
+import { risingCandles } from '@/testing/candles'
+import { candlesAsOf } from './candleAge'
+import { mergeIntoBars } from './candleBars'
+import { candleScene } from './candleScene'
+import { candleTooltip } from './candleTooltip'
+import { candlesIn, openingView, refreshedView, viewLimits } from './candleView'
+import { readDraft } from './indicatorDraft'
+import { computeStudies, legendLabel } from './studies'
+import { timeTicks } from './timeTicks'
+
+const SIZE = { width: 360, height: 400 }
+const MINUTES = { start: '2026-03-10T13:30:00Z', length: MINUTE }
+const days = (first, end) => candleColumns(risingCandles(first, end), '1D')
+const minutes = (end) => candleColumns(risingCandles(0, end, MINUTES), '1m')
+const viewOf = (columns, from, to) => ({ columns, origin: 0, window: { from, to } })
+function closesIn(view) {
+  const [first, end] = candlesIn(view, view.window)
+  return [view.columns.close[first], view.columns.close[end - 1]]
+}
+
+describe('a refresh', () => {
+  it('follows the newest candle from the right edge', () => {
+    const view = openingView(days(0, 200), 360)
+    expect(closesIn(view)).toEqual([241, 299])
+    expect(closesIn(refreshedView(view, days(0, 200), 360))).toEqual([241, 299])
+    expect(closesIn(refreshedView(view, days(50, 203), 360))).toEqual([244, 302])
+  })
+
+  it.each([
+    ['adds new candles', 0, 205],
+    ['drops old ones', 30, 205],
+    ['brings older ones', -40, 200],
+  ])('leaves a view of the past alone when it %s', (_, first, end) => {
+    const view = viewOf(days(0, 200), 100.3, 140.3)
+    const next = refreshedView(view, days(first, end), 360)
+    expect(next.window).toBe(view.window)
+    expect(closesIn(next)).toEqual([200, 240])
+  })
+
+  it('opens on the newest candles when those in view are gone', () =>
+    expect(closesIn(refreshedView(viewOf(days(0, 200), 0, 20), days(100, 300), 360))).toEqual([341, 399]))
+})
+
+describe('the scene', () => {
+  const sceneOf = (view, ...indicators) =>
+    candleScene({ view, size: SIZE, studies: computeStudies(indicators, view.columns) })
+
+  it('draws one flat candle, with distinct price labels', () => {
+    const columns = candleColumns(
+      [{ time: MINUTES.start, open: 5, high: 5, low: 5, close: 5, volume: 0 }],
+      '1m',
+    )
+    const { paths, yTicks, lastPrice } = sceneOf(openingView(columns, 360))
+    expect(paths.up.candles).toMatch(/^M[-\d. VhMz]+$/)
+    expect(lastPrice.label).toBe('5.00')
+    expect(new Set(yTicks.map(({ label }) => label)).size).toBe(yTicks.length)
+  })
+
+  it('draws no more than the screen can show, however far it is zoomed out', () => {
+    const view = openingView(days(0, 10_000), 360)
+    const { paths, frame } = sceneOf({ ...view, window: viewLimits(view) })
+    expect(paths.up.candles.split('M').length).toBeLessThan(frame.width)
+  })
+
+  it('keeps the extremes and the volume of candles that merge', () => {
+    const bars = mergeIntoBars({ columns: days(0, 6), origin: 0 }, [1, 6], {
+      pixelsPerUnit: 0.5,
+      x: (x) => x,
+    })
+    expect(bars).toMatchObject({
+      open: [99, 103],
+      high: [105, 107],
+      low: [97, 101],
+      close: [103, 105],
+      volume: [6000, 3000],
+    })
+  })
+
+  it('fits the price axis to the candles in view, and tags the last price only when it is on it', () => {
+    const { yTicks, lastPrice } = sceneOf(viewOf(days(0, 200), 20, 40))
+    expect(yTicks.map(({ label }) => label)).toEqual(['120.00', '125.00', '130.00', '135.00', '140.00'])
+    expect(lastPrice).toBe(null)
+  })
+
+  it('labels levels with their prices', () => {
+    const { labels } = sceneOf(openingView(days(0, 46), 360), { name: 'fibonacci', params: [46] })
+    expect(labels.map(({ text }) => text)).toEqual(
+      expect.arrayContaining(['0% 147.00', '50% 122.00', '100% 97.00']),
+    )
+  })
+
+  it('breaks the VWAP line where a period starts', () => {
+    const { marks } = sceneOf(openingView(days(0, 21), 360), { name: 'vwap', params: [2] })
+    expect(marks[0].line.match(/M/g)).toHaveLength(3)
+  })
+})
+
+describe('time ticks', () => {
+  const labels = (columns, pixels) =>
+    timeTicks(columns, [0, columns.count], (index) => index * pixels, pixels).map(({ label }) => label)
+
+  it("fall on round times of New York's clock", () =>
+    expect(labels(minutes(50), 5)).toEqual(['09:45', '10:00', '10:15']))
+
+  it('name months, and a year where it starts', () =>
+    expect(labels(days(-60, 30), 3)).toEqual(['Dec', '2026', 'Feb']))
+})
+
+describe('figures in words', () => {
+  const columns = days(0, 30)
+  const studies = computeStudies(
+    [
+      { name: 'sma', params: [3] },
+      { name: 'sma', params: [200] },
+      { name: 'donchian', params: [2] },
+      { name: 'fibonacci', params: [30] },
+    ],
+    columns,
+  )
+  const rowsAt = (height) =>
+    candleTooltip(columns, studies, height)
+      .tooltipAt(14)
+      .rows.map(({ label, value }) => `${label}: ${value}`)
+
+  it('give the newest value in the legend, or why there is none', () =>
+    expect(studies.map((study) => legendLabel(study, columns))).toEqual([
+      'SMA 3: 128.00',
+      'SMA 200: too few candles',
+      'DC 2',
+      'Fib 30: 0% 131.00',
+    ]))
+
+  it('fold the tooltip in a short chart', () => {
+    expect(rowsAt(400).slice(5)).toEqual([
+      'SMA 3: 113.00',
+      'DC 2 upper: 116.00',
+      'DC 2 middle: 113.00',
+      'DC 2 lower: 110.00',
+      'Fib 50%: 114.00',
+    ])
+    expect(rowsAt(120)).toEqual([
+      'Open / Close: 113.00 / 114.00',
+      'High / Low: 116.00 / 111.00',
+      'SMA 3: 113.00',
+      'DC 2: 116.00 / 113.00 / 110.00',
+      'Fib 50%: 114.00',
+    ])
+  })
+})
+
+describe("the candles' age", () => {
+  it("is the quote's while they keep up, overnight too", () => {
+    for (const [count, time] of [
+      [31, '2026-03-10T14:00:20Z'],
+      [390, '2026-03-11T02:00:00Z'],
+    ])
+      expect(candlesAsOf(minutes(count), { time })).toBe(time)
+  })
+
+  it('is their own when the quote has left them behind', () =>
+    expect(candlesAsOf(minutes(31), { time: '2026-03-10T15:00:00Z' })).toBe('2026-03-10T14:00:00.000Z'))
+})
+
+describe('a typed parameter', () => {
+  it('may have a decimal comma', () =>
+    expect(readDraft('bollinger', [' 20', '2,5'], []).indicator.params).toEqual([20, 2.5]))
+
+  it.each(['', '1e2', '0x10', '2,000', '-5', '20 days'])('is refused as "%s"', (text) =>
+    expect(readDraft('fibonacci', [text], []).problems[0]).toMatch(/whole number/),
+  )
+})
