@@ -33,6 +33,7 @@ test('candles pan, zoom and read out under a finger, and a refresh moves them on
     `Close${CANDLES[opening - 1].close.toFixed(2)}`,
   )
   await refresh(510)
+  await expect(chart).toHaveAttribute('aria-valuenow', String(opening))
   expect(await candleAt(middle)).toBe(opening + 10)
 
   await touch.drag(left, right)

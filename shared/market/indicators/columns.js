@@ -1,6 +1,7 @@
-import { DAY } from '../dates.js'
+import { DAY, MINUTE } from '../dates.js'
 import { newYorkOffset } from '../newYork.js'
 
+const HOUR = 60 * MINUTE
 const COLUMNS = ['times', 'clocks', 'months', 'open', 'high', 'low', 'close', 'volume']
 
 /**
@@ -10,12 +11,16 @@ const COLUMNS = ['times', 'clocks', 'months', 'open', 'high', 'low', 'close', 'v
 export function candleColumns(candles, interval) {
   const count = candles.length
   const columns = Object.fromEntries(COLUMNS.map((name) => [name, new Float64Array(count)]))
-  let day
-  let month
+  let hour, offset, day, month
   let dayCount = 0
   candles.forEach(({ time, open, high, low, close, volume }, index) => {
     const ms = Date.parse(time)
-    const clock = ms + newYorkOffset(ms)
+    // The clocks change only on the hour.
+    if (Math.floor(ms / HOUR) !== hour) {
+      hour = Math.floor(ms / HOUR)
+      offset = newYorkOffset(ms)
+    }
+    const clock = ms + offset
     if (Math.floor(clock / DAY) !== day) {
       const date = new Date(clock)
       day = Math.floor(clock / DAY)

@@ -9,7 +9,7 @@ import { Text, TIGHT } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { candlesAsOf } from '@/src/components/stockChart/candleAge'
 import { CandleChart } from '@/src/components/stockChart/CandleChart'
-import { candleTime } from '@/src/components/stockChart/candleTooltip'
+import { briefCandleTime } from '@/src/components/stockChart/candleTooltip'
 import { useCandleColumns } from '@/src/components/stockChart/useCandleColumns'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { useDelayed } from '@/src/hooks/feedStatus'
@@ -43,7 +43,7 @@ function WithoutCandles({ query: { data, error }, interval }) {
   )
 }
 
-/** `quotes` is undefined until the grid's quotes have been asked for. */
+/** `quotes` is undefined until the grid's quotes have come or failed. */
 export function MiniChart({ number, symbol, interval, quotes, onPickSymbol, onPickInterval }) {
   const styles = useStyles(cellStyles)
   const { query, columns } = useCandleColumns(symbol, interval)
@@ -88,7 +88,7 @@ export function MiniChart({ number, symbol, interval, quotes, onPickSymbol, onPi
       </ChartBox>
       {delayed && (
         <Text variant="caption" tone="warning" {...TIGHT}>
-          {candleTime(columns.times.at(-1), interval)}
+          {`To ${briefCandleTime(columns.times.at(-1), interval)}`}
         </Text>
       )}
     </View>

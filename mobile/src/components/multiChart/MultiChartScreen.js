@@ -8,6 +8,7 @@ import { Sheet } from '@/src/components/common/Sheet'
 import { LoadingState } from '@/src/components/common/StateViews'
 import { SymbolPickerSheet } from '@/src/components/search/SymbolPickerSheet'
 import { DEFAULT_INTERVAL, INTERVAL_OPTIONS } from '@/src/components/stockChart/chartPrefs'
+import { useFeedSource } from '@/src/hooks/feedStatus'
 import { useQuotes } from '@/src/hooks/market'
 import { useRecords } from '@/src/hooks/records'
 import { usePreference } from '@/src/hooks/usePreference'
@@ -23,7 +24,11 @@ const GAP = 8
 function Grid({ cells, onChange }) {
   // `{ place, field }` while a sheet is open.
   const [picking, setPicking] = useState(null)
-  const { data, isPlaceholderData } = useQuotes([...new Set(cells.flatMap((cell) => cell?.symbol ?? []))])
+  const { data, error, isPlaceholderData } = useQuotes([
+    ...new Set(cells.flatMap((cell) => cell?.symbol ?? [])),
+  ])
+  const source = useFeedSource()
+  const quotes = isPlaceholderData ? undefined : (data?.quotes ?? (error ? [] : undefined))
   const oldest = data?.quotes.map(({ time }) => time).sort()[0]
   const close = () => setPicking(null)
 
@@ -44,7 +49,7 @@ function Grid({ cells, onChange }) {
         key={place}
         number={place + 1}
         {...cells[place]}
-        quotes={isPlaceholderData ? undefined : data?.quotes}
+        quotes={quotes}
         onPickSymbol={() => setPicking({ place, field: 'symbol' })}
         onPickInterval={() => setPicking({ place, field: 'interval' })}
       />
@@ -58,7 +63,7 @@ function Grid({ cells, onChange }) {
           {places.map(cellAt)}
         </View>
       ))}
-      {data && <FeedLine source={data.source} time={oldest} style={styles.feed} />}
+      {source && <FeedLine source={source} time={oldest} style={styles.feed} />}
       {picking?.field === 'symbol' && (
         <SymbolPickerSheet title={`Symbol for chart ${picking.place + 1}`} onPick={pick} onClose={close} />
       )}

@@ -51,7 +51,7 @@ export const CandleChart = memo(function CandleChart({ columns, studies = NO_STU
       limits={limits}
       onWindowChange={setWindow}
       overlay={lastPrice && <PriceTag {...lastPrice} width={frame.axisWidth} />}
-      {...candleTooltip(columns, studies, size.height)}
+      {...candleTooltip(columns, studies, size)}
     >
       <Defs>
         <ClipPath id={clip}>

@@ -120,7 +120,7 @@ describe('figures in words', () => {
     columns,
   )
   const rowsAt = (height) =>
-    candleTooltip(columns, studies, height)
+    candleTooltip(columns, studies, { width: 360, height })
       .tooltipAt(14)
       .rows.map(({ label, value }) => `${label}: ${value}`)
 

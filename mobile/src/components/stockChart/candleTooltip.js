@@ -1,17 +1,23 @@
 import { isIntraday } from '@ovc/shared'
 import { formatCompact, MISSING } from '@/src/utils/format'
-import { formatMarketDate, formatMarketTime } from '@/src/utils/formatDates'
+import { formatMarketClock, formatMarketDate, formatMarketTime } from '@/src/utils/formatDates'
 import { nearestLevel, priceFormat } from './studies'
 
 const ROW_HEIGHT = 18
 // The title, five figures and the padding.
 const FIXED_ROWS = 7
+const WIDTHS = { plain: 176, foldedPrices: 230, foldedBands: 280 }
 const PRICES = ['open', 'high', 'low', 'close']
 
 export function candleTime(time, interval) {
   if (isIntraday(interval)) return formatMarketTime(time)
   return (interval === '1W' ? 'Week of ' : '') + formatMarketDate(time)
 }
+
+export const briefCandleTime = (time, interval) =>
+  isIntraday(interval)
+    ? `${formatMarketDate(time, 'MMM d')} ${formatMarketClock(time)} ET`
+    : formatMarketDate(time)
 
 function priceRows(columns, index, format, folded) {
   const [open, high, low, close] = PRICES.map((name) => format(columns[name][index]))
@@ -42,21 +48,25 @@ function studyRows({ short, label, shape, lines }, columns, index, format, folde
   return lines.map(({ name }, line) => ({ label: `${label} ${name}`, value: figures[line] }))
 }
 
-/** A Plot's `tooltipAt` and `tooltipWidth`. Where `height` is short, rows fold into fewer and wider ones. */
-export function candleTooltip(columns, studies, height) {
+/** A Plot's `tooltipAt` and `tooltipWidth`. In a short, wide chart, rows fold into fewer and longer ones. */
+export function candleTooltip(columns, studies, { width, height }) {
   const format = priceFormat(columns)
   const listed = studies.filter(({ lack }) => !lack)
   const bands = listed.filter(({ shape }) => shape === 'band').length
   const spareRows = height / ROW_HEIGHT - FIXED_ROWS - listed.length
   const foldBands = bands > 0 && spareRows < 2 * bands
-  const foldPrices = spareRows < 0
+  const foldPrices = spareRows < 0 && width >= WIDTHS.foldedPrices
+  const narrow = width < WIDTHS.plain
 
   const tooltipAt = (index) => ({
-    title: candleTime(columns.times[index], columns.interval),
+    title: (narrow ? briefCandleTime : candleTime)(columns.times[index], columns.interval),
     rows: [
       ...priceRows(columns, index, format, foldPrices),
       ...listed.flatMap((study) => studyRows(study, columns, index, format, foldBands)),
     ],
   })
-  return { tooltipAt, tooltipWidth: foldBands ? 280 : foldPrices ? 230 : 176 }
+  return {
+    tooltipAt,
+    tooltipWidth: foldBands ? WIDTHS.foldedBands : foldPrices ? WIDTHS.foldedPrices : WIDTHS.plain,
+  }
 }
