@@ -10,8 +10,8 @@ import {
   SCAN_SORTS,
 } from '../../shared/index.js'
 import { requirePlan } from '../middleware/auth.js'
-import { createMarketReplier } from '../middleware/encodedReply.js'
 import { symbolField } from '../middleware/marketFields.js'
+import { createPollHandlers } from '../middleware/poll.js'
 import { validate } from '../middleware/validate.js'
 import { HISTORY_RANGES } from '../services/history.js'
 
@@ -59,21 +59,16 @@ const ALERT_CHECK = Joi.object({
 export function advancedRoutes({ feed, services }) {
   const { alerts, history, market, scans } = services
   const router = Router()
-  const reply = createMarketReplier(feed)
+  const poll = createPollHandlers(feed)
   const subscribers = requirePlan(services)
+  const symbolVersion = ({ symbol }) => market.version(symbol)
 
-  function route(path, fields, build, versionOf) {
-    router.get(path, subscribers, validate('query', Joi.object(fields)), async (req, res) => {
-      const { input } = req
-      const key = path + JSON.stringify(input)
-      await reply(req, res, { key, version: await versionOf(input), build: () => build(input) })
-    })
-  }
-
-  route('/scans', SCAN_FIELDS, scans.run, scans.version)
-  route('/options/history', HISTORY_FIELDS, history.contract, history.contractVersion)
-  route('/iv/intraday', { symbol: symbolField.required() }, history.intradayIv, ({ symbol }) =>
-    market.version(symbol),
+  router.get('/scans', subscribers, poll(SCAN_FIELDS, scans.run, scans.version))
+  router.get('/options/history', subscribers, poll(HISTORY_FIELDS, history.contract, history.contractVersion))
+  router.get(
+    '/iv/intraday',
+    subscribers,
+    poll({ symbol: symbolField.required() }, history.intradayIv, symbolVersion),
   )
 
   router.post(

@@ -12,8 +12,8 @@ import { useStyles } from '@/src/hooks/useStyles'
 import { cancelAlert } from '@/src/services/alerts/alerts'
 import { formatCondition } from '@/src/services/alerts/alertWords'
 import { showToast } from '@/src/services/toast'
-import { formatDatedContract } from '@/src/utils/formatContract'
-import { formatMarketTime } from '@/src/utils/formatDates'
+import { formatContract, formatDatedContract } from '@/src/utils/formatContract'
+import { formatDate, formatMarketTime } from '@/src/utils/formatDates'
 import { contractLink } from '@/src/utils/links'
 
 function statusOf(alert, { advanced, source }) {
@@ -34,11 +34,16 @@ const cancel = (id) =>
 export const AlertRow = memo(function AlertRow({ alert, advanced, source }) {
   const styles = useStyles(rowStyles)
   const { label, tone, note } = statusOf(alert, { advanced, source })
-  const contract = formatDatedContract(parseContractSymbol(alert.contractSymbol))
+  const contract = parseContractSymbol(alert.contractSymbol)
   return (
     <View style={styles.row} testID="alert-row">
       <Touchable style={styles.words} onPress={() => router.push(contractLink(alert.contractSymbol))}>
-        <Text variant="strong">{contract}</Text>
+        <View style={styles.line}>
+          <Text variant="strong">{formatContract(contract)}</Text>
+          <Text variant="cell" tone="muted">
+            {formatDate(contract.expiry)}
+          </Text>
+        </View>
         <View style={styles.line}>
           <Text>{formatCondition(alert)}</Text>
           <Badge label={label} tone={tone} />
@@ -51,7 +56,7 @@ export const AlertRow = memo(function AlertRow({ alert, advanced, source }) {
         <Button
           kind="secondary"
           label="Cancel"
-          aria-label={`Cancel ${contract}, ${formatCondition(alert).toLowerCase()}`}
+          aria-label={`Cancel ${formatDatedContract(contract)}, ${formatCondition(alert).toLowerCase()}`}
           onPress={() => cancel(alert.id)}
         />
       )}

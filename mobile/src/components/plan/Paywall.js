@@ -39,7 +39,7 @@ function Feature({ icon, title, detail }) {
       <View style={styles.icon}>
         <Icon name={icon} tone="primary" size={20} />
       </View>
-      <View style={styles.words}>
+      <View style={styles.fill}>
         <Text variant="strong">{title}</Text>
         <Text variant="cell" tone="muted">
           {detail}
@@ -65,48 +65,67 @@ export function Paywall() {
   }
 
   return (
-    <Page testID="paywall" contentStyle={styles.page}>
-      <View style={styles.intro}>
-        <Text variant="display" role="heading" aria-level={2}>
-          Advanced
-        </Text>
-        <Text tone="muted">A monthly plan that scans the whole market and watches your contracts.</Text>
-      </View>
-      <Card style={styles.features}>
-        {FEATURES.map((feature) => (
-          <Feature key={feature.title} {...feature} />
-        ))}
-      </Card>
-      {sandbox && (
-        <View style={styles.feature}>
-          <Badge label="Sandbox" tone="warning" />
-          <Text variant="caption" tone="muted" style={styles.words}>
-            A test purchase of one month. Nothing is charged.
+    <View testID="paywall" style={styles.fill}>
+      <Page contentStyle={styles.column}>
+        <View style={styles.intro}>
+          <Text variant="display" role="heading" aria-level={2}>
+            Advanced
           </Text>
+          <Text tone="muted">A monthly plan that scans the whole market and watches your contracts.</Text>
         </View>
-      )}
-      {error && (
-        <Text role="alert" variant="cell" tone="put">
-          {error.message}
-        </Text>
-      )}
-      <Button label="Subscribe" busy={busy && !restoring} disabled={busy} onPress={() => obtain(purchase)} />
-      <Button
-        kind="plain"
-        label="Restore purchase"
-        busy={busy && restoring}
-        disabled={busy}
-        onPress={() => obtain(restore)}
-      />
-    </Page>
+        <Card style={styles.features}>
+          {FEATURES.map((feature) => (
+            <Feature key={feature.title} {...feature} />
+          ))}
+        </Card>
+      </Page>
+      <View style={styles.footer}>
+        <View style={[styles.column, styles.offer]}>
+          {sandbox && (
+            <View style={styles.feature}>
+              <Badge label="Sandbox" tone="warning" />
+              <Text variant="caption" tone="muted" style={styles.fill}>
+                A test purchase of one month. Nothing is charged.
+              </Text>
+            </View>
+          )}
+          {error && (
+            <Text role="alert" variant="cell" tone="put">
+              {error.message}
+            </Text>
+          )}
+          <View style={styles.actions}>
+            <Button
+              style={styles.action}
+              label="Subscribe"
+              busy={busy && !restoring}
+              disabled={busy}
+              onPress={() => obtain(purchase)}
+            />
+            <Button
+              kind="plain"
+              style={styles.action}
+              label="Restore purchase"
+              busy={busy && restoring}
+              disabled={busy}
+              onPress={() => obtain(restore)}
+            />
+          </View>
+        </View>
+      </View>
+    </View>
   )
 }
 
 const paywallStyles = ({ colors }) => ({
-  page: { width: '100%', maxWidth: 520, alignSelf: 'center' },
+  column: { width: '100%', maxWidth: 520, alignSelf: 'center' },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
+  offer: { gap: 10, paddingHorizontal: SPACE.page, paddingTop: SPACE.gap, paddingBottom: 6 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  action: { flexGrow: 1, flexBasis: 220 },
   intro: { gap: 4, paddingVertical: 4 },
   features: { gap: 16, padding: SPACE.page },
   feature: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
   icon: { padding: 9, borderRadius: RADIUS.button, backgroundColor: colors.primarySoft },
-  words: { flex: 1 },
+  fill: { flex: 1 },
 })

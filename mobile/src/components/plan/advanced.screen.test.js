@@ -1,4 +1,5 @@
 import { formatContractSymbol, MINUTE, scanChain, selectHits } from '@ovc/shared'
+import { focusManager } from '@tanstack/react-query'
 import * as BackgroundTask from 'expo-background-task'
 import * as Notifications from 'expo-notifications'
 import * as TaskManager from 'expo-task-manager'
@@ -246,6 +247,16 @@ describe('alerts', () => {
     await press(/^Cancel .* above 2.00$/)
     expect((await listRecords('alerts')).map(({ state }) => state)).toEqual(['cancelled', 'active'])
     expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled()
+  })
+
+  test('coming back to the app checks at once', async () => {
+    const backend = await launchSubscribed('/alerts')
+    await addAlerts(ALERT)
+    act(() => focusManager.setFocused(false))
+    backend.crossing = CROSSING
+    act(() => focusManager.setFocused(true))
+    await pass(50)
+    expect(screen.getByText('Triggered')).toBeOnTheScreen()
   })
 
   test('the background task fires one while the app is closed, and the next launch does not repeat it', async () => {

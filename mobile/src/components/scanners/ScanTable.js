@@ -52,11 +52,9 @@ export function ScanHeadings({ scanner: { columns, bySymbol }, sort, order, onSo
 export const HitRow = memo(function HitRow({ hit, scanner: { columns, bySymbol }, day }) {
   const styles = useStyles(tableStyles)
   const { symbol, root, expiry, type } = hit
-  const [strike, expires, seen] = [
-    formatStrike(hit.strike),
-    formatDate(expiry, "MMM d ''yy"),
-    formatMarketDate(hit.time),
-  ]
+  const strike = formatStrike(hit.strike)
+  const expires = formatDate(expiry, bySymbol ? 'MMM d' : "MMM d ''yy")
+  const seen = formatMarketDate(hit.time)
   const cells = columns.map((column) => ({ label: column.label, ...column.cell(hit) }))
   const spoken = [
     bySymbol ? symbol : `${root} ${strike} ${type}, ${formatDate(expiry)}`,
@@ -93,6 +91,7 @@ export const HitRow = memo(function HitRow({ hit, scanner: { columns, bySymbol }
           <Text
             variant={index === cells.length - 1 ? 'cellStrong' : 'cell'}
             tone={change === undefined ? 'text' : toneOfChange(change)}
+            adjustsFontSizeToFit
             {...TIGHT}
           >
             {text}
@@ -118,7 +117,7 @@ const tableStyles = ({ colors }) => ({
   heading: { height: TOUCH_TARGET, justifyContent: 'center' },
   line: { flexDirection: 'row', alignItems: 'center', gap: 1, maxWidth: '100%' },
   shrinks: { flexShrink: 1 },
-  name: { flex: 36 },
-  figure: { flex: 19, alignItems: 'flex-end' },
-  main: { flex: 28, alignItems: 'flex-end' },
+  name: { flex: 35 },
+  figure: { flex: 20, alignItems: 'flex-end' },
+  main: { flex: 27, alignItems: 'flex-end' },
 })

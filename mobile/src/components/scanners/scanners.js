@@ -43,7 +43,10 @@ export const formatMultiplier = (multiplier) =>
     ? `${formatNumber(Math.floor(multiplier * 10 + 1e-9) / 10, 1)}×`
     : `${formatNumber(Math.floor(multiplier))}×`
 
-const figure = (label, sort, format = formatNumber) => ({
+// In full for as long as that fits a narrow phone's column.
+const formatContracts = (count) => (count < 100_000 ? formatNumber(count) : formatCompact(count))
+
+const figure = (label, sort, format = formatContracts) => ({
   label,
   sort,
   cell: (hit) => ({ text: format(hit[sort]) }),
@@ -74,7 +77,7 @@ export const SCANNERS = {
     filters: ['type', 'minMultiplier'],
     columns: [
       figure('OI', 'openInterest'),
-      figure('Change', 'oiChange', (change) => formatSigned(change, 0)),
+      figure('Change', 'oiChange', (change) => `+${formatContracts(change)}`),
       multiplier,
     ],
     rule: "Open interest against the previous trading day's, from a rise of 500 and 2×.",
@@ -86,7 +89,7 @@ export const SCANNERS = {
     columns: [
       figure('Volume', 'volume'),
       figure('Last', 'last', formatPrice),
-      figure('Est. premium', 'premium', (premium) => `$${formatCompact(premium)}`),
+      figure('Est. prem.', 'premium', (premium) => `$${formatCompact(premium)}`),
     ],
     rule: 'Premium is an estimate from the last price: volume × last × 100, from $1M.',
   },

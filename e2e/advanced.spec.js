@@ -1,0 +1,123 @@
+import { addDays, formatContractSymbol, utcToDate } from '../shared/index.js'
+import { snapshot } from './support/snapshots.js'
+import { expect, test } from './support/test.js'
+
+// The real feed's clock is the wall's, and only prices later than an alert count.
+const SERIES = { root: 'ACME', expiry: addDays(utcToDate(Date.now()), 30), strikes: [105] }
+const CALL = formatContractSymbol({ ...SERIES, type: 'call', strike: 105 })
+
+function pushMid(server, mid) {
+  const figures = ({ type }) => (type === 'call' ? { bid: mid - 0.05, ask: mid + 0.05 } : {})
+  return server.push(snapshot({ time: new Date().toISOString(), series: [{ ...SERIES, figures }] }))
+}
+
+const button = (page, name) => page.getByRole('button', { name, exact: true })
+
+// Headless Chromium shows no notifications, so the page's are noted instead.
+const noteNotifications = (page) =>
+  page.addInitScript(() => {
+    window.notifications = []
+    window.Notification = class {
+      static requestPermission = async () => 'granted'
+      constructor(title, { body }) {
+        window.notifications.push(Object.assign(this, { title, body }))
+      }
+      close() {}
+    }
+  })
+
+const notifications = (page) => page.evaluate(() => window.notifications.map(({ body }) => body))
+
+async function setAlertAboveTwo(page, server) {
+  await pushMid(server, 1.9)
+  await page.goto(`${server.url}/contract/${CALL}`)
+  await button(page, 'Set alert').click()
+  await button(page, 'Subscribe').click()
+  await expect(page.getByTestId('option-price-chart')).toBeVisible()
+  await button(page, 'Set alert').click()
+  await page.getByRole('textbox', { name: 'Price' }).fill('2.00')
+  await button(page, 'Save alert').click()
+  await page.getByRole('button', { name: /^1 alert on this contract/ }).click()
+  await expect(page.getByTestId('alert-row')).toContainText('Active')
+}
+
+test('acceptance 6: Scanners shows the paywall, and results after a sandbox purchase', async ({
+  page,
+  simulated,
+}) => {
+  await page.goto(`${simulated.url}/scanners`)
+  await expect(page.getByTestId('paywall')).toContainText('Sandbox')
+  await button(page, 'Subscribe').click()
+  const firstRow = page.getByTestId('scan-row').first()
+  await expect(firstRow).toBeVisible()
+
+  await page.reload()
+  await page.getByRole('tab', { name: 'Top IV' }).click()
+  await expect(firstRow).toHaveAccessibleName(/IV \d.*Change %/)
+  await firstRow.click()
+  await page.getByRole('tab', { name: 'IV', exact: true }).click()
+  await expect(page.getByTestId('intraday-iv-chart')).toBeVisible()
+})
+
+test('acceptance 7: puts only at 5× leaves only puts of 5× or more', async ({ page, simulated }) => {
+  await page.goto(`${simulated.url}/scanners`)
+  await button(page, 'Subscribe').click()
+  const rows = page.getByTestId('scan-row')
+  await expect(rows.filter({ hasText: 'Call' }).first()).toBeVisible()
+
+  await page.getByRole('radio', { name: 'Puts' }).click()
+  await page.getByRole('radio', { name: '5×' }).click()
+  // Smallest first, so that a row under 5× would be among those drawn.
+  await button(page, 'Multiplier, sorted descending').click()
+  await expect(page.getByText(/^\d+ matches$/)).toBeVisible()
+  await expect(rows.first()).toBeVisible()
+  for (const text of await rows.allInnerTexts()) {
+    expect(text).toContain('Put')
+    expect(Number(/([\d.]+)×/.exec(text)[1])).toBeGreaterThanOrEqual(5)
+  }
+})
+
+test('acceptance 8: an alert above 2.00 fires when the feed pushes 2.05', async ({ page, real }) => {
+  await noteNotifications(page)
+  await setAlertAboveTwo(page, real)
+  await pushMid(real, 2.05)
+  await expect(page.getByTestId('alert-row')).toContainText('Triggered')
+  await expect.poll(() => notifications(page)).toEqual([expect.stringMatching(/^Above 2.00: reached 2.05/)])
+
+  await page.evaluate(() => window.notifications[0].onclick())
+  await expect(page).toHaveURL(`${real.url}/contract/${CALL}`)
+})
+
+test('2.05 and then 1.90 while the app is closed still fires', async ({ page, real }) => {
+  await noteNotifications(page)
+  await setAlertAboveTwo(page, real)
+  await page.goto('about:blank')
+  await pushMid(real, 2.05)
+  await pushMid(real, 1.9)
+
+  await page.goto(`${real.url}/alerts`)
+  await expect(page.getByTestId('alert-row')).toContainText('Triggered')
+  await expect.poll(() => notifications(page)).toEqual([expect.stringContaining('reached 2.05')])
+})
+
+test('an alert fires behind the lock, and its notification waits for the passcode', async ({
+  page,
+  real,
+}) => {
+  await noteNotifications(page)
+  await setAlertAboveTwo(page, real)
+  await page.goto(`${real.url}/settings`)
+  await page.getByRole('switch', { name: 'Passcode lock' }).click()
+  for (const label of ['New passcode', 'Repeat passcode']) await page.getByLabel(label).fill('2468')
+  await button(page, 'Save passcode').click()
+  await expect(page.getByRole('switch', { name: 'Passcode lock' })).toBeChecked()
+
+  await page.reload()
+  await pushMid(real, 2.05)
+  await expect.poll(() => notifications(page)).toHaveLength(1)
+  await page.evaluate(() => window.notifications[0].onclick())
+  await page.getByLabel('Passcode').fill('2468')
+  await expect(page.locator('body')).not.toContainText('ACME')
+  await button(page, 'Unlock').click()
+  await expect(page).toHaveURL(`${real.url}/contract/${CALL}`)
+})
