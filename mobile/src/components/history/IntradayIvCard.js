@@ -1,6 +1,7 @@
 import { memo } from 'react'
 import { FeedLine } from '@/src/components/common/FeedLine'
-import { EmptyState, PendingState } from '@/src/components/common/StateViews'
+import { PendingState } from '@/src/components/common/StateViews'
+import { Text } from '@/src/components/common/Text'
 import { AdvancedCard } from '@/src/components/plan/AdvancedCard'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useIntradayIv } from '@/src/hooks/advanced'
@@ -12,9 +13,13 @@ function IntradayIv({ symbol }) {
   const query = useIntradayIv(symbol)
   if (!query.data) return <PendingState query={query} />
   const { source, points, previousClose } = query.data
-  if (points.length === 0) {
+  if (points.length < 2) {
     return (
-      <EmptyState title="No IV on record" message="The chart starts with the next chain that has quotes." />
+      <Text variant="cell" tone="muted">
+        {points.length === 0
+          ? 'No IV on record. The chart starts with the next chain that has quotes.'
+          : `One reading on this day, ${formatIv(points[0].both, 2)}. The line appears with the day's next chain.`}
+      </Text>
     )
   }
 

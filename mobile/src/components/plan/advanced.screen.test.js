@@ -144,6 +144,19 @@ test("a free user is shown what the contract's chart is, and returns to it after
   expect(screen.getByTestId('option-price-chart')).toBeOnTheScreen()
 })
 
+test('intraday IV is a sentence with one reading, and a chart with two', async () => {
+  const backend = await launchSubscribed('/symbol/ACME?tab=iv')
+  const points = [{ time: NOW, both: 0.25 }]
+  backend.routes['GET /iv/intraday'] = () => ({ points: [...points], previousClose: { both: 0.24 } })
+  await pass(5050)
+  expect(screen.getByText(/^One reading on this day, 25.00%/)).toBeOnTheScreen()
+
+  points.push({ time: CROSSING.time, both: 0.26 })
+  await pass(5050)
+  layOut(screen.getAllByTestId('chart-box').at(-1))
+  expect(screen.getByTestId('intraday-iv-chart')).toBeOnTheScreen()
+})
+
 describe('alerts', () => {
   test('one set at "2,00" raises one notification, which opens its contract', async () => {
     const backend = await launchSubscribed(CONTRACT_SCREEN)
