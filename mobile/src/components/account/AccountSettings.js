@@ -1,13 +1,13 @@
-import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { Button } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
 import { ConfirmSheet } from '@/src/components/common/ConfirmSheet'
+import { DeleteSheet } from '@/src/components/common/DeleteSheet'
 import { LoadingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
 import { useAccount } from '@/src/context/AccountContext'
 import { useSyncStatus } from '@/src/hooks/sync'
-import { showToast } from '@/src/services/toast'
+import { useAttempt } from '@/src/hooks/useAttempt'
 import { formatCount } from '@/src/utils/format'
 import { openSignIn, openSignUp } from './links'
 import { SyncStatus } from './SyncStatus'
@@ -24,16 +24,6 @@ function SignedOut() {
   )
 }
 
-/** Asks, then runs `task`. It closes either way, since a banner cannot show above a sheet. */
-function ConfirmTask({ task, failureTitle, onClose, ...sheet }) {
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => task(),
-    onError: ({ message }) => showToast({ tone: 'error', title: failureTitle, message }),
-    onSettled: () => onClose(),
-  })
-  return <ConfirmSheet {...sheet} busy={isPending} onConfirm={() => mutate()} onClose={onClose} />
-}
-
 function signOutMessage(summary) {
   const unsynced = summary ? summary.queued + summary.stuck.length : 0
   if (unsynced === 0) return 'Your watchlists, notes and alerts come back when you sign in again.'
@@ -41,8 +31,23 @@ function signOutMessage(summary) {
   return `${changes} not synced. Unsynced changes stay on this device, hidden, until you sign in to this account here again.`
 }
 
+function SignOutSheet({ summary, onClose }) {
+  const { signOut } = useAccount()
+  const { attempt, busy, error } = useAttempt()
+  return (
+    <ConfirmSheet
+      title="Sign out?"
+      message={error?.message ?? signOutMessage(summary)}
+      action="Sign out of this device"
+      busy={busy}
+      onConfirm={() => attempt(signOut)}
+      onClose={onClose}
+    />
+  )
+}
+
 function SignedIn() {
-  const { user, needsSignIn, signOut, deleteAccount } = useAccount()
+  const { user, needsSignIn, deleteAccount } = useAccount()
   const { summary, failure } = useSyncStatus()
   const [asking, setAsking] = useState(null)
   const stopAsking = () => setAsking(null)
@@ -62,23 +67,12 @@ function SignedIn() {
       <Button kind="secondary" label="Sign out" onPress={() => setAsking('signOut')} />
       {!needsSignIn && <Button kind="danger" label="Delete account" onPress={() => setAsking('delete')} />}
 
-      {asking === 'signOut' && (
-        <ConfirmTask
-          title="Sign out?"
-          message={signOutMessage(summary)}
-          action="Sign out of this device"
-          task={signOut}
-          failureTitle="You are still signed in"
-          onClose={stopAsking}
-        />
-      )}
+      {asking === 'signOut' && <SignOutSheet summary={summary} onClose={stopAsking} />}
       {asking === 'delete' && (
-        <ConfirmTask
+        <DeleteSheet
           title="Delete your account?"
           message={`This erases ${user.email} with its watchlists, notes and alerts, on the server and on this device. It cannot be undone.`}
-          action="Delete account for good"
-          task={deleteAccount}
-          failureTitle="The account was not deleted"
+          onDelete={deleteAccount}
           onClose={stopAsking}
         />
       )}

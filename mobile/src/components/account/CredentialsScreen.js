@@ -1,6 +1,5 @@
 import { emailProblem, LIMITS, passwordProblem } from '@ovc/shared'
-import { useMutation } from '@tanstack/react-query'
-import { router } from 'expo-router'
+import { router, useNavigation } from 'expo-router'
 import { useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/src/components/common/Button'
@@ -11,6 +10,7 @@ import { Text } from '@/src/components/common/Text'
 import { TextField } from '@/src/components/common/TextField'
 import { SPACE } from '@/src/config/theme'
 import { useAccount } from '@/src/context/AccountContext'
+import { useAttempt } from '@/src/hooks/useAttempt'
 import { showToast } from '@/src/services/toast'
 
 const MODES = {
@@ -40,34 +40,35 @@ const leave = () => (router.canGoBack() ? router.back() : router.replace('/setti
 // One screen for both, so that changing over keeps what was typed.
 function CredentialsScreen({ initialMode }) {
   const account = useAccount()
+  const navigation = useNavigation()
   const [mode, setMode] = useState(initialMode)
   const [typedEmail, setEmail] = useState(null)
   const [password, setPassword] = useState('')
   const [isPasswordShown, setPasswordShown] = useState(false)
   const [wasSubmitted, setSubmitted] = useState(false)
   const passwordInput = useRef(null)
-  // With no cache time, the password leaves memory with the screen.
-  const attempt = useMutation({ mutationFn: (credentials) => account[mode](credentials), gcTime: 0 })
+  const { attempt, busy, error, clearError } = useAttempt()
 
   const { title, intro, checkPassword, passwordField, other } = MODES[mode]
   const email = typedEmail ?? account.user?.email ?? ''
   const problems = { email: emailProblem(email), password: checkPassword(password) }
 
-  function finish(user) {
+  async function enter() {
+    const user = await account[mode]({ email, password })
     showToast({ tone: 'success', title: 'Signed in', message: user.email, seconds: 3 })
-    leave()
+    // The user may have left while the server was answering.
+    if (navigation.isFocused()) leave()
   }
 
   function submit() {
     setSubmitted(true)
-    if (problems.email || problems.password || attempt.isPending) return
-    attempt.mutate({ email, password }, { onSuccess: finish })
+    if (!problems.email && !problems.password && !busy) attempt(enter)
   }
 
   function changeMode() {
     setMode(other.mode)
     setSubmitted(false)
-    attempt.reset()
+    clearError()
   }
 
   return (
@@ -100,13 +101,13 @@ function CredentialsScreen({ initialMode }) {
             {...VERBATIM}
           />
           <SwitchRow label="Show password" value={isPasswordShown} onChange={setPasswordShown} />
-          {attempt.error && (
+          {error && (
             <Text role="alert" tone="put">
-              {attempt.error.message}
+              {error.message}
             </Text>
           )}
-          <Button label={title} busy={attempt.isPending} onPress={submit} />
-          <Button kind="plain" label={other.label} disabled={attempt.isPending} onPress={changeMode} />
+          <Button label={title} busy={busy} onPress={submit} />
+          <Button kind="plain" label={other.label} disabled={busy} onPress={changeMode} />
         </Card>
       </Page>
     </Screen>

@@ -1,0 +1,11 @@
+import { expect } from '@playwright/test'
+import { press } from './lists.js'
+
+/** From the Settings tab, and back to it. `action` is 'Create account' or 'Sign in'. */
+export async function enterAccount(page, action, email = 'ann@example.com') {
+  await press(page, action)
+  await page.getByLabel('Email').fill(email)
+  await page.getByLabel('Password', { exact: true }).fill('correct horse')
+  await page.keyboard.press('Enter')
+  await expect(page.getByText('Up to date')).toBeVisible()
+}
