@@ -85,6 +85,16 @@ describeEachStore('sync', (openStore) => {
     expect(await push(fast)).toMatchObject([{ status: 'superseded', record: { body: 'later' } }])
   })
 
+  test('a batch that holds two future versions of one record can be retried too', async () => {
+    const { push } = await start()
+    const batch = {
+      notes: [2098, 2099].map((year) => note('n', { body: `${year}`, updatedAt: `${year}-01-01T00:00Z` })),
+    }
+    const results = await push(batch)
+    expect(results).toMatchObject([{ status: 'superseded' }, { status: 'saved', record: { body: '2099' } }])
+    expect(await push(batch)).toEqual(results)
+  })
+
   test('equal stamps end alike in either order and in one batch, and a tombstone beats them', async () => {
     const { push, pull } = await start()
     const [a, b] = ['a', 'b'].map((body) => (id) => note(id, { body }))

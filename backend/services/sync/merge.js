@@ -14,12 +14,26 @@ const AMENDMENTS_KEPT = 32
 
 const fingerprintOf = (record) => digest(JSON.stringify(record)).slice(0, 16)
 
-/** Picks each record's newest version. Gives the rows that change, by id. */
+function amendmentOf(pushed, { amended }) {
+  const fingerprint = amended.length > 0 && fingerprintOf(pushed)
+  return amended.find(({ sent }) => sent === fingerprint)
+}
+
+function newestOfEach(records) {
+  const newest = new Map()
+  for (const record of records) {
+    if (!newest.has(record.id) || compareVersions(record, newest.get(record.id)) > 0)
+      newest.set(record.id, record)
+  }
+  return newest.values()
+}
+
+/** The pushed records that beat what is stored, by id, with future stamps clamped. */
 function pickWinners(pushed, stored, now) {
   const winners = new Map()
-  for (const original of pushed) {
-    const current = winners.get(original.id) ?? stored.get(original.id)
-    if (current?.amended.some(({ sent }) => sent === fingerprintOf(original))) continue
+  for (const original of newestOfEach(pushed)) {
+    const current = stored.get(original.id)
+    if (current && amendmentOf(original, current)) continue
     const latestAllowed = nextStamp(now, current?.record)
     const record = original.updatedAt > latestAllowed ? { ...original, updatedAt: latestAllowed } : original
     if (current && compareVersions(record, current.record) <= 0) continue
@@ -73,10 +87,8 @@ function toWrite(kind, { original, record, amended }) {
   }
 }
 
-function isStoredAs(pushed, { record, amended }) {
-  if (compareVersions(pushed, record) === 0) return true
-  return amended.some(({ sent, kept }) => sent === fingerprintOf(pushed) && kept === fingerprintOf(record))
-}
+const isStoredAs = (pushed, row) =>
+  compareVersions(pushed, row.record) === 0 || amendmentOf(pushed, row)?.kept === fingerprintOf(row.record)
 
 /**
  * Merges clean `pushed` records of one kind into the stored `rows`, which must include every row that takes a slot.

@@ -25,7 +25,7 @@ function SignedOut() {
 }
 
 function signOutMessage(summary) {
-  const unsynced = summary ? summary.queued + summary.stuck.length : 0
+  const unsynced = summary?.unsynced ?? 0
   if (unsynced === 0) return 'Your watchlists, notes and alerts come back when you sign in again.'
   const changes = `${formatCount(unsynced, 'change')} ${unsynced === 1 ? 'has' : 'have'}`
   return `${changes} not synced. Unsynced changes stay on this device, hidden, until you sign in to this account here again.`
@@ -54,7 +54,7 @@ function SignedIn() {
 
   return (
     <>
-      <Text tone="muted">{user.email}</Text>
+      <Text>{user.email}</Text>
       {needsSignIn && (
         <>
           <Text role="alert" tone="warning">

@@ -26,6 +26,25 @@ function rowsForResult(author, kind, row, { sent, record, reason, message }) {
   return [{ ...row, state: reason === 'limit' ? 'held' : 'refused', message }]
 }
 
+async function requeue(db, account, where, params = []) {
+  const sql = `UPDATE records SET state = 'queued', message = NULL WHERE account = ? AND ${where}`
+  return (await db.runAsync(sql, [account, ...params])).changes > 0
+}
+
+const readPosition = (db, account) =>
+  db.getFirstAsync('SELECT cursor, synced_at AS syncedAt FROM sync_cursors WHERE account = ?', [account])
+
+/** `queued` and `unsynced` are counts, `stuck` the held and refused rows, and `syncedAt` is in ms, or null. */
+async function summarize(db, account) {
+  const { queued } = await db.getFirstAsync(
+    "SELECT count(*) AS queued FROM records WHERE account = ? AND state = 'queued'",
+    [account],
+  )
+  const stuck = await selectRows(db, "account = ? AND state IN ('held', 'refused')", [account])
+  const syncedAt = (await readPosition(db, account))?.syncedAt ?? null
+  return { queued, stuck, unsynced: queued + stuck.length, syncedAt }
+}
+
 /** The device's side of sync: what to send next, and what the server's replies do to the stored records. */
 export function createSyncQueue({ database, newId, now = Date.now, onChange = () => {} }) {
   /** Applies each `{ kind, id, record }` of `news` through `rowsFor`. Gives the kinds that changed. */
@@ -51,14 +70,6 @@ export function createSyncQueue({ database, newId, now = Date.now, onChange = ()
     }
     return changed
   }
-
-  async function requeue(db, account, where, params = []) {
-    const sql = `UPDATE records SET state = 'queued', message = NULL WHERE account = ? AND ${where}`
-    return (await db.runAsync(sql, [account, ...params])).changes > 0
-  }
-
-  const readPosition = (db, account) =>
-    db.getFirstAsync('SELECT cursor, synced_at AS syncedAt FROM sync_cursors WHERE account = ?', [account])
 
   return {
     cursor: async (account) => (await database.read((db) => readPosition(db, account)))?.cursor,
@@ -107,15 +118,6 @@ export function createSyncQueue({ database, newId, now = Date.now, onChange = ()
       await onChange([])
     },
 
-    /** `queued` is a count, `stuck` the held and refused rows, and `syncedAt` the last whole sync in ms, or null. */
-    summary: (account) =>
-      database.read(async (db) => ({
-        ...(await db.getFirstAsync(
-          "SELECT count(*) AS queued FROM records WHERE account = ? AND state = 'queued'",
-          [account],
-        )),
-        stuck: await selectRows(db, "account = ? AND state IN ('held', 'refused') ORDER BY rowid", [account]),
-        syncedAt: (await readPosition(db, account))?.syncedAt ?? null,
-      })),
+    summary: (account) => database.read((db) => summarize(db, account)),
   }
 }
