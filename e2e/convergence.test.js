@@ -94,6 +94,8 @@ async function createWorld(server, run, skews) {
     edit: (phone, { edit }) => applyEdit(phone, edit),
     sync: (phone) => syncInTurn(phone),
     async faultySync(phone, { method, fault, edit }) {
+      // So that there is something to push, and an edit in flight meets the very record that was sent.
+      await applyEdit(phone, edit)
       phone.faults[method] = [faults(phone, edit)[fault]]
       expect((await phone.sync())?.status ?? null).toBeNull()
       phone.faults[method] = []

@@ -1,7 +1,8 @@
 import { useEffect, useMemo } from 'react'
 import { useAutoSync } from '@/src/hooks/sync'
 import { useStore } from '@/src/hooks/useStore'
-import { canSync, needsSignIn } from '@/src/services/createSession'
+import { accountOf, canSync, needsSignIn } from '@/src/services/createSession'
+import { dropDraftsOf } from '@/src/services/notes/drafts'
 import { session } from '@/src/services/records'
 import { createRequiredContext } from '@/src/utils/createRequiredContext'
 
@@ -9,6 +10,12 @@ const [AccountContext, useAccount] = createRequiredContext('Account')
 export { useAccount }
 
 const { state: sessionState, load, unload, ...actions } = session
+
+async function deleteAccount() {
+  const account = accountOf(sessionState.get())
+  await session.deleteAccount()
+  await dropDraftsOf(account)
+}
 
 /** `user` is null, a guest (whose email is null) or the signed-in user. */
 export function AccountProvider({ children }) {
@@ -20,7 +27,13 @@ export function AccountProvider({ children }) {
   useAutoSync(canSync(state) ? state.token : null)
 
   const account = useMemo(
-    () => ({ ready: state.ready, user: state.user, needsSignIn: needsSignIn(state), ...actions }),
+    () => ({
+      ready: state.ready,
+      user: state.user,
+      needsSignIn: needsSignIn(state),
+      ...actions,
+      deleteAccount,
+    }),
     [state],
   )
   return <AccountContext value={account}>{children}</AccountContext>

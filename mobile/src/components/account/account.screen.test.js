@@ -1,6 +1,8 @@
 import { addNetworkStateListener } from 'expo-network'
 import { AppState } from 'react-native'
+import { DRAFTS, keepDraft } from '@/src/services/notes/drafts'
 import { saveRecord } from '@/src/services/records'
+import { preferences } from '@/src/services/storage/preferences'
 import { readSecret, writeSecret } from '@/src/services/storage/secrets'
 import { act, fireEvent, pass, refusal, renderApp, screen } from '@/testing/renderApp'
 
@@ -129,14 +131,17 @@ test('held-back and refused records are listed with the reason', async () => {
     expectText(text)
 })
 
-test('deleting the account asks first, and says so when it fails', async () => {
+test('deleting the account asks first, says so when it fails, and takes its drafts too', async () => {
   const server = await launchSignedIn({ 'DELETE /auth/account': refuse(503, 'The database is down.') })
+  await act(() => keepDraft({ id: 'd1', symbol: 'AAPL', base: {}, fields: { body: 'typed' } }))
   await press('Delete account')
   expect(countOf(server, 'DELETE /auth/account')).toBe(0)
   await press('Delete')
   expectText('The database is down.')
+  expect(preferences.get()[DRAFTS]).toHaveLength(1)
 
   server.routes['DELETE /auth/account'] = () => ({})
   await press('Delete')
   expectText(/only on this device/)
+  expect(preferences.get()[DRAFTS]).toEqual([])
 })
