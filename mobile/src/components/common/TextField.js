@@ -31,21 +31,21 @@ export function TextField({ label, error, hint, style, inputStyle, ...props }) {
   )
 }
 
+export const inputSurface = (colors) => ({
+  minHeight: TOUCH_TARGET,
+  fontFamily: FONTS.regular,
+  // Below 16, Safari zooms the page on focus.
+  fontSize: 16,
+  color: colors.text,
+  backgroundColor: colors.card,
+  borderWidth: 1,
+  borderColor: colors.control,
+  borderRadius: RADIUS.button,
+})
+
 const fieldStyles = ({ colors }) => ({
   field: { gap: 4 },
-  // Below 16, Safari zooms the page on focus.
-  input: {
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
-    fontFamily: FONTS.regular,
-    fontSize: 16,
-    color: colors.text,
-    backgroundColor: colors.card,
-    borderWidth: 1,
-    borderColor: colors.control,
-    borderRadius: RADIUS.button,
-  },
+  input: { ...inputSurface(colors), paddingHorizontal: 12, paddingVertical: 10 },
   multiline: { minHeight: 140, textAlignVertical: 'top' },
   invalid: { borderColor: colors.put },
 })

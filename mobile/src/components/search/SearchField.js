@@ -1,7 +1,8 @@
 import { TextInput, View } from 'react-native'
 import { IconButton } from '@/src/components/common/Button'
 import { Icon } from '@/src/components/common/Icon'
-import { FONTS, RADIUS, SPACE, TOUCH_TARGET } from '@/src/config/theme'
+import { inputSurface } from '@/src/components/common/TextField'
+import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useStyles } from '@/src/hooks/useStyles'
 
@@ -48,18 +49,7 @@ export function SearchField({ value, onChangeText, ...props }) {
 
 const fieldStyles = ({ colors }) => ({
   field: { justifyContent: 'center', marginHorizontal: SPACE.page, marginTop: SPACE.gap },
-  input: {
-    minHeight: TOUCH_TARGET,
-    paddingLeft: 38,
-    paddingRight: TOUCH_TARGET,
-    fontFamily: FONTS.regular,
-    fontSize: 16,
-    color: colors.text,
-    backgroundColor: colors.card,
-    borderWidth: 1,
-    borderColor: colors.control,
-    borderRadius: RADIUS.button,
-  },
+  input: { ...inputSurface(colors), paddingLeft: 38, paddingRight: TOUCH_TARGET },
   glass: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 })
