@@ -95,6 +95,16 @@ describe('in flight', () => {
     expect((await a.summary()).queued).toBe(1)
   })
 
+  test('a server that never answers counts as offline after the 10 s timeout, and the queue is kept', async () => {
+    const { server, a, id } = await twoPhonesWithList()
+    await a.save('watchlists', { id, name: 'Chips' })
+    expect(a.requests.at(-1).timeout).toBe(10_000)
+    a.client.http.defaults.timeout = 50
+    server.parts.app = () => {}
+    expect(await a.sync()).toMatchObject({ offline: true })
+    expect((await a.summary()).queued).toBe(1)
+  })
+
   test('one sync runs at a time, and the calls made during it share the next', async () => {
     const { a } = await twoPhonesWithList()
     let others
