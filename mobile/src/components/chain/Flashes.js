@@ -53,7 +53,8 @@ export function Flashes({ viewOf, strikes, onScreen, frame }) {
   const styles = useStyles(flashStyles)
   const [shown, setShown] = useState({ viewOf, frame, moves: NONE, count: 0 })
   if (shown.viewOf !== viewOf) {
-    const moves = shown.frame === frame ? priceMoves(shown.viewOf, viewOf, strikes, onScreen) : NONE
+    const comparable = shown.frame.columns === frame.columns && shown.frame.sides === frame.sides
+    const moves = comparable ? priceMoves(shown.viewOf, viewOf, strikes, onScreen) : NONE
     setShown({ viewOf, frame, moves, count: shown.count + 1 })
   }
   const { moves, count } = shown

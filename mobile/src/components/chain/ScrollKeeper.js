@@ -9,5 +9,11 @@ export const KEEPS_POSITION = { maintainVisibleContentPosition: { minIndexForVis
  * of the screen, which is always this one. They do so in the frame that moves the rows, and a fling carries on.
  */
 export function ScrollKeeper({ drift }) {
-  return <View collapsable={false} style={{ position: 'absolute', top: BELOW_EVERY_ROW + drift }} />
+  return (
+    <View
+      testID="scroll-keeper"
+      collapsable={false}
+      style={{ position: 'absolute', top: BELOW_EVERY_ROW + drift }}
+    />
+  )
 }
