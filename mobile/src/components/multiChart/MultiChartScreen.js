@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   grid: { flex: 1, padding: GAP, gap: GAP },
   row: { flex: 1, flexDirection: 'row', gap: GAP },
   feed: { paddingHorizontal: GAP, marginVertical: -3 },
-  intervals: { columnGap: 4 },
+  intervals: { justifyContent: 'space-between', columnGap: 0 },
 })

@@ -99,7 +99,10 @@ describe('the scene', () => {
 
 describe('time ticks', () => {
   const labels = (columns, pixels) =>
-    timeTicks(columns, [0, columns.count], (index) => index * pixels, pixels).map(({ label }) => label)
+    timeTicks(columns, [0, columns.count], (index) => index * pixels, {
+      pixelsPerUnit: pixels,
+      width: 300,
+    }).map(({ label }) => label)
 
   it("fall on round times of New York's clock", () =>
     expect(labels(minutes(50), 5)).toEqual(['09:45', '10:00', '10:15']))

@@ -49,7 +49,7 @@ export function candleScene({ view, studies, size }) {
   const tagged = y(price) >= TAG_HEIGHT / 2 && y(price) <= frame.height
   return {
     frame,
-    xTicks: timeTicks(columns, drawn, (index) => frame.x(origin + index), frame.pixelsPerUnit),
+    xTicks: timeTicks(columns, drawn, (index) => frame.x(origin + index), frame),
     yTicks: ticks.map((tick) =>
       tagged && Math.abs(tick.y - y(price)) < TAG_HEIGHT - 2 ? { ...tick, label: '' } : tick,
     ),

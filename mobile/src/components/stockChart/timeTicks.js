@@ -2,7 +2,7 @@ import { CALENDAR_PERIODS, INTERVAL_MINUTES, MINUTE } from '@ovc/shared'
 import { formatMarketClock, formatMarketDate } from '@/src/utils/formatDates'
 
 const STEP_PIXELS = 56
-const LABEL_PIXELS = 44
+const LABEL_PIXELS = 40
 const SESSION_MINUTES = 390
 const { day, week, month, year } = CALENDAR_PERIODS
 
@@ -40,9 +40,10 @@ const NAMES = [
 ]
 
 /** `[{ x, label }]` at round New York times among the candles `[first, end)`. Of two too close, the longer period's stays. */
-export function timeTicks(columns, [first, end], xAt, pixelsPerCandle) {
-  const step =
-    STEPS.find((each) => candlesPerStep(each, columns) * pixelsPerCandle >= STEP_PIXELS) ?? STEPS.at(-1)
+export function timeTicks(columns, [first, end], xAt, { pixelsPerUnit, width }) {
+  // A mini chart packs them closer, or it might show none.
+  const spacing = width < 3 * STEP_PIXELS ? LABEL_PIXELS : STEP_PIXELS
+  const step = STEPS.find((each) => candlesPerStep(each, columns) * pixelsPerUnit >= spacing) ?? STEPS.at(-1)
   const starts = ({ numberAt }, index) => numberAt(columns, index) !== numberAt(columns, index - 1)
 
   const ticks = []
