@@ -42,9 +42,16 @@ test('a pushed snapshot changes a cell and its Greeks, and the rows stay where t
 
   await side(page, 105, 'call').click()
   await expect(page.getByTestId('contract-mid')).toContainText('2.55')
+  await real.push(pushed(10, { strikes: [30, 35, 105] }))
+  await expect(page.getByTestId('contract-mid')).toContainText('1.51')
   await page.getByRole('button', { name: 'Back' }).click()
-  await expect(row(page, 105)).toBeVisible()
+  await expect(row(page, 105)).toContainText('1.46')
   await expect.poll(() => topOf(row(page, 105))).toBe(top)
+
+  await side(page, 107, 'put').click()
+  await page.getByRole('button', { name: 'Show in the chain' }).click()
+  await expect(row(page, 107)).toBeVisible()
+  await expect.poll(() => offCentre(page, row(page, 107))).toBeLessThan(2)
 })
 
 test('both sides and the header move together, mirrored, under a finger', async ({ page, real }) => {

@@ -16,8 +16,8 @@ function Side({ view, type, left, frame }) {
   return (
     <Touchable
       aria-label={spokenSide(view, type, columns)}
-      aria-disabled={!side.contractSymbol}
-      onPress={() => side.contractSymbol && onOpen(side.contractSymbol)}
+      disabled={!side.contractSymbol}
+      onPress={() => onOpen(side.contractSymbol)}
       // Long enough that the start of a scroll does not dim the row.
       unstable_pressDelay={60}
       style={side.inTheMoney ? styles.inTheMoney : styles.side}

@@ -1,6 +1,6 @@
 import { lowerBound, nearestIndex, seriesKey } from '@ovc/shared'
-import { router } from 'expo-router'
-import { useMemo, useRef } from 'react'
+import { router, useIsFocused } from 'expo-router'
+import { useMemo, useRef, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/src/components/common/Button'
 import { PendingState } from '@/src/components/common/StateViews'
@@ -30,7 +30,7 @@ function useFrame(width) {
   const [keys] = useColumnKeys()
   const sides = SIDES[useSides()[0]]
   const mirrored = sides[0] !== null
-  const textScale = Math.min(useWindowDimensions().fontScale, TIGHT.maxFontSizeMultiplier)
+  const textScale = Math.max(1, Math.min(useWindowDimensions().fontScale, TIGHT.maxFontSizeMultiplier))
   const columns = useMemo(() => columnsOf(keys), [keys])
   const layout = useMemo(
     () => tableLayout({ width, textScale, sideCount: mirrored ? 2 : 1, columnCount: columns.length }),
@@ -43,20 +43,29 @@ function useFrame(width) {
   }, [columns, sides, mirrored, layout, scroll])
 }
 
+/** Contract detail polls the same chain. The table behind it waits, since a hidden list cannot keep its place. */
+function useWhileInFront(value) {
+  const inFront = useIsFocused()
+  const [held, setHeld] = useState(value)
+  if (inFront && held !== value) setHeld(value)
+  return inFront ? value : held
+}
+
 /**
  * Calls, strike and puts of the selected series. A new `request` object scrolls to its `strike`, or to the spot.
  * The list stays mounted while a series loads, and so keeps its place.
  */
 export function ChainTable({ size, request, onFindStrike }) {
   const query = useSelectedChain()
-  const model = query.data && chainModel(query.data)
+  const chain = useWhileInFront(query.data)
+  const model = chain && chainModel(chain)
   const frame = useFrame(size.width)
   const reducedMotion = useReducedMotion()
   const table = useRef(null)
   useWheel(table, frame.scroll)
 
   const [count, setCount] = useStrikeCount()
-  const listKey = model && `${query.data.source} ${seriesKey(query.data)} ${count}`
+  const listKey = model && `${chain.source} ${seriesKey(chain)} ${count}`
   const strikes = useShownStrikes(model, count, listKey, request)
   const height = size.height - HEADER_HEIGHT
   const list = useMemo(

@@ -27,7 +27,7 @@ function Tints({ moves, type, left, frame }) {
       style={[
         up ? styles.up : styles.down,
         {
-          top: index * ROW_HEIGHT + 1,
+          top: index * ROW_HEIGHT + 4,
           width: columnWidth - 2,
           [left ? 'right' : 'left']: column * columnWidth + 1,
         },
@@ -75,13 +75,14 @@ export function Flashes({ viewOf, strikes, onScreen, frame }) {
   )
 }
 
-const SEE_THROUGH = '26'
+const SEE_THROUGH = '1F'
 const tint = {
   position: 'absolute',
-  height: ROW_HEIGHT - 3,
+  height: ROW_HEIGHT - 13,
+  borderRadius: 4,
   paddingRight: CELL_PADDING - 1,
   fontSize: 7,
-  lineHeight: 13,
+  lineHeight: 11,
   textAlign: 'right',
 }
 

@@ -15,6 +15,7 @@ function useJumps(scroller, offset, placement) {
     const resized = rowCount.current !== placement.list.strikes.length
     rowCount.current = placement.list.strikes.length
     offset.current = placement.offset
+    if (resized) owed.current = null
     if (jump.current === placement.jump) return
     jump.current = placement.jump
     scroller.current.scrollTo({ y: placement.offset, animated: false })
@@ -68,7 +69,7 @@ export function StrikeList({ list, gesture, renderRow, renderOverlay, footer }) 
       contentContainerStyle={{ minHeight: held.leastHeight }}
       {...KEEPS_POSITION}
     >
-      <ScrollKeeper scroller={scroller} drift={held.drift * ROW_HEIGHT} />
+      <ScrollKeeper scroller={scroller} drift={held.drift * ROW_HEIGHT} offset={held.offset} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={{ height: list.strikes.length * ROW_HEIGHT }}>
           {rows}

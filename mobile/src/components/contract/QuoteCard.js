@@ -57,5 +57,5 @@ const quoteStyles = ({ colors }) => ({
   leadEnd: { alignItems: 'flex-end' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   ruled: { paddingVertical: 10, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.divider },
-  third: { flexGrow: 1, minWidth: '33%' },
+  third: { minWidth: '33.3%' },
 })
