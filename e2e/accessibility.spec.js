@@ -1,0 +1,39 @@
+import axe from 'axe-core'
+import { press } from './support/lists.js'
+import { expect, test } from './support/test.js'
+import { takeTour } from './support/tour.js'
+
+// Sheets fade in, and half-faded text has no meaningful contrast.
+const animationsDone = (page) => page.evaluate(() => Promise.allSettled(document.getAnimations().filter((animation) => animation.effect.getTiming().iterations === 1).map(({ finished }) => finished)))
+
+async function seriousFaults(page, screen) {
+  await animationsDone(page)
+  await page.evaluate(axe.source)
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }))
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${screen}: ${id} on ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`)
+}
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds nothing serious on any screen in the ${colorScheme} theme`, async ({ page, simulated }) => {
+    test.slow()
+    await page.emulateMedia({ colorScheme })
+    const faults = []
+    await takeTour(page, simulated.url, async ({ name }, open) => {
+      await open()
+      faults.push(...(await seriousFaults(page, name)))
+    })
+
+    await press(page, /Settings/, 'tab')
+    await press(page, 'Passcode lock', 'switch')
+    for (const field of ['New passcode', 'Repeat passcode']) await page.getByLabel(field).fill('2468')
+    await press(page, 'Save passcode')
+    await expect(page.getByRole('switch', { name: 'Passcode lock' })).toBeChecked()
+    await page.reload()
+    await expect(page.getByRole('heading', { name: 'Locked' })).toBeVisible()
+    faults.push(...(await seriousFaults(page, 'Lock')))
+
+    expect(faults).toEqual([])
+  })
+}
