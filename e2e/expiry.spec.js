@@ -188,7 +188,7 @@ test('the sheet lists every series, and its filter governs the arrows', async ({
   const sheet = page.getByTestId('expiry-sheet')
   await label.tap()
   await expect(sheet.getByRole('heading', { level: 3 })).toHaveText(['March 2026', 'April 2026'])
-  await sheet.getByRole('button', { name: /AMD1 PM, adjusted.*Volume 1.6K, P\/C OI 1.00, Max pain 70/ }).tap()
+  await sheet.getByRole('button', { name: /AMD1 adjusted.*Volume 1.6K P\/C OI 1.00 Max pain 70/ }).tap()
   await expect(maxPain).toHaveText('70')
 
   await label.tap()

@@ -59,7 +59,7 @@ test('indicators reach the full screen, and they and the Multi-chart outlast a r
 }) => {
   await page.goto(`${simulated.url}/symbol/AAPL?tab=chart`)
   await button(page, 'Indicators').click()
-  await button(page, 'Add Exponential moving average').click()
+  await button(page, 'Add Exponential moving average, EMA').click()
   await page.getByLabel('Length').fill('50')
   await button(page, 'Add to chart').click()
   await button(page, 'Full screen').click()

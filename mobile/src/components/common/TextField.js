@@ -41,6 +41,7 @@ export const inputSurface = (colors) => ({
   borderWidth: 1,
   borderColor: colors.control,
   borderRadius: RADIUS.button,
+  outlineColor: colors.primary,
 })
 
 const fieldStyles = ({ colors }) => ({

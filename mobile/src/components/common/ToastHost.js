@@ -7,11 +7,7 @@ import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-const ICONS = {
-  info: { name: 'information-circle', tone: 'primary' },
-  success: { name: 'checkmark-circle', tone: 'call' },
-  error: { name: 'alert-circle', tone: 'put' },
-}
+const ICONS = { info: 'information-circle', success: 'checkmark-circle', error: 'alert-circle' }
 
 function Banner({ text1, text2, isVisible, hide, props: { tone, onPress } }) {
   const styles = useStyles(bannerStyles)
@@ -23,11 +19,13 @@ function Banner({ text1, text2, isVisible, hide, props: { tone, onPress } }) {
   return (
     <View role="alert" style={styles.frame}>
       <Touchable onPress={press} style={styles.banner}>
-        <Icon {...ICONS[tone]} />
+        <Icon name={ICONS[tone]} tone="onHeader" />
         <View style={styles.words}>
-          <Text variant="strong">{text1}</Text>
+          <Text variant="strong" tone="onHeader">
+            {text1}
+          </Text>
           {text2 && (
-            <Text variant="cell" tone="muted">
+            <Text variant="cell" tone="onHeader">
               {text2}
             </Text>
           )}
@@ -52,7 +50,7 @@ const bannerStyles = ({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    borderColor: colors.control,
+    backgroundColor: colors.header,
   },
   words: { flex: 1 },
 })

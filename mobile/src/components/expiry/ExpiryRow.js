@@ -1,8 +1,10 @@
 import { isAdjustedRoot, putCallRatio } from '@ovc/shared'
+import { Fragment } from 'react'
 import { View } from 'react-native'
 import { Badge } from '@/src/components/common/Badge'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
+import { Unseen } from '@/src/components/common/Unseen'
 import { SPACE } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatCompact, formatNumber, formatStrike } from '@/src/utils/format'
@@ -30,6 +32,7 @@ function OpenInterestBar({ type, count, largest }) {
   const styles = useStyles(rowStyles)
   return (
     <View style={styles.line}>
+      <Unseen>{`${type} OI`}</Unseen>
       <Text variant="badge" tone={type} style={styles.count} {...TIGHT}>
         {`${type[0].toUpperCase()} ${formatCompact(count)}`}
       </Text>
@@ -51,20 +54,10 @@ export function ExpiryRow({ series, root, timeLeft, largestOI, current, onPress 
     ratio: formatNumber(putCallRatio(totalPutOI, totalCallOI), 2),
     maxPain: formatStrike(series.maxPain),
   }
-  const spoken = [
-    formatDate(expiry, 'EEE, MMM d, yyyy'),
-    root,
-    adjusted && 'adjusted',
-    timeLeft,
-    `call OI ${formatCompact(totalCallOI)}`,
-    `put OI ${formatCompact(totalPutOI)}`,
-    ...Object.entries(COLUMNS).map(([column, label]) => `${label} ${figures[column]}`),
-  ]
 
   return (
     <Touchable
       testID={`expiry-row-${series.root}-${expiry}`}
-      aria-label={spoken.filter(Boolean).join(', ')}
       aria-current={current}
       accessibilityState={{ selected: current }}
       style={[styles.row, current && styles.current]}
@@ -89,15 +82,13 @@ export function ExpiryRow({ series, root, timeLeft, largestOI, current, onPress 
           <OpenInterestBar type="call" count={totalCallOI} largest={largestOI} />
           <OpenInterestBar type="put" count={totalPutOI} largest={largestOI} />
         </View>
-        {Object.keys(COLUMNS).map((column) => (
-          <Text
-            key={column}
-            variant={column === 'maxPain' ? 'cellStrong' : 'cell'}
-            style={styles[column]}
-            {...TIGHT}
-          >
-            {figures[column]}
-          </Text>
+        {Object.entries(COLUMNS).map(([column, label]) => (
+          <Fragment key={column}>
+            <Unseen>{label}</Unseen>
+            <Text variant={column === 'maxPain' ? 'cellStrong' : 'cell'} style={styles[column]} {...TIGHT}>
+              {figures[column]}
+            </Text>
+          </Fragment>
         ))}
       </View>
     </Touchable>

@@ -14,6 +14,7 @@ import { useCandleColumns } from '@/src/components/stockChart/useCandleColumns'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { useDelayed } from '@/src/hooks/feedStatus'
 import { useStyles } from '@/src/hooks/useStyles'
+import { formatSignedPercent } from '@/src/utils/format'
 
 function Picker({ label, value, variant, tone, style, children, onPress }) {
   const styles = useStyles(cellStyles)
@@ -54,7 +55,7 @@ export function MiniChart({ number, symbol, interval, quotes, onPickSymbol, onPi
     <View style={styles.cell}>
       <View style={styles.row}>
         <Picker
-          label={`Chart ${number} symbol: ${symbol}`}
+          label={`Chart ${number} symbol: ${symbol}, ${formatSignedPercent(quote?.changePct)}`}
           value={symbol}
           variant="strong"
           style={styles.fill}

@@ -76,7 +76,7 @@ async function typeAlert(text) {
   await press('Save alert')
 }
 
-const rows = () => screen.queryAllByTestId('scan-row').map((row) => row.props.accessibilityLabel)
+const rows = () => screen.queryAllByTestId('scan-row')
 const count = ({ requests }, name) => requests.filter((request) => request.name === name).length
 const tapOn = (contractSymbol) => ({ notification: { request: { content: { data: { contractSymbol } } } } })
 
@@ -95,11 +95,11 @@ describe('scanners', () => {
     expect(rows()).toHaveLength(3)
     await press('Puts', 'radio')
     await press('Multiplier, sorted descending')
-    expect(rows()[0]).toMatch('ACME 95 put')
+    expect(rows()[0]).toHaveTextContent(/^ACME 95Put/)
     await press('5×', 'radio')
-    expect(rows()).toEqual([
-      'ACME 100 put, Mar 20, 2026, Volume 1,200, Average 200, Multiplier 6.0×, Very high',
-    ])
+    expect(screen.getByTestId('scan-row')).toHaveTextContent(
+      "ACME 100Put · Mar 20 '26Volume1,200Average200Multiplier6.0×Very high",
+    )
     await press('10×', 'radio')
     expect(screen.getByText('No matches for these filters')).toBeOnTheScreen()
 
@@ -108,7 +108,7 @@ describe('scanners', () => {
     expect(count(server, 'GET /scans')).toBe(before + 1)
 
     await press('5×', 'radio')
-    await press(/^ACME 100 put/)
+    await press(/^ACME 100\s?Put/)
     expect(screen).toHavePathname('/symbol/ACME')
     expect(screen).toHaveSearchParams({ symbol: 'ACME', tab: 'volume', expiry: '2026-03-20', root: 'ACME' })
   })

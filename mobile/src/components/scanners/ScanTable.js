@@ -5,6 +5,7 @@ import { Badge } from '@/src/components/common/Badge'
 import { Icon } from '@/src/components/common/Icon'
 import { Text, TIGHT, toneOfChange } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
+import { Unseen } from '@/src/components/common/Unseen'
 import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatStrike } from '@/src/utils/format'
@@ -56,15 +57,9 @@ export const HitRow = memo(function HitRow({ hit, scanner: { columns, bySymbol }
   const expires = formatDate(expiry, bySymbol ? 'MMM d' : "MMM d ''yy")
   const seen = formatMarketDate(hit.time)
   const cells = columns.map((column) => ({ label: column.label, ...column.cell(hit) }))
-  const spoken = [
-    bySymbol ? symbol : `${root} ${strike} ${type}, ${formatDate(expiry)}`,
-    ...cells.map(({ label, text, badge }) => `${label} ${text}${badge ? `, ${badge.label}` : ''}`),
-    ...(seen === day ? [] : [`as of ${seen}`]),
-  ]
   return (
     <Touchable
       testID="scan-row"
-      aria-label={spoken.join(', ')}
       onPress={() => router.push(symbolLink(symbol, { tab: 'volume', expiry, root }))}
       style={[styles.row, styles.hit]}
     >
@@ -88,6 +83,7 @@ export const HitRow = memo(function HitRow({ hit, scanner: { columns, bySymbol }
       </View>
       {cells.map(({ label, text, badge, change }, index) => (
         <View key={label} style={widthOf(styles, index, cells)}>
+          <Unseen>{label}</Unseen>
           <Text
             variant={index === cells.length - 1 ? 'cellStrong' : 'cell'}
             tone={change === undefined ? 'text' : toneOfChange(change)}

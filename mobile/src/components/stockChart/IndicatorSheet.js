@@ -85,7 +85,7 @@ export function IndicatorSheet({ indicators, interval, onChange, onClose }) {
             <Row
               key={name}
               label={title}
-              aria-label={`Add ${title}`}
+              aria-label={`Add ${title}, ${short}`}
               onPress={() => setEditing({ indicator: defaultIndicator(name), place: indicators.length })}
             >
               <Text variant="caption" tone="muted">

@@ -44,7 +44,7 @@ test('checks parameters, and keeps the interval and indicators for that symbol a
   expect(requests).toContainEqual({ name: 'GET /candles', input: { symbol: 'ACME', interval: '1h' } })
 
   await press('Indicators')
-  await press('Add Simple moving average')
+  await press('Add Simple moving average, SMA')
   fireEvent.changeText(screen.getByLabelText('Length'), '0')
   await press('Add to chart')
   expect(screen.getByText('Enter a whole number from 2 to 500.')).toBeOnTheScreen()
@@ -53,7 +53,7 @@ test('checks parameters, and keeps the interval and indicators for that symbol a
   expect(screen.getByText('SMA 20: 119.50')).toBeOnTheScreen()
 
   await press('Indicators (1)')
-  await press('Add Simple moving average')
+  await press('Add Simple moving average, SMA')
   await press('Add to chart')
   expect(screen.getByText(/already has this one/)).toBeOnTheScreen()
   await press('Cancel')
@@ -87,13 +87,13 @@ test('draws every shape of indicator, up to the limit', async () => {
   ]
   for (const title of titles) {
     await press(/^Indicators/)
-    await press(`Add ${title}`)
+    await press(new RegExp(`^Add ${title},`))
     await press('Add to chart')
   }
   expect(screen.getAllByTestId('indicator', { includeHiddenElements: true })).toHaveLength(6)
   await press('Indicators (6)')
   expect(screen.getByText(/holds 6 indicators/)).toBeOnTheScreen()
-  expect(screen.queryByRole('button', { name: 'Add Parabolic SAR' })).toBeNull()
+  expect(screen.queryByRole('button', { name: /^Add Parabolic SAR/ })).toBeNull()
 })
 
 test('says when the feed has no candles, or fails', async () => {
