@@ -2,7 +2,7 @@
 import { scaledErfc } from './normal.js'
 
 // Without a JIT, each `Math.` is a lookup.
-const { abs, log, log1p, sqrt, PI, SQRT1_2 } = Math
+const { abs, log, sqrt, PI, SQRT1_2 } = Math
 const ROOT_TWO_OVER_PI = sqrt(2 / PI)
 // Each step quadruples the correct digits, so one this small leaves an error near 1e-11.
 const LAST_STEP = 2.5e-3
@@ -15,9 +15,10 @@ const MAX_STEPS = 100
  */
 function firstGuess(distance, gap, price) {
   const v = gap / (gap + 2 * price)
-  const eta = gap > 0 ? (2 * v) / log1p(gap / price) : 1
+  const atTheMoney = v < 1e-6
+  const eta = atTheMoney ? 1 : (2 * v) / log(1 + gap / price)
   const fit = ((0.939 - 0.2108 * eta) * eta + 0.5051) / (1 - 0.015 * eta)
-  const normal = (gap > 0 ? distance / v : 2 * price) * sqrt(eta) * fit
+  const normal = (atTheMoney ? 2 * price : distance / v) * sqrt(eta) * fit
   // The series overshoots wildly beyond 2, and the steps recover better from a guess that is too low.
   const square = normal < 2 ? normal * normal : 4
   return normal * (1 + square * (1 / 24 + square * (7 / 1920)))

@@ -31,7 +31,8 @@ export function scaledErfc(x) {
   return (INVERSE_ROOT_PI - correction) / x
 }
 
-export function normalCdf(x) {
-  const tail = 0.5 * exp(-0.5 * x * x) * scaledErfc(abs(x) * SQRT1_2)
+/** A caller that already has exp(−x²/2) can pass it as `bell`. */
+export function normalCdf(x, bell = exp(-0.5 * x * x)) {
+  const tail = 0.5 * bell * scaledErfc(abs(x) * SQRT1_2)
   return x < 0 ? tail : 1 - tail
 }

@@ -38,9 +38,10 @@ export function valueOption({ model, type, price, spot, forward, strike, years, 
   const rootYears = sqrt(years)
   const iv = deviation / rootYears
   const d1 = moneyness / deviation + deviation / 2
-  const density = discount * forward * INVERSE_ROOT_TWO_PI * exp(-0.5 * d1 * d1)
+  const bell = exp(-0.5 * d1 * d1)
+  const density = discount * forward * INVERSE_ROOT_TWO_PI * bell
   // The price is the first leg less the second.
-  const assetLeg = sign * discount * forward * normalCdf(sign * d1)
+  const assetLeg = sign * discount * forward * normalCdf(sign * d1, bell)
   const cashLeg = assetLeg - price
   const carry = model === 'black-76' ? 0 : log(forward / spot) / years
 
