@@ -108,7 +108,7 @@ describe('scanners', () => {
     expect(count(server, 'GET /scans')).toBe(before + 1)
 
     await press('5×', 'radio')
-    await press(/^ACME 100\s?Put/)
+    await press(/^ACME 100/)
     expect(screen).toHavePathname('/symbol/ACME')
     expect(screen).toHaveSearchParams({ symbol: 'ACME', tab: 'volume', expiry: '2026-03-20', root: 'ACME' })
   })

@@ -21,6 +21,8 @@ async function migrate(connection) {
   if (version > MIGRATIONS.length)
     throw new Error('Your data was saved by a newer version. Update the app to open it.')
   if (version === MIGRATIONS.length) return connection
+  // A chain is about 100 KB, and in a browser each page written is a call out of WebAssembly.
+  if (version === 0) await connection.execAsync('PRAGMA page_size = 32768')
   await inTransaction(connection, async () => {
     for (const step of MIGRATIONS.slice(version)) await step(connection)
     await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`)
