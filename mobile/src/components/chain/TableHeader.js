@@ -21,10 +21,9 @@ function SideHeader({ type, left, frame }) {
   const turns = layout.columnCount > layout.visible
   const hint = beyond > 0 ? `${beyond} more` : `Back to ${columns[0].label}`
   const Frame = turns ? Touchable : View
-  const button = { 'aria-label': `${TITLES[type]} columns: ${hint}`, onPress: scroll.turnPage }
 
   return (
-    <Frame testID={`chain-header-${type}`} style={styles.side} {...(turns && button)}>
+    <Frame testID={`chain-header-${type}`} style={styles.side} {...(turns && { onPress: scroll.turnPage })}>
       <View style={[styles.titles, left && styles.reversed]}>
         <Text variant="label" tone={type} {...TIGHT}>
           {TITLES[type]}
