@@ -15,14 +15,14 @@ function Side({ view, type, left, frame }) {
   const side = view[type]
   return (
     <Touchable
-      aria-label={spokenSide(view, type, columns)}
       disabled={!side.contractSymbol}
       onPress={() => onOpen(side.contractSymbol)}
       // Long enough that the start of a scroll does not dim the row.
       unstable_pressDelay={60}
       style={side.inTheMoney ? styles.inTheMoney : styles.side}
     >
-      <Track left={left} frame={frame}>
+      {/* The button takes its name from this group, which puts each figure after its column's name. */}
+      <Track left={left} frame={frame} role="group" aria-label={spokenSide(view, type, columns)}>
         {/* Muted text has too little contrast on the shading. */}
         {side.cells.map(({ text, faint, bar, flag }, index) => (
           <Cell

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native'
 import Animated from 'react-native-reanimated'
 
 /** All of one side's columns, moving with the sideways scroll. On the `left` they run from right to left. */
-export function Track({ left, frame: { layout, scroll }, children }) {
+export function Track({ left, frame: { layout, scroll }, ...props }) {
   return (
     <Animated.View
       style={[
@@ -10,9 +10,8 @@ export function Track({ left, frame: { layout, scroll }, children }) {
         { width: layout.columnCount * layout.columnWidth },
         left ? scroll.leftSide : scroll.rightSide,
       ]}
-    >
-      {children}
-    </Animated.View>
+      {...props}
+    />
   )
 }
 

@@ -107,7 +107,7 @@ test('the options choose sides, strikes and columns', async () => {
   press('Delta')
   press('Close')
   expect(screen.getAllByTestId(/^chain-row-/)).toHaveLength(10)
-  expect(row(100).getByRole('button').props.accessibilityLabel).toBe(
+  expect(row(100).getByLabelText(/^100 /)).toHaveAccessibleName(
     '100 put, Volume 10, Open interest 5,000, Delta −0.463',
   )
   press('Show all 200 strikes')
