@@ -45,23 +45,10 @@ function KeepSelection({ symbol, series, link, onLink }) {
   return null
 }
 
-/**
- * One selected series for all of a symbol's tabs. It starts at the link's `expiry` and `root`, else where the
- * trader left this symbol. `missing` is the series that was asked for, when another had to stand in.
- */
-export function ExpiryProvider({ symbol, expiry, root, children }) {
-  const listing = useExpiries(symbol)
-  const link = useMemo(() => (expiry ? { expiry: isDate(expiry) ? expiry : '', root } : null), [expiry, root])
-  const [{ wanted, direction }, setChoice] = useState(() => ({
-    wanted: link ?? recallSeries(symbol),
-    direction: 1,
-  }))
-  const [filter, setFilter] = useState('all')
-
-  const { data, error, refetch } = listing
-  const list = data?.series ?? NONE
-  const time = data?.time ? Date.parse(data.time) : null
-  const stops = useMemo(() => filterSeries(standardSeries(list), filter, time), [list, filter, time])
+function Selection({ listed, link, children }) {
+  const { symbol, list, stops } = listed
+  const [choice, setChoice] = useState(() => ({ wanted: link ?? recallSeries(symbol), direction: 1 }))
+  const { wanted, direction } = choice
   const { series, missing } = resolveSeries(list, wanted)
   // Pinned, so that its passing is noticed.
   if (series && !wanted) setChoice({ wanted: identify(series), direction })
@@ -69,48 +56,44 @@ export function ExpiryProvider({ symbol, expiry, root, children }) {
   const select = useCallback((next) => setChoice({ wanted: identify(next), direction: 1 }), [])
   // From the latest choice rather than the rendered one, so that no tap is lost however fast they come.
   const step = useLatest((towards) =>
-    setChoice((choice) => {
-      const [next] = neighbours(stops, resolveSeries(list, choice.wanted).series, towards)
-      return next ? { wanted: identify(next), direction: towards } : choice
+    setChoice((latest) => {
+      const [next] = neighbours(stops, resolveSeries(list, latest.wanted).series, towards)
+      return next ? { wanted: identify(next), direction: towards } : latest
     }),
   )
 
   const value = useMemo(
-    () => ({
-      symbol,
-      listing: { data, error, refetch },
-      list,
-      time,
-      stops,
-      series,
-      missing: missing ? wanted : null,
-      direction,
-      filter,
-      setFilter,
-      select,
-      step,
-    }),
-    [
-      symbol,
-      data,
-      error,
-      refetch,
-      list,
-      time,
-      stops,
-      series,
-      missing,
-      wanted,
-      direction,
-      filter,
-      select,
-      step,
-    ],
+    () => ({ ...listed, series, missing: missing ? wanted : null, direction, select, step }),
+    [listed, series, missing, wanted, direction, select, step],
   )
   return (
     <ExpiryContext value={value}>
       <KeepSelection symbol={symbol} series={series} link={link} onLink={select} />
       {children}
     </ExpiryContext>
+  )
+}
+
+/**
+ * One selected `series` for all of a symbol's tabs, out of its live `list`; the arrows visit the `stops`.
+ * It starts at the link's `expiry` and `root`, else where the trader left this symbol. `missing` is the series
+ * that was asked for, when another had to stand in.
+ */
+export function ExpiryProvider({ symbol, expiry, root, children }) {
+  const { data, error, refetch } = useExpiries(symbol)
+  const [filter, setFilter] = useState('all')
+  const link = useMemo(() => (expiry ? { expiry: isDate(expiry) ? expiry : '', root } : null), [expiry, root])
+
+  const listed = useMemo(() => {
+    const list = data?.series ?? NONE
+    const time = data?.time ? Date.parse(data.time) : null
+    const stops = filterSeries(standardSeries(list), filter, time)
+    return { symbol, listing: { data, error, refetch }, list, time, stops, filter, setFilter }
+  }, [symbol, data, error, refetch, filter])
+
+  return (
+    <Selection listed={listed} link={link}>
+      {children}
+    </Selection>
   )
 }

@@ -2,8 +2,17 @@ import { newYorkDate, newYorkMinutes } from '@ovc/shared'
 import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 
+// Axes and labels write the same few dates again at each redraw.
+const written = new Map()
+const DATES_KEPT = 2000
+
 /** A 'YYYY-MM-DD' date in a date-fns pattern. It reads the same in every time zone. */
-export const formatDate = (date, pattern = 'MMM d, yyyy') => format(parseISO(date), pattern)
+export function formatDate(date, pattern = 'MMM d, yyyy') {
+  const key = date + pattern
+  if (written.size >= DATES_KEPT) written.clear()
+  if (!written.has(key)) written.set(key, format(parseISO(date), pattern))
+  return written.get(key)
+}
 
 const toMs = (time) => (typeof time === 'string' ? Date.parse(time) : time)
 const pad = (number) => String(Math.floor(number)).padStart(2, '0')
