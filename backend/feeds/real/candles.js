@@ -34,7 +34,7 @@ export function createCandleReader(market, { headOf }) {
     recall(`${symbol} ${interval}`, revision, async () => {
       const smaller = INTERVALS[INTERVALS.indexOf(interval) - 1]
       const periods = await market.list(symbol, under(prefixes.candles(interval)), PERIODS_READ)
-      const given = periods.flatMap(({ value }) => value)
+      const given = periods.flatMap(({ value }) => value.map(({ knownAt, ...candle }) => candle))
       const built = smaller ? resampleCandles(await candlesAt(symbol, revision, smaller), interval) : []
       return overlay(interval === '1W' ? resampleCandles(given, interval) : given, built, interval)
     })

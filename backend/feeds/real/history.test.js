@@ -143,6 +143,16 @@ describeEachStore('history', (openStore) => {
     expect(await closesOf(feed, '1m')).toHaveLength(3)
   })
 
+  test('a late push of a forming bar does not replace the finished one', async () => {
+    const feed = await openTestFeed(await openStore())
+    const push = (time, close, volume) =>
+      feed.push({ symbol: 'ACME', time, candles: [candle('2025-06-09T15:30:00Z', close, volume)] })
+    await push('2025-06-09T15:31:00Z', 14, 900)
+    expect((await push('2025-06-09T15:30:10Z', 11, 50)).changed).toBe(false)
+    expect(await feed.candles('ACME', '1m')).toEqual([candle('2025-06-09T15:30:00.000Z', 14, 900)])
+    expect((await feed.quotes(['ACME']))[0]).toMatchObject({ last: 14, volume: 900 })
+  })
+
   test('candles alone give a quote, whose last price is that of regular hours', async () => {
     const feed = await openFeed()
     const bars = [

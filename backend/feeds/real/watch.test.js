@@ -83,6 +83,18 @@ test('a file that is named is read whatever its ending, with the options given',
   expect(await feed.chain('ACME', JUNE)).toMatchObject({ oiDate: '2025-06-09', rate: 0.05 })
 })
 
+test('of two downloads of candles, the one that reaches further wins, whatever their names', async () => {
+  const bars = (...rows) => `Date,Open,High,Low,Close,Volume\n${rows.join('\n')}\n`
+  const feed = await watching([
+    folderWith({
+      'ACME (1).csv': bars('2025-06-09,10,20,5,14,900', '2025-06-10,10,20,5,15,40'),
+      'ACME.csv': bars('2025-06-09,10,20,5,11,50'),
+    }),
+  ])
+  expect((await feed.candles('ACME', '1D')).map(({ close }) => close)).toEqual([14, 15])
+  expect((await feed.quotes(['ACME']))[0]).toMatchObject({ last: 15, previousClose: 14 })
+})
+
 test('a path that is not there, or an --as-of that is no date, stops the start', async () => {
   const folder = temporaryFolder()
   await expect(watching([join(folder, 'typo')])).rejects.toThrow(/--files: cannot find .*typo/)
