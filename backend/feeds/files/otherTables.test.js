@@ -43,6 +43,7 @@ describe('candle tables', () => {
   test('the spacing gives the interval', () => {
     const clocks = (...list) => at(...list.map((clock) => `2025-01-06 ${clock}`))
     expect(outline(clocks('09:30', '09:35', '10:00'))[0]).toBe('5m')
+    expect(outline(clocks('09:30', '09:32', '09:39'))[0]).toBe('1m')
     expect(outline(clocks('08:00', '09:00', '09:30', '10:30', '11:30'))[0]).toBe('1h')
     expect(outline(at('2025-01-06', '2025-01-13'))[0]).toBe('1W')
   })
@@ -75,6 +76,7 @@ describe('candle tables', () => {
     [[HEADER, '2025-01-06,10,9,12,11,5'], 'row 2: it needs an open and a close'],
     [[...at('2025-01-06'), '2025-01-06,10,12,9,10,5'], 'twice, with different figures'],
     [at('2025-01-06 09:30', '2025-01-06 09:32'), '2 minutes apart'],
+    [at('2025-03-07 13:30', '2025-03-07 15:30', '2025-03-10 09:30', '2025-03-10 11:30'), '120 minutes apart'],
     [at('2025-01-01', '2025-02-01'), 'more than a week apart'],
     [[`${HEADER},Open Int`, '2025-01-06,10,12,9,11,5,200'], 'it has open interest'],
     [at('2025-01-06'), 'pass --symbol', 'HistoricalData_17.csv'],

@@ -29,6 +29,8 @@ function sortedGaps(times) {
 // A daily bar's date is the one written, unless it is New York's midnight on another zone's clock.
 const dateOf = ({ date, time }) => (time !== null && newYorkMinutes(time) === 0 ? newYorkDate(time) : date)
 
+const commonDivisor = (a, b) => (b === 0 ? a : commonDivisor(b, a % b))
+
 function intervalOf(bars) {
   const dates = bars.map(({ moment }) => dateToUtc(dateOf(moment)))
   const onePerDay = bars.length > 1 && new Set(dates).size === bars.length
@@ -41,10 +43,13 @@ function intervalOf(bars) {
   const gaps = sortedGaps(bars.map(({ moment }) => moment.time))
   // Hourly bars have one short gap a day, at the open.
   const [shortest = MINUTE, usual] = [gaps[0], gaps[gaps.length >> 1]]
+  // A quiet stock has no bar for a minute without trades. Nights are left out, since a clock change shifts them.
+  const step = gaps.filter((gap) => gap < DAY / 4).reduce(commonDivisor, 0)
   const named = (gap) => INTERVALS.find((interval) => INTERVAL_MINUTES[interval] * MINUTE === gap)
   return (
     named(shortest) ??
     named(usual) ??
+    named(step) ??
     refuse(
       `candles are ${shortest / MINUTE} minutes apart, and the interval must be one of ${INTERVALS.join(', ')}`,
     )
