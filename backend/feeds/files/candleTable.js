@@ -16,6 +16,9 @@ export function readCandleTable(table, fromName, options) {
   const dateColumn = columns.barDate ?? columns.barTime ?? { index: 0, title: 'the date' }
   const numbers = numberReaders(table, PRICES)
   const moments = momentReaders(table, [dateColumn], numbers.mark)
+  // A first word in small letters may be no symbol at all: "daily.csv".
+  const { symbol: certain, firstWord, isShouted } = fromName
+  const fallbackSymbol = certain ?? (isShouted ? firstWord : null) ?? options.symbol ?? firstWord
   const bars = []
 
   eachRow(table, (cells) => {
@@ -29,7 +32,7 @@ export function readCandleTable(table, fromName, options) {
     const date = cellText(cells, dateColumn)
     const clock = columns.barDate && !date.includes(':') ? cellText(cells, columns.barTime) : ''
     const moment = moments.required(`${date} ${clock}`.trim(), dateColumn.title) ?? refuse('it has no date')
-    const written = cellText(cells, columns.symbol) || (fromName.firstWord ?? options.symbol)
+    const written = cellText(cells, columns.symbol) || fallbackSymbol
     if (!written) refuse("the file's name does not start with a symbol; rename it or pass --symbol")
     const symbol = normalizeSymbol(written.replace(/\.US$/i, ''))
     if (!isSymbol(symbol)) refuse(`${quoted(written)} is not a symbol`)

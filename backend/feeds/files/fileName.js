@@ -2,6 +2,8 @@ import { isDate } from '../../../shared/market/dates.js'
 import { isSymbol, normalizeSymbol } from '../../../shared/market/symbols.js'
 
 const BARCHART = /^(.+?)-(?:options|volatility-greeks)-exp-(\d{4}-\d\d-\d\d)(?:-(weekly|monthly))?/i
+// Cboe's chains, and Barchart's price histories.
+const SYMBOL_FIRST = /^(.+?)_(?:quotedata|price-history|[\w-]+_historical-data)/i
 const EXPIRY = /exp(?:iry|iration)?[-_ ]?(\d{4})-?(\d\d)-?(\d\d)/i
 const FIRST_WORD = /^[$^_]?[a-z]{1,5}([.-][ab](?![a-z]))?(?![a-z0-9])/i
 const YEAR_FIRST = /(?<!\d)(?<year>20\d\d)([-_.]?)(?<month>\d\d)\2(?<day>\d\d)(?!\d)/g
@@ -26,7 +28,7 @@ export function readFileName(name) {
   const word = FIRST_WORD.exec(name)?.[0]
   const types = ['call', 'put'].filter((type) => new RegExp(`(?<![a-z])${type}s?(?![a-z])`, 'i').test(name))
   return {
-    symbol: toSymbol(barchart?.[1] ?? /^(.+?)_quotedata/i.exec(name)?.[1]),
+    symbol: toSymbol(barchart?.[1] ?? SYMBOL_FIRST.exec(name)?.[1]),
     firstWord: toSymbol(word),
     isShouted: word === word?.toUpperCase(),
     expiry: isDate(expiry) ? expiry : null,

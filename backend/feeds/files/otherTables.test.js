@@ -64,6 +64,15 @@ describe('candle tables', () => {
     ).toEqual(['15m', '2025-01-06T14:30', '2025-01-06T14:45'])
   })
 
+  test.each([
+    ['daily.csv', 'ZED'],
+    ['ACME daily.csv', 'ACME'],
+    ['acme_daily_historical-data-01-07-2025.csv', 'ACME'],
+    ['acme_price-history-01-07-2025.csv', 'ACME'],
+  ])('with --symbol ZED, %s is of %s', (name, symbol) => {
+    expect(read(at('2025-01-06'), name, { symbol: 'ZED' }).candleSets[0].symbol).toBe(symbol)
+  })
+
   test('a symbol column outranks the name, and may hold several', () => {
     const rows = [`Ticker,${HEADER}`, 'AA,2025-01-06,1,1,1,1,1.5M', 'BB,2025-01-06,2,2,2,2,7']
     expect(read(rows).candleSets.map(({ symbol, candles }) => [symbol, candles[0].volume])).toEqual([
