@@ -1,7 +1,8 @@
 // The feed's present: symbols, quotes and chains. Every call asks the store for the version, so that each
 // server sees the others' writes at once; what is already in memory at that version is not read again.
-import { INDEXES, marketSession, seriesKey, symbolType } from '../../../shared/index.js'
+import { INDEXES, seriesKey, symbolType } from '../../../shared/index.js'
 import { createCache } from '../../cache.js'
+import { sessionOf } from './mergeQuote.js'
 import { CATALOG, closeBefore, EMPTY_HEAD, HEAD, liveSeries, prefixes, toChain, under } from './records.js'
 import { roundPrice } from './snapshot.js'
 
@@ -18,7 +19,7 @@ const toListing = (symbol, { name, sector, marketValue }) => ({
 
 function toQuote(listing, { quote, closes }) {
   const { last, time, date, volume } = quote
-  const session = quote.session ?? marketSession(Date.parse(time))
+  const session = sessionOf(quote)
   const previousClose = closeBefore(closes, date)
   return {
     ...listing,

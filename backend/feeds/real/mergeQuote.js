@@ -1,4 +1,11 @@
-import { marketClose, MINUTE, newYorkDate, previousTradingDay, pricedAtOf } from '../../../shared/index.js'
+import {
+  marketClose,
+  marketSession,
+  MINUTE,
+  newYorkDate,
+  previousTradingDay,
+  pricedAtOf,
+} from '../../../shared/index.js'
 
 const CLOSES_KEPT = 10
 // A price this near the bell stands in for the close, until a later source states it.
@@ -11,6 +18,8 @@ export function withClose(closes, date, time, value) {
   return Object.fromEntries(days.sort(([a], [b]) => a.localeCompare(b)).slice(-CLOSES_KEPT))
 }
 
+export const sessionOf = ({ session, time }) => session ?? marketSession(Date.parse(time))
+
 /** The head with a quote taken in: `{ last, time, previousClose?, extPrice?, volume?, session? }`. */
 export function mergeQuote(head, { last, time, previousClose, extPrice, volume, session }) {
   const pricedAt = pricedAtOf(Date.parse(time))
@@ -21,12 +30,14 @@ export function mergeQuote(head, { last, time, previousClose, extPrice, volume, 
   if (head.quote?.time > time) return { ...head, closes }
 
   const sameDay = head.quote?.date === date ? head.quote : null
+  // A chain says nothing of extended hours, so that session's last trade still stands.
+  const sameSession = sameDay && sessionOf(sameDay) === sessionOf({ session, time }) ? sameDay : null
   const quote = {
     last,
     time,
     date,
     session: session ?? null,
-    extPrice: extPrice ?? null,
+    extPrice: extPrice ?? sameSession?.extPrice ?? null,
     volume: volume ?? sameDay?.volume ?? null,
   }
   return { ...head, closes, quote }

@@ -16,6 +16,17 @@ const interestsOf = async (feed, series = JUNE) =>
 describeEachStore('snapshots', (openStore) => {
   const openFeed = async () => openTestFeed(await openStore())
 
+  test('a chain pushed after hours leaves the extended price, until the next session', async () => {
+    const feed = await openFeed()
+    const afterPush = async (...body) => {
+      await feed.push(snapshot(...body))
+      return (await feed.quotes(['ACME']))[0]
+    }
+    await afterPush('2025-06-09T21:00:00Z', [], { quote: { last: 100, extPrice: 101 } })
+    expect(await afterPush('2025-06-09T21:00:05Z')).toMatchObject({ session: 'post', extPrice: 101 })
+    expect(await afterPush('2025-06-10T12:00:00Z')).toMatchObject({ session: 'pre', extPrice: null })
+  })
+
   test('a push becomes a chain, a listing, a quote and a directory entry', async () => {
     const feed = await openFeed()
     await feed.push(
