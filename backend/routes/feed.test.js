@@ -77,6 +77,7 @@ test.each([
   ],
   ['"contracts[1].strike" must be 105', withContract({ contractSymbol: 'ACME250620C00105000' })],
   ['"contracts[1].strike"', withContract({ strike: 0 })],
+  ['"contracts[1].underlying" must be ACME', withContract({ underlying: 'AAPL' })],
   ['"contracts[1].expiry"', withContract({ expiry: '20250620' })],
   ['"contracts[1].type"', withContract({ type: 'straddle' })],
   ['"contracts[1].bid"', withContract({ bid: '2.00' })],

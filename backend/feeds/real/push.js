@@ -3,6 +3,7 @@ import Joi from 'joi'
 import {
   INTERVALS,
   isDate,
+  normalizeSymbol,
   parseContractSymbol,
   standardRoot,
   underlyingOfRoot,
@@ -66,7 +67,7 @@ function readEach(items = [], listName, read) {
 const isBetween = (value, low, high) => typeof value === 'number' && value >= low && value <= high
 
 function identify(contract, symbol, fail) {
-  const { contractSymbol, expiry, type, strike } = contract
+  const { contractSymbol, underlying, expiry, type, strike } = contract
   if (contractSymbol != null) {
     const named = typeof contractSymbol === 'string' && parseContractSymbol(contractSymbol)
     if (!named) fail('contractSymbol', 'must be an OCC symbol such as AAPL260717C00200000')
@@ -78,6 +79,9 @@ function identify(contract, symbol, fail) {
   if (!isDate(expiry) || !expiry.startsWith('20')) fail('expiry', 'must be a date such as 2026-07-17')
   if (type !== 'call' && type !== 'put') fail('type', 'must be call or put')
   if (!isBetween(strike, 0.001, MAX_STRIKE)) fail('strike', `must be a number from 0.001 to ${MAX_STRIKE}`)
+  const isElsewhere =
+    typeof underlying === 'string' && normalizeSymbol(underlying) !== normalizeSymbol(symbol)
+  if (isElsewhere) fail('underlying', `must be ${symbol}, as "symbol" says`)
   const root = contract.root ?? rootFor(symbol, expiry)
   if (typeof root !== 'string' || !/^[A-Z][A-Z0-9]{0,5}$/.test(root))
     fail('root', 'must be an option root such as SPXW')
