@@ -3,6 +3,7 @@ import { createTestApp } from './testing/app.js'
 import { hasMongod, startMongo } from './testing/mongo.js'
 import { waitUntil } from './testing/processes.js'
 import { openTestStore } from './testing/stores.js'
+import { createUserApp } from './testing/users.js'
 
 const QUOTES = '/quotes?symbols=AAPL'
 
@@ -33,6 +34,15 @@ test('a bad body gets 400 or 413, and neither it nor a token is echoed or logged
   expect(logs).toEqual(
     [400, 413].map((status) => expect.stringMatching(`^\\S+ POST /auth/signin ${status} \\d+ ms$`)),
   )
+})
+
+test('a poll of alerts is not logged', async () => {
+  const { guest, logs } = await createUserApp()
+  const user = await guest()
+  await user.verify('purchase')
+  await user.call('post', '/options/crossings').send({ alerts: [] }).expect(200)
+  await user.plan()
+  expect(logs.map((line) => line.split(' ')[2])).toEqual(['/auth/guest', '/billing/verify'])
 })
 
 test('no other origin is allowed until it is listed', async () => {
