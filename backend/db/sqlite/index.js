@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs'
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs'
 import { dirname } from 'node:path'
 import Database from 'better-sqlite3'
 import { pendingMigrations } from '../pendingMigrations.js'
@@ -16,8 +16,14 @@ function migrate(db) {
   }
 }
 
+// It holds notes and password hashes, and --data-dir may be a folder that others can read.
+function createPrivateFile(file) {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 })
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 })
+}
+
 export function openSqliteStore(file) {
-  if (file !== ':memory:') mkdirSync(dirname(file), { recursive: true, mode: 0o700 })
+  if (file !== ':memory:') createPrivateFile(file)
   const db = new Database(file)
   try {
     db.transaction(migrate).immediate(db)
@@ -28,6 +34,8 @@ export function openSqliteStore(file) {
   db.pragma('journal_mode = WAL')
   // An acknowledged write must survive a power cut too.
   db.pragma('synchronous = FULL')
+  // A deleted note or account must not linger in the file's free pages.
+  db.pragma('secure_delete = ON')
 
   return {
     market: createMarketStore(db),
