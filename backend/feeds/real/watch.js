@@ -3,8 +3,8 @@ import { stat } from 'node:fs/promises'
 import { basename, resolve } from 'node:path'
 import { watch } from 'chokidar'
 import { Refusal } from '../../errors.js'
-import { UnrelatedFile } from '../files/faults.js'
 import { parseAsOf, readMarketFile } from '../files/index.js'
+import { counted, createSkipLog } from './skipLog.js'
 
 // A browser's unfinished download (.crdownload, .part) has none of these endings until it is whole.
 const READABLE = /\.(csv|tsv|txt|dat|json)(\.gz)?$/i
@@ -13,8 +13,6 @@ const HIDDEN = /^([.~]|node_modules$)/
 const SUBFOLDER_DEPTH = 1
 const WRITE_FINISH = { stabilityThreshold: 500, pollInterval: 100 }
 const RETRY_MS = 5000
-
-const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`
 
 function summarize({ snapshots, candleSets, listings }) {
   const symbols = [...new Set([...snapshots, ...candleSets].map(({ symbol }) => symbol))]
@@ -36,8 +34,8 @@ export async function watchFiles({ paths, fileOptions, ingest, log }) {
   }
   const waiting = new Set()
   const retries = new Set()
+  const skipped = createSkipLog(log, named)
   let state = 'scanning'
-  let unrelated = 0
   let draining = null
 
   function retryLater(path) {
@@ -50,11 +48,10 @@ export async function watchFiles({ paths, fileOptions, ingest, log }) {
     try {
       content = await readMarketFile(path, fileOptions)
       if (await ingest(content)) log(`Read ${path}: ${summarize(content)}`)
+      skipped.forget(path)
     } catch (error) {
       const isFileAtFault = !content || (error instanceof Refusal && error.status < 500)
-      if (error instanceof UnrelatedFile && state !== 'ready' && !named.has(path)) unrelated++
-      else if (isFileAtFault)
-        log(`Skipped ${error.message.startsWith(path) ? '' : `${path}: `}${error.message}`)
+      if (isFileAtFault) skipped.add(path, error)
       else {
         log(`Could not store ${path}, and will try again: ${error.message}`)
         retryLater(path)
@@ -84,8 +81,7 @@ export async function watchFiles({ paths, fileOptions, ingest, log }) {
     await draining
     if (state === 'closed') return
     state = 'ready'
-    if (unrelated > 0)
-      log(`Passed over ${counted(unrelated, 'file')} without market data; \`inspect FILE\` says why.`)
+    skipped.start()
   }
 
   const ignored = (path, stats) =>
@@ -99,6 +95,7 @@ export async function watchFiles({ paths, fileOptions, ingest, log }) {
   })
     .on('add', enqueue)
     .on('change', enqueue)
+    .on('unlink', skipped.forget)
     .on('error', (error) => log(`Cannot watch for files: ${error.message}`))
     .once('ready', readExisting)
 
