@@ -44,6 +44,17 @@ const headerKey = (text) =>
     .replace(/\.\d\s*$/, '')
     .replace(/[^a-z0-9%~]/g, '')
 
+// Each kind in `tableKind` needs one of these fields. "Calls" and "Puts" head contract symbols.
+const KEY_FIELDS = ['strike', 'contract', 'symbol', 'high']
+const KEY_NAME = new RegExp(
+  NAMES.flatMap(([field, names]) => (KEY_FIELDS.includes(field) ? names : []))
+    .concat('call', 'put')
+    .join('|'),
+)
+
+/** False for most lines that head no table, at a fraction of the cost of matching their cells. */
+export const mayBeHeader = (line) => KEY_NAME.test(headerKey(line))
+
 const sideNamed = (word) => (word[0] === 'c' ? 'call' : 'put')
 
 function describeHeader(text) {

@@ -2,7 +2,7 @@
 import { createRequire } from 'node:module'
 import { checkCount } from '../real/limits.js'
 import { locate, refuse, UnrelatedFile } from './faults.js'
-import { matchHeaders, tableKind } from './headers.js'
+import { matchHeaders, mayBeHeader, tableKind } from './headers.js'
 
 // Importing CommonJS makes Node scan its source first, which `inspect` would feel.
 const Papa = createRequire(import.meta.url)('papaparse')
@@ -30,6 +30,7 @@ function findHeader(text) {
   let bodyStart = 0
   for (const [index, line] of lines.entries()) {
     bodyStart += line.length + 1
+    if (!mayBeHeader(line)) continue
     for (const delimiter of SEPARATORS.filter((separator) => line.includes(separator))) {
       const header = splitLine(line, delimiter)
       const kind = kindHeadedBy(header)
