@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache'
 
 /**
  * Gives `recall(key, revision, load)`, which loads a key once per revision, however many callers wait for it.
- * `sizeOf` weighs a value against `maxSize`.
+ * `sizeOf(value, key)` weighs an entry against `maxSize`.
  */
 export function createCache(maxSize, sizeOf = () => 1) {
   const entries = new LRUCache({ maxSize })
@@ -14,7 +14,7 @@ export function createCache(maxSize, sizeOf = () => 1) {
     const isCurrent = () => entries.peek(key)?.loading === loading
     entries.set(key, { revision, loading }, { size: 1 })
     loading.then(
-      (value) => isCurrent() && entries.set(key, { revision, loading }, { size: 1 + sizeOf(value) }),
+      (value) => isCurrent() && entries.set(key, { revision, loading }, { size: 1 + sizeOf(value, key) }),
       () => isCurrent() && entries.delete(key),
     )
     return loading

@@ -2,8 +2,8 @@ import { spawnSync } from 'node:child_process'
 import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { expect, test } from 'vitest'
+import { temporaryFolder } from '../testing/folders.js'
 import { CLI } from '../testing/processes.js'
-import { temporaryFolder } from '../testing/realFeed.js'
 
 const CHAIN = `Date,Symbol,Bid,Ask,Volume,OI,Spot
 2025-06-20,ACME250620C00100000,0,0,9,0,100

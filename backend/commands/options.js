@@ -1,5 +1,6 @@
 import { InvalidArgumentError, Option } from 'commander'
 import { isSymbol, normalizeSymbol } from '../../shared/market/symbols.js'
+import { RATE } from '../config/market.js'
 
 /** A commander parser for a number from `min` to `max`. */
 export const numberBetween =
@@ -27,6 +28,6 @@ export const addFileOptions = (command) =>
     .addOption(
       new Option('--rate <rate>', 'the risk-free rate, as a fraction')
         .env('RISK_FREE_RATE')
-        .argParser(numberBetween(-0.05, 0.5))
-        .default(0.04),
+        .argParser(numberBetween(RATE.min, RATE.max))
+        .default(RATE.fallback),
     )

@@ -35,7 +35,7 @@ const variables = Joi.object({
 }).prefs({ stripUnknown: true, errors: { wrap: { label: false } } })
 
 /** The server's settings, from its flags and environment variables. Throws a one-line error for a bad one. */
-export function readSettings({ sandbox = false, rate = 0.04 } = {}, env = process.env) {
+export function readSettings({ sandbox = false } = {}, env = process.env) {
   const { error, value } = variables.validate({ ...env })
   if (error) throw new Error(error.message)
   if (sandbox && value.NODE_ENV === 'production') {
@@ -43,7 +43,6 @@ export function readSettings({ sandbox = false, rate = 0.04 } = {}, env = proces
   }
   return {
     sandbox,
-    rate,
     databaseUrl: value.DATABASE_URL,
     feedToken: value.FEED_TOKEN,
     trustProxy: parseTrustProxy(value.TRUST_PROXY),

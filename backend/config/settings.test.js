@@ -3,7 +3,7 @@ import { readSettings } from './settings.js'
 
 test('the defaults are closed, and an empty variable is an unset one', () => {
   const empty = { DATABASE_URL: '', FEED_TOKEN: ' ', TRUST_PROXY: '', CORS_ORIGINS: '', RATE_LIMIT: '' }
-  const defaults = { sandbox: false, rate: 0.04, trustProxy: false, corsOrigins: [], requestsPerMinute: 6000 }
+  const defaults = { sandbox: false, trustProxy: false, corsOrigins: [], requestsPerMinute: 6000 }
   expect(readSettings({}, {})).toEqual(defaults)
   expect(readSettings({}, empty)).toEqual(defaults)
 })

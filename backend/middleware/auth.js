@@ -1,7 +1,7 @@
 import { Refusal } from '../errors.js'
 import { signInAgain } from '../services/accounts/sessions.js'
 
-export const bearerOf = (req) => /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1] ?? null
+export const bearerOf = (req) => /^Bearer +(.+)$/i.exec(req.headers.authorization ?? '')?.[1] ?? null
 
 /** Leaves `req.user`. */
 export const requireUser = (services) => async (req, res, next) => {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto'
 import { promisify } from 'node:util'
 import { gzip, gzipSync } from 'node:zlib'
-import { LRUCache } from 'lru-cache'
+import { createCache } from '../cache.js'
 
 // Below this, gzip's own header eats the saving.
 const SMALLEST_TO_COMPRESS = 512
@@ -36,36 +36,23 @@ export function sendEncoded(req, res, { type, etag, plain, gzipped }, cacheContr
   res.end(body)
 }
 
+const bytesOf = ({ plain, gzipped }, key) =>
+  plain.length + (gzipped?.length ?? 0) + key.length + ENTRY_OVERHEAD_BYTES
+
 /**
  * Gives `reply(req, res, { key, version, build })`, which sends `{ success, source, ...(await build()) }`.
  * A key is built, serialised and compressed once per version, however many clients ask at once.
  */
 export function createMarketReplier(feed, { maxBytes = CACHE_BYTES } = {}) {
-  const entries = new LRUCache({ maxSize: maxBytes })
+  const recall = createCache(maxBytes, bytesOf)
 
   async function encode(build) {
     const body = { success: true, source: feed.source, ...(await build()) }
     return encodeBody(Buffer.from(JSON.stringify(body)), 'application/json; charset=utf-8')
   }
 
-  function encodeOnce({ key, version, build }) {
-    const cached = entries.get(key)
-    if (cached && cached.version === version) return cached.encoding
-
-    const encoding = encode(build)
-    const keep = (bytes) =>
-      entries.set(key, { version, encoding }, { size: bytes + key.length + ENTRY_OVERHEAD_BYTES })
-    const isCurrent = () => entries.peek(key)?.encoding === encoding
-    keep(0)
-    encoding.then(
-      ({ plain, gzipped }) => isCurrent() && keep(plain.length + (gzipped?.length ?? 0)),
-      () => isCurrent() && entries.delete(key),
-    )
-    return encoding
-  }
-
-  return async function reply(req, res, request) {
-    const encoded = await encodeOnce(request)
+  return async function reply(req, res, { key, version, build }) {
+    const encoded = await recall(key, version, () => encode(build))
     res.setHeader('X-Feed-Now', new Date(feed.now()).toISOString())
     sendEncoded(req, res, encoded)
   }

@@ -1,5 +1,6 @@
 import Joi from 'joi'
 import { isDate, isSymbol, normalizeSymbol } from '../../shared/index.js'
+import { ROOT } from '../config/market.js'
 
 const MAX_QUOTE_SYMBOLS = 200
 
@@ -26,5 +27,5 @@ export const rootField = Joi.string()
   .trim()
   .uppercase()
   .empty('')
-  .pattern(/^[A-Z][A-Z0-9]{0,5}$/)
+  .pattern(ROOT)
   .message('{{#label}} must be an option root such as SPXW')

@@ -1,20 +1,17 @@
 import {
   alertPrice,
   newYorkDate,
-  newYorkInstant,
   oiDateOf,
   parseContractSymbol,
-  previousTradingDay,
   pricedAtOf,
   underlyingOfRoot,
 } from '../../shared/index.js'
+import { startOfTradingDays } from '../times.js'
 
 // Counted back from the newest point, so that an old file or an expired contract still has a last day.
 function lastSessions(points, count) {
   if (points.length === 0) return points
-  let date = newYorkDate(pricedAtOf(Date.parse(points.at(-1).time)))
-  for (let day = 1; day < count; day++) date = previousTradingDay(date)
-  const start = newYorkInstant(date, 0)
+  const start = startOfTradingDays(newYorkDate(pricedAtOf(Date.parse(points.at(-1).time))), count)
   return points.filter(({ time }) => Date.parse(time) >= start)
 }
 

@@ -1,18 +1,9 @@
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
 import { onTestFinished } from 'vitest'
 import { optionPrice, yearsToExpiry } from '../../shared/index.js'
 import { openRealFeed } from '../feeds/real/index.js'
 
 export const JUNE = { root: 'ACME', expiry: '2025-06-20' }
 export const JULY = { root: 'ACME', expiry: '2025-07-18' }
-
-export function temporaryFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'ovc-test-'))
-  onTestFinished(() => rmSync(folder, { recursive: true }))
-  return folder
-}
 
 /** A real feed for one test. `logs` collects its lines. */
 export async function openTestFeed(store, options) {

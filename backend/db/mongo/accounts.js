@@ -1,7 +1,7 @@
+import { isDuplicateKey } from './errors.js'
 import { inTransaction } from './transaction.js'
 
 // The calls are described in the SQLite stores.
-const DUPLICATE_KEY = 11000
 
 export function createAccountStore(connection) {
   const [users, sessions, receipts, records] = ['users', 'sessions', 'receipts', 'user_records'].map((name) =>
@@ -15,7 +15,7 @@ export function createAccountStore(connection) {
         await users.insertOne({ _id: id, counter: 0, ...(email && { email, passwordHash }) })
         return true
       } catch (error) {
-        if (error.code === DUPLICATE_KEY) return false
+        if (isDuplicateKey(error)) return false
         throw error
       }
     },

@@ -1,6 +1,5 @@
+import { isDuplicateKey } from './errors.js'
 import { inTransaction } from './transaction.js'
-
-const DUPLICATE_KEY = 11000
 
 class VersionMoved extends Error {}
 
@@ -17,7 +16,7 @@ export function createMarketStore(connection) {
       updateOne: { filter: { _id: scope, version: expected }, update: { $set: { version } }, upsert: true },
     }))
     await versions.bulkWrite(moves, { session }).catch((error) => {
-      throw error.code === DUPLICATE_KEY ? new VersionMoved() : error
+      throw isDuplicateKey(error) ? new VersionMoved() : error
     })
     const puts = changes.flatMap(({ scope, put }) =>
       put.map(({ key, value, isNew }) => {

@@ -1,5 +1,6 @@
 // Reads each row of a chain table into its contracts.
 import { isSymbol, normalizeSymbol, underlyingOfRoot } from '../../../shared/market/symbols.js'
+import { ROOT } from '../../config/market.js'
 import { checkCount, MAX_STRIKE } from '../real/limits.js'
 import { chainLayout } from './chainLayout.js'
 import { parseContractName, parseType, rootFor } from './contractNames.js'
@@ -7,7 +8,6 @@ import { quoted, refuse } from './faults.js'
 import { isEmptyCell } from './numbers.js'
 import { cellText, eachRow } from './table.js'
 
-const ROOT = /^[A-Z][A-Z0-9]{0,5}$/
 const OWN_FIELDS = ['contract', 'bid', 'ask', 'last', 'volume', 'openInterest']
 
 function remembered(compute) {

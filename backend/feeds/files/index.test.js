@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { gzipSync } from 'node:zlib'
 import { expect, test } from 'vitest'
 import { generateCboeCsv } from '../../testing/chainFiles.js'
-import { temporaryFolder } from '../../testing/realFeed.js'
+import { temporaryFolder } from '../../testing/folders.js'
 import { MAX_BYTES } from '../real/limits.js'
 import { readMarketFile } from './index.js'
 

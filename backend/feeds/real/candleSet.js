@@ -2,10 +2,10 @@
 import { INTERVAL_MINUTES, INTERVALS, isIntraday } from '../../../shared/market/candles.js'
 import { dateToUtc, DAY, MINUTE } from '../../../shared/market/dates.js'
 import { newYorkDate, newYorkInstant, newYorkMinutes } from '../../../shared/market/newYork.js'
+import { toIso } from '../../times.js'
 import { refuse } from '../files/faults.js'
 import { isWholeDay } from '../files/moments.js'
 import { MIN_PRICE } from './limits.js'
-import { toIso } from './snapshot.js'
 
 // Adjusted prices are rounded one by one, which can leave a close a hair above the high.
 const ROUNDING = 1.001

@@ -10,6 +10,7 @@ import {
   underlyingOfRoot,
 } from '../../../shared/index.js'
 import { createCache } from '../../cache.js'
+import { toIso } from '../../times.js'
 import { intradayStart } from './intraday.js'
 import {
   closeBefore,
@@ -21,7 +22,6 @@ import {
   pricedDateOf,
   under,
 } from './records.js'
-import { toIso } from './snapshot.js'
 
 const BASELINE_DAYS = 20
 // A contract missing from partial files finds its twenty days further back, as far as this.

@@ -1,3 +1,4 @@
+import { RATE } from '../../config/market.js'
 import { createCandleReader } from './candles.js'
 import { createCurrentReader } from './current.js'
 import { createHistoryReader } from './history.js'
@@ -12,7 +13,7 @@ export async function openRealFeed({
   fileOptions: given = {},
   log = console.log,
 }) {
-  const fileOptions = { ...given, rate: given.rate ?? 0.04 }
+  const fileOptions = { ...given, rate: given.rate ?? RATE.fallback }
   const { ingest, idle } = createIngest(market)
   const reader = createCurrentReader(market)
   const { headOf, ...current } = reader

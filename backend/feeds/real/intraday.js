@@ -1,13 +1,6 @@
 // The minutes of the last few trading days: each contract's prices, and the symbol's current IV.
-import {
-  alertPrice,
-  atTheMoney,
-  currentIv,
-  newYorkInstant,
-  pairByStrike,
-  previousTradingDay,
-  pricingInputs,
-} from '../../../shared/index.js'
+import { alertPrice, atTheMoney, currentIv, pairByStrike, pricingInputs } from '../../../shared/index.js'
+import { startOfTradingDays } from '../../times.js'
 import { withClose } from './mergeQuote.js'
 import {
   entryName,
@@ -24,11 +17,7 @@ import {
 const INTRADAY_DAYS = 5
 
 /** The first instant whose minutes are still kept. */
-export function intradayStart({ oiDate }) {
-  let date = oiDate
-  for (let day = 1; day < INTRADAY_DAYS; day++) date = previousTradingDay(date)
-  return newYorkInstant(date, 0)
-}
+export const intradayStart = ({ oiDate }) => startOfTradingDays(oiDate, INTRADAY_DAYS)
 
 export function moneyPoint(chain) {
   const rows = pairByStrike(chain.contracts)

@@ -9,10 +9,10 @@ import {
   MINUTE,
   newYorkDate,
 } from '../../../shared/index.js'
+import { toIso } from '../../times.js'
 import { groupBy } from './groupBy.js'
 import { mergeQuote } from './mergeQuote.js'
 import { prefixes } from './records.js'
-import { toIso } from './snapshot.js'
 
 const dateOf = ({ time }) => newYorkDate(Date.parse(time))
 

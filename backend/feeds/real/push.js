@@ -8,14 +8,17 @@ import {
   standardRoot,
   underlyingOfRoot,
 } from '../../../shared/index.js'
+import { RATE, ROOT } from '../../config/market.js'
 import { Refusal } from '../../errors.js'
 import { symbolField } from '../../middleware/marketFields.js'
+import { checkInput } from '../../middleware/validate.js'
+import { toIso } from '../../times.js'
 import { rootFor } from '../files/contractNames.js'
 import { refuse } from '../files/faults.js'
 import { instantOf, parseIsoMoment } from '../files/moments.js'
 import { buildCandleSet, candleFault } from './candleSet.js'
 import { MAX_COUNT, MAX_PRICE, MAX_RECORDS, MAX_STRIKE, MIN_PRICE } from './limits.js'
-import { buildSnapshot, roundPrice, toIso } from './snapshot.js'
+import { buildSnapshot, roundPrice } from './snapshot.js'
 
 const NOT_A_TIME = 'must be an ISO time such as 2026-07-17T15:30:00Z'
 
@@ -31,7 +34,7 @@ const bodySchema = Joi.object({
   symbol: symbolField.required(),
   time: time.required(),
   underlyingPrice: optional(price),
-  rate: optional(Joi.number().strict().min(-0.05).max(0.5)),
+  rate: optional(Joi.number().strict().min(RATE.min).max(RATE.max)),
   contracts: list,
   quote: optional(
     Joi.object({
@@ -49,10 +52,7 @@ const bodySchema = Joi.object({
   ),
   candles: list,
   interval: optional(Joi.valid(...INTERVALS)),
-})
-  .label('body')
-  .required()
-  .prefs({ stripUnknown: { objects: true } })
+}).label('body')
 
 // Joi takes over ten times as long as this on a chain's worth of contracts.
 function readEach(items = [], listName, read) {
@@ -83,8 +83,7 @@ function identify(contract, symbol, fail) {
     typeof underlying === 'string' && normalizeSymbol(underlying) !== normalizeSymbol(symbol)
   if (isElsewhere) fail('underlying', `must be ${symbol}, as "symbol" says`)
   const root = contract.root ?? rootFor(symbol, expiry)
-  if (typeof root !== 'string' || !/^[A-Z][A-Z0-9]{0,5}$/.test(root))
-    fail('root', 'must be an option root such as SPXW')
+  if (typeof root !== 'string' || !ROOT.test(root)) fail('root', 'must be an option root such as SPXW')
   return { root, expiry, type, strike }
 }
 
@@ -130,8 +129,7 @@ function readQuote({ last, previousClose, change, session, extPrice, volume, tim
 }
 
 export function readPush(body, defaultRate) {
-  const { error, value } = bodySchema.validate(body)
-  if (error) refuse(error.message)
+  const value = checkInput(bodySchema, body)
   const { symbol, time, underlyingPrice, rate = defaultRate, interval } = value
   const contracts = readEach(value.contracts, 'contracts', contractReader(symbol, body.symbol.trim()))
   const bars = readEach(value.candles, 'candles', readCandle)

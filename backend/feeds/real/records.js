@@ -16,7 +16,8 @@ import {
   seriesKey,
   settlementOf,
 } from '../../../shared/index.js'
-import { compareContracts, toIso } from './snapshot.js'
+import { toIso } from '../../times.js'
+import { compareContracts } from './snapshot.js'
 
 export const CATALOG = '*'
 export const HEAD = 'head'

@@ -7,11 +7,11 @@ import { impliedForward } from '../../../shared/options/forward.js'
 import { compareSeries, seriesKey, yearsToExpiry } from '../../../shared/options/series.js'
 import { pairByStrike } from '../../../shared/options/strikes.js'
 import { Refusal } from '../../errors.js'
+import { toIso } from '../../times.js'
 import { MIN_PRICE } from './limits.js'
 
 const FIGURES = ['bid', 'ask', 'last', 'volume', 'openInterest']
 
-export const toIso = (ms) => new Date(ms).toISOString()
 export const roundPrice = (price) => Math.round(price * 1e4) / 1e4
 export const compareContracts = (a, b) => a.strike - b.strike || (a.type === 'put') - (b.type === 'put')
 

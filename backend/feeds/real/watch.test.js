@@ -1,8 +1,9 @@
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 import { expect, test, vi } from 'vitest'
+import { temporaryFolder } from '../../testing/folders.js'
 import { waitUntil } from '../../testing/processes.js'
-import { JUNE, openTestFeed, temporaryFolder } from '../../testing/realFeed.js'
+import { JUNE, openTestFeed } from '../../testing/realFeed.js'
 import { openTestStore } from '../../testing/stores.js'
 
 const chainOf = (symbol, ...interests) =>

@@ -3,7 +3,7 @@ import { DAY } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
 import { digest } from '../digest.js'
 
-export const SESSION_IDLE_MS = 90 * DAY
+const SESSION_IDLE_MS = 90 * DAY
 
 export const signInAgain = () => new Refusal(401, 'You are not signed in. Sign in to go on.')
 

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import { Refusal } from '../../errors.js'
+import { toIso } from '../../times.js'
 import { addMonths, latestPeriod } from './periods.js'
 import { createSandboxVerifier } from './sandboxVerifier.js'
 
 // A grant is kept as a receipt from a store that has no verifier, so no request can make one.
 const OPERATOR = 'operator'
-
-const toIso = (ms) => (ms === undefined ? null : new Date(ms).toISOString())
 
 /** The plan is never stored: it is what the user's receipts cover, from the stores that this server believes. */
 export function createBillingService({ store, settings, clock }) {
@@ -24,8 +23,8 @@ export function createBillingService({ store, settings, clock }) {
     const period = await paidPeriod(user)
     return {
       plan: period?.expiresAt > clock() ? 'advanced' : 'free',
-      planStartedAt: toIso(period?.startsAt),
-      planExpiresAt: toIso(period?.expiresAt),
+      planStartedAt: period && toIso(period.startsAt),
+      planExpiresAt: period && toIso(period.expiresAt),
     }
   }
 

@@ -1,0 +1,1 @@
+export const isDuplicateKey = (error) => error.code === 11000
