@@ -1,4 +1,25 @@
-/** Opens the one feed that a server runs. Both kinds meet the same interface. */
+// The interface of both feeds. Every call but `now` is async, and takes symbols in their one spelling. An unknown
+// symbol gives null or an empty list. A series is `{ root, expiry }`. docs/api.md has the records' fields.
+//
+//   source                     'simulated' or 'real'
+//   now(), ready(), close()    the feed's clock in ms; whether its files are read
+//   directory()                [{ symbol, name, type, sector, marketValue }]
+//   optionSymbols()            the symbols that have chains
+//   version(symbol)            a cheap string that changes whenever anything about the symbol does: the cache key
+//   quotes(symbols)            Quotes, without the unknown symbols
+//   listing(symbol)            { time, pricedAt, underlyingPrice, series }: the live series, in order of settlement
+//   chain(symbol, series)      a Chain
+//   candles(symbol, interval)  oldest first, as are the histories below
+//   dailyStats(symbol, wanted) each series' max pain and open interest, by day
+//   contractHistory(contractSymbol, sinceMs)   [{ time, bid, ask, last, volume }]: by the day, then by the minute
+//   ivHistory(symbol, sinceMs) { points: [{ time, call, put, both }], previousClose }, ending with the newest
+//   baselines(symbol, series)  a Map from contract symbol to its baseline, as shared/options/scans.js takes it
+//   push(body)                 the real feed only: stores the body of POST /feed
+//
+// `wanted` and the `sinceMs` of `ivHistory` only let a feed save work, so it may give more. The directory and each
+// chain stay the same object until they change: callers cache by that, and never alter them.
+
+/** Opens the one feed that a server runs. */
 export async function openFeed({ source, seed, startAt, ...options }) {
   if (source === 'real') {
     const { openRealFeed } = await import('./real/index.js')
