@@ -11,14 +11,28 @@ function checkRequired(fields) {
   refuse(`it has no ${missing.map((field) => LABELS[field]).join(' or ')} column; export the chain with both`)
 }
 
+function middleOf(fields, volumes) {
+  const [left, right] = volumes.map(({ index }) => index)
+  const strike = fields.strike?.[0].index
+  return strike > left && strike < right ? strike : (left + right) / 2
+}
+
+function namesPutsFirst(named, middle) {
+  const [{ side, index }] = named
+  // Where only one side is named, being named first says nothing of its place.
+  const isLeft = named.some((column) => column.side !== side) || index < middle
+  return isLeft === (side === 'put')
+}
+
 // Calls are on the left, unless the header or the title above it names the puts first.
-function typesLeftToRight({ fields, titles }) {
+function typesLeftToRight({ fields, titles }, middle) {
   const named = Object.values(fields)
     .flat()
     .filter(({ side }) => side)
     .sort((a, b) => a.index - b.index)
   const above = titles.at(-1)?.filter((cell) => /^\s*(call|put)s?\s*$/i.test(cell)) ?? []
-  const putsFirst = named.length > 0 ? named[0].side === 'put' : above.length > 1 && /put/i.test(above[0])
+  const putsFirst =
+    named.length > 0 ? namesPutsFirst(named, middle) : above.length > 1 && /put/i.test(above[0])
   return putsFirst ? ['put', 'call'] : ['call', 'put']
 }
 
@@ -35,10 +49,7 @@ function checkSidesApart(fields) {
   }
 }
 
-function sideColumns(fields, volumes, type, place) {
-  const [left, right] = volumes.map(({ index }) => index)
-  const strike = fields.strike?.[0].index
-  const middle = strike > left && strike < right ? strike : (left + right) / 2
+function sideColumns(fields, middle, type, place) {
   const columns = { typeByPlace: type }
   for (const [field, all] of Object.entries(fields)) {
     const unnamed = all.filter(({ side }) => !side)
@@ -69,5 +80,6 @@ export function chainLayout(table) {
     return [{ ...Object.fromEntries(columns), typeByPlace: volumes[0].side }]
   }
   checkSidesApart(fields)
-  return typesLeftToRight(table).map((type, place) => sideColumns(fields, volumes, type, place))
+  const middle = middleOf(fields, volumes)
+  return typesLeftToRight(table, middle).map((type, place) => sideColumns(fields, middle, type, place))
 }

@@ -216,3 +216,16 @@ describe('refusals name the file and the cause', () => {
     [lines('Item,Cost', 'Milk,2'), 'no header row of an option chain'],
   ])('case %#', (text, cause) => expect(() => read(text)).toThrow(`download.csv: ${cause}`))
 })
+
+test.each([
+  ['Volume,OI,Strike,Puts,Volume,OI', '1,10,100,ACME250620P00100000,2,20'],
+  ['Puts,Volume,OI,Strike,Volume,OI', 'ACME250620P00100000,2,20,100,1,10'],
+  ['Volume,OI,Strike,Calls,Volume,OI', '2,20,100,ACME250620C00100000,1,10'],
+  ['Calls,Volume,OI,Strike,Volume,OI', 'ACME250620C00100000,1,10,100,2,20'],
+])('a side that is named alone is the one where its name stands: %s', (header, row) => {
+  const snapshot = one(lines(`Expiry,${header}`, `2025-06-20,${row}`), 'ACME 2025-06-13.csv')
+  expect(figures(snapshot)).toEqual([
+    ['ACME250620C00100000', null, null, 1, 10],
+    ['ACME250620P00100000', null, null, 2, 20],
+  ])
+})
