@@ -220,6 +220,16 @@ describeEachStore('sync', (openStore) => {
     expect([saved.length, seen.length]).toEqual([20, 20])
   })
 
+  test("a deleted account's cursor is told apart from another database's", async () => {
+    const { guest, pull, call } = await start()
+    const [{ cursor }, { cursor: foreign }] = [await pull(), await (await start()).pull()]
+    expect(await pull(cursor)).toMatchObject({ reset: false, replaced: false })
+    await call('delete', '/auth/account').expect(200)
+    const successor = await guest()
+    expect(await successor.pull(cursor)).toMatchObject({ reset: true, replaced: true })
+    expect(await successor.pull(foreign)).toMatchObject({ reset: true, replaced: false })
+  })
+
   test("an id or a userId never reaches another user's record, and other fields are dropped", async () => {
     const { guest, ...ann } = await start()
     const bob = await guest()

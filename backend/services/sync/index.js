@@ -6,10 +6,11 @@ import { mergeRecords } from './merge.js'
 
 export const PAGE = { records: 500, bytes: 512 * 1024 }
 
-const CURSOR = /^([\w-]{16})\.(\d{1,15})$/
+const CURSOR = /^([\w-]{32})\.(\d{1,15})$/
 
 // The user is part of it, so that a cursor from a deleted account means nothing to a new one with its email.
-const cursorPrefix = (epoch, user) => digest(`${epoch} ${user.id}`).slice(0, 16)
+const tagOf = (text) => digest(text).slice(0, 16)
+const cursorPrefix = (epoch, user) => tagOf(epoch) + tagOf(user.id)
 
 /** The counter in a cursor that this database gave to this user; null for any other. */
 function readCursor(cursor, prefix, latest) {
@@ -57,6 +58,8 @@ export function createSyncService({ store, clock }) {
       cursor: `${prefix}.${reached}`,
       hasMore: reached < position.counter,
       reset: known === null,
+      // This database gave the cursor to another user: the account that had this email, and was deleted.
+      replaced: known === null && since.startsWith(tagOf(position.epoch)) && !since.startsWith(prefix),
       serverTime: serverTime(),
     }
   }
