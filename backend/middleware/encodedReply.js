@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto'
 import { promisify } from 'node:util'
 import { gzip, gzipSync } from 'node:zlib'
 import { createCache } from '../cache.js'
+import { toIso } from '../times.js'
 
 // Below this, gzip's own header eats the saving.
 const SMALLEST_TO_COMPRESS = 512
@@ -53,7 +54,7 @@ export function createMarketReplier(feed, { maxBytes = CACHE_BYTES } = {}) {
 
   return async function reply(req, res, { key, version, build }) {
     const encoded = await recall(key, version, () => encode(build))
-    res.setHeader('X-Feed-Now', new Date(feed.now()).toISOString())
+    res.setHeader('X-Feed-Now', toIso(feed.now()))
     sendEncoded(req, res, encoded)
   }
 }
