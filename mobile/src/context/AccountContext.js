@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react'
 import { useAutoSync } from '@/src/hooks/sync'
 import { useStore } from '@/src/hooks/useStore'
 import { accountOf, canSync, needsSignIn } from '@/src/services/createSession'
-import { dropDraftsOf } from '@/src/services/notes/drafts'
+import { adoptGuestDrafts, dropDraftsOf } from '@/src/services/notes/drafts'
 import { session } from '@/src/services/records'
 import { createRequiredContext } from '@/src/utils/createRequiredContext'
 
@@ -20,6 +20,7 @@ async function deleteAccount() {
 /** `user` is null, a guest (whose email is null) or the signed-in user. */
 export function AccountProvider({ children }) {
   const state = useStore(sessionState)
+  useEffect(() => sessionState.subscribe((current) => adoptGuestDrafts(accountOf(current))), [])
   useEffect(() => {
     load()
     return unload

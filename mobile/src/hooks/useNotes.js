@@ -1,6 +1,6 @@
 import { useAccount } from '@/src/context/AccountContext'
 import { accountOf } from '@/src/services/createSession'
-import { belongsTo, DRAFTS } from '@/src/services/notes/drafts'
+import { DRAFTS } from '@/src/services/notes/drafts'
 import { useRecords } from './records'
 import { usePreference } from './usePreference'
 
@@ -13,7 +13,7 @@ export function useNotes(symbol) {
   const [drafts] = usePreference(DRAFTS, [])
   return {
     notes: records?.filter((note) => note.symbol === symbol).sort(newestFirst),
-    drafts: drafts.filter((draft) => draft.symbol === symbol && belongsTo(draft, account)),
+    drafts: drafts.filter((draft) => draft.symbol === symbol && draft.account === account),
     error,
   }
 }

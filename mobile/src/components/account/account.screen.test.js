@@ -1,10 +1,11 @@
 import { addNetworkStateListener } from 'expo-network'
 import { AppState } from 'react-native'
 import { DRAFTS, keepDraft } from '@/src/services/notes/drafts'
-import { saveRecord } from '@/src/services/records'
+import { saveRecord, session } from '@/src/services/records'
 import { preferences } from '@/src/services/storage/preferences'
 import { readSecret, writeSecret } from '@/src/services/storage/secrets'
-import { act, fireEvent, pass, refusal, renderApp, screen } from '@/testing/renderApp'
+import { act, pass, refusal, renderApp, screen } from '@/testing/renderApp'
+import { press, type } from '@/testing/steps'
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }))
 
@@ -28,32 +29,26 @@ async function launchSignedIn(routes) {
   return renderApp('/settings', { ...ROUTES, ...routes })
 }
 
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }))
-  await pass(20)
-}
-
 async function addList(name) {
   await act(() => saveRecord('watchlists', { name }))
   await pass(400)
 }
 
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text)
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen()
 const countOf = ({ requests }, route) => requests.filter(({ name }) => name === route).length
 
 test('signing up checks the fields, keeps what was typed through a refusal, and stores the token', async () => {
   const server = await renderApp('/settings', { ...ROUTES, 'POST /auth/signup': refuse(409, 'Taken.') })
   await press('Create account')
-  type('Email', 'ann')
-  type('Password', 'short')
+  await type('Email', 'ann')
+  await type('Password', 'short')
   await press('Create account')
   expectText('Enter an email such as name@example.com.')
   expectText('A password has 8 to 128 characters.')
   expect(countOf(server, 'POST /auth/signup')).toBe(0)
 
-  type('Email', 'ann@example.com')
-  type('Password', 'correct horse')
+  await type('Email', 'ann@example.com')
+  await type('Password', 'correct horse')
   await press('Create account')
   expectText('Taken.')
   await press('Sign in instead')
@@ -112,7 +107,7 @@ test('a 401 asks for sign-in again, and the queue then syncs', async () => {
   server.routes['GET /sync'] = ROUTES['GET /sync']
   await press('Sign in again')
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('ann@example.com')
-  type('Password', 'correct horse')
+  await type('Password', 'correct horse')
   await press('Sign in')
   expectText('Up to date')
   expect(countOf(server, 'PUT /sync')).toBe(1)
@@ -144,4 +139,17 @@ test('deleting the account asks first, says so when it fails, and takes its draf
   await press('Delete')
   expectText(/only on this device/)
   expect(preferences.get()[DRAFTS]).toEqual([])
+})
+
+test("a guest's draft moves to the first account that signs in, and is hidden once that signs out", async () => {
+  await renderApp('/symbol/ACME?tab=notes', ROUTES)
+  const fields = { title: 'Private', body: '', sentiment: 'neutral', trend: 'sideways' }
+  await act(() => keepDraft({ id: 'd1', symbol: 'ACME', base: {}, fields }))
+  await act(() => session.signIn({}))
+  await pass(50)
+  expectText('Private')
+
+  await act(() => session.signOut())
+  await pass(50)
+  expectText('No notes on ACME')
 })

@@ -15,9 +15,6 @@ const dropDraft = (id) => setPreference(DRAFTS, without(id))
 const storedNote = async (id) => (await listRecords('notes')).find((note) => note.id === id)
 const inTurn = createQueue()
 
-/** Like a guest's notes, a guest's drafts pass to whoever signs in. */
-export const belongsTo = (draft, account) => [account, GUEST_ACCOUNT].includes(draft.account)
-
 /** `draft` is `{ id, symbol, base, fields }`. For a new note, `id` is only the draft's own. */
 export function keepDraft(draft) {
   if (changedFields(draft).length === 0) return dropDraft(draft.id)
@@ -29,7 +26,7 @@ export const saveDraft = inTurn(async (id) => {
   const draft = allDrafts().find((other) => other.id === id)
   if (!draft) return
   const stored = await storedNote(id)
-  if (!belongsTo(draft, accountOf(session.state.get()))) return
+  if (draft.account !== accountOf(session.state.get())) return
   await saveRecord('notes', noteFromDraft(draft, stored))
   if (allDrafts().includes(draft)) await dropDraft(id)
 })
@@ -38,6 +35,16 @@ export const deleteNote = inTurn(async (id) => {
   if (await storedNote(id)) await removeRecord('notes', id)
   await dropDraft(id)
 })
+
+/** Like a guest's notes, a guest's drafts move to the first account that signs in. */
+export function adoptGuestDrafts(account) {
+  const isGuests = (draft) => draft.account === GUEST_ACCOUNT
+  if (account === GUEST_ACCOUNT || !allDrafts().some(isGuests)) return
+  setPreference(
+    DRAFTS,
+    allDrafts().map((draft) => (isGuests(draft) ? { ...draft, account } : draft)),
+  )
+}
 
 /** For an account that is being deleted. */
 export const dropDraftsOf = (account) =>
