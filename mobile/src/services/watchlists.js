@@ -28,7 +28,7 @@ export const createList = withLists((lists, name, symbols = []) =>
   saveRecord(KIND, { name, symbols, order: (lists.at(-1)?.order ?? -1) + 1 }),
 )
 
-export const renameList = (id, name) => saveRecord(KIND, { id, name })
+export const renameList = (id, name) => saveRecord(KIND, { id, update: () => ({ name }) })
 export const deleteList = (id) => removeRecord(KIND, id)
 
 export const moveList = withLists((lists, id, to) => {
@@ -39,7 +39,7 @@ export const moveList = withLists((lists, id, to) => {
   )
 })
 
-export const addSymbol = editSymbols((symbols, symbol) => [...symbols, symbol])
+const addSymbol = editSymbols((symbols, symbol) => [...symbols, symbol])
 export const removeSymbol = editSymbols((symbols, symbol) => symbols.filter((other) => other !== symbol))
 export const moveSymbol = editSymbols(moved)
 

@@ -1,5 +1,6 @@
 import { preferences } from '@/src/services/storage/preferences'
 import { listRecords, saveRecord, saveRecords } from '@/src/services/records'
+import { deleteList, renameList } from '@/src/services/watchlists'
 import { testQuote } from '@/testing/market'
 import { closeApp, fireEvent, layOut, pass, refusal, renderApp, screen, within } from '@/testing/renderApp'
 import { press, settle, type } from '@/testing/steps'
@@ -237,6 +238,13 @@ describe('notes', () => {
     expect(await listRecords('notes')).toMatchObject([{ body: 'Short' }])
     expect(screen.queryByText('Unsaved draft')).toBeNull()
   })
+})
+
+test('renaming a list that was deleted meanwhile does not bring it back empty', async () => {
+  const { id } = await saveList('Tech', ['ACME'])
+  await deleteList(id)
+  await expect(renameList(id, 'Chips')).rejects.toThrow('It has been deleted.')
+  expect(await listRecords('watchlists')).toEqual([])
 })
 
 test('Settings keeps the chart style and the theme', async () => {
