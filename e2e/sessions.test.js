@@ -109,6 +109,21 @@ test('deleting the account erases it here too, but only once the server has', as
   expect(await names(phone)).toEqual([])
 })
 
+test("a second phone gives a deleted account's records to no new account of that email, but keeps its unsent edits", async () => {
+  const { phone, phoneOf } = await signedUpPhone()
+  const second = await phoneOf(ANN)
+  await addList(phone, 'Erased')
+  await syncInTurn(phone, second)
+  await phone.session.deleteAccount()
+  await second.sync()
+  await addList(second, 'Unsent')
+
+  await phone.signUp(ANN)
+  await second.signIn(ANN)
+  await syncInTurn(second, phone)
+  expect([await names(second), await names(phone)]).toEqual([['Unsent'], ['Unsent']])
+})
+
 test('a guest is made once, syncs nothing, can be renewed, and hands its purchase to the account', async () => {
   const { server } = await startSyncTest()
   const phone = createPhone(server)

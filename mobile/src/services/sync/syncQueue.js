@@ -86,6 +86,9 @@ export function createSyncQueue({ database, newId, now = Date.now, onChange = ()
           'INSERT INTO sync_cursors VALUES (?, ?, NULL) ON CONFLICT DO UPDATE SET cursor = excluded.cursor',
           [account, page.cursor],
         )
+        // What the deleted account had synced went with it. Edits that never reached it are still the user's.
+        if (page.replaced)
+          await db.runAsync("DELETE FROM records WHERE account = ? AND state = 'synced'", [account])
         if (page.reset) await requeue(db, account, "state != 'queued'")
         return apply(db, account, news, rowsForPulled)
       })
