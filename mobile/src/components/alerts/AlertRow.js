@@ -1,6 +1,5 @@
-import { isSetOn, parseContractSymbol } from '@ovc/shared'
+import { parseContractSymbol } from '@ovc/shared'
 import { router } from 'expo-router'
-import { memo } from 'react'
 import { View } from 'react-native'
 import { Badge } from '@/src/components/common/Badge'
 import { Button } from '@/src/components/common/Button'
@@ -16,14 +15,12 @@ import { formatContract, formatDatedContract } from '@/src/utils/formatContract'
 import { formatDate, formatMarketTime } from '@/src/utils/formatDates'
 import { contractLink } from '@/src/utils/links'
 
-function statusOf(alert, { advanced, source }) {
-  const { state, triggeredAt } = alert
+function statusOf({ state, triggeredAt, pausedBy }) {
   if (state === 'triggered')
     return { label: 'Triggered', tone: 'call', note: triggeredAt && formatMarketTime(triggeredAt) }
   if (state === 'cancelled') return { label: 'Cancelled', tone: 'put' }
-  if (source && !isSetOn(alert, source))
-    return { label: 'Paused', tone: 'warning', note: 'not the feed in use' }
-  return advanced ? { label: 'Active', tone: 'primary' } : { label: 'Paused', tone: 'warning' }
+  if (!pausedBy) return { label: 'Active', tone: 'primary' }
+  return { label: 'Paused', tone: 'warning', note: pausedBy === 'feed' && 'not the feed in use' }
 }
 
 const cancel = (id) =>
@@ -31,9 +28,9 @@ const cancel = (id) =>
     showToast({ tone: 'error', title: 'The alert was not cancelled', message }),
   )
 
-export const AlertRow = memo(function AlertRow({ alert, advanced, source }) {
+export function AlertRow({ alert }) {
   const styles = useStyles(rowStyles)
-  const { label, tone, note } = statusOf(alert, { advanced, source })
+  const { label, tone, note } = statusOf(alert)
   const contract = parseContractSymbol(alert.contractSymbol)
   return (
     <View style={styles.row} testID="alert-row">
@@ -62,7 +59,7 @@ export const AlertRow = memo(function AlertRow({ alert, advanced, source }) {
       )}
     </View>
   )
-})
+}
 
 const rowStyles = ({ colors }) => ({
   row: {

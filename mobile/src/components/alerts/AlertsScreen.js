@@ -1,16 +1,15 @@
 import { ALERT_STATES, LIMITS } from '@ovc/shared'
-import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/src/components/common/Button'
+import { LongList } from '@/src/components/common/LongList'
 import { Notice } from '@/src/components/common/Notice'
 import { Screen } from '@/src/components/common/Screen'
 import { EmptyState, PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
 import { SPACE } from '@/src/config/theme'
 import { usePlan } from '@/src/context/PlanContext'
-import { useFeedSource } from '@/src/hooks/feedStatus'
-import { useRecords } from '@/src/hooks/records'
+import { useAlerts } from '@/src/hooks/useAlerts'
 import { AlertRow } from './AlertRow'
 
 const activeThenNewest = (a, b) =>
@@ -18,11 +17,10 @@ const activeThenNewest = (a, b) =>
   Date.parse(b.updatedAt) - Date.parse(a.updatedAt)
 
 function Alerts() {
-  const { ready, advanced } = usePlan()
-  const source = useFeedSource()
-  const { records, error } = useRecords('alerts')
-  if (!records || !ready) return <PendingState query={{ error }} />
-  if (records.length === 0) {
+  const { advanced } = usePlan()
+  const { alerts, active, error } = useAlerts()
+  if (!alerts) return <PendingState query={{ error }} />
+  if (alerts.length === 0) {
     return (
       <EmptyState
         icon="notifications-outline"
@@ -33,7 +31,6 @@ function Alerts() {
     )
   }
 
-  const active = records.filter(({ state }) => state === 'active').length
   return (
     <>
       {!advanced && (
@@ -41,14 +38,13 @@ function Alerts() {
           <Button kind="plain" label="See Advanced" onPress={() => router.push('/paywall')} />
         </Notice>
       )}
-      <FlashList
-        data={[...records].sort(activeThenNewest)}
+      <LongList
+        data={[...alerts].sort(activeThenNewest)}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <AlertRow alert={item} advanced={advanced} source={source} />}
+        renderItem={({ item }) => <AlertRow alert={item} />}
         ListFooterComponent={
           <Text variant="caption" tone="muted" style={styles.count}>
-            {`${active} of ${LIMITS.activeAlerts} alerts in use`}
+            {`${active.length} of ${LIMITS.activeAlerts} alerts in use`}
           </Text>
         }
       />

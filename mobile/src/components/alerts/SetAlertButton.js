@@ -3,17 +3,16 @@ import { useState } from 'react'
 import { Button } from '@/src/components/common/Button'
 import { Row } from '@/src/components/common/Row'
 import { usePlan } from '@/src/context/PlanContext'
-import { useRecords } from '@/src/hooks/records'
-import { formatCondition } from '@/src/services/alerts/alertWords'
-import { formatCount } from '@/src/utils/format'
+import { useAlerts } from '@/src/hooks/useAlerts'
+import { formatAlertCount, formatCondition } from '@/src/services/alerts/alertWords'
 import { AlertEditor } from './AlertEditor'
 
 /** Opens the alert editor, or the paywall on the free plan. `price` is the contract's price now, if it has one. */
 export function SetAlertButton({ contractSymbol, price }) {
   const { ready, advanced } = usePlan()
-  const { records = [] } = useRecords('alerts')
+  const { active } = useAlerts()
   const [editing, setEditing] = useState(false)
-  const own = records.filter((alert) => alert.contractSymbol === contractSymbol && alert.state === 'active')
+  const own = active.filter((alert) => alert.contractSymbol === contractSymbol)
   return (
     <>
       <Button
@@ -24,7 +23,7 @@ export function SetAlertButton({ contractSymbol, price }) {
       />
       {own.length > 0 && (
         <Row
-          label={`${formatCount(own.length, advanced ? 'alert' : 'paused alert')} on this contract`}
+          label={`${formatAlertCount(own)} on this contract`}
           detail={own.map(formatCondition).join(' · ')}
           onPress={() => router.push('/alerts')}
         />

@@ -2,8 +2,8 @@ import { router } from 'expo-router'
 import { Card } from '@/src/components/common/Card'
 import { Row } from '@/src/components/common/Row'
 import { usePlan } from '@/src/context/PlanContext'
-import { useRecords } from '@/src/hooks/records'
-import { formatCount } from '@/src/utils/format'
+import { useAlerts } from '@/src/hooks/useAlerts'
+import { formatAlertCount } from '@/src/services/alerts/alertWords'
 import { formatLocalTime } from '@/src/utils/formatDates'
 
 function PlanRow() {
@@ -25,17 +25,13 @@ function PlanRow() {
 }
 
 export function PlanSettings() {
-  const { advanced } = usePlan()
-  const { records = [] } = useRecords('alerts')
-  const waiting = records.filter(({ state }) => state === 'active').length
+  const { active } = useAlerts()
   return (
     <Card title="Plan">
       <PlanRow />
       <Row
         label="Alerts"
-        detail={
-          waiting > 0 ? formatCount(waiting, advanced ? 'active alert' : 'paused alert') : 'None active'
-        }
+        detail={active.length > 0 ? formatAlertCount(active) : 'None active'}
         onPress={() => router.push('/alerts')}
       />
     </Card>

@@ -7,6 +7,7 @@ import '@/src/services/alerts/backgroundCheck'
 import { listRecords, saveRecords } from '@/src/services/records'
 import { NOW, testChain } from '@/testing/market'
 import { act, closeApp, fireEvent, layOut, pass, refusal, renderApp, screen } from '@/testing/renderApp'
+import { press } from '@/testing/steps'
 
 const CALL = 'ACME260320C00100000'
 const CONTRACT_SCREEN = `/contract/${CALL}`
@@ -51,11 +52,6 @@ function createBackend() {
     })),
   }
   return backend
-}
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }))
-  await pass(50)
 }
 
 async function launchSubscribed(url) {
@@ -260,6 +256,15 @@ describe('alerts', () => {
     await press(/^Cancel .* above 2.00$/)
     expect((await listRecords('alerts')).map(({ state }) => state)).toEqual(['cancelled', 'active'])
     expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled()
+  })
+
+  test('one set on the other feed is counted as paused on its contract and in Settings', async () => {
+    const backend = await launchSubscribed(CONTRACT_SCREEN)
+    await addAlerts(ALERT, { ...ALERT, source: 'real' })
+    expect(screen.getByText('1 alert and 1 paused alert on this contract')).toBeOnTheScreen()
+    closeApp()
+    await renderApp('/settings', backend.routes)
+    expect(screen.getByText('1 alert and 1 paused alert')).toBeOnTheScreen()
   })
 
   test('coming back to the app checks at once', async () => {

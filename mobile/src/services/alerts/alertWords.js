@@ -1,10 +1,20 @@
 import { parseContractSymbol } from '@ovc/shared'
+import { formatCount } from '@/src/utils/format'
 import { formatDatedContract, formatExactPrice } from '@/src/utils/formatContract'
 import { formatMarketTime } from '@/src/utils/formatDates'
 
 /** Above 2.00 */
 export const formatCondition = ({ condition, price }) =>
   `${condition === 'above' ? 'Above' : 'Below'} ${formatExactPrice(price)}`
+
+/** "2 alerts", "1 paused alert" or "2 alerts and 1 paused alert", for those that `useAlerts` calls active. */
+export function formatAlertCount(alerts) {
+  const paused = alerts.filter(({ pausedBy }) => pausedBy).length
+  const armed = alerts.length - paused
+  return [armed && formatCount(armed, 'alert'), paused && formatCount(paused, 'paused alert')]
+    .filter(Boolean)
+    .join(' and ')
+}
 
 /** The words of a triggered alert, for its notification and its banner. */
 export function triggerNotice(alert) {
