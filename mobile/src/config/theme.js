@@ -87,6 +87,9 @@ export const TYPE = {
   columnHead: { fontFamily: FONTS.bold, fontSize: 10, lineHeight: 14, textTransform: 'uppercase' },
 }
 
+// The most that the system's text size multiplies any of these.
+export const LARGEST_TEXT = 2
+
 export const SPACE = { page: 16, gap: 12, card: 12 }
 export const RADIUS = { card: 12, button: 10, sheet: 20 }
 export const TOUCH_TARGET = 44

@@ -38,5 +38,5 @@ const cardStyles = ({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: 8,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 })

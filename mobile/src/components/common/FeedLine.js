@@ -3,17 +3,21 @@ import { StyleSheet, View } from 'react-native'
 import { useDelayed } from '@/src/hooks/feedStatus'
 import { formatMarketTime } from '@/src/utils/formatDates'
 import { Badge } from './Badge'
-import { Text } from './Text'
+import { PINNED, Text } from './Text'
 
 export const FEED_NAMES = { simulated: 'Simulated feed', real: 'Real feed' }
 
-/** Which feed some figures came from and when, with "Delayed" once they are old. Every screen with prices shows one. */
-export const FeedLine = memo(function FeedLine({ source, time, style }) {
+/**
+ * Which feed some figures came from and when, with "Delayed" once `time` is old. Every screen with prices shows one.
+ * `when` is said in place of the time.
+ */
+export const FeedLine = memo(function FeedLine({ source, time, when, style }) {
   const delayed = useDelayed(time)
+  const words = [FEED_NAMES[source], when ?? (time && formatMarketTime(time, { seconds: !delayed }))]
   return (
     <View style={[styles.line, style]}>
-      <Text variant="caption" tone="muted" style={styles.words}>
-        {FEED_NAMES[source] + (time ? ` · ${formatMarketTime(time, { seconds: !delayed })}` : '')}
+      <Text variant="caption" tone="muted" style={styles.words} {...PINNED}>
+        {words.filter(Boolean).join(' · ')}
       </Text>
       {delayed && <Badge label="Delayed" tone="warning" />}
     </View>

@@ -2,7 +2,7 @@ import { View } from 'react-native'
 import { SPACE } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { Icon } from './Icon'
-import { Text } from './Text'
+import { PINNED, Text } from './Text'
 
 /** A strip that stays for as long as something is amiss. */
 export function Notice({ icon = 'alert-circle-outline', message, style, children }) {
@@ -10,7 +10,7 @@ export function Notice({ icon = 'alert-circle-outline', message, style, children
   return (
     <View role="alert" style={[styles.notice, style]}>
       <Icon name={icon} tone="warning" size={16} />
-      <Text variant="caption" tone="warning" style={styles.message}>
+      <Text variant="caption" tone="warning" style={styles.message} {...PINNED}>
         {message}
       </Text>
       {children}
@@ -21,11 +21,12 @@ export function Notice({ icon = 'alert-circle-outline', message, style, children
 const noticeStyles = ({ colors }) => ({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: SPACE.page,
     paddingVertical: 6,
     backgroundColor: colors.warningSoft,
   },
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 })

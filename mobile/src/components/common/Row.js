@@ -49,8 +49,9 @@ export function SwitchRow({ value, onChange, ...props }) {
 
 const rowStyles = ({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: TOUCH_TARGET, paddingVertical: 4 },
-  words: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 1, textAlign: 'right' },
+  words: { flex: 1 },
+  // The label gives way first: a phone would break a squeezed figure between its digits.
+  value: { flexShrink: 0, maxWidth: '62%', textAlign: 'right' },
   track: { width: 46, padding: 3, borderRadius: 14, backgroundColor: colors.control },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.card },

@@ -28,7 +28,7 @@ export function Sheet({ title, onClose, tall = false, children, testID }) {
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View testID={testID} style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
           <View style={styles.heading}>
-            <Text variant="title" role="heading" aria-level={2} style={styles.title}>
+            <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
@@ -64,6 +64,6 @@ const sheetStyles = ({ colors }) => ({
     paddingRight: 6,
     paddingTop: 6,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { padding: SPACE.page, paddingTop: 4, gap: SPACE.gap },
 })

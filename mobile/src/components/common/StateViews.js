@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
 import { useTheme } from '@/src/context/ThemeContext'
 import { Button } from './Button'
 import { Icon } from './Icon'
@@ -12,10 +12,14 @@ export function LoadingState({ label = 'Loading' }) {
   )
 }
 
-/** Says what is missing and what to do next. `action` is a Button's props. */
+/** Says what is missing and what to do next. `action` is a Button's props. It scrolls when it does not fit. */
 export function EmptyState({ icon, title, message, action }) {
   return (
-    <View style={styles.state}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
       {icon && <Icon name={icon} tone="muted" size={36} />}
       <Text variant="title" role="heading" aria-level={2} style={styles.words}>
         {title}
@@ -26,11 +30,11 @@ export function EmptyState({ icon, title, message, action }) {
         </Text>
       )}
       {action && <Button style={styles.action} {...action} />}
-    </View>
+    </ScrollView>
   )
 }
 
-export function ErrorState({ error, onRetry }) {
+function ErrorState({ error, onRetry }) {
   const words = error.offline
     ? {
         icon: 'cloud-offline-outline',

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native'
-import { TYPE } from '@/src/config/theme'
+import { LARGEST_TEXT, TYPE } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 
 const TONES = {
@@ -28,8 +28,11 @@ const textStyles = ({ colors }) =>
 
 export function Text({ variant = 'body', tone = 'text', style, ...props }) {
   const base = useStyles(textStyles)[`${variant}-${tone}`]
-  return <NativeText maxFontSizeMultiplier={2} {...props} style={style ? [base, style] : base} />
+  return <NativeText maxFontSizeMultiplier={LARGEST_TEXT} {...props} style={style ? [base, style] : base} />
 }
 
-/** For text in a fixed frame, such as a bar or a table: it grows with the system's size, but less. */
-export const TIGHT = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 }
+/** For text that does not scroll away, such as a footer's: it grows with the system's size, but less. */
+export const PINNED = { maxFontSizeMultiplier: 1.3 }
+
+/** For text in a fixed frame, such as a bar or a table. */
+export const TIGHT = { ...PINNED, numberOfLines: 1 }

@@ -1,24 +1,36 @@
 import { TextInput, View } from 'react-native'
-import { FONTS, RADIUS, TOUCH_TARGET } from '@/src/config/theme'
+import { FONTS, LARGEST_TEXT, RADIUS, TOUCH_TARGET } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useStyles } from '@/src/hooks/useStyles'
 import { Text } from './Text'
 
+/** A TextInput in the theme's colours. */
+export function Input({ style, ...props }) {
+  const styles = useStyles(fieldStyles)
+  const { colors, dark } = useTheme()
+  return (
+    <TextInput
+      placeholderTextColor={colors.muted}
+      keyboardAppearance={dark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={LARGEST_TEXT}
+      {...props}
+      style={[styles.surface, style]}
+    />
+  )
+}
+
 /** A labelled input with its error, or else its hint, under it. Other props go to the TextInput. */
 export function TextField({ label, error, hint, style, inputStyle, ...props }) {
   const styles = useStyles(fieldStyles)
-  const { colors, dark } = useTheme()
   const note = error || hint
   return (
     <View style={[styles.field, style]}>
       <Text variant="label" tone="muted">
         {label}
       </Text>
-      <TextInput
+      <Input
         aria-label={label}
         aria-invalid={Boolean(error)}
-        placeholderTextColor={colors.muted}
-        keyboardAppearance={dark ? 'dark' : 'light'}
         {...props}
         style={[styles.input, props.multiline && styles.multiline, error && styles.invalid, inputStyle]}
       />
@@ -31,22 +43,21 @@ export function TextField({ label, error, hint, style, inputStyle, ...props }) {
   )
 }
 
-export const inputSurface = (colors) => ({
-  minHeight: TOUCH_TARGET,
-  fontFamily: FONTS.regular,
-  // Below 16, Safari zooms the page on focus.
-  fontSize: 16,
-  color: colors.text,
-  backgroundColor: colors.card,
-  borderWidth: 1,
-  borderColor: colors.control,
-  borderRadius: RADIUS.button,
-  outlineColor: colors.primary,
-})
-
 const fieldStyles = ({ colors }) => ({
+  surface: {
+    minHeight: TOUCH_TARGET,
+    fontFamily: FONTS.regular,
+    // Below 16, Safari zooms the page on focus.
+    fontSize: 16,
+    color: colors.text,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.control,
+    borderRadius: RADIUS.button,
+    outlineColor: colors.primary,
+  },
   field: { gap: 4 },
-  input: { ...inputSurface(colors), paddingHorizontal: 12, paddingVertical: 10 },
+  input: { paddingHorizontal: 12, paddingVertical: 10 },
   multiline: { minHeight: 140, textAlignVertical: 'top' },
   invalid: { borderColor: colors.put },
 })

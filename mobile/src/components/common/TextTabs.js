@@ -40,7 +40,7 @@ export const TextTabs = memo(function TextTabs({ label, options, value, onChange
             onPress={() => onChange(option.value)}
             style={[styles.tab, selected && styles.selected]}
           >
-            <Text variant="cellStrong" tone={selected ? 'primary' : 'muted'} {...TIGHT}>
+            <Text variant="cellStrong" tone={selected ? 'primary' : 'muted'} style={styles.words} {...TIGHT}>
               {option.label}
             </Text>
           </Touchable>
@@ -69,5 +69,7 @@ const tabStyles = ({ colors }) => ({
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
+  // A long name is cut, so that it cannot hide the other tabs.
+  words: { maxWidth: 140 },
   selected: { borderColor: colors.primary },
 })

@@ -19,6 +19,8 @@ export function TabBar() {
     headerShown: false,
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.muted,
+    // The bar's height is fixed, and Android would grow its labels out of it.
+    tabBarAllowFontScaling: false,
     tabBarLabelStyle: TYPE.badge,
     tabBarStyle: { height, backgroundColor: colors.card, borderColor: colors.border },
   }

@@ -5,7 +5,7 @@ import { Button } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
 import { Icon } from '@/src/components/common/Icon'
 import { Page } from '@/src/components/common/Screen'
-import { Text } from '@/src/components/common/Text'
+import { PINNED, Text } from '@/src/components/common/Text'
 import { RADIUS, SPACE } from '@/src/config/theme'
 import { usePlan } from '@/src/context/PlanContext'
 import { useAttempt } from '@/src/hooks/useAttempt'
@@ -84,7 +84,7 @@ export function Paywall() {
           {sandbox && (
             <View style={styles.feature}>
               <Badge label="Sandbox" tone="warning" />
-              <Text variant="caption" tone="muted" style={styles.fill}>
+              <Text variant="caption" tone="muted" style={styles.fill} {...PINNED}>
                 A test purchase of one month. Nothing is charged.
               </Text>
             </View>

@@ -1,19 +1,15 @@
-import { FlashList } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 import { FeedLine } from '@/src/components/common/FeedLine'
+import { LongList } from '@/src/components/common/LongList'
 import { Notice } from '@/src/components/common/Notice'
-import { usePullToRefresh } from '@/src/components/common/Screen'
 import { EmptyState, PendingState } from '@/src/components/common/StateViews'
-import { Text } from '@/src/components/common/Text'
+import { Text, TIGHT } from '@/src/components/common/Text'
 import { SPACE } from '@/src/config/theme'
 import { useScan } from '@/src/hooks/advanced'
 import { formatCount, formatNumber } from '@/src/utils/format'
 import { formatMarketDate } from '@/src/utils/formatDates'
 import { SCANNERS } from './scanners'
 import { HitRow } from './ScanTable'
-
-// Otherwise the list would follow its top row down when another overtakes it.
-const KEEP_OFFSET = { disabled: true }
 
 function shortHistoryNote({ bySymbol, needs }, { scanned, shortHistory }) {
   if (shortHistory === 0) return null
@@ -30,7 +26,6 @@ function countOf({ hits, total }) {
 
 export function ScanResults({ filters }) {
   const query = useScan(filters)
-  const refreshControl = usePullToRefresh(query.refetch)
   const { data, error } = query
   if (!data) return <PendingState query={query} />
 
@@ -44,15 +39,14 @@ export function ScanResults({ filters }) {
   return (
     <>
       {error && !error.offline && <Notice message={error.message} />}
-      {mostlyShort && <Notice icon="time-outline" message={shortNote} />}
-      <FlashList
+      <LongList
         // Other filters start from the top.
         key={JSON.stringify(filters)}
         data={data.hits}
         keyExtractor={({ contractSymbol, symbol }) => (scanner.bySymbol ? symbol : contractSymbol)}
         renderItem={({ item }) => <HitRow hit={item} scanner={scanner} day={day} />}
-        maintainVisibleContentPosition={KEEP_OFFSET}
-        refreshControl={refreshControl}
+        onRefresh={query.refetch}
+        ListHeaderComponent={mostlyShort ? <Notice icon="time-outline" message={shortNote} /> : null}
         ListEmptyComponent={
           <EmptyState icon="funnel-outline" title="No matches for these filters" message={advice} />
         }
@@ -64,7 +58,7 @@ export function ScanResults({ filters }) {
       />
       <View style={styles.status}>
         <FeedLine source={data.source} time={data.time} />
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" {...TIGHT}>
           {countOf(data)}
         </Text>
       </View>

@@ -42,7 +42,7 @@ export function ScanHeadings({ scanner: { columns, bySymbol }, sort, order, onSo
     )
   }
   return (
-    <View style={[styles.row, styles.headings]}>
+    <View style={[styles.row, styles.ruled, styles.headings]}>
       {heading({ label: bySymbol ? 'Symbol' : 'Contract', sort: 'symbol' }, styles.name)}
       {columns.map((column, index) => heading(column, widthOf(styles, index, columns)))}
     </View>
@@ -61,55 +61,51 @@ export const HitRow = memo(function HitRow({ hit, scanner: { columns, bySymbol }
     <Touchable
       testID="scan-row"
       onPress={() => router.push(symbolLink(symbol, { tab: 'volume', expiry, root }))}
-      style={[styles.row, styles.hit]}
+      style={[styles.ruled, styles.hit]}
     >
-      <View style={styles.name}>
-        <Text variant="cellStrong" {...TIGHT}>
-          {bySymbol ? symbol : `${root} ${strike}`}
-        </Text>
-        <Text variant="caption" tone="muted" {...TIGHT}>
-          {bySymbol ? (
-            `${expires} · ${strike}`
-          ) : (
-            <>
-              <Text variant="badge" tone={type} {...TIGHT}>
-                {TYPES[type]}
-              </Text>
-              {` · ${expires}`}
-            </>
-          )}
-        </Text>
-        {seen !== day && <Text variant="caption" tone="warning" {...TIGHT}>{`As of ${seen}`}</Text>}
-      </View>
-      {cells.map(({ label, text, badge, change }, index) => (
-        <View key={label} style={widthOf(styles, index, cells)}>
-          <Unseen>{label}</Unseen>
-          <Text
-            variant={index === cells.length - 1 ? 'cellStrong' : 'cell'}
-            tone={change === undefined ? 'text' : toneOfChange(change)}
-            adjustsFontSizeToFit
-            {...TIGHT}
-          >
-            {text}
+      <View style={styles.row}>
+        <View style={styles.name}>
+          <Text variant="cellStrong" adjustsFontSizeToFit {...TIGHT}>
+            {bySymbol ? symbol : `${root} ${strike}`}
           </Text>
-          {badge && <Badge {...badge} />}
+          <Text variant="caption" tone="muted" {...TIGHT}>
+            {bySymbol ? (
+              `${expires} · ${strike}`
+            ) : (
+              <>
+                <Text variant="badge" tone={type} {...TIGHT}>
+                  {TYPES[type]}
+                </Text>
+                {` · ${expires}`}
+              </>
+            )}
+          </Text>
         </View>
-      ))}
+        {cells.map(({ label, text, badge, change }, index) => (
+          <View key={label} style={widthOf(styles, index, cells)}>
+            <Unseen>{label}</Unseen>
+            <Text
+              variant={index === cells.length - 1 ? 'cellStrong' : 'cell'}
+              tone={change === undefined ? 'text' : toneOfChange(change)}
+              adjustsFontSizeToFit
+              {...TIGHT}
+            >
+              {text}
+            </Text>
+            {badge && <Badge {...badge} />}
+          </View>
+        ))}
+      </View>
+      {seen !== day && <Text variant="caption" tone="warning" {...TIGHT}>{`As of ${seen}`}</Text>}
     </Touchable>
   )
 })
 
 const tableStyles = ({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: SPACE.page,
-    backgroundColor: colors.card,
-    borderBottomWidth: 1,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  ruled: { paddingHorizontal: SPACE.page, backgroundColor: colors.card, borderBottomWidth: 1 },
   headings: { borderColor: colors.border, borderTopWidth: 1 },
-  hit: { minHeight: 52, paddingVertical: 6, borderColor: colors.divider },
+  hit: { justifyContent: 'center', minHeight: 52, paddingVertical: 6, borderColor: colors.divider },
   heading: { height: TOUCH_TARGET, justifyContent: 'center' },
   line: { flexDirection: 'row', alignItems: 'center', gap: 1, maxWidth: '100%' },
   shrinks: { flexShrink: 1 },

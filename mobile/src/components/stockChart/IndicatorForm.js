@@ -1,8 +1,7 @@
 import { describeRange, INDICATORS } from '@ovc/shared'
 import { useState } from 'react'
-import { View } from 'react-native'
 import { Button } from '@/src/components/common/Button'
-import { Chips } from '@/src/components/common/Chips'
+import { ChoiceField } from '@/src/components/common/ChoiceField'
 import { Text } from '@/src/components/common/Text'
 import { TextField } from '@/src/components/common/TextField'
 import { readDraft } from './indicatorDraft'
@@ -14,17 +13,7 @@ function PeriodField({ parameter: { label, choices }, text, onChange }) {
     value: String(place),
     label: choice[0].toUpperCase() + choice.slice(1),
   }))
-  return (
-    <View>
-      <Text variant="label" tone="muted">
-        {label}
-      </Text>
-      <Chips label={label} options={options} value={text} onChange={onChange} />
-      <Text variant="caption" tone="muted">
-        {PERIOD_HINT}
-      </Text>
-    </View>
-  )
+  return <ChoiceField label={label} hint={PERIOD_HINT} options={options} value={text} onChange={onChange} />
 }
 
 function NumberField({ parameter, text, problem, onChange, onSubmit }) {

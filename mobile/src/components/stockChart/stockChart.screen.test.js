@@ -2,6 +2,7 @@ import { lockAsync, unlockAsync } from 'expo-screen-orientation'
 import { saveRecord } from '@/src/services/records'
 import { risingCandles } from '@/testing/candles'
 import { act, closeApp, fireEvent, layOut, pass, refusal, renderApp, screen } from '@/testing/renderApp'
+import { press } from '@/testing/steps'
 
 jest.mock('expo-screen-orientation', () => ({
   OrientationLock: { LANDSCAPE: 'landscape', PORTRAIT_UP: 'upright' },
@@ -10,11 +11,6 @@ jest.mock('expo-screen-orientation', () => ({
 }))
 
 const CANDLES = { 'GET /candles': () => ({ candles: risingCandles(0, 30) }) }
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }))
-  await pass(20)
-}
 
 async function openChart(routes = CANDLES, symbol = 'ACME') {
   const server = await renderApp(`/symbol/${symbol}?tab=chart`, routes)

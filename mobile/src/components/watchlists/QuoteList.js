@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list'
 import { memo } from 'react'
 import { View } from 'react-native'
 import { FeedLine } from '@/src/components/common/FeedLine'
+import { LongList } from '@/src/components/common/LongList'
 import { Notice } from '@/src/components/common/Notice'
-import { usePullToRefresh } from '@/src/components/common/Screen'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { SPACE } from '@/src/config/theme'
 import { refreshMarket } from '@/src/hooks/feedStatus'
@@ -13,8 +12,6 @@ import { useQuoteRows } from './useQuoteRows'
 
 const renderRow = ({ item }) => <QuoteRow row={item} />
 const symbolOf = (row) => row.symbol
-// FlashList would otherwise scroll to follow the top row when the list is reordered.
-const STAY_PUT = { disabled: true }
 
 const ColumnHeads = memo(function ColumnHeads() {
   const styles = useStyles(listStyles)
@@ -34,12 +31,11 @@ const ColumnHeads = memo(function ColumnHeads() {
 
 const Rows = memo(function Rows({ rows, footer }) {
   return (
-    <FlashList
+    <LongList
       data={rows}
       keyExtractor={symbolOf}
       renderItem={renderRow}
-      maintainVisibleContentPosition={STAY_PUT}
-      refreshControl={usePullToRefresh(refreshMarket)}
+      onRefresh={refreshMarket}
       ListFooterComponent={footer}
     />
   )

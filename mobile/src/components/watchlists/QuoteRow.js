@@ -37,7 +37,7 @@ export const QuoteRow = memo(function QuoteRow({ row }) {
         ) : (
           <>
             <View style={styles.prices}>
-              <Text variant="strong" {...TIGHT}>
+              <Text variant="strong" adjustsFontSizeToFit {...TIGHT}>
                 {formatPrice(last)}
               </Text>
               {extended && (
