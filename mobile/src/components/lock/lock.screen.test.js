@@ -82,7 +82,7 @@ test.each(['/', '/settings', '/symbol/ACME?tab=notes', '/contract/ACME260320C001
   },
 )
 
-test('a link that arrives while locked, as from a notification, opens nothing', async () => {
+test('a link that arrives while locked opens nothing', async () => {
   await turnOnLock()
   const { requests } = await relaunch()
   act(() => router.push('/symbol/ACME'))
