@@ -1,4 +1,5 @@
 import { addDays, formatContractSymbol, utcToDate } from '../shared/index.js'
+import { press } from './support/lists.js'
 import { snapshot } from './support/snapshots.js'
 import { expect, test } from './support/test.js'
 
@@ -10,8 +11,6 @@ function pushMid(server, mid) {
   const figures = ({ type }) => (type === 'call' ? { bid: mid - 0.05, ask: mid + 0.05 } : {})
   return server.push(snapshot({ time: new Date().toISOString(), series: [{ ...SERIES, figures }] }))
 }
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 // Headless Chromium shows no notifications, so the page's are noted instead.
 const noteNotifications = (page) =>
@@ -31,12 +30,12 @@ const notifications = (page) => page.evaluate(() => window.notifications.map(({ 
 async function setAlertAboveTwo(page, server) {
   await pushMid(server, 1.9)
   await page.goto(`${server.url}/contract/${CALL}`)
-  await button(page, 'Set alert').click()
-  await button(page, 'Subscribe').click()
+  await press(page, 'Set alert')
+  await press(page, 'Subscribe')
   await expect(page.getByTestId('option-price-chart')).toBeVisible()
-  await button(page, 'Set alert').click()
+  await press(page, 'Set alert')
   await page.getByRole('textbox', { name: 'Price' }).fill('2.00')
-  await button(page, 'Save alert').click()
+  await press(page, 'Save alert')
   await page.getByRole('button', { name: /^1 alert on this contract/ }).click()
   await expect(page.getByTestId('alert-row')).toContainText('Active')
 }
@@ -47,7 +46,7 @@ test('acceptance 6: Scanners shows the paywall, and results after a sandbox purc
 }) => {
   await page.goto(`${simulated.url}/scanners`)
   await expect(page.getByTestId('paywall')).toContainText('Sandbox')
-  await button(page, 'Subscribe').click()
+  await press(page, 'Subscribe')
   const firstRow = page.getByTestId('scan-row').first()
   await expect(firstRow).toBeVisible()
 
@@ -61,14 +60,14 @@ test('acceptance 6: Scanners shows the paywall, and results after a sandbox purc
 
 test('acceptance 7: puts only at 5× leaves only puts of 5× or more', async ({ page, simulated }) => {
   await page.goto(`${simulated.url}/scanners`)
-  await button(page, 'Subscribe').click()
+  await press(page, 'Subscribe')
   const rows = page.getByTestId('scan-row')
   await expect(rows.filter({ hasText: 'Call' }).first()).toBeVisible()
 
   await page.getByRole('radio', { name: 'Puts' }).click()
   await page.getByRole('radio', { name: '5×' }).click()
   // Smallest first, so that a row under 5× would be among those drawn.
-  await button(page, 'Multiplier, sorted descending').click()
+  await press(page, 'Multiplier, sorted descending')
   await expect(page.getByText(/^\d+ matches$/)).toBeVisible()
   await expect(rows.first()).toBeVisible()
   for (const text of await rows.allInnerTexts()) {
@@ -109,7 +108,7 @@ test('an alert fires behind the lock, and its notification waits for the passcod
   await page.goto(`${real.url}/settings`)
   await page.getByRole('switch', { name: 'Passcode lock' }).click()
   for (const label of ['New passcode', 'Repeat passcode']) await page.getByLabel(label).fill('2468')
-  await button(page, 'Save passcode').click()
+  await press(page, 'Save passcode')
   await expect(page.getByRole('switch', { name: 'Passcode lock' })).toBeChecked()
 
   await page.reload()
@@ -118,6 +117,6 @@ test('an alert fires behind the lock, and its notification waits for the passcod
   await page.evaluate(() => window.notifications[0].onclick())
   await page.getByLabel('Passcode').fill('2468')
   await expect(page.locator('body')).not.toContainText('ACME')
-  await button(page, 'Unlock').click()
+  await press(page, 'Unlock')
   await expect(page).toHaveURL(`${real.url}/contract/${CALL}`)
 })

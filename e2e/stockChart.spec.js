@@ -1,9 +1,9 @@
 import { candlePush, minuteCandles } from './support/candles.js'
+import { press } from './support/lists.js'
 import { expect, test } from './support/test.js'
 import { fingers, pointIn } from './support/touch.js'
 
 const CANDLES = minuteCandles(900)
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 test('candles pan, zoom and read out under a finger, and a refresh moves them only at the right edge', async ({
   page,
@@ -58,11 +58,11 @@ test('indicators reach the full screen, and they and the Multi-chart outlast a r
   simulated,
 }) => {
   await page.goto(`${simulated.url}/symbol/AAPL?tab=chart`)
-  await button(page, 'Indicators').click()
-  await button(page, 'Add Exponential moving average, EMA').click()
+  await press(page, 'Indicators')
+  await press(page, 'Add Exponential moving average, EMA')
   await page.getByLabel('Length').fill('50')
-  await button(page, 'Add to chart').click()
-  await button(page, 'Full screen').click()
+  await press(page, 'Add to chart')
+  await press(page, 'Full screen')
   await expect(page).toHaveURL(/\/chart\/AAPL$/)
 
   await page.setViewportSize({ width: 844, height: 390 })
@@ -71,10 +71,10 @@ test('indicators reach the full screen, and they and the Multi-chart outlast a r
   expect((await page.getByTestId('full-chart').boundingBox()).height).toBeGreaterThan(300)
 
   await page.goto(`${simulated.url}/multi-chart`)
-  await button(page, 'Add a symbol to chart 3').click()
+  await press(page, 'Add a symbol to chart 3')
   await page.getByRole('searchbox').fill('MSFT')
   await page.getByRole('button', { name: /^MSFT,/ }).click()
-  await button(page, 'Chart 3 interval: 1D').click()
+  await press(page, 'Chart 3 interval: 1D')
   await page.getByRole('radio', { name: '15m' }).click()
   await page.reload()
   await expect(page.getByRole('slider', { name: 'MSFT 15m candles' })).toBeVisible()

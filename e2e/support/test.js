@@ -5,7 +5,7 @@ import { FEED_TOKEN, pushSnapshot } from './snapshots.js'
 export { expect }
 
 // A Tuesday, at 11:00 in New York.
-export const SIMULATED_START = '2026-03-10T15:00:00Z'
+const SIMULATED_START = '2026-03-10T15:00:00Z'
 
 export const test = base.extend({
   /** Starts a backend for this test alone: `await serve(flags, env)`. */

@@ -11,15 +11,35 @@ const close = (page) => press(page, 'Close')
  * Every screen and main sheet, in an order that a user could take on the simulated feed. Pressing `control`
  * opens it, `shown` selects something that only it draws, and `after` leads away.
  */
-export const TOUR = [
+const TOUR = [
   { name: 'Search', control: tab(/Search/), shown: '[role="button"][aria-label^="AAPL,"]' },
   { name: 'Options Volume', control: button(/^AAPL,/), shown: byId('strike-chart') },
-  { name: 'Expiry list', control: (page) => page.getByTestId('expiry-label'), shown: '[data-testid^="expiry-row-"]', after: close },
-  { name: 'Add to a list', control: button('Add to a watchlist'), shown: '[aria-modal] [role="checkbox"]', after: close },
+  {
+    name: 'Expiry list',
+    control: (page) => page.getByTestId('expiry-label'),
+    shown: '[data-testid^="expiry-row-"]',
+    after: close,
+  },
+  {
+    name: 'Add to a list',
+    control: button('Add to a watchlist'),
+    shown: '[aria-modal] [role="checkbox"]',
+    after: close,
+  },
   { name: 'Chart', control: tab('Chart'), shown: byId('candle-chart') },
   { name: 'Indicators', control: button(/^Indicators/), shown: '[aria-modal]', after: close },
-  { name: 'Full-screen chart', control: button('Full screen'), shown: byId('full-chart'), after: (page) => press(page, 'Exit full screen') },
-  { name: 'Notes', control: tab('Notes'), shown: named('New note'), after: (page) => writeNote(page, { title: 'Earnings', body: 'Calls are heavy above the spot.' }) },
+  {
+    name: 'Full-screen chart',
+    control: button('Full screen'),
+    shown: byId('full-chart'),
+    after: (page) => press(page, 'Exit full screen'),
+  },
+  {
+    name: 'Notes',
+    control: tab('Notes'),
+    shown: named('New note'),
+    after: (page) => writeNote(page, { title: 'Earnings', body: 'Calls are heavy above the spot.' }),
+  },
   { name: 'Note editor', control: button(/Earnings/), shown: 'textarea', after: back },
   { name: 'IV', control: tab(/^IV$/), shown: byId('iv-smile') },
   { name: 'Chain', control: tab('Chain'), shown: '[data-testid^="chain-row-"]' },
@@ -28,14 +48,18 @@ export const TOUR = [
   { name: 'Paywall', control: button('Set alert'), shown: byId('paywall') },
   { name: 'Option price chart', control: button(/^Subscribe$/), shown: byId('option-price-chart') },
   {
-    name: 'Alert editor', control: button('Set alert'), shown: '[aria-modal] input',
+    name: 'Alert editor',
+    control: button('Set alert'),
+    shown: '[aria-modal] input',
     async after(page) {
       await page.getByRole('textbox', { name: 'Price' }).fill('900')
       await press(page, 'Save alert')
     },
   },
   {
-    name: 'Alerts', control: button(/^1 alert on/), shown: byId('alert-row'),
+    name: 'Alerts',
+    control: button(/^1 alert on/),
+    shown: byId('alert-row'),
     async after(page) {
       for (const path of [/\/contract\//, /\/symbol\//, /\/search/]) {
         await back(page)

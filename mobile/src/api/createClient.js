@@ -5,7 +5,7 @@ const TIMEOUT_MS = 10_000
 const UNAVAILABLE = [502, 503, 504]
 
 /** `status` is null when nothing answered. `offline` also covers a server that answers but cannot serve. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(status, message) {
     super(message)
     this.status = status

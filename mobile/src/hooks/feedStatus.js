@@ -1,13 +1,10 @@
-import { useQuery } from '@tanstack/react-query'
 import { useSyncExternalStore } from 'react'
 import { client } from '@/src/api/client'
 import { feedNow, MARKET_KEY, SOURCE_PREFERENCE } from '@/src/api/feed'
 import { queryClient } from '@/src/api/queryClient'
-import { database } from '@/src/services/storage/database'
+import { DELAYED_AFTER_MS } from '@/src/config/freshness'
 import { usePreference } from './usePreference'
 import { useStore } from './useStore'
-
-const DELAYED_AFTER_MS = 60_000
 
 function everySecond(check) {
   const timer = setInterval(check, 1000)
@@ -23,15 +20,6 @@ export const useDelayed = (time) =>
     everySecond,
     () => Boolean(time) && (feedNow() ?? Infinity) - Date.parse(time) > DELAYED_AFTER_MS,
   )
-
-/** Why nothing can be saved on this device, or null. */
-export const useStorageError = () =>
-  useQuery({
-    queryKey: ['storage'],
-    queryFn: () => database.read(() => true),
-    staleTime: 'static',
-    retryOnMount: false,
-  }).error
 
 /** For pull to refresh: asks again for everything on screen. */
 export const refreshMarket = () => queryClient.refetchQueries({ queryKey: [MARKET_KEY], type: 'active' })

@@ -8,3 +8,13 @@ export function createQueue() {
       return result
     }
 }
+
+/** Like `inTurn(action)`, but calls made while it waits for its turn share that turn. */
+export function shareTurn(inTurn, action) {
+  let waiting = null
+  const run = inTurn(() => {
+    waiting = null
+    return action()
+  })
+  return () => (waiting ??= run())
+}

@@ -1,9 +1,10 @@
 import { emailProblem, LIMITS, passwordProblem } from '@ovc/shared'
-import { router, useNavigation } from 'expo-router'
+import { useNavigation } from 'expo-router'
 import { useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
+import { goBackOr } from '@/src/components/common/Header'
 import { SwitchRow } from '@/src/components/common/Row'
 import { Page, Screen } from '@/src/components/common/Screen'
 import { Text } from '@/src/components/common/Text'
@@ -35,7 +36,7 @@ const MODES = {
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false }
 
-const leave = () => (router.canGoBack() ? router.back() : router.replace('/settings'))
+const leave = () => goBackOr('/settings')
 
 // One screen for both, so that changing over keeps what was typed.
 function CredentialsScreen({ initialMode }) {

@@ -5,8 +5,9 @@ import { useStyles } from '@/src/hooks/useStyles'
 import { IconButton } from './Button'
 import { Text, TIGHT } from './Text'
 
-/** A screen opened from a link has nothing behind it, so it goes home. */
-export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'))
+/** A screen opened from a link has nothing behind it, so it goes to `fallback`. */
+export const goBackOr = (fallback) => (router.canGoBack() ? router.back() : router.replace(fallback))
+export const goBack = () => goBackOr('/')
 
 /** `actions` is a list of IconButton props. `back` is true, or a handler of the screen's own. */
 export function Header({ title, subtitle, back, actions = [] }) {

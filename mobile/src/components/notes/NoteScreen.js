@@ -1,7 +1,8 @@
 import { isSymbol, normalizeSymbol } from '@ovc/shared'
-import { router, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { DeleteSheet } from '@/src/components/common/DeleteSheet'
+import { goBackOr } from '@/src/components/common/Header'
 import { Screen } from '@/src/components/common/Screen'
 import { PendingState } from '@/src/components/common/StateViews'
 import { NotFoundScreen } from '@/src/components/frame/NotFoundScreen'
@@ -18,9 +19,7 @@ function Note({ id, symbol }) {
   const draft = drafts.find((other) => other.id === id)
   const base = editableFields(note ?? BLANK_NOTE)
 
-  // After a reload nothing is behind the editor.
-  const leave = () =>
-    router.canGoBack() ? router.back() : router.replace(symbolLink(symbol, { tab: 'notes' }))
+  const leave = () => goBackOr(symbolLink(symbol, { tab: 'notes' }))
   const remove = { icon: 'trash-outline', label: 'Delete note', onPress: () => setDeleting(true) }
 
   return (

@@ -1,4 +1,4 @@
-const LAGGING_MS = 60_000
+import { DELAYED_AFTER_MS } from '@/src/config/freshness'
 
 export const newestTime = (quotes) =>
   quotes.reduce(
@@ -22,7 +22,7 @@ export function quoteRows(symbols, quotes, missing) {
       last,
       changePct,
       extended: session === 'regular' || extPrice == null ? null : { session, price: extPrice },
-      staleTime: newest - Date.parse(time) > LAGGING_MS ? time : null,
+      staleTime: newest - Date.parse(time) > DELAYED_AFTER_MS ? time : null,
     }
   })
 }

@@ -2,9 +2,9 @@ import { createQueue } from '@/src/utils/createQueue'
 import { createStore } from '@/src/utils/createStore'
 import { formatCount } from '@/src/utils/format'
 
-export const MAX_FAILURES = 5
-export const WAIT_MS = 60_000
-export const RELOCK_MS = 60_000
+const MAX_FAILURES = 5
+const WAIT_MS = 60_000
+const RELOCK_MS = 60_000
 export const PASSCODE_DIGITS = { min: 4, max: 6 }
 
 const PASSCODE = new RegExp(`^\\d{${PASSCODE_DIGITS.min},${PASSCODE_DIGITS.max}}$`)

@@ -5,6 +5,7 @@ const FIELDS = Object.keys(BLANK_NOTE)
 const TEXT_FIELDS = ['title', 'body']
 
 const pick = (note, names) => Object.fromEntries(names.map((name) => [name, note[name]]))
+export const conflictTitle = (title) => withSuffix(title, ' (conflict copy)', LIMITS.noteTitle)
 export const editableFields = (note) => pick(note, FIELDS)
 export const changedFields = ({ base, fields }) => FIELDS.filter((name) => fields[name] !== base[name])
 
@@ -18,6 +19,6 @@ export function noteFromDraft(draft, stored) {
   const changed = changedFields(draft)
   const clashes = (name) => changed.includes(name) && ![base[name], fields[name]].includes(stored[name])
   return TEXT_FIELDS.some(clashes)
-    ? { symbol, ...fields, title: withSuffix(fields.title, ' (conflict copy)', LIMITS.noteTitle) }
+    ? { symbol, ...fields, title: conflictTitle(fields.title) }
     : { ...stored, ...pick(fields, changed) }
 }

@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@ovc/shared'
 import { accountOf } from '@/src/services/createSession'
-import { createQueue } from '@/src/utils/createQueue'
+import { createQueue, shareTurn } from '@/src/utils/createQueue'
 import { createStore } from '@/src/utils/createStore'
 
 const SECRET = 'plan'
@@ -26,7 +26,6 @@ export function createPlan({ billing, secrets, now = Date.now }) {
   const state = createStore({ ready: false, verdict: null, failure: null })
   // One at a time, so that a slow "free" from before a purchase cannot land after it.
   const inTurn = createQueue()
-  let waitingCheck = null
 
   async function keep(verdict, failure) {
     state.set({ ready: true, verdict, failure })
@@ -40,10 +39,8 @@ export function createPlan({ billing, secrets, now = Date.now }) {
     return plan
   }
 
-  const checkInTurn = inTurn(() => {
-    waitingCheck = null
-    return billing.currentPlan().then(accept, (error) => keep(aged(state.get().verdict, now()), error))
-  })
+  const check = () =>
+    billing.currentPlan().then(accept, (error) => keep(aged(state.get().verdict, now()), error))
 
   // With no verdict in hand it stays unready until the first check, so that no subscriber sees a paywall flash by.
   async function load() {
@@ -55,7 +52,7 @@ export function createPlan({ billing, secrets, now = Date.now }) {
     state,
     load: inTurn(load),
     /** Never rejects: after a failure the last verdict stands for what is left of its grace. */
-    check: () => (waitingCheck ??= checkInTurn()),
+    check: shareTurn(inTurn, check),
     /** Both resolve to 'free' or 'advanced', or reject with an error that is fit to show. */
     purchase: inTurn(() => billing.purchase().then(accept)),
     restore: inTurn(() => billing.restore().then(accept)),

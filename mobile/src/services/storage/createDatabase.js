@@ -1,3 +1,4 @@
+import { createQueue } from '@/src/utils/createQueue'
 import { createMarketCache } from './migrations/001-marketCache'
 import { createRecordTables } from './migrations/002-records'
 
@@ -36,15 +37,9 @@ async function migrate(connection) {
  */
 export function createDatabase(connect) {
   let opened
-  let tail = Promise.resolve()
-  const settled = () => tail
-
-  function read(task) {
-    opened ??= connect({ settled }).then(migrate)
-    const result = tail.then(() => opened).then(task)
-    tail = result.catch(() => {})
-    return result
-  }
+  const inTurn = createQueue()
+  const settled = inTurn(() => {})
+  const read = inTurn(async (task) => task(await (opened ??= connect({ settled }).then(migrate))))
 
   return { read, transaction: (task) => read((connection) => inTransaction(connection, task)) }
 }

@@ -3,7 +3,7 @@ import { openAuthor } from '@/src/services/sync/edits'
 import { findRows, GUEST_ACCOUNT, selectRows, writeRows } from './recordRows'
 
 /** A save that did not happen. Its message is for the user, and `field` names the input at fault, if one is. */
-export class RecordError extends Error {
+class RecordError extends Error {
   constructor({ field = null, message }) {
     super(message)
     this.field = field

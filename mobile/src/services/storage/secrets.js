@@ -10,7 +10,7 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export async function readSecret(name) {
   if (await AsyncStorage.getItem(markerOf(name)))
     return JSON.parse(await SecureStore.getItemAsync(name, OPTIONS))
-  await deleteSecret(name)
+  await SecureStore.deleteItemAsync(name, OPTIONS)
   return null
 }
 
@@ -18,5 +18,3 @@ export async function writeSecret(name, value) {
   await SecureStore.setItemAsync(name, JSON.stringify(value), OPTIONS)
   await AsyncStorage.setItem(markerOf(name), 'set')
 }
-
-export const deleteSecret = (name) => SecureStore.deleteItemAsync(name, OPTIONS)

@@ -3,4 +3,3 @@ const keyOf = (name) => `secret:${name}`
 
 export const readSecret = async (name) => JSON.parse(localStorage.getItem(keyOf(name)))
 export const writeSecret = async (name, value) => localStorage.setItem(keyOf(name), JSON.stringify(value))
-export const deleteSecret = async (name) => localStorage.removeItem(keyOf(name))

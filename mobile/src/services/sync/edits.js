@@ -1,4 +1,5 @@
-import { cleanRecord, LIMITS, nextStamp, withSuffix } from '@ovc/shared'
+import { cleanRecord, LIMITS, nextStamp } from '@ovc/shared'
+import { conflictTitle } from '@/src/services/notes/noteFromDraft'
 import { readDeviceValue, writeDeviceValue } from '@/src/services/storage/recordRows'
 
 /** How far the server's clock is ahead of this device's, in ms. */
@@ -48,8 +49,7 @@ export async function openAuthor(db, { now, newId }) {
     const { id, title, body, deleted, ...note } = row.record
     const isSameText = title === winner.title && body === winner.body
     if (deleted || isSameText || !wasOverlooked(row, winner)) return null
-    const copyTitle = withSuffix(title, ' (conflict copy)', LIMITS.noteTitle)
-    return stamp('notes', { ...note, title: copyTitle, body, lineage: [] })
+    return stamp('notes', { ...note, title: conflictTitle(title), body, lineage: [] })
   }
 
   return { stamp, conflictCopy }

@@ -1,6 +1,7 @@
 import { RECORD_KINDS } from '@ovc/shared'
 import { syncApi } from '@/src/api/sync'
 import { accountOf, canSync } from '@/src/services/createSession'
+import { createQueue, shareTurn } from '@/src/utils/createQueue'
 import { createStore } from '@/src/utils/createStore'
 
 const ofKind = (rows, kind) => rows.filter((row) => row.kind === kind)
@@ -8,8 +9,6 @@ const ofKind = (rows, kind) => rows.filter((row) => row.kind === kind)
 /** `sync()` pulls and then pushes everything for the signed-in account. `failure` holds why the last one failed. */
 export function createSyncEngine({ http, session, queue }) {
   const failure = createStore(null)
-  let last = Promise.resolve()
-  let waiting = null
 
   // Pulling first gives every push a cursor, by which a later restore of the server is noticed.
   async function exchange(account, api, isCurrent) {
@@ -36,7 +35,6 @@ export function createSyncEngine({ http, session, queue }) {
   }
 
   async function run() {
-    waiting = null
     await session.load()
     const start = session.state.get()
     const isCurrent = () => session.state.get().token === start.token
@@ -50,7 +48,7 @@ export function createSyncEngine({ http, session, queue }) {
   }
 
   /** One at a time: calls during a sync share the next one. Resolves to the error, or null; never rejects. */
-  const sync = () => (waiting ??= last = last.then(run))
+  const sync = shareTurn(createQueue(), run)
 
   return { sync, failure }
 }

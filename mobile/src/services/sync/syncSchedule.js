@@ -1,4 +1,4 @@
-export const SYNC_DELAYS = { afterEdit: 300, poll: 4000, firstRetry: 2000, longestRetry: 60_000 }
+const SYNC_DELAYS = { afterEdit: 300, poll: 4000, firstRetry: 2000, longestRetry: 60_000 }
 
 // The jitter spreads out the devices that one outage put in step.
 const retryDelay = (failures, random) =>
