@@ -208,9 +208,17 @@ test('the sheet opens at the current series, and the By expiry card jumps to ano
   await page.getByRole('button', { name: 'Close' }).tap()
 
   const bar = (await barsOf(page, 'by-expiry-bars-calls'))[4]
-  await page
-    .getByTestId('by-expiry-chart')
-    .tap({ position: { x: bar.left + bar.width / 2, y: bar.base - 4 } })
+  const chart = page.getByTestId('by-expiry-chart')
+  const tapBar = () => chart.tap({ position: { x: bar.left + bar.width / 2, y: bar.base - 4 } })
+  await chart.scrollIntoViewIfNeeded()
+  const touch = await fingers(page)
+  await touch.hold(await pointIn(chart))
+  await touch.up()
+  await expect(page.getByTestId('chart-tooltip')).toBeVisible()
+  await tapBar()
+  await expect(page.getByTestId('chart-tooltip')).toBeHidden()
+  await expect(label).toContainText('29 of 36')
+  await tapBar()
   await expect(label).toContainText('5 of 36')
 })
 

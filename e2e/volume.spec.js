@@ -110,6 +110,11 @@ test('the tooltip names the right strike after a pan, a pinch and a rotation', a
   await page.setViewportSize({ width: 844, height: 390 })
   await expect.poll(async () => (await chart.boundingBox())?.width).toBeGreaterThan(760)
   await expectPainLineOnItsStrike()
+
+  await page.getByRole('button', { name: 'Views' }).tap()
+  await page.getByRole('button', { name: 'Notes' }).tap()
+  await expect(page.getByText('No notes on ACME')).toBeVisible()
+  await expect(page.getByText(/^Real feed/)).toBeInViewport()
 })
 
 test('an edge marker scrolls back to max pain, and a double tap recentres', async ({ page, real }) => {

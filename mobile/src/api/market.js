@@ -27,7 +27,7 @@ const eachQuote = (symbols) => ({
   },
 })
 
-async function fetchOrRestore({ queryKey, signal }, request, offlineCopy) {
+async function fetchOrRestore({ queryKey, signal }, request, offlineCopy, keep) {
   const held = () => queryClient.getQueryData(queryKey)
   // The copy is a convenience: a storage fault, which the screen reports by itself, must not fail a poll.
   async function restore() {
@@ -40,8 +40,9 @@ async function fetchOrRestore({ queryKey, signal }, request, offlineCopy) {
   try {
     const reply = await request(signal)
     if (reply.etag && reply.etag === held()?.etag) return held()
-    offlineCopy.save(reply).catch(() => {})
-    return reply
+    const kept = keep ? keep(held(), reply) : reply
+    if (kept !== held()) offlineCopy.save(kept).catch(() => {})
+    return kept
   } catch (error) {
     if (error.offline) await restore()
     throw error
@@ -50,13 +51,16 @@ async function fetchOrRestore({ queryKey, signal }, request, offlineCopy) {
   }
 }
 
-/** react-query options for a market route. With `offlineCopy`, the last reply stands in while the server is away. */
-export function marketQuery(path, params, { offlineCopy, refetchInterval = POLL_MS } = {}) {
+/**
+ * react-query options for a market route. With `offlineCopy`, the last reply stands in while the server is away,
+ * and `keep(held, reply)` may choose which reply that is.
+ */
+export function marketQuery(path, params, { offlineCopy, keep, refetchInterval = POLL_MS } = {}) {
   const request = (signal) => getMarket(path, params, signal)
   return {
     queryKey: [MARKET_KEY, path, params],
     queryFn: (context) =>
-      offlineCopy ? fetchOrRestore(context, request, offlineCopy) : request(context.signal),
+      offlineCopy ? fetchOrRestore(context, request, offlineCopy, keep) : request(context.signal),
     refetchInterval,
   }
 }
@@ -76,10 +80,13 @@ export const chainQuery = (symbol, { root, expiry }) => ({
   ...marketQuery(
     '/options/chain',
     { symbol, expiry, root },
-    { offlineCopy: wholeReply('chain', seriesKey({ root, expiry })) },
+    {
+      offlineCopy: wholeReply('chain', seriesKey({ root, expiry })),
+      keep: (held, reply) => newerReply(held, reply, feedNow()),
+    },
   ),
   gcTime: Infinity,
-  structuralSharing: (held, reply) => newerReply(held, reply, feedNow()),
+  structuralSharing: false,
 })
 
 export const oiStatsQuery = (symbol) =>

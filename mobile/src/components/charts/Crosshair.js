@@ -37,12 +37,14 @@ export function Crosshair({ cursor, snaps, frame, tooltipWidth, tooltipAt }) {
     <>
       <Line held={cursor.held} frame={frame} />
       <View testID="chart-tooltip" style={[styles.tooltip, { left, width }]}>
-        <Text variant="cellStrong" style={styles.words} {...TIGHT}>
-          {title}
-        </Text>
-        {rows.map((row, place) => (
-          <TooltipRow key={place} {...row} />
-        ))}
+        <View style={styles.words}>
+          <Text variant="cellStrong" {...TIGHT}>
+            {title}
+          </Text>
+          {rows.map((row, place) => (
+            <TooltipRow key={place} {...row} />
+          ))}
+        </View>
         {footer}
       </View>
     </>
@@ -52,7 +54,7 @@ export function Crosshair({ cursor, snaps, frame, tooltipWidth, tooltipAt }) {
 const TooltipRow = memo(function TooltipRow({ label, value, tone }) {
   const styles = useStyles(crosshairStyles)
   return (
-    <View style={[styles.row, styles.words]}>
+    <View style={styles.row}>
       <Text variant="caption" tone="muted" {...TIGHT}>
         {label}
       </Text>

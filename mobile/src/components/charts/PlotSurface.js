@@ -1,8 +1,10 @@
 import { lowerBound, nearestIndex } from '@ovc/shared'
 import { useStore } from '@/src/hooks/useStore'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { middleOf } from './viewport'
 
+// iOS gives the swipe-to-adjust trait only for the older name, and `role` would override it.
+const SLIDER = Platform.OS === 'web' ? { role: 'slider' } : { accessibilityRole: 'adjustable' }
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 const STEPS = { increment: 1, decrement: -1, ArrowUp: 1, ArrowDown: -1 }
 
@@ -35,7 +37,7 @@ export function PlotSurface({ cursor, snaps, window, label, tooltipAt, onStep, .
       accessible
       collapsable={false}
       tabIndex={0}
-      role="slider"
+      {...SLIDER}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={snaps.length}

@@ -1,19 +1,23 @@
-import { Gesture } from 'react-native-gesture-handler'
+import { Platform } from 'react-native'
+import { Gesture, PointerType } from 'react-native-gesture-handler'
 import { scheduleOnRN } from 'react-native-worklets'
 import { panned, snapAtPixel, zoomed } from './viewport'
 
 const HOLD_MS = 280
 const FLING_MS = 900
 const SLOWEST_FLING = 120
+const { MOUSE } = PointerType
 
 /** What a finger or a mouse can do to a plot, as worklets. */
 export function plotActions({ geometry, current, move }, { held, store }) {
   const mirror = store.set
+  // True if the crosshair changed.
   function hold(value) {
     'worklet'
-    if (value === held.get()) return
+    if (value === held.get()) return false
     held.set(value)
     scheduleOnRN(mirror, value)
+    return true
   }
   function snapAt(x) {
     'worklet'
@@ -53,6 +57,13 @@ function movingGestures({ geometry, current, rest, halt, glide }, { pan, zoom },
     .withTestId(`${testID}-pinch`)
     .onChange(({ focalX, scaleChange }) => zoom(focalX, scaleChange))
     .onEnd(rest)
+  // Android's pinch waits for more movement than the page needs to take the touch as a scroll.
+  if (Platform.OS === 'android') {
+    pinch.onTouchesDown(({ numberOfTouches }, state) => {
+      'worklet'
+      if (numberOfTouches === 2) state.activate()
+    })
+  }
   return Gesture.Simultaneous(drag, pinch)
 }
 
@@ -69,9 +80,10 @@ export function plotGestures({ motion, actions, movable, onTap, onDoubleTap, tes
     .withTestId(`${testID}-tap`)
     .maxDistance(8)
     .maxDuration(HOLD_MS)
-    .onEnd(({ x }) => {
-      hold(null)
-      scheduleOnRN(onTap, snapAt(x))
+    .onEnd(({ x, pointerType }) => {
+      // A finger's tap on an open tooltip only closes it. A mouse has one open wherever it hovers.
+      const dismissing = hold(null) && pointerType !== MOUSE
+      if (!dismissing) scheduleOnRN(onTap, snapAt(x))
     })
   if (!movable) return Gesture.Race(crosshair, tap)
 

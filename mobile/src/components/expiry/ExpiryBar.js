@@ -1,11 +1,12 @@
+import { newYorkDate } from '@ovc/shared'
 import { View } from 'react-native'
 import { Notice } from '@/src/components/common/Notice'
 import { CompactTitle } from '@/src/components/symbol/CompactTitle'
+import { ViewsButton } from '@/src/components/symbol/ViewsButton'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useLandscape } from '@/src/hooks/useLandscape'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatDate } from '@/src/utils/formatDates'
-import { newYorkDate } from '@ovc/shared'
 import { ExpiryControl } from './ExpiryControl'
 
 function MissingSeries() {
@@ -22,15 +23,17 @@ function MissingSeries() {
   )
 }
 
-/** The strip above a tab with the expiry control. Sideways it is the only bar, so it adds the way back and the price. */
+/** The strip above a tab with the expiry control. Sideways it is the only bar, so it adds the way back, the price and the other tabs. */
 export function ExpiryBar({ symbol, children }) {
   const styles = useStyles(barStyles)
+  const landscape = useLandscape()
   return (
     <>
       <View style={styles.bar}>
-        {useLandscape() && <CompactTitle symbol={symbol} />}
+        {landscape && <CompactTitle symbol={symbol} />}
         <ExpiryControl />
         {children}
+        {landscape && <ViewsButton />}
       </View>
       <MissingSeries />
     </>

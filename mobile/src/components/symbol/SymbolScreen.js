@@ -1,8 +1,9 @@
 import { isSymbol, normalizeSymbol } from '@ovc/shared'
-import { useLocalSearchParams, useNavigation } from 'expo-router'
-import { memo, useCallback, useState } from 'react'
+import { useLocalSearchParams } from 'expo-router'
+import { memo, useState } from 'react'
 import { View } from 'react-native'
 import { ChainTab } from '@/src/components/chain/ChainTab'
+import { FeedLine } from '@/src/components/common/FeedLine'
 import { Screen } from '@/src/components/common/Screen'
 import { TextTabs } from '@/src/components/common/TextTabs'
 import { OptionsGate } from '@/src/components/expiry/OptionsGate'
@@ -12,6 +13,7 @@ import { NotesTab } from '@/src/components/notes/NotesTab'
 import { ChartTab } from '@/src/components/stockChart/ChartTab'
 import { VolumeTab } from '@/src/components/volume/VolumeTab'
 import { AddToListSheet } from '@/src/components/watchlists/AddToListSheet'
+import { TOUCH_TARGET } from '@/src/config/theme'
 import { ExpiryProvider, useExpiry } from '@/src/context/ExpiryContext'
 import { useQuote } from '@/src/hooks/market'
 import { useLandscape } from '@/src/hooks/useLandscape'
@@ -19,40 +21,38 @@ import { useStyles } from '@/src/hooks/useStyles'
 import { createStore } from '@/src/utils/createStore'
 import { CompactTitle } from './CompactTitle'
 import { QuoteHeader } from './QuoteHeader'
+import { useOpenTab, VIEWS } from './views'
 
-// A tab with `ownBar` takes the whole of a sideways screen, and brings the way back itself.
-const TABS = [
-  { value: 'volume', label: 'Options Volume', Body: VolumeTab, needsOptions: true, ownBar: true },
-  { value: 'chain', label: 'Chain', Body: ChainTab, needsOptions: true, ownBar: true },
-  { value: 'chart', label: 'Chart', Body: ChartTab },
-  { value: 'notes', label: 'Notes', Body: NotesTab },
-  { value: 'iv', label: 'IV', Body: IvTab, needsOptions: true },
-]
+const BODIES = { volume: VolumeTab, chain: ChainTab, chart: ChartTab, notes: NotesTab, iv: IvTab }
 
 function SidewaysBar({ symbol, tab, children }) {
   const styles = useStyles(symbolStyles)
   const { series } = useExpiry()
+  const { data } = useQuote(symbol)
   if (tab.ownBar && series) return null
   return (
-    <View style={styles.sideways}>
-      <CompactTitle symbol={symbol} />
-      <View style={styles.fill}>{children}</View>
-    </View>
+    <>
+      <View style={styles.sideways}>
+        <CompactTitle symbol={symbol} />
+        <View style={styles.fill}>{children}</View>
+      </View>
+      {data?.quotes[0] && <FeedLine source={data.source} time={data.quotes[0].time} style={styles.feed} />}
+    </>
   )
 }
 
 const SymbolDetail = memo(function SymbolDetail({ symbol, tab, strike }) {
   const styles = useStyles(symbolStyles)
-  const navigation = useNavigation()
   const landscape = useLandscape()
   const name = useQuote(symbol).data?.quotes[0]?.name
   const [adding, setAdding] = useState(false)
   // Kept here, so that a look at another tab does not lose the trader's place in the chart.
   const [strikeWindow] = useState(() => createStore(null))
 
-  const openTab = useCallback((value, at) => navigation.setParams({ tab: value, strike: at }), [navigation])
-  const tabs = <TextTabs label="Views" options={TABS} value={tab.value} onChange={openTab} />
-  const body = <tab.Body symbol={symbol} strike={strike} strikeWindow={strikeWindow} onOpenTab={openTab} />
+  const openTab = useOpenTab()
+  const Body = BODIES[tab.value]
+  const tabs = <TextTabs label="Views" options={VIEWS} value={tab.value} onChange={openTab} />
+  const body = <Body symbol={symbol} strike={strike} strikeWindow={strikeWindow} />
 
   return (
     <Screen
@@ -83,7 +83,7 @@ export function SymbolScreen() {
   const symbol = normalizeSymbol(String(params.symbol))
   if (!isSymbol(symbol)) return <NotFoundScreen message={`"${params.symbol}" is not a symbol.`} />
 
-  const tab = TABS.find(({ value }) => value === params.tab) ?? TABS[0]
+  const tab = VIEWS.find(({ value }) => value === params.tab) ?? VIEWS[0]
   return (
     <ExpiryProvider
       key={symbol}
@@ -98,5 +98,6 @@ export function SymbolScreen() {
 
 const symbolStyles = ({ colors }) => ({
   fill: { flex: 1 },
+  feed: { paddingLeft: TOUCH_TARGET, backgroundColor: colors.card },
   sideways: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
 })

@@ -72,4 +72,7 @@ export function EdgeMarker({ mark: { kind, label, side, left, value }, onPress }
   )
 }
 
-const styles = StyleSheet.create({ edge: { position: 'absolute', top: 0, height: TOUCH_TARGET } })
+// The radius gives it a background, without which Android passes its touches to the plot's gestures.
+const styles = StyleSheet.create({
+  edge: { position: 'absolute', top: 0, height: TOUCH_TARGET, borderRadius: CORNER },
+})

@@ -11,6 +11,7 @@ import { ByExpiryCard } from '@/src/components/expiry/ByExpiryCard'
 import { ExpiryBar } from '@/src/components/expiry/ExpiryBar'
 import { MaxPainByDayCard } from '@/src/components/expiry/MaxPainByDayCard'
 import { SelectedChain, useSelectedChain } from '@/src/components/expiry/SelectedChain'
+import { useOpenTab } from '@/src/components/symbol/views'
 import { SPACE } from '@/src/config/theme'
 import { refreshMarket } from '@/src/hooks/feedStatus'
 import { useLandscape } from '@/src/hooks/useLandscape'
@@ -50,9 +51,10 @@ function SelectedMaxPain() {
   )
 }
 
-export const VolumeTab = memo(function VolumeTab({ symbol, strikeWindow, onOpenTab }) {
+export const VolumeTab = memo(function VolumeTab({ symbol, strikeWindow }) {
   const styles = useStyles(tabStyles)
   const landscape = useLandscape()
+  const openTab = useOpenTab()
   const { height } = useWindowDimensions()
   const [lock, setLock] = useState(null)
   const toggleLock = useCallback(() => setLock((held) => (held ? null : new Map())), [])
@@ -65,7 +67,7 @@ export const VolumeTab = memo(function VolumeTab({ symbol, strikeWindow, onOpenT
           size={size}
           strikeWindow={strikeWindow}
           lock={lock}
-          onOpenChain={(strike) => onOpenTab('chain', strike)}
+          onOpenChain={(strike) => openTab('chain', strike)}
         />
       )}
     </ChartBox>

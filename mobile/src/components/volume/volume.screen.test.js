@@ -83,6 +83,7 @@ describe('the strike chart', () => {
 
   test('a screen reader steps through the same figures', async () => {
     await openChart()
+    expect(screen.getByTestId('strike-chart').props).toMatchObject({ accessibilityRole: 'adjustable' })
     for (let step = 0; step < 2; step++)
       fireEvent(screen.getByTestId('strike-chart'), 'accessibilityAction', {
         nativeEvent: { actionName: 'increment' },
