@@ -103,7 +103,7 @@ test('the tooltip names the right strike after a pan, a pinch and a rotation', a
   await expectPainLineOnItsStrike()
 
   const narrow = await barWidth()
-  await touch.pinch(await painLinePoint(page), 50, 150)
+  await touch.pinch(await painLinePoint(page), 40, 220)
   await expect.poll(barWidth).toBeGreaterThan(narrow * 1.8)
   await expectPainLineOnItsStrike()
 

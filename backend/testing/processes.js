@@ -24,21 +24,21 @@ export async function waitUntil(check, what, timeout = 60_000) {
 
 /** Runs `serve` on a free loopback port until it is ready. The developer's own settings are kept out. */
 export async function startServerProcess(args = ['--memory'], env = {}, cli = CLI) {
-  const port = await freePort()
-  const child = spawn(process.execPath, [cli, 'serve', '--port', String(port), ...args], {
+  const child = spawn(process.execPath, [cli, 'serve', '--port', '0', ...args], {
     env: { ...process.env, DATABASE_URL: '', FEED_TOKEN: '', NODE_ENV: 'development', ...env },
   })
   let output = ''
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text))
 
-  const url = `http://127.0.0.1:${port}`
+  let url
   await waitUntil(async () => {
     if (child.exitCode !== null) throw new Error(`The server stopped: ${output}`)
-    return (await fetch(`${url}/ready`).catch(() => null))?.ok
+    url ??= /is at (\S+) /.exec(output)?.[1]
+    return url && (await fetch(`${url}/ready`)).ok
   }, 'the server')
 
   async function stop(signal = 'SIGTERM') {
     if (child.kill(signal)) await once(child, 'exit')
   }
-  return { url, port, pid: child.pid, output: () => output, stop }
+  return { url, port: Number(new URL(url).port), pid: child.pid, output: () => output, stop }
 }
