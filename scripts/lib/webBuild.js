@@ -6,6 +6,7 @@ import { MOBILE, ROOT, run } from './run.js'
 const SOURCE_FOLDERS = ['mobile/app', 'mobile/assets', 'mobile/src', 'shared']
 const SOURCE_FILES = [
   'mobile/app.json',
+  'mobile/babel.config.cjs',
   'mobile/index.js',
   'mobile/metro.config.cjs',
   'mobile/package.json',
