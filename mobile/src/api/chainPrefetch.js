@@ -3,7 +3,7 @@ import { MARKET_KEY } from './feed'
 import { chainQuery } from './market'
 import { queryClient } from './queryClient'
 
-export const CHAINS_IN_MEMORY = 16
+const CHAINS_IN_MEMORY = 16
 // A step shows what is held at once and refreshes it, so a neighbour need not be newer than this.
 const FRESH_ENOUGH_MS = 30_000
 

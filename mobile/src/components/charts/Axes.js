@@ -5,7 +5,7 @@ import { FONTS } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { horizontalPath, px } from './paths'
 
-export const AXIS_FONT = { fontFamily: FONTS.regular, fontSize: 11 }
+const AXIS_FONT = { fontFamily: FONTS.regular, fontSize: 11 }
 // Half a label's width: one nearer the edge than this would be cut.
 const HALF_CHARACTER = 3.2
 

@@ -18,7 +18,7 @@ function Line({ held, frame: { window, width, height } }) {
 }
 
 /** Beside the crosshair, on the side with more room, and never past the chart's edge. */
-export function tooltipLeft(x, width, boxWidth) {
+function tooltipLeft(x, width, boxWidth) {
   const beside = x > boxWidth / 2 ? x - CLEARANCE - width : x + CLEARANCE
   return Math.max(0, Math.min(beside, boxWidth - width))
 }
