@@ -84,8 +84,8 @@ describe('bars', () => {
   test('too close to tell apart show their tallest, not their sum', () => {
     const slots = barSlots(frameOf(WINDOW), [150, 150.1], [0, 2], 0.1)
     expect(pairedBarPaths(slots, { calls: [10, 40], puts: [35, 20] }, 'stacked', SCALE, 0)).toMatchObject({
-      calls: 'M199 100V60h2V100z',
-      puts: 'M199 60V40h2V60z',
+      calls: 'M198.5 100V60h3V100z',
+      puts: 'M198.5 60V40h3V60z',
     })
   })
 })

@@ -2,7 +2,7 @@
 import { barPath } from './paths'
 
 // Narrower than this, a pair of bars fades to nothing.
-const NARROWEST_SLOT = 2
+const NARROWEST_SLOT = 3
 const WIDEST_SLOT = 44
 const FILLED_SHARE = 0.82
 

@@ -4,14 +4,12 @@ import { barSlots, pairedBarPaths, tallestBar } from '@/src/components/charts/pa
 import { linePath } from '@/src/components/charts/paths'
 import { contains, rangeIn } from '@/src/components/charts/viewport'
 import { formatCompact, formatPrice, formatStrike } from '@/src/utils/format'
-import { typicalGap } from './strikeWindow'
+import { closeGap } from './strikeWindow'
 
 export const FLAG_HEIGHT = 18
 // The flags have a strip of their own above the bars, and each pane has one for its title.
 const FLAG_STRIP = FLAG_HEIGHT + 4
 const TITLE_STRIP = 20
-// Bars are sized for the close strikes near the money, so that sparse wings do not look heavier than they are.
-const BAR_GAP_SHARE = 0.12
 const FLAG_GAP = 4
 const CHARACTER_WIDTH = 6.3
 
@@ -100,7 +98,7 @@ function buildMarks({ pain, spot }, frame) {
 export function strikeScene({ columns, size, window, metric, style, locked, painCurve }) {
   const { strikes, pain } = columns
   const frame = plotFrame({ ...size, window, axisWidth: 36 })
-  const gap = typicalGap(strikes, rangeIn(strikes, window), BAR_GAP_SHARE)
+  const gap = closeGap(strikes, rangeIn(strikes, window))
   const slots = barSlots(frame, strikes, rangeIn(strikes, frame.drawn), gap)
   const panes = buildPanes({ columns, frame, slots, metric, style, locked })
   const halfSlot = Math.min((gap * frame.pixelsPerUnit) / 2, 22)

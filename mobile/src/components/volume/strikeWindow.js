@@ -4,16 +4,18 @@ import { rangeIn } from '@/src/components/charts/viewport'
 const PIXELS_PER_STRIKE = 7
 const STRIKES_EACH_SIDE = 6
 const QUIET_TAIL = 0.02
+// Bars are sized for the close strikes, so that sparse wings do not look heavier than they are.
+const CLOSE_GAP_SHARE = 0.12
 const FEWEST_STRIKES_ZOOMED = 4
 
-/** The gap that a `share` of those between the strikes `[first, end)` lie under. A lone strike gets a fiftieth of its value. */
-export function typicalGap(strikes, [first, end] = [0, strikes.length], share = 0.5) {
+/** The gap between the closer of the strikes `[first, end)`. A lone strike gets a fiftieth of its value. */
+export function closeGap(strikes, [first, end] = [0, strikes.length]) {
   if (strikes.length < 2) return strikes[0] / 50
   const from = Math.max(1, Math.min(first, strikes.length - 1))
   const gaps = new Float64Array(Math.max(1, end - from))
   for (let index = 0; index < gaps.length; index++)
     gaps[index] = strikes[from + index] - strikes[from + index - 1]
-  return gaps.sort()[Math.floor((gaps.length - 1) * share)]
+  return gaps.sort()[Math.floor((gaps.length - 1) * CLOSE_GAP_SHARE)]
 }
 
 function padded(values, gap) {
@@ -27,7 +29,7 @@ const known = (...values) => values.filter(Number.isFinite)
 
 /** How far the chart pans and zooms: over every strike, and the spot. */
 export function strikeLimits({ strikes, spot }) {
-  const gap = typicalGap(strikes)
+  const gap = closeGap(strikes)
   return {
     ...padded(known(strikes[0], strikes.at(-1), spot), gap),
     minSpan: Math.min(gap, strikes[0]) * FEWEST_STRIKES_ZOOMED,
@@ -55,7 +57,7 @@ export function openingWindow({ strikes, volume, oi, spot, pain }, width) {
     Math.max(0, nearest - STRIKES_EACH_SIDE),
     Math.min(strikes.length, nearest + STRIKES_EACH_SIDE + 1),
   ]
-  const gap = typicalGap(strikes, near)
+  const gap = closeGap(strikes, near)
   const reach = (gap * width) / PIXELS_PER_STRIKE / 2
   const readable = [
     ...busyStrikes(strikes, volume),
