@@ -4,7 +4,15 @@ import { expect, test } from './support/test.js'
 import { takeTour } from './support/tour.js'
 
 // Sheets fade in, and half-faded text has no meaningful contrast.
-const animationsDone = (page) => page.evaluate(() => Promise.allSettled(document.getAnimations().filter((animation) => animation.effect.getTiming().iterations === 1).map(({ finished }) => finished)))
+const animationsDone = (page) =>
+  page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter((animation) => animation.effect.getTiming().iterations === 1)
+        .map(({ finished }) => finished),
+    ),
+  )
 
 async function seriousFaults(page, screen) {
   await animationsDone(page)
