@@ -6,15 +6,29 @@ import { useTheme } from '@/src/context/ThemeContext'
 import { horizontalPath, px } from './paths'
 
 const AXIS_FONT = { fontFamily: FONTS.regular, fontSize: 11 }
-// Half a label's width: one nearer the edge than this would be cut.
+// Half a character's width, to tell which labels an edge would cut.
 const HALF_CHARACTER = 3.2
 
-const Label = memo(function Label({ x, y, label }) {
+// Scenes are built afresh for each drawing, and their axes often come out the same.
+const memoByValue = (Component) =>
+  memo(Component, (before, after) => JSON.stringify(before) === JSON.stringify(after))
+
+function Labels({ labels, anchor }) {
   return (
-    <SvgText x={x} y={y}>
-      {label}
-    </SvgText>
+    <G {...AXIS_FONT} fill={useTheme().colors.muted} textAnchor={anchor}>
+      {labels.map(({ x, y, label }, index) => (
+        <SvgText key={index} x={px(x)} y={px(y)}>
+          {label}
+        </SvgText>
+      ))}
+    </G>
   )
+}
+
+const XLabels = memoByValue(Labels)
+
+const Grid = memo(function Grid({ d }) {
+  return <Path d={d} stroke={useTheme().colors.border} strokeWidth={0.75} />
 })
 
 const isCut = ({ x, label }, width) =>
@@ -22,36 +36,26 @@ const isCut = ({ x, label }, width) =>
 
 /** The grid and the x labels, which move with the data. */
 export function MovingAxes({ frame, xTicks, yTicks }) {
-  const { colors } = useTheme()
+  const labels = xTicks
+    .filter((tick) => !isCut(tick, frame.width))
+    .map(({ x, label }) => ({ x, y: frame.height + 15, label }))
   return (
     <>
-      <Path
-        d={yTicks.map(({ y }) => horizontalPath(frame, y)).join('')}
-        stroke={colors.border}
-        strokeWidth={0.75}
-      />
-      <G {...AXIS_FONT} fill={colors.muted} textAnchor="middle">
-        {xTicks
-          .filter((tick) => !isCut(tick, frame.width))
-          .map(({ x, label }, index) => (
-            <Label key={index} x={px(x)} y={frame.height + 15} label={label} />
-          ))}
-      </G>
+      <Grid d={yTicks.map(({ y }) => horizontalPath(frame, y)).join('')} />
+      <XLabels labels={labels} anchor="middle" />
     </>
   )
 }
 
-export function ValueAxis({ frame, ticks }) {
-  const { colors } = useTheme()
+export const ValueAxis = memoByValue(function ValueAxis({ width, height, ticks }) {
   return (
-    <Svg width={frame.axisWidth} height={frame.height + 8} style={styles.axis} aria-hidden>
-      <G {...AXIS_FONT} fill={colors.muted} textAnchor="end">
-        {ticks.map(({ y, label }, index) => (
-          <Label key={index} x={frame.axisWidth - 1} y={px(Math.max(y + 4, 9))} label={label} />
-        ))}
-      </G>
+    <Svg width={width} height={height + 8} style={styles.axis} aria-hidden>
+      <Labels
+        labels={ticks.map(({ y, label }) => ({ x: width - 1, y: Math.max(y + 4, 9), label }))}
+        anchor="end"
+      />
     </Svg>
   )
-}
+})
 
 const styles = StyleSheet.create({ axis: { position: 'absolute', right: 0, pointerEvents: 'none' } })

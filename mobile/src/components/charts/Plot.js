@@ -1,35 +1,19 @@
 import { useImperativeHandle, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
-import Animated, { useAnimatedStyle } from 'react-native-reanimated'
-import Svg from 'react-native-svg'
 import { scheduleOnUI } from 'react-native-worklets'
 import { useLatest } from '@/src/hooks/useLatest'
 import { MovingAxes, ValueAxis } from './Axes'
 import { Crosshair } from './Crosshair'
-import { X_AXIS_HEIGHT } from './frame'
+import { Layer } from './Layer'
 import { plotActions, plotGestures } from './plotGestures'
 import { PlotSurface } from './PlotSurface'
 import { useCursor } from './useCursor'
 import { useMouse } from './useMouse'
 import { useViewport } from './useViewport'
-import { centredOn, contains, keepInside, layerTransform, spanOf } from './viewport'
+import { centredOn, contains, keepInside, spanOf } from './viewport'
 
 const SCROLL_MS = 450
-
-function Layer({ frame: { window, width, height, margin }, live, children }) {
-  const following = useAnimatedStyle(() => ({
-    transform: layerTransform(window, live.get() ?? window, width),
-  }))
-  const size = { width: width + 2 * margin, height: height + X_AXIS_HEIGHT }
-  return (
-    <Animated.View style={[styles.layer, { left: -margin }, following]} aria-hidden>
-      <Svg {...size} viewBox={`${-margin} 0 ${size.width} ${size.height}`}>
-        {children}
-      </Svg>
-    </Animated.View>
-  )
-}
 
 /**
  * Axes, gestures and a crosshair around SVG `children` drawn for a `plotFrame`.
@@ -101,7 +85,7 @@ export function Plot({
           </Layer>
         </PlotSurface>
       </GestureDetector>
-      <ValueAxis frame={frame} ticks={yTicks} />
+      <ValueAxis width={frame.axisWidth} height={frame.height} ticks={yTicks} />
       {overlay}
       <Crosshair
         cursor={cursor}
@@ -117,5 +101,4 @@ export function Plot({
 const styles = StyleSheet.create({
   box: { flex: 1 },
   surface: { flex: 1, overflow: 'hidden' },
-  layer: { position: 'absolute', pointerEvents: 'none' },
 })

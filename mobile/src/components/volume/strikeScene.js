@@ -38,10 +38,9 @@ function buildPanes({ columns, frame, slots, metric, style, locked }) {
       bottom: ceiling + height,
       format: formatCompact,
       whole: true,
-      nice: false,
     })
     const { title, empty } = PANES[measure]
-    const overflow = tallest[measure] > high ? ` (up to ${formatCompact(tallest[measure])})` : ''
+    const overflow = tallest[measure] > scale.high ? ` (up to ${formatCompact(tallest[measure])})` : ''
     return {
       measure,
       title: tallest[measure] > 0 ? title + overflow : `${empty} at these strikes`,
