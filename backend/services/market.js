@@ -1,6 +1,7 @@
 import {
   atTheMoney,
   defaultSeriesOn,
+  memoizeByObject,
   pairByStrike,
   pricingInputs,
   summarizeChain,
@@ -10,23 +11,18 @@ import { mapInSlices } from '../timeSlices.js'
 import { searchSymbols, suggestSymbols } from './symbolSearch.js'
 
 const NO_LISTING = { time: null, pricedAt: null, underlyingPrice: null, series: [] }
-// A feed keeps a chain as one object until it changes, so a push to one series costs the others nothing.
-const summaries = new WeakMap()
 
-/** One row of the expiry list. */
-export function describeSeries(chain) {
-  if (!summaries.has(chain)) {
-    const rows = pairByStrike(chain.contracts)
-    summaries.set(chain, {
-      ...summarizeChain(chain),
-      time: chain.time,
-      oiDate: chain.oiDate,
-      strikeCount: rows.length,
-      atTheMoney: atTheMoney(rows, pricingInputs(chain, rows)),
-    })
+/** One row of the expiry list. A chain stays one object until it changes, so a push costs other series nothing. */
+export const describeSeries = memoizeByObject((chain) => {
+  const rows = pairByStrike(chain.contracts)
+  return {
+    ...summarizeChain(chain),
+    time: chain.time,
+    oiDate: chain.oiDate,
+    strikeCount: rows.length,
+    atTheMoney: atTheMoney(rows, pricingInputs(chain, rows)),
   }
-  return summaries.get(chain)
-}
+})
 
 export function createMarketService({ feed }) {
   async function search({ q }) {

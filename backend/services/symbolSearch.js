@@ -1,4 +1,4 @@
-import { normalizeSymbol } from '../../shared/index.js'
+import { memoizeByObject, normalizeSymbol } from '../../shared/index.js'
 
 const MAX_MATCHES = 20
 // Market value ranks companies, but says nothing of the indexes and funds that options traders watch most.
@@ -57,12 +57,7 @@ function buildIndex(directory) {
   }
 }
 
-const indexes = new WeakMap()
-
-function indexOf(directory) {
-  if (!indexes.has(directory)) indexes.set(directory, buildIndex(directory))
-  return indexes.get(directory)
-}
+const indexOf = memoizeByObject(buildIndex)
 
 const toMatch = ({ symbol, name, type, sector }) => ({ symbol, name, type, sector })
 

@@ -1,6 +1,4 @@
-import { atTheMoney, maxPain, painReference, pairByStrike, pricingInputs } from '@ovc/shared'
-
-const byChain = new WeakMap()
+import { atTheMoney, maxPain, memoizeByObject, painReference, pairByStrike, pricingInputs } from '@ovc/shared'
 
 function peaksOf(contracts) {
   const peaks = { volume: 0, openInterest: 0 }
@@ -29,7 +27,4 @@ function build(chain) {
 }
 
 /** What holds for a whole chain, worked out once a reply. IV and Greeks wait until a row is about to be seen. */
-export function chainModel(chain) {
-  if (!byChain.has(chain)) byChain.set(chain, build(chain))
-  return byChain.get(chain)
-}
+export const chainModel = memoizeByObject(build)

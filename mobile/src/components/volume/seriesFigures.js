@@ -1,7 +1,6 @@
-import { putCallRatio } from '@ovc/shared'
+import { memoizeByObject, putCallRatio } from '@ovc/shared'
 import { formatCompact, formatCount, formatNumber, formatPercent, formatStrike } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
-import { memoizeByObject } from '@/src/utils/memoizeByObject'
 import { strikeColumns } from './strikeColumns'
 
 function distanceFromSpot(pain, spot) {

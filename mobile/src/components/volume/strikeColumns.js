@@ -1,5 +1,4 @@
-import { maxPain, painReference, pairByStrike, seriesTotals } from '@ovc/shared'
-import { memoizeByObject } from '@/src/utils/memoizeByObject'
+import { maxPain, memoizeByObject, painReference, pairByStrike, seriesTotals } from '@ovc/shared'
 
 function largest(strikes, counts) {
   const count = counts.reduce((a, b) => Math.max(a, b), 0)
