@@ -1,8 +1,10 @@
 module.exports = (api) => {
-  // A phone runs a worklet from a copy of its source text. The browser calls the function, so its bundle drops the copies.
   const web = api.caller((caller) => caller?.platform === 'web')
+  const worklets = 'react-native-worklets/plugin'
   return {
     presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
-    plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: web }]],
+    // A phone runs a worklet from a copy of its source text, which a browser does not need. The plugin alters
+    // any options that it is given, so with them Jest would never find a file in its cache.
+    plugins: [web ? [worklets, { omitNativeOnlyData: true }] : worklets],
   }
 }

@@ -7,6 +7,8 @@ const ES_MODULE_PACKAGES = [
   '@shopify',
   'd3-',
   'internmap',
+  'p-limit',
+  'yocto-queue',
 ]
 
 function project(platform) {
