@@ -1,3 +1,5 @@
+export * from './counted.js'
+export * from './groupBy.js'
 export * from './market/calendar.js'
 export * from './market/candles.js'
 export * from './market/dates.js'

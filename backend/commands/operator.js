@@ -1,3 +1,4 @@
+import { counted } from '../../shared/counted.js'
 import { dataDirOption, numberBetween } from './options.js'
 import { readPassword } from './readPassword.js'
 
@@ -31,7 +32,7 @@ async function setPassword(email, { accounts }) {
 
 async function countAccounts(store) {
   const count = await store.accounts.count()
-  return `${count} ${count === 1 ? 'account' : 'accounts'}`
+  return counted(count, 'account')
 }
 
 async function backUp(file, { store }) {

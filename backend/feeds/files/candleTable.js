@@ -1,6 +1,6 @@
 import { isSymbol, normalizeSymbol } from '../../../shared/market/symbols.js'
 import { buildCandleSet, candleFault } from '../real/candleSet.js'
-import { groupBy } from '../real/groupBy.js'
+import { groupBy } from '../../../shared/groupBy.js'
 import { quoted, refuse } from './faults.js'
 import { momentReaders } from './moments.js'
 import { numberReaders } from './numbers.js'

@@ -1,7 +1,7 @@
 // Sorts a table's contracts into snapshots: one for each symbol and each time that the table holds.
 import { oiDateOf } from '../../../shared/market/calendar.js'
 import { seriesKey } from '../../../shared/options/series.js'
-import { groupBy } from '../real/groupBy.js'
+import { groupBy } from '../../../shared/groupBy.js'
 import { buildSnapshot } from '../real/snapshot.js'
 import { contractKey, readContracts } from './chainRows.js'
 import { refuse } from './faults.js'

@@ -2,7 +2,7 @@
 import { DAY } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
 import { transact } from './draft.js'
-import { groupBy } from './groupBy.js'
+import { groupBy } from '../../../shared/groupBy.js'
 import { MAX_DAYS_AHEAD } from './limits.js'
 import { mergeCandles } from './mergeCandles.js'
 import { mergeQuote } from './mergeQuote.js'

@@ -10,7 +10,7 @@ import {
   newYorkDate,
 } from '../../../shared/index.js'
 import { toIso } from '../../times.js'
-import { groupBy } from './groupBy.js'
+import { groupBy } from '../../../shared/groupBy.js'
 import { mergeQuote } from './mergeQuote.js'
 import { prefixes } from './records.js'
 

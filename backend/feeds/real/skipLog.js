@@ -1,10 +1,9 @@
 // What the log says of the files that were not read. A downloads folder can hold thousands of them.
+import { counted } from '../../../shared/index.js'
 import { UnrelatedFile } from '../files/faults.js'
 
 const MOST_NAMED = 20
 const GATHER_MS = 1000
-
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`
 
 /** Holds its lines back until `start`, and from then on for a second, so that many files share one. */
 export function createSkipLog(log, namedByUser) {

@@ -2,9 +2,10 @@
 import { stat } from 'node:fs/promises'
 import { basename, resolve } from 'node:path'
 import { watch } from 'chokidar'
+import { counted } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
 import { parseAsOf, readMarketFile } from '../files/index.js'
-import { counted, createSkipLog } from './skipLog.js'
+import { createSkipLog } from './skipLog.js'
 
 // A browser's unfinished download (.crdownload, .part) has none of these endings until it is whole.
 const READABLE = /\.(csv|tsv|txt|dat|json)(\.gz)?$/i

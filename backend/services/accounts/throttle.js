@@ -1,4 +1,4 @@
-import { MINUTE } from '../../../shared/index.js'
+import { counted, MINUTE } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
 import { digest } from '../digest.js'
 
@@ -19,10 +19,7 @@ export function createThrottle({ store, clock }) {
       })
       if (window.count <= THROTTLES[name]) return
       const minutes = Math.ceil((window.resetAt - now) / MINUTE)
-      throw new Refusal(
-        429,
-        `Too many attempts. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`,
-      )
+      throw new Refusal(429, `Too many attempts. Try again in ${counted(minutes, 'minute')}.`)
     },
     takeBack: (name, subject) => store.attempts.takeBack(keyOf(name, subject)),
     clear: (name, subject) => store.attempts.clear(keyOf(name, subject)),

@@ -1,3 +1,5 @@
+import { withThousands } from '@ovc/shared'
+
 export const MISSING = '—'
 const MINUS = '−'
 const UNITS = ['', 'K', 'M', 'B', 'T']
@@ -10,7 +12,7 @@ const orMissing =
 /** 1,234.50. A value that rounds to zero carries no sign. */
 export const formatNumber = orMissing((value, digits = 0) => {
   const [whole, fraction] = Math.abs(value).toFixed(digits).split('.')
-  const text = whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '')
+  const text = withThousands(whole) + (fraction ? `.${fraction}` : '')
   return value < 0 && /[1-9]/.test(text) ? MINUS + text : text
 })
 
@@ -38,6 +40,3 @@ export const formatCompact = orMissing((value) => {
   const digits = unit > 0 && scaled < 99.95 ? 1 : 0
   return (value < 0 ? MINUS : '') + Number(scaled.toFixed(digits)) + UNITS[unit]
 })
-
-export const formatCount = (count, noun, plural = `${noun}s`) =>
-  `${formatNumber(count)} ${count === 1 ? noun : plural}`

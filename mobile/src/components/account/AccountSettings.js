@@ -1,3 +1,4 @@
+import { counted } from '@ovc/shared'
 import { useState } from 'react'
 import { Button } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
@@ -8,7 +9,6 @@ import { Text } from '@/src/components/common/Text'
 import { useAccount } from '@/src/context/AccountContext'
 import { useSyncStatus } from '@/src/hooks/sync'
 import { useAttempt } from '@/src/hooks/useAttempt'
-import { formatCount } from '@/src/utils/format'
 import { openSignIn, openSignUp } from './links'
 import { SyncStatus } from './SyncStatus'
 
@@ -27,7 +27,7 @@ function SignedOut() {
 function signOutMessage(summary) {
   const unsynced = summary?.unsynced ?? 0
   if (unsynced === 0) return 'Your watchlists, notes and alerts come back when you sign in again.'
-  const changes = `${formatCount(unsynced, 'change')} ${unsynced === 1 ? 'has' : 'have'}`
+  const changes = `${counted(unsynced, 'change')} ${unsynced === 1 ? 'has' : 'have'}`
   return `${changes} not synced. Unsynced changes stay on this device, hidden, until you sign in to this account here again.`
 }
 

@@ -1,7 +1,7 @@
+import { counted } from '@ovc/shared'
 import { View } from 'react-native'
 import { Row } from '@/src/components/common/Row'
 import { Text } from '@/src/components/common/Text'
-import { formatCount } from '@/src/utils/format'
 import { formatLocalTime } from '@/src/utils/formatDates'
 
 const NAMES = {
@@ -33,7 +33,7 @@ export function SyncStatus({ summary, failure, isPaused }) {
         </Text>
       )}
       <Row label="Last synced" value={syncedAt === null ? 'Never' : formatLocalTime(syncedAt)} />
-      <Row label="Waiting to sync" value={unsynced === 0 ? 'Nothing' : formatCount(unsynced, 'change')} />
+      <Row label="Waiting to sync" value={unsynced === 0 ? 'Nothing' : counted(unsynced, 'change')} />
       {stuck.map((row) => (
         <Row
           key={`${row.kind} ${row.record.id}`}

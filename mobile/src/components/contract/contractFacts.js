@@ -1,4 +1,5 @@
 import {
+  counted,
   isAdjustedRoot,
   pairByStrike,
   parityAt,
@@ -6,7 +7,6 @@ import {
   pricingInputs,
   valueContract,
 } from '@ovc/shared'
-import { formatCount } from '@/src/utils/format'
 
 const MINUTES_A_DAY = 24 * 60
 
@@ -43,5 +43,5 @@ export function formatTimeLeft(years) {
   const total = Math.max(0, Math.round(years * 365 * MINUTES_A_DAY))
   const days = Math.floor(total / MINUTES_A_DAY)
   const hours = Math.floor((total % MINUTES_A_DAY) / 60)
-  return days > 0 ? `${formatCount(days, 'day')} ${hours} h` : `${hours} h ${total % 60} min`
+  return days > 0 ? `${counted(days, 'day')} ${hours} h` : `${hours} h ${total % 60} min`
 }

@@ -1,5 +1,4 @@
-import { daysToExpiry, expiryTag, isAdjustedRoot } from '@ovc/shared'
-import { formatCount } from '@/src/utils/format'
+import { counted, daysToExpiry, expiryTag, isAdjustedRoot } from '@ovc/shared'
 import { formatDate } from '@/src/utils/formatDates'
 import { isSameSeries, standardSeries } from './seriesList'
 
@@ -10,7 +9,7 @@ export function rootLabel(series, list) {
 }
 
 export const timeLeftLabel = (series, time) =>
-  `${formatCount(daysToExpiry(series, time), 'day')} · ${expiryTag(series, time)}`
+  `${counted(daysToExpiry(series, time), 'day')} · ${expiryTag(series, time)}`
 
 function placeLabel(series, list, stops) {
   for (const among of [stops, standardSeries(list)]) {

@@ -1,3 +1,4 @@
+import { counted } from '@ovc/shared'
 import { StyleSheet, View } from 'react-native'
 import { FeedLine } from '@/src/components/common/FeedLine'
 import { LongList } from '@/src/components/common/LongList'
@@ -6,14 +7,14 @@ import { EmptyState, PendingState } from '@/src/components/common/StateViews'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { SPACE } from '@/src/config/theme'
 import { useScan } from '@/src/hooks/advanced'
-import { formatCount, formatNumber } from '@/src/utils/format'
+import { formatNumber } from '@/src/utils/format'
 import { formatMarketDate } from '@/src/utils/formatDates'
 import { SCANNERS } from './scanners'
 import { HitRow } from './ScanTable'
 
 function shortHistoryNote({ bySymbol, needs }, { scanned, shortHistory }) {
   if (shortHistory === 0) return null
-  const count = `${formatNumber(shortHistory)} of ${formatCount(scanned, bySymbol ? 'symbol' : 'contract')}`
+  const count = `${formatNumber(shortHistory)} of ${counted(scanned, bySymbol ? 'symbol' : 'contract')}`
   return `History is short for ${count}: this scan needs ${needs} on record.`
 }
 
@@ -21,7 +22,7 @@ function countOf({ hits, total }) {
   if (total === null) return null
   return total > hits.length
     ? `First ${hits.length} of ${formatNumber(total)}`
-    : formatCount(total, 'match', 'matches')
+    : counted(total, 'match', 'matches')
 }
 
 export function ScanResults({ filters }) {

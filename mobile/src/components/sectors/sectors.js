@@ -1,3 +1,4 @@
+import { groupBy } from '@ovc/shared'
 import { hierarchy, treemap, treemapSquarify } from 'd3-hierarchy'
 
 export const HEADING_HEIGHT = 18
@@ -35,14 +36,12 @@ export function groupBySector(symbols, quotes) {
   const known = values.filter((value) => value > 0)
   const mean = known.length > 0 ? sum(known) / known.length : 1
 
-  const sectors = new Map()
-  symbols.forEach((symbol, index) => {
-    const quote = quoteOf.get(symbol)
-    const share = (values[index] > 0 ? values[index] : mean) / (mean * symbols.length)
-    const name = sectorOf(quote)
-    sectors.set(name, [...(sectors.get(name) ?? []), { symbol, share, changePct: quote?.changePct ?? null }])
-  })
-  return [...sectors]
+  const members = symbols.map((symbol, index) => ({
+    symbol,
+    share: (values[index] > 0 ? values[index] : mean) / (mean * symbols.length),
+    changePct: quoteOf.get(symbol)?.changePct ?? null,
+  }))
+  return [...groupBy(members, ({ symbol }) => sectorOf(quoteOf.get(symbol)))]
     .map(([name, members]) => ({
       name,
       share: sum(members.map(({ share }) => share)),

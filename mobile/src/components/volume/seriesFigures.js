@@ -1,5 +1,5 @@
-import { memoizeByObject, putCallRatio } from '@ovc/shared'
-import { formatCompact, formatCount, formatNumber, formatPercent, formatStrike } from '@/src/utils/format'
+import { counted, memoizeByObject, putCallRatio } from '@ovc/shared'
+import { formatCompact, formatNumber, formatPercent, formatStrike } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
 import { strikeColumns } from './strikeColumns'
 
@@ -16,7 +16,7 @@ const zoneOf = (pain) =>
   pain && pain.zone.low < pain.zone.high
     ? `Zone ${formatStrike(pain.zone.low)}–${formatStrike(pain.zone.high)} · `
     : ''
-const contractsAt = (peak) => (peak ? formatCount(peak.count, 'contract') : 'None open')
+const contractsAt = (peak) => (peak ? counted(peak.count, 'contract') : 'None open')
 
 /** The words of the stat tiles for a chain. */
 export const seriesFigures = memoizeByObject((chain) => {
@@ -24,7 +24,7 @@ export const seriesFigures = memoizeByObject((chain) => {
   return {
     maxPain: formatStrike(pain?.strike),
     painDistance: distanceFromSpot(pain, spot),
-    painZone: zoneOf(pain) + formatCount(strikes.length, 'strike'),
+    painZone: zoneOf(pain) + counted(strikes.length, 'strike'),
     oiDate: `OI of ${formatDate(chain.oiDate)}`,
     callVolume: formatCompact(totals.callVolume),
     putVolume: formatCompact(totals.putVolume),

@@ -1,3 +1,4 @@
+import { counted } from '@ovc/shared'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/src/components/common/Button'
@@ -10,7 +11,6 @@ import { Text } from '@/src/components/common/Text'
 import { useAttempt } from '@/src/hooks/useAttempt'
 import { useWatchlists } from '@/src/hooks/useWatchlists'
 import { createList, toggleSymbol } from '@/src/services/watchlists'
-import { formatCount } from '@/src/utils/format'
 import { ListNameForm } from './ListNameForm'
 
 function ListChoice({ list, symbol }) {
@@ -23,7 +23,7 @@ function ListChoice({ list, symbol }) {
         aria-checked={checked}
         aria-label={list.name}
         label={list.name}
-        detail={formatCount(list.symbols.length, 'symbol')}
+        detail={counted(list.symbols.length, 'symbol')}
         onPress={() => attempt(() => toggleSymbol(list, symbol))}
       >
         <Icon

@@ -1,4 +1,4 @@
-import { LIMITS } from '@ovc/shared'
+import { counted, LIMITS } from '@ovc/shared'
 import { useState } from 'react'
 import { Button } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
@@ -7,7 +7,6 @@ import { PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
 import { useWatchlists } from '@/src/hooks/useWatchlists'
 import { moveList } from '@/src/services/watchlists'
-import { formatCount } from '@/src/utils/format'
 import { DeleteListSheet } from './DeleteListSheet'
 import { NewListSheet } from './ListNameForm'
 import { OrderRow } from './OrderRow'
@@ -24,7 +23,7 @@ function Lists({ lists }) {
             key={list.id}
             id={list.id}
             label={list.name}
-            detail={formatCount(list.symbols.length, 'symbol') + (list.unsynced ? ' · not synced' : '')}
+            detail={counted(list.symbols.length, 'symbol') + (list.unsynced ? ' · not synced' : '')}
             first={index === 0}
             last={index === lists.length - 1}
             onMove={moveList}

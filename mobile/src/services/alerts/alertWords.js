@@ -1,5 +1,4 @@
-import { parseContractSymbol } from '@ovc/shared'
-import { formatCount } from '@/src/utils/format'
+import { counted, parseContractSymbol } from '@ovc/shared'
 import { formatDatedContract, formatExactPrice } from '@/src/utils/formatContract'
 import { formatMarketTime } from '@/src/utils/formatDates'
 
@@ -11,7 +10,7 @@ export const formatCondition = ({ condition, price }) =>
 export function formatAlertCount(alerts) {
   const paused = alerts.filter(({ pausedBy }) => pausedBy).length
   const armed = alerts.length - paused
-  return [armed && formatCount(armed, 'alert'), paused && formatCount(paused, 'paused alert')]
+  return [armed && counted(armed, 'alert'), paused && counted(paused, 'paused alert')]
     .filter(Boolean)
     .join(' and ')
 }

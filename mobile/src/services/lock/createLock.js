@@ -1,6 +1,6 @@
+import { counted } from '@ovc/shared'
 import { createQueue } from '@/src/utils/createQueue'
 import { createStore } from '@/src/utils/createStore'
-import { formatCount } from '@/src/utils/format'
 
 const MAX_FAILURES = 5
 const WAIT_MS = 60_000
@@ -68,7 +68,7 @@ export function createLock({ secret, hashing, biometrics }) {
     await store({ failures: stored.failures + 1 })
     if (await hashing.compare(passcode, stored.passcodeHash)) return clearFailures()
     const triesLeft = MAX_FAILURES - stored.failures
-    if (triesLeft > 0) throw new Error(`Wrong passcode. ${formatCount(triesLeft, 'try', 'tries')} left.`)
+    if (triesLeft > 0) throw new Error(`Wrong passcode. ${counted(triesLeft, 'try', 'tries')} left.`)
     wait()
     throw new Error(MUST_WAIT)
   }
