@@ -9,12 +9,23 @@ import { healthRoutes } from './routes/health.js'
 import { marketRoutes } from './routes/market.js'
 import { userRoutes } from './routes/users.js'
 import { webRoutes } from './routes/web.js'
-import { createServices } from './services/index.js'
+import { createMarketServices, createServices } from './services/index.js'
 
-/** Builds the app without listening. `clock` is the wall clock that accounts use; the feed has its own. */
-export function createApp({ feed, store, settings, clock, log = console.log }) {
-  const services = createServices({ feed, store, settings, clock })
-  const context = { feed, services, settings }
+// Builds `routes` once for each feed. A request that names neither goes to the first, which refuses a wrong name.
+function bySource(markets, routes) {
+  const routers = new Map(markets.map((market) => [market.feed.source, routes(market)]))
+  const [first] = routers.values()
+  return (req, res, next) => (routers.get(req.query.source) ?? first)(req, res, next)
+}
+
+/**
+ * Builds the app without listening. The first of `feeds` is the default one. `clock` is the wall clock that
+ * accounts use; each feed has its own.
+ */
+export function createApp({ feeds, store, settings, clock, log = console.log }) {
+  const services = createServices({ feeds, store, settings, clock })
+  const context = { feeds, services, settings }
+  const markets = feeds.map((feed) => ({ feed, services: { ...services, ...createMarketServices(feed) } }))
   const app = express()
   app.locals.services = services
   app.disable('x-powered-by')
@@ -25,9 +36,9 @@ export function createApp({ feed, store, settings, clock, log = console.log }) {
   app.use(limitRequests(settings.requestsPerMinute))
 
   // Polls are nearly all of the traffic, so they come first: already compressed, and not logged.
-  app.use(marketRoutes(context))
+  app.use(bySource(markets, marketRoutes))
   app.use(requestLog(log), pageHeaders(), compression())
-  app.use(healthRoutes(context), feedRoutes(context), userRoutes(context), advancedRoutes(context))
+  app.use(healthRoutes(context), feedRoutes(context), userRoutes(context), bySource(markets, advancedRoutes))
   app.use(webRoutes(context), noSuchRoute, errorReply(log))
   return app
 }

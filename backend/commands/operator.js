@@ -7,11 +7,11 @@ const onDatabase = (task) =>
   async function action(argument, options) {
     const { readSettings } = await import('../config/settings.js')
     const { openStore } = await import('../db/index.js')
-    const { createUserServices } = await import('../services/users.js')
+    const { createServices } = await import('../services/index.js')
     const settings = readSettings()
     const store = await openStore({ databaseUrl: settings.databaseUrl, dataDir: options.dataDir })
     try {
-      const services = createUserServices({ store, settings, clock: Date.now })
+      const services = createServices({ feeds: [], store, settings })
       console.log(await task(argument, { ...options, ...services, store }))
     } finally {
       await store.close()

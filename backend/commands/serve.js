@@ -15,15 +15,10 @@ function parseClock(text) {
   throw new InvalidArgumentError('Expected an ISO time from 2010 to 2089, such as 2026-07-17T16:00:00Z.')
 }
 
-function chooseSource({ feed, files, clock, seed, symbol, asOf }) {
+function chooseSource({ feed, files, symbol, asOf }) {
   if (!files && (symbol ?? asOf))
     throw new Error('--symbol and --as-of describe files, so they need --files.')
-  const source = feed ?? (files ? 'real' : 'simulated')
-  if (source === 'simulated' && files) throw new Error('--files needs the real feed, not --feed simulated.')
-  if (source === 'real' && (clock ?? seed) !== undefined) {
-    throw new Error('--clock and --seed set the simulated market, so they cannot go with the real feed.')
-  }
-  return source
+  return feed ?? (files ? 'real' : 'simulated')
 }
 
 function closeOnSignal(server) {
@@ -63,7 +58,7 @@ export function addServeCommand(program) {
     .addOption(dataDirOption())
     .addOption(new Option('--memory', 'keep everything in memory, and save nothing').conflicts('dataDir'))
     .addOption(
-      new Option('--feed <feed>', 'where prices come from (default: simulated)').choices([
+      new Option('--feed <feed>', 'what a device shows until it chooses (default: simulated)').choices([
         'simulated',
         'real',
       ]),

@@ -43,13 +43,24 @@ test('--seed and --rate reach the simulated market', async () => {
   expect(summarizeChain(chain).forward / chain.underlyingPrice).toBeCloseTo(Math.exp(0.1 * 0.505), 2)
 })
 
+test('both feeds answer, each on its own clock, and --feed is the default', async () => {
+  const { url } = await start(['--feed', 'real', '--clock', '2024-03-15T16:00:00Z'])
+  async function ask(query) {
+    const reply = await fetch(`${url}/quotes?symbols=AAPL${query}`)
+    const { source, quotes, message } = await reply.json()
+    return message ?? [source, quotes.length, reply.headers.get('X-Feed-Now').startsWith('2024-03-15')]
+  }
+  expect(await ask('&source=simulated')).toEqual(['simulated', 1, true])
+  for (const query of ['', '&source=', '&source=real']) expect(await ask(query)).toEqual(['real', 0, false])
+  for (const query of ['&source=demo', '&source=real&source=simulated'])
+    expect(await ask(query)).toBe('"source" must be simulated or real')
+})
+
 describe('refuses in one line', () => {
   test.each([
     [['--memory', '--sandbox'], 'NODE_ENV', { NODE_ENV: 'production' }],
     [['--memory', '--port', '70000'], '--port'],
     [['--memory', '--clock', '2026-02-30T12:00:00Z'], '--clock'],
-    [['--memory', '--feed', 'real', '--seed', '0'], '--seed'],
-    [['--memory', '--feed', 'simulated', '--files', 'chain.csv'], '--files'],
     [['--memory', '--as-of', '2024-03-15'], '--files'],
     [['--memory', '--data-dir', 'data'], '--data-dir'],
     [['--data-dir', CLI], 'Cannot open the database'],

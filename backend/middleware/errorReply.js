@@ -29,7 +29,8 @@ export const errorReply = (log) => (error, req, res, next) => {
   if (res.headersSent) return next(error)
   const refusal = asRefusal(error)
   if (!refusal) log(`${req.method} ${req.path} failed: ${error.stack}`)
-  const { status, message } = refusal ?? { status: 500, message: 'Something went wrong on the server.' }
-  if (status === 503) res.set('Retry-After', '5')
-  res.status(status).json({ success: false, message })
+  const { status, message, needs, reading, retryAfter } =
+    refusal ?? new Refusal(500, 'Something went wrong on the server.')
+  if (retryAfter || status === 503) res.set('Retry-After', String(retryAfter ?? 5))
+  res.status(status).json({ success: false, message, needs, reading })
 }

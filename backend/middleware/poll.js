@@ -1,9 +1,13 @@
 import Joi from 'joi'
 import { LRUCache } from 'lru-cache'
+import { Refusal } from '../errors.js'
 import { createMarketReplier } from './encodedReply.js'
 import { checkInput } from './validate.js'
 
 const CHECKED_CHARACTERS = 2 ** 20
+
+const stillReading = () =>
+  Object.assign(new Refusal(503, 'The server is still reading its files.'), { reading: true })
 
 /**
  * Gives `poll(fields, build, versionOf)`, the handler of a route that clients ask again and again. It checks the
@@ -13,9 +17,12 @@ export function createPollHandlers(feed) {
   const reply = createMarketReplier(feed)
   // A poll repeats its address, so each address is parsed and checked once.
   const checked = new LRUCache({ maxSize: CHECKED_CHARACTERS, sizeCalculation: (_, url) => url.length })
+  const source = Joi.valid(feed.source)
+    .empty('')
+    .messages({ 'any.only': '{{#label}} must be simulated or real' })
 
   return function poll(fields, build, versionOf) {
-    const schema = Joi.object(fields)
+    const schema = Joi.object({ ...fields, source })
 
     function check(req) {
       const input = checkInput(schema, req.query)
@@ -26,6 +33,7 @@ export function createPollHandlers(feed) {
 
     return async (req, res) => {
       const { input, key } = checked.get(req.url) ?? check(req)
+      if (!(await feed.ready())) throw stillReading()
       await reply(req, res, { key, version: await versionOf(input), build: () => build(input) })
     }
   }

@@ -9,9 +9,10 @@ const BODY_LIMIT = '64mb'
 // Digests are of one length, so the comparison gives away neither the token nor its length.
 const isSameToken = (a, b) => timingSafeEqual(Buffer.from(digest(a)), Buffer.from(digest(b)))
 
-export function feedRoutes({ feed, settings }) {
+export function feedRoutes({ feeds, settings }) {
+  const feed = feeds.find(({ source }) => source === 'real')
+
   function requireFeedToken(req, res, next) {
-    if (feed.source !== 'real') throw new Refusal(404, 'POST /feed needs the real feed: serve --feed real.')
     if (!settings.feedToken) throw new Refusal(404, 'POST /feed is off, because FEED_TOKEN is not set.')
     if (isSameToken(bearerOf(req) ?? '', settings.feedToken)) return next()
     res.set('WWW-Authenticate', 'Bearer')

@@ -38,11 +38,10 @@ test('a push is served at once, marked as real', async () => {
   expect((await api.get(CHAIN)).body.contracts[0].openInterest).toBe(60)
 })
 
-test('it is off without FEED_TOKEN, and on the simulated feed', async () => {
-  for (const { api } of [await realApp({}), await createTestApp({ settings: { feedToken: TOKEN } })]) {
-    for (const token of [TOKEN, '', 'undefined'])
-      expect((await push(api, snapshot(TIME), token)).status).toBe(404)
-  }
+test('it is off without FEED_TOKEN', async () => {
+  const { api } = await realApp({})
+  for (const token of [TOKEN, '', 'undefined'])
+    expect((await push(api, snapshot(TIME), token)).status).toBe(404)
 })
 
 test('a wrong token is refused before the body is parsed', async () => {

@@ -1,15 +1,24 @@
-import { createAdvancedServices } from './advanced.js'
+import { createAccountService } from './accounts/index.js'
+import { createAlertService } from './alerts.js'
+import { createBillingService } from './billing/index.js'
 import { createHealthService } from './health.js'
+import { createHistoryService } from './history.js'
 import { createMarketService } from './market.js'
-import { createUserServices } from './users.js'
+import { createScanService } from './scans.js'
+import { createSyncService } from './sync/index.js'
 
-/** `clock` is the wall clock that accounts use; the feed has its own. */
-export function createServices({ feed, store, settings, clock = Date.now }) {
-  const market = createMarketService({ feed })
-  return {
-    market,
-    health: createHealthService({ feed, store }),
-    ...createUserServices({ store, settings, clock }),
-    ...createAdvancedServices({ feed, clock }),
-  }
-}
+/** The services that a server has one of. `clock` is the wall clock that accounts use; each feed has its own. */
+export const createServices = ({ feeds, store, settings, clock = Date.now }) => ({
+  health: createHealthService({ feed: feeds[0], feeds, store }),
+  accounts: createAccountService({ store, clock }),
+  billing: createBillingService({ store, settings, clock }),
+  sync: createSyncService({ store, clock }),
+  alerts: createAlertService({ feeds, clock }),
+})
+
+/** Each feed has its own set of these, so nothing that they cache can reach the other. */
+export const createMarketServices = (feed) => ({
+  market: createMarketService({ feed }),
+  scans: createScanService({ feed }),
+  history: createHistoryService({ feed }),
+})

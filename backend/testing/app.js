@@ -22,7 +22,14 @@ export function createTestClock(start = START) {
  * An app on loopback for one test: by default on a memory store and the simulated feed, with sandbox purchases.
  * One clock drives the feed and the accounts. `api` is supertest, and `logs` collects what the server logs.
  */
-export async function createTestApp({ now, clock = createTestClock(now), store, feed, settings } = {}) {
+export async function createTestApp({
+  now,
+  clock = createTestClock(now),
+  store,
+  feed,
+  otherFeed,
+  settings,
+} = {}) {
   const logs = []
   const parts = {
     clock,
@@ -30,7 +37,8 @@ export async function createTestApp({ now, clock = createTestClock(now), store, 
     feed: feed ?? createSimulatedFeed({ clock }),
     settings: { ...readSettings({ sandbox: true }, {}), ...settings },
   }
-  const app = createApp({ ...parts, log: (line) => logs.push(line) })
+  const feeds = [parts.feed, otherFeed].filter(Boolean)
+  const app = createApp({ ...parts, feeds, log: (line) => logs.push(line) })
   const server = await listen(app, '127.0.0.1', 0)
   onTestFinished(() => server.close().closeAllConnections())
 

@@ -25,7 +25,7 @@ export async function startSyncServer(dataDir) {
   const parts = {}
   async function boot() {
     parts.store = await openStore(dataDir ? { dataDir } : { memory: true })
-    parts.app = createApp({ feed, store: parts.store, settings, clock, log: () => {} })
+    parts.app = createApp({ feeds: [feed], store: parts.store, settings, clock, log: () => {} })
   }
   await boot()
   const listener = createServer((req, res) => parts.app(req, res)).listen(0, '127.0.0.1')

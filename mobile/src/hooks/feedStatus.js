@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react'
 import { client } from '@/src/api/client'
-import { feedNow, MARKET_KEY, SOURCE_PREFERENCE } from '@/src/api/feed'
+import { chosenFeed, feedNow, feedSource, MARKET_KEY } from '@/src/api/feed'
 import { queryClient } from '@/src/api/queryClient'
 import { DELAYED_AFTER_MS } from '@/src/config/freshness'
-import { usePreference } from './usePreference'
+import { preferences } from '@/src/services/storage/preferences'
 import { useStore } from './useStore'
 
 function everySecond(check) {
@@ -12,7 +12,12 @@ function everySecond(check) {
 }
 
 export const useOffline = () => useStore(client.offline)
-export const useFeedSource = () => usePreference(SOURCE_PREFERENCE, null)[0]
+
+/** The feed on show, or null before the first reply ever. Any choice renders again, since it changes query keys. */
+export function useFeedSource() {
+  useStore(preferences, chosenFeed)
+  return useStore(preferences, feedSource) ?? null
+}
 
 /** Whether data observed at this ISO time is over a minute old. Before any reply, it can only be a saved copy. */
 export const useDelayed = (time) =>

@@ -15,12 +15,11 @@ import { formatContract, formatDatedContract } from '@/src/utils/formatContract'
 import { formatDate, formatMarketTime } from '@/src/utils/formatDates'
 import { contractLink } from '@/src/utils/links'
 
-function statusOf({ state, triggeredAt, pausedBy }) {
+function statusOf({ state, triggeredAt, paused }) {
   if (state === 'triggered')
     return { label: 'Triggered', tone: 'call', note: triggeredAt && formatMarketTime(triggeredAt) }
   if (state === 'cancelled') return { label: 'Cancelled', tone: 'put' }
-  if (!pausedBy) return { label: 'Active', tone: 'primary' }
-  return { label: 'Paused', tone: 'warning', note: pausedBy === 'feed' && 'not the feed in use' }
+  return paused ? { label: 'Paused', tone: 'warning' } : { label: 'Active', tone: 'primary' }
 }
 
 const cancel = (id) =>

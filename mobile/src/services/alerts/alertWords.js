@@ -8,7 +8,7 @@ export const formatCondition = ({ condition, price }) =>
 
 /** "2 alerts", "1 paused alert" or "2 alerts and 1 paused alert", for those that `useAlerts` calls active. */
 export function formatAlertCount(alerts) {
-  const paused = alerts.filter(({ pausedBy }) => pausedBy).length
+  const paused = alerts.filter((alert) => alert.paused).length
   const armed = alerts.length - paused
   return [armed && counted(armed, 'alert'), paused && counted(paused, 'paused alert')]
     .filter(Boolean)
