@@ -34,20 +34,31 @@ export function atTheMoney(rows, inputs) {
   return null
 }
 
-/**
- * At-the-money IV interpolated in total variance to 30 days, from each series' `atTheMoney` (nulls allowed).
- * With series on one side of 30 days only, it is the nearest one's. `ivType` is 'call', 'put' or 'both'.
- */
-export function currentIv(termStructure, ivType = 'both') {
+/** The series either side of 30 days; or the nearest alone, when all lie on one side; or none. */
+function aroundThirtyDays(termStructure, ivType) {
   const points = termStructure
-    .filter((point) => point && point.iv[ivType] !== null)
+    .filter((point) => point && !point.isOld && point.iv[ivType] !== null)
     .map(({ years, iv }) => ({ years, iv: iv[ivType] }))
     .sort((a, b) => a.years - b.years)
   const after = points.findIndex(({ years }) => years >= THIRTY_DAYS)
-  if (after <= 0) return points.at(after)?.iv ?? null
+  return after < 0 ? points.slice(-1) : points.slice(Math.max(0, after - 1), after + 1)
+}
 
-  const [near, far] = [points[after - 1], points[after]]
+/**
+ * At-the-money IV interpolated in total variance to 30 days, from each series' `atTheMoney` as `analyzeChain` gives
+ * it (nulls allowed). Old series stay out. With series on one side of 30 days only, it is the nearest one's: see
+ * `currentIvDays`. `ivType` is 'call', 'put' or 'both'.
+ */
+export function currentIv(termStructure, ivType = 'both') {
+  const [near, far] = aroundThirtyDays(termStructure, ivType)
+  if (!far) return near?.iv ?? null
   const variance = ({ iv, years }) => iv * iv * years
   const weight = (THIRTY_DAYS - near.years) / (far.years - near.years)
   return Math.sqrt(((1 - weight) * variance(near) + weight * variance(far)) / THIRTY_DAYS)
+}
+
+/** The term that `currentIv` really has, to the nearest day; null without one. */
+export function currentIvDays(termStructure, ivType = 'both') {
+  const [near, far] = aroundThirtyDays(termStructure, ivType)
+  return near ? Math.round((far ? THIRTY_DAYS : near.years) * 365) : null
 }

@@ -3,56 +3,111 @@ import { nearestIndex } from './strikes.js'
 // Strikes are whole thousandths, so sums in that unit are integers and ties are exact.
 const THOUSANDTHS = 1000
 const ZONE_PERCENT = 101
+// About one trade in this many ends up as new open interest.
+const TRADES_PER_NEW_CONTRACT = 4
+const CAUSES_LISTED = 3
 
-function openInterestByStrike(contracts) {
-  const rows = new Map()
-  for (const { strike, type, openInterest } of contracts) {
-    const level = Math.round(strike * THOUSANDTHS)
-    let row = rows.get(level)
-    if (!row) rows.set(level, (row = { level, call: 0, put: 0 }))
-    row[type] += openInterest ?? 0
+const levelOf = (strike) => Math.round(strike * THOUSANDTHS)
+const openInterestOf = ({ openInterest }) => openInterest ?? 0
+const volumeOf = ({ volume }) => volume ?? 0
+
+/** The pain at every strike from the lowest, and the strikes that tie for the least, with `sizeOf` each contract open. */
+function painCurve(contracts, sizeOf) {
+  const byLevel = new Map()
+  for (const contract of contracts) {
+    const level = levelOf(contract.strike)
+    let row = byLevel.get(level)
+    if (!row) byLevel.set(level, (row = { level, call: 0, put: 0 }))
+    row[contract.type] += sizeOf(contract)
   }
-  return [...rows.values()].sort((a, b) => a.level - b.level)
-}
+  const rows = [...byLevel.values()].sort((a, b) => a.level - b.level)
 
-// Between two strikes, pain moves by the gap times the calls below less the puts above.
-function painAtEachStrike(rows) {
+  // Between two strikes, pain moves by the gap times the calls below less the puts above.
   let slope = 0
   let pain = 0
   for (const { level, put } of rows) {
     slope -= put
     pain += put * (level - rows[0].level)
   }
-  return rows.map((row, index) => {
+  const pains = rows.map((row, index) => {
     if (index > 0) pain += slope * (row.level - rows[index - 1].level)
     slope += row.call + row.put
     return pain
   })
+  const least = pains.reduce((a, b) => Math.min(a, b))
+  const levelsWhere = (test) => rows.filter((_, index) => test(pains[index])).map(({ level }) => level)
+  return { pains, least, levelsWhere, tied: levelsWhere((value) => value === least) }
+}
+
+function breakTie(tied, referencePrice) {
+  const reference = Math.round((referencePrice ?? 0) * THOUSANDTHS * 1000) / 1000
+  return tied[nearestIndex(tied, reference)] / THOUSANDTHS
+}
+
+/** Why a series has no max pain, in a trader's words; null when it has one. */
+export function noMaxPainReason(contracts) {
+  if (!contracts.some(({ openInterest }) => openInterest > 0)) return 'No open interest'
+  for (const side of ['call', 'put']) {
+    if (contracts.some(({ type, openInterest }) => type === side && openInterest !== null)) continue
+    return contracts.some(({ type }) => type === side) ? `No OI for the ${side}s` : `No ${side}s listed`
+  }
+  return null
 }
 
 /**
- * The strike at which one series' holders would collect least, or null when it has no open interest.
+ * The strike at which one series' holders would collect least, or null (see `noMaxPainReason`).
  * A tie goes to the strike nearest `referencePrice`. `zone` spans the strikes within 1% of the least pain,
  * and `curve` has the pain at every strike from the lowest, in contracts times points.
  */
 export function maxPain(contracts, referencePrice) {
-  const rows = openInterestByStrike(contracts)
-  if (!rows.some(({ call, put }) => call + put > 0)) return null
-
-  const pains = painAtEachStrike(rows)
-  const least = pains.reduce((a, b) => Math.min(a, b))
-  const levelsWhere = (test) => rows.filter((_, index) => test(pains[index])).map(({ level }) => level)
-  const tied = levelsWhere((pain) => pain === least)
+  if (noMaxPainReason(contracts)) return null
+  const { pains, least, levelsWhere, tied } = painCurve(contracts, openInterestOf)
   const zone = levelsWhere((pain) => pain * 100 <= least * ZONE_PERCENT)
-  const reference = Math.round((referencePrice ?? 0) * THOUSANDTHS * 1000) / 1000
-
   return {
-    strike: tied[nearestIndex(tied, reference)] / THOUSANDTHS,
+    strike: breakTie(tied, referencePrice),
     pain: least / THOUSANDTHS,
     zone: { low: zone[0] / THOUSANDTHS, high: zone.at(-1) / THOUSANDTHS },
     curve: pains.map((pain) => pain / THOUSANDTHS),
   }
 }
 
-/** The price that breaks a max pain tie in a chain. */
+/** The price that breaks a max pain tie in a chain. The close comes first, so that the figure holds still all day. */
 export const painReference = ({ previousClose, underlyingPrice }) => previousClose ?? underlyingPrice
+
+/**
+ * Where the day's volume should leave max pain once OI takes it in: `{ strike, low, high }`. Null when OI already
+ * has that volume, the volume is unknown, the series ends that day, or there is no max pain to start from.
+ */
+export function estimateNextMaxPain(chain) {
+  const { contracts, expiry, oiDate, volumeDate } = chain
+  const hasNewVolume = volumeDate === oiDate && contracts.some(({ volume }) => Number.isFinite(volume))
+  if (!hasNewVolume || expiry <= oiDate || noMaxPainReason(contracts)) return null
+
+  const tiedWhenOpening = (side) =>
+    painCurve(contracts, (contract) =>
+      Math.max(0, openInterestOf(contract) + (contract.type === side ? 1 : -1) * volumeOf(contract)),
+    ).tied
+  const likely = painCurve(
+    contracts,
+    (contract) => TRADES_PER_NEW_CONTRACT * openInterestOf(contract) + volumeOf(contract),
+  )
+  return {
+    strike: breakTie(likely.tied, painReference(chain)),
+    low: tiedWhenOpening('call')[0] / THOUSANDTHS,
+    high: tiedWhenOpening('put').at(-1) / THOUSANDTHS,
+  }
+}
+
+/** The contracts whose OI change did most to move max pain, largest first. `part` is in contracts times points. */
+export function painMoveCauses(contracts, from, to) {
+  const payout = ({ type, strike }, price) => Math.max(0, type === 'call' ? price - strike : strike - price)
+  return contracts
+    .filter(({ oiChange }) => oiChange)
+    .map((contract) => ({
+      contract,
+      part: contract.oiChange * (payout(contract, from) - payout(contract, to)),
+    }))
+    .filter(({ part }) => part > 0)
+    .sort((a, b) => b.part - a.part)
+    .slice(0, CAUSES_LISTED)
+}

@@ -53,6 +53,7 @@ test('agrees with its definition on any series', () => {
     fc.array(contract, { minLength: 1, maxLength: 60 }),
     fc.integer({ min: 1, max: 40 }),
     (contracts, reference) => {
+      fc.pre(new Set(contracts.map(({ type }) => type)).size === 2)
       const painAt = (price) =>
         contracts.reduce(
           (sum, { strike, type, openInterest }) =>

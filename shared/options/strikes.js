@@ -30,6 +30,8 @@ export function nearestIndex(sorted, target) {
   return above > 0 && target - sorted[above - 1] <= sorted[above] - target ? above - 1 : above
 }
 
-/** Null without a two-sided, uncrossed quote. */
+/** Null without a current, two-sided, uncrossed quote. */
 export const midPrice = (contract) =>
-  contract && contract.bid > 0 && contract.bid <= contract.ask ? (contract.bid + contract.ask) / 2 : null
+  contract && contract.bid > 0 && contract.bid <= contract.ask && !contract.oldQuoteTime
+    ? (contract.bid + contract.ask) / 2
+    : null

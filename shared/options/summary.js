@@ -1,35 +1,47 @@
 import { settlementOf } from '../market/symbols.js'
-import { chainForward } from './forward.js'
-import { maxPain, painReference } from './maxPain.js'
+import { analyzeChain } from './analyzeChain.js'
 import { isExpired } from './series.js'
-import { pairByStrike } from './strikes.js'
 
-export function seriesTotals(contracts) {
-  const totals = { callVolume: 0, putVolume: 0, totalCallOI: 0, totalPutOI: 0 }
-  for (const { type, volume, openInterest } of contracts) {
-    if (type === 'call') {
-      totals.callVolume += volume
-      totals.totalCallOI += openInterest
-    } else {
-      totals.putVolume += volume
-      totals.totalPutOI += openInterest
-    }
-  }
-  return totals
-}
+export * from '../median.js'
+export * from './analyzeChain.js'
+export * from './sumByStrike.js'
+export * from './totals.js'
+export * from './trackRecord.js'
 
-export const putCallRatio = (puts, calls) => (calls > 0 ? puts / calls : null)
-
-/** One row of `inspect` and of the expiry list. */
+/** One row of `inspect`. */
 export function summarizeChain(chain) {
-  const { root, expiry, contracts } = chain
+  const { root, expiry } = chain
+  const { forward, maxPain, totals } = analyzeChain(chain)
   return {
     root,
     expiry,
     settlement: settlementOf(root),
     expired: isExpired(chain, Date.parse(chain.pricedAt)),
-    forward: chainForward(chain, pairByStrike(contracts)),
-    ...seriesTotals(contracts),
-    maxPain: maxPain(contracts, painReference(chain))?.strike ?? null,
+    forward,
+    callVolume: totals.callVolume,
+    putVolume: totals.putVolume,
+    totalCallOI: totals.totalCallOI,
+    totalPutOI: totals.totalPutOI,
+    maxPain: maxPain?.strike ?? null,
+  }
+}
+
+/** One row of the expiry list. */
+export function describeSeries(chain) {
+  const { rows, totals, nextMaxPain, atTheMoney } = analyzeChain(chain)
+  return {
+    ...summarizeChain(chain),
+    time: chain.time,
+    oiDate: chain.oiDate,
+    volumeDate: chain.volumeDate,
+    isOld: chain.isOld,
+    carriedShare: chain.carriedShare,
+    previousOiDate: chain.previousOiDate,
+    previousMaxPain: chain.previousMaxPain,
+    callOIChange: totals.callOIChange,
+    putOIChange: totals.putOIChange,
+    nextMaxPain,
+    strikeCount: rows.length,
+    atTheMoney,
   }
 }
