@@ -14,3 +14,9 @@ export function pollByHand() {
   }
   window.poll = () => [...polls.values()].forEach((task) => task())
 }
+
+/** An init script that runs the app's polls, which are its only intervals of 5 s or more, eight times as often. */
+export function quickenPolls() {
+  const { setInterval } = window
+  window.setInterval = (task, ms) => setInterval(task, ms >= 5000 ? ms / 8 : ms)
+}

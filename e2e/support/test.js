@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test'
 import { startServerProcess } from '../../backend/testing/processes.js'
+import { quickenPolls } from './polls.js'
 import { FEED_TOKEN, pushSnapshot } from './snapshots.js'
 
 export { expect }
@@ -27,6 +28,11 @@ export const test = base.extend({
   async real({ serve }, provide) {
     const server = await serve(['--memory', '--sandbox', '--feed', 'real'], { FEED_TOKEN })
     await provide({ ...server, push: (snapshot) => pushSnapshot(server.url, snapshot) })
+  },
+
+  async context({ context }, provide) {
+    await context.addInitScript(quickenPolls)
+    await provide(context)
   },
 
   async page({ page }, provide) {
