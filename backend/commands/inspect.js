@@ -2,9 +2,9 @@ import { addFileOptions } from './options.js'
 
 async function inspect(file, { json, greeks, ...options }) {
   const [{ readMarketFile }, { locate }, reports] = await Promise.all([
-    import('../feeds/files/index.js'),
-    import('../feeds/files/faults.js'),
-    import('../feeds/files/report.js'),
+    import('../readers/index.js'),
+    import('../errors.js'),
+    import('./inspectReport.js'),
   ])
   const content = await readMarketFile(file, options)
   const print = (report, format) => console.log(json ? JSON.stringify(report) : format(report))

@@ -1,5 +1,5 @@
 // One small chain in several vendors' layouts.
-import { readMarketText } from '../feeds/files/index.js'
+import { readMarketText } from '../readers/index.js'
 
 export const read = (text, name = 'download.csv', options) =>
   readMarketText(text, name, { rate: 0, ...options }).snapshots

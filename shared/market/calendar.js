@@ -3,9 +3,11 @@ import { newYorkDate, newYorkInstant, newYorkMinutes } from './newYork.js'
 
 const { sunday, monday, thursday, saturday } = WEEKDAY
 const PRE_MARKET_START = 4 * 60
+const OI_PUBLISHED = 6 * 60 + 30
 const OPEN = 9 * 60 + 30
 const CLOSE = 16 * 60
 const EARLY_CLOSE = 13 * 60
+const NIGHT_START = 20 * 60 + 15
 // Days of mourning and Hurricane Sandy, which no rule predicts.
 const SPECIAL_CLOSURES = ['2007-01-02', '2012-10-29', '2012-10-30', '2018-12-05', '2025-01-09']
 const years = new Map()
@@ -75,12 +77,27 @@ export function marketSession(ms) {
   return newYorkMinutes(ms) >= PRE_MARKET_START ? 'pre' : 'post'
 }
 
-/** The last moment of regular hours at or before `ms`. */
-export function pricedAtOf(ms) {
+/** The trading day that a trade or a price at `ms` belongs to. A night belongs to the day that follows it. */
+export function volumeDateOf(ms) {
   const date = newYorkDate(ms)
-  if (isTradingDay(date) && ms >= marketOpen(date)) return Math.min(ms, marketClose(date))
-  return marketClose(previousTradingDay(date))
+  return isTradingDay(date) && newYorkMinutes(ms) < NIGHT_START ? date : nextTradingDay(date)
 }
 
-/** The trading day whose open interest a snapshot taken at `ms` carries. */
-export const oiDateOf = (ms) => tradingDayOnOrBefore(newYorkDate(ms))
+/**
+ * When the prices seen at `ms` were made: the last moment of regular hours at or before it. For options that
+ * trade overnight, pass their `latestTrade`: one from this night shows that the prices are live.
+ */
+export function pricedAtOf(ms, latestTrade = null) {
+  const date = newYorkDate(ms)
+  const hasOpened = isTradingDay(date) && ms >= marketOpen(date)
+  const regular = hasOpened ? Math.min(ms, marketClose(date)) : marketClose(previousTradingDay(date))
+  const isFromTonight =
+    latestTrade !== null && volumeDateOf(Math.min(latestTrade, ms)) > volumeDateOf(regular)
+  return isFromTonight ? ms : regular
+}
+
+/** The trading day whose open interest a snapshot taken at `ms` carries. It is published each morning. */
+export function oiDateOf(ms) {
+  const date = newYorkDate(ms)
+  return isTradingDay(date) && newYorkMinutes(ms) >= OI_PUBLISHED ? date : previousTradingDay(date)
+}

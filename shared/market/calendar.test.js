@@ -1,5 +1,13 @@
 import { describe, expect, test } from 'vitest'
-import { isHalfDay, isTradingDay, marketClose, marketSession, oiDateOf, pricedAtOf } from './calendar.js'
+import {
+  isHalfDay,
+  isTradingDay,
+  marketClose,
+  marketSession,
+  oiDateOf,
+  pricedAtOf,
+  volumeDateOf,
+} from './calendar.js'
 import { addDays, isDate, weekdayOf } from './dates.js'
 import { newYorkDate, newYorkInstant, newYorkMinutes } from './newYork.js'
 
@@ -67,6 +75,7 @@ test.each([
   ['at the close', '2023-08-18T20:00Z', 'post', '2023-08-18T20:00Z', '2023-08-18'],
   ['on Sunday night', '2023-08-21T02:42Z', 'post', '2023-08-18T20:00Z', '2023-08-18'],
   ["before Monday's open", '2023-08-21T12:00Z', 'pre', '2023-08-18T20:00Z', '2023-08-21'],
+  ["before Monday's OI is out", '2023-08-21T10:29Z', 'pre', '2023-08-18T20:00Z', '2023-08-18'],
   ['on a holiday', '2023-07-04T15:00Z', 'post', '2023-07-03T17:00Z', '2023-07-03'],
 ])('a snapshot %s has its session, pricing time and OI date', (_, time, session, pricedAt, oiDate) => {
   expect([marketSession, pricedAtOf, oiDateOf].map((rule) => rule(at(time)))).toEqual([
@@ -75,6 +84,28 @@ test.each([
     oiDate,
   ])
 })
+
+test.each([
+  ['the close', '2023-08-17T20:00Z', '2023-08-17'],
+  ['20:14', '2023-08-18T00:14Z', '2023-08-17'],
+  ['20:15', '2023-08-18T00:15Z', '2023-08-18'],
+  ['04:58', '2023-08-18T08:58Z', '2023-08-18'],
+  ['Sunday night', '2023-08-21T02:42Z', '2023-08-21'],
+  ["a holiday's morning", '2023-07-04T13:00Z', '2023-07-05'],
+])('a trade at %s belongs to its trading day', (_, time, date) => {
+  expect(volumeDateOf(at(time))).toBe(date)
+})
+
+test.each([
+  ['this night', '2023-08-18T09:00Z', '2023-08-18T01:00Z', '2023-08-18T09:00Z'],
+  ['the afternoon before', '2023-08-18T09:00Z', '2023-08-17T20:14Z', '2023-08-17T20:00Z'],
+  ['the night before', '2023-08-18T23:00Z', '2023-08-18T08:58Z', '2023-08-18T20:00Z'],
+])(
+  'with a trade from %s, a snapshot outside regular hours has its pricing time',
+  (_, time, trade, pricedAt) => {
+    expect(pricedAtOf(at(time), at(trade))).toBe(at(pricedAt))
+  },
+)
 
 test('only days that exist are dates', () => {
   expect(['2024-02-29', '2023-02-29', '2023-13-01', '2023-1-1', null].map(isDate)).toEqual([

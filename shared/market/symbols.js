@@ -10,6 +10,8 @@ export const INDEXES = {
   DJX: { name: 'Dow Jones Industrial Average (1/100)', am: ['DJX'], pm: ['DJXW'] },
   OEX: { name: 'S&P 100 Index', am: [], pm: ['OEX'] },
   XEO: { name: 'S&P 100 Index (European)', am: [], pm: ['XEO'] },
+  CBTX: { name: 'Cboe Bitcoin U.S. ETF Index', am: ['CBTX'], pm: ['CBTXW'] },
+  MBTX: { name: 'Cboe Mini Bitcoin U.S. ETF Index', am: ['MBTX'], pm: ['MBTXW'] },
 }
 
 // Option roots drop the dot of a share class.
@@ -45,6 +47,8 @@ export function normalizeSymbol(text) {
 
 export const isSymbol = (symbol) => /^[A-Z][A-Z0-9]{0,7}(\.[A-Z0-9]{1,3})?$/.test(symbol)
 export const isIndex = (symbol) => Object.hasOwn(INDEXES, symbol)
+/** Whether its options also trade from 20:15 to 09:25. */
+export const tradesOvernight = (symbol) => ['SPX', 'XSP', 'VIX'].includes(symbol)
 export const symbolType = (symbol) => (isIndex(symbol) ? 'index' : 'stock')
 
 export const isAdjustedRoot = (root) => /\d$/.test(root)

@@ -1,10 +1,10 @@
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 import { expect, test, vi } from 'vitest'
-import { temporaryFolder } from '../../testing/folders.js'
-import { waitUntil } from '../../testing/processes.js'
-import { JUNE, openTestFeed } from '../../testing/realFeed.js'
-import { openTestStore } from '../../testing/stores.js'
+import { temporaryFolder } from '../testing/folders.js'
+import { waitUntil } from '../testing/processes.js'
+import { JUNE, openTestFeed } from '../testing/realFeed.js'
+import { openTestStore } from '../testing/stores.js'
 
 const chainOf = (symbol, ...interests) =>
   `Date,Symbol,Expiry,Type,Strike,Volume,OI\n${interests.map((interest, index) => `2025-06-09,${symbol},2025-06-20,C,${100 + index},1,${interest}\n`).join('')}`

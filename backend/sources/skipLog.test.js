@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { UnrelatedFile } from '../files/faults.js'
+import { Refusal } from '../errors.js'
 import { createSkipLog } from './skipLog.js'
 
 /** A started log. `lines()` lets a second pass, and gives what was logged since the last call. */
@@ -15,7 +15,7 @@ function startLog() {
 test('a file that keeps changing is named once, until it has been read or removed', () => {
   const { add, forget, lines } = startLog()
   const afterChange = () => {
-    add('app.txt', new UnrelatedFile('no header'))
+    add('app.txt', new Refusal(400, 'no header', { isUnrelated: true }))
     return lines()
   }
   expect(afterChange()).toEqual(['Skipped app.txt: no header'])
@@ -26,9 +26,9 @@ test('a file that keeps changing is named once, until it has been read or remove
 
 test('of an unzipped heap, twenty bad files are named and the rest are counted', () => {
   const { add, lines } = startLog()
-  add('named.txt', new UnrelatedFile('no header'))
+  add('named.txt', new Refusal(400, 'no header', { isUnrelated: true }))
   for (let index = 0; index < 500; index++) {
-    add(`note-${index}.txt`, new UnrelatedFile('no header'))
+    add(`note-${index}.txt`, new Refusal(400, 'no header', { isUnrelated: true }))
     add(`empty-${index}.csv`, new Error('it is empty'))
   }
   const logged = lines()

@@ -1,11 +1,11 @@
 // A moment is `{ date, time, zoned, isMidnight }`: the date as written, and the instant in ms (null for a bare date).
 import { createRequire } from 'node:module'
-import { isTradingDay } from '../../../shared/market/calendar.js'
-import { dateToUtc, DAY, isDate, MINUTE, utcToDate } from '../../../shared/market/dates.js'
-import { newYorkInstant } from '../../../shared/market/newYork.js'
-import { quoted, refuse } from './faults.js'
-import { isEmptyCell } from './numbers.js'
-import { cellText, eachRow } from './table.js'
+import { isTradingDay } from '../../shared/market/calendar.js'
+import { dateToUtc, DAY, isDate, MINUTE, utcToDate } from '../../shared/market/dates.js'
+import { newYorkInstant } from '../../shared/market/newYork.js'
+import { quoted, refuse } from '../errors.js'
+import { isEmptyCell } from './table/numbers.js'
+import { cellText, eachRow } from './table/table.js'
 
 const require = createRequire(import.meta.url)
 

@@ -1,10 +1,10 @@
-import { isSymbol, normalizeSymbol, underlyingOfRoot } from '../../../shared/market/symbols.js'
-import { parseContractSymbol } from '../../../shared/options/contractSymbol.js'
-import { checkCount, MAX_COUNT, MAX_PRICE } from '../real/limits.js'
-import { buildSnapshot } from '../real/snapshot.js'
-import { locate, quoted, refuse, UnrelatedFile } from './faults.js'
+import { isSymbol, normalizeSymbol, underlyingOfRoot } from '../../shared/market/symbols.js'
+import { parseContractSymbol } from '../../shared/options/contractSymbol.js'
+import { checkCount, MAX_COUNT, MAX_PRICE } from '../snapshots/limits.js'
+import { buildSnapshot } from '../snapshots/snapshot.js'
+import { locate, quoted, refuse, Refusal } from '../errors.js'
 import { instantOf, parseIsoMoment } from './moments.js'
-import { isEmptyCell, parseNumber } from './numbers.js'
+import { isEmptyCell, parseNumber } from './table/numbers.js'
 
 const asText = (value) => (typeof value === 'string' ? value.trim() : (JSON.stringify(value) ?? ''))
 
@@ -57,7 +57,7 @@ function timeOf(file, data, fromName) {
 
 /** Cboe's delayed quotes: `{ timestamp, data: { symbol, current_price, close, options: [...] } }`. */
 export function readCboeJson(text, fromName, { asOf, rate }) {
-  const notCboe = new UnrelatedFile("its JSON is not one of Cboe's option chains")
+  const notCboe = new Refusal(400, "its JSON is not one of Cboe's option chains", { isUnrelated: true })
   if (!text.includes('"options"')) throw notCboe
   const file = parse(text)
   const data = file.data ?? file

@@ -1,9 +1,9 @@
 // The ways in which vendors spell a contract, and the root of one that only names its underlying.
-import { tradingDayOnOrBefore } from '../../../shared/market/calendar.js'
-import { addDays, dateParts, isDate } from '../../../shared/market/dates.js'
-import { INDEXES, isIndex, normalizeSymbol, standardRoot } from '../../../shared/market/symbols.js'
-import { parseContractSymbol } from '../../../shared/options/contractSymbol.js'
-import { monthlyExpiry } from '../../../shared/options/series.js'
+import { tradingDayOnOrBefore } from '../../shared/market/calendar.js'
+import { addDays, dateParts, isDate } from '../../shared/market/dates.js'
+import { INDEXES, isIndex, normalizeSymbol, standardRoot } from '../../shared/market/symbols.js'
+import { parseContractSymbol } from '../../shared/options/contractSymbol.js'
+import { monthlyExpiry } from '../../shared/options/series.js'
 
 const BARCHART = /^([$^]?[A-Z][A-Z0-9.]{0,6})\|(\d{4})(\d\d)(\d\d)\|(\d+(?:\.\d+)?)(W?)([CP])$/
 const BROKER = /^[.-]([A-Z]{1,5}\d?)(\d\d)(\d\d)(\d\d)([CP])(\d{1,5}(?:\.\d+)?)$/

@@ -2,9 +2,9 @@ import { truncateSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { gzipSync } from 'node:zlib'
 import { expect, test } from 'vitest'
-import { generateCboeCsv } from '../../testing/chainFiles.js'
-import { temporaryFolder } from '../../testing/folders.js'
-import { MAX_BYTES } from '../real/limits.js'
+import { generateCboeCsv } from '../testing/chainFiles.js'
+import { temporaryFolder } from '../testing/folders.js'
+import { MAX_BYTES } from '../snapshots/limits.js'
 import { readMarketFile } from './index.js'
 
 function saved(name, content) {

@@ -1,8 +1,8 @@
 import { isSymbol, normalizeSymbol } from '../../../shared/market/symbols.js'
-import { buildCandleSet, candleFault } from '../real/candleSet.js'
+import { buildCandleSet, candleFault } from '../candleSet.js'
 import { groupBy } from '../../../shared/groupBy.js'
-import { quoted, refuse } from './faults.js'
-import { momentReaders } from './moments.js'
+import { quoted, refuse } from '../../errors.js'
+import { momentReaders } from '../moments.js'
 import { numberReaders } from './numbers.js'
 import { cellText, eachRow } from './table.js'
 

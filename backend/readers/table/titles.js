@@ -1,6 +1,6 @@
 // What the titles and footers around a table say about its time and its underlying.
 import { parseCboeStamp } from './cboeStamp.js'
-import { findWordedMoment } from './moments.js'
+import { findWordedMoment } from '../moments.js'
 import { parseNumber } from './numbers.js'
 
 const STAMP = /^date ?:(.+)|\bas of\b:?(.+)|^(.+ @ .+)/i

@@ -1,6 +1,5 @@
 // What the log says of the files that were not read. A downloads folder can hold thousands of them.
-import { counted } from '../../../shared/index.js'
-import { UnrelatedFile } from '../files/faults.js'
+import { counted } from '../../shared/index.js'
 
 const MOST_NAMED = 20
 const GATHER_MS = 1000
@@ -34,7 +33,7 @@ export function createSkipLog(log, namedByUser) {
       const message = error.message.startsWith(path) ? error.message : `${path}: ${error.message}`
       if (lastCauses.get(path) === message) return
       lastCauses.set(path, message)
-      gathered.push({ message, isUnrelated: error instanceof UnrelatedFile && !namedByUser.has(path) })
+      gathered.push({ message, isUnrelated: error.isUnrelated && !namedByUser.has(path) })
       if (isStarted) timer ??= setTimeout(flush, GATHER_MS).unref()
     },
     /** For a file that was read or removed: its next fault is news again. */

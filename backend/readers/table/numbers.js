@@ -1,5 +1,5 @@
-import { MAX_COUNT, MAX_PRICE } from '../real/limits.js'
-import { quoted, refuse } from './faults.js'
+import { MAX_COUNT, MAX_PRICE } from '../../snapshots/limits.js'
+import { quoted, refuse } from '../../errors.js'
 import { cellText, eachRow } from './table.js'
 
 const EMPTY = /^(|-+|[–—]|#?n\/?a|nan|nat|null|none|unch|<empty>|<na>)$/i

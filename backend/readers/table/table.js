@@ -1,7 +1,7 @@
 // Splits text into a header, rows of figures, and the titles and footers around them.
 import { createRequire } from 'node:module'
-import { checkCount } from '../real/limits.js'
-import { locate, refuse, UnrelatedFile } from './faults.js'
+import { checkCount } from '../../snapshots/limits.js'
+import { locate, refuse, refuseAsUnrelated } from '../../errors.js'
 import { matchHeaders, mayBeHeader, tableKind } from './headers.js'
 
 // Importing CommonJS makes Node scan its source first, which `inspect` would feel.
@@ -39,7 +39,7 @@ function findHeader(text) {
       return { kind, delimiter, header, titles, bodyStart }
     }
   }
-  throw new UnrelatedFile(
+  refuseAsUnrelated(
     'no header row of an option chain (strike, volume, open interest), of candles or of a symbol list was found',
   )
 }

@@ -1,5 +1,5 @@
-import { isDate } from '../../../shared/market/dates.js'
-import { isSymbol, normalizeSymbol } from '../../../shared/market/symbols.js'
+import { isDate } from '../../shared/market/dates.js'
+import { isSymbol, normalizeSymbol } from '../../shared/market/symbols.js'
 
 const BARCHART = /^(.+?)-(?:options|volatility-greeks)-exp-(\d{4}-\d\d-\d\d)(?:-(weekly|monthly))?/i
 // Cboe's chains, and Barchart's price histories.

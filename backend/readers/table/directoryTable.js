@@ -1,5 +1,5 @@
 import { isSymbol, normalizeSymbol } from '../../../shared/market/symbols.js'
-import { UnrelatedFile } from './faults.js'
+import { refuseAsUnrelated } from '../../errors.js'
 import { isEmptyCell, numberReaders } from './numbers.js'
 import { cellText, eachRow } from './table.js'
 
@@ -29,6 +29,6 @@ export function readDirectoryTable(table) {
     const value = numbers.number(cells, marketValue?.[0])
     listings.push({ symbol, name: text(name), sector: text(sector), marketValue: value > 0 ? value : null })
   })
-  if (listings.length * 2 <= rowCount) throw new UnrelatedFile('its symbol column holds no stock symbols')
+  if (listings.length * 2 <= rowCount) refuseAsUnrelated('its symbol column holds no stock symbols')
   return listings
 }

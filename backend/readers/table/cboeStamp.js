@@ -1,7 +1,7 @@
 // Cboe's page writes its time with the browser's Intl, in the downloader's language. chrono's own locales miss
 // many of those spellings (Italian, Swedish, Russian, Korean), so Intl itself says which date was written.
 import { makeDate, utcToDate } from '../../../shared/market/dates.js'
-import { atClock } from './moments.js'
+import { atClock } from '../moments.js'
 
 const LANGUAGES =
   `en-GB de de-AT fr es pt it nl ca sv da nb fi pl cs sk sl hr hu ro bg el ru uk et lv lt tr he

@@ -1,5 +1,5 @@
 // Which columns describe which contract of a row: one contract, or a call and a put side by side.
-import { refuse } from './faults.js'
+import { refuse } from '../../errors.js'
 
 const FIGURES = ['bid', 'ask', 'last', 'volume', 'openInterest', 'iv']
 const LABELS = { volume: 'volume', openInterest: 'open interest' }

@@ -1,10 +1,10 @@
 // Reads each row of a chain table into its contracts.
 import { isSymbol, normalizeSymbol, underlyingOfRoot } from '../../../shared/market/symbols.js'
 import { ROOT } from '../../config/market.js'
-import { checkCount, MAX_STRIKE } from '../real/limits.js'
+import { checkCount, MAX_STRIKE } from '../../snapshots/limits.js'
 import { chainLayout } from './chainLayout.js'
-import { parseContractName, parseType, rootFor } from './contractNames.js'
-import { quoted, refuse } from './faults.js'
+import { parseContractName, parseType, rootFor } from '../contractNames.js'
+import { quoted, refuse } from '../../errors.js'
 import { isEmptyCell } from './numbers.js'
 import { cellText, eachRow } from './table.js'
 

@@ -1,9 +1,9 @@
 // What `inspect` prints.
-import { normalizeSymbol } from '../../../shared/market/symbols.js'
-import { parityAt, pricingInputs, valueContract } from '../../../shared/options/chainValues.js'
-import { pairByStrike } from '../../../shared/options/strikes.js'
-import { summarizeChain } from '../../../shared/options/summary.js'
-import { refuse } from './faults.js'
+import { normalizeSymbol } from '../../shared/market/symbols.js'
+import { parityAt, pricingInputs, valueContract } from '../../shared/options/chainValues.js'
+import { pairByStrike } from '../../shared/options/strikes.js'
+import { summarizeChain } from '../../shared/options/summary.js'
+import { refuse } from '../errors.js'
 
 const GREEKS = ['iv', 'delta', 'gamma', 'theta', 'vega', 'rho']
 const NO_GREEKS = Object.fromEntries(GREEKS.map((name) => [name, null]))

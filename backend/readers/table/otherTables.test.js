@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest'
-import { readMarketText } from './index.js'
+import { readMarketText } from '../index.js'
 
 const read = (rows, name = 'ACME_prices.csv', options = {}) =>
   readMarketText(`${rows.join('\n')}\n`, name, options)

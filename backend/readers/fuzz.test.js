@@ -1,11 +1,11 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { formatContractSymbol, isDate, parseContractSymbol } from '../../../shared/index.js'
-import { Refusal } from '../../errors.js'
-import { generateCboeCsv } from '../../testing/chainFiles.js'
+import { formatContractSymbol, isDate, parseContractSymbol } from '../../shared/index.js'
+import { Refusal } from '../errors.js'
+import { generateCboeCsv } from '../testing/chainFiles.js'
 import { readMarketText } from './index.js'
-import { parseNumber } from './numbers.js'
-import { chainReport, formatChainReport } from './report.js'
+import { parseNumber } from './table/numbers.js'
+import { chainReport, formatChainReport } from '../commands/inspectReport.js'
 
 const RUNS = {
   seed: Number(process.env.FUZZ_SEED ?? 20250613),

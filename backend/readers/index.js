@@ -1,16 +1,15 @@
 // The readers import shared/ file by file: loading all of it would slow `inspect` down.
 import { readFile, stat } from 'node:fs/promises'
 import { basename } from 'node:path'
-import { Refusal } from '../../errors.js'
-import { MAX_BYTES, MAX_MEGABYTES } from '../real/limits.js'
-import { readCandleTable } from './candleTable.js'
+import { locate, quoted, refuse, Refusal } from '../errors.js'
+import { MAX_BYTES, MAX_MEGABYTES } from '../snapshots/limits.js'
+import { readCandleTable } from './table/candleTable.js'
 import { readCboeJson } from './cboeJson.js'
-import { readChainTable } from './chainTable.js'
-import { readDirectoryTable } from './directoryTable.js'
-import { locate, quoted, refuse } from './faults.js'
+import { readChainTable } from './table/chainTable.js'
+import { readDirectoryTable } from './table/directoryTable.js'
 import { readFileName } from './fileName.js'
 import { parseMoment } from './moments.js'
-import { findTable } from './table.js'
+import { findTable } from './table/table.js'
 
 const TOO_LARGE = `it is larger than ${MAX_MEGABYTES} MB, which is the limit`
 
@@ -42,6 +41,14 @@ export function readMarketText(text, path, { symbol, asOf, rate }) {
     () => readContent(text, basename(path), options),
   )
   return { snapshots: [], candleSets: [], listings: [], ...content }
+}
+
+export { readPush } from './push.js'
+
+export async function readMarketBytes(bytes, { name, ...options }) {
+  const { gunzipSync } = await import('node:zlib')
+  const plain = bytes[0] === 0x1f ? gunzipSync(bytes, { maxOutputLength: MAX_BYTES }) : bytes
+  return readMarketText(new TextDecoder().decode(plain), name, options)
 }
 
 async function readBytes(path) {
