@@ -1,3 +1,4 @@
+import { MINUTE } from '@ovc/shared'
 import { useSyncExternalStore } from 'react'
 import { client } from '@/src/api/client'
 import { chosenFeed, feedNow, feedSource, MARKET_KEY } from '@/src/api/feed'
@@ -19,12 +20,17 @@ export function useFeedSource() {
   return useStore(preferences, feedSource) ?? null
 }
 
-/** Whether data observed at this ISO time is over a minute old. Before any reply, it can only be a saved copy. */
-export const useDelayed = (time) =>
-  useSyncExternalStore(
-    everySecond,
-    () => Boolean(time) && (feedNow() ?? Infinity) - Date.parse(time) > DELAYED_AFTER_MS,
-  )
+function delayOf(time) {
+  const age = time ? (feedNow() ?? Infinity) - Date.parse(time) : 0
+  return age > DELAYED_AFTER_MS ? Math.floor(age / MINUTE) * MINUTE : 0
+}
+
+/**
+ * The age in ms, by the whole minute, of data observed at this ISO time; 0 while it is fresh. Before any reply it
+ * can only be a saved copy, of unknown age: Infinity.
+ */
+export const useDelay = (time) => useSyncExternalStore(everySecond, () => delayOf(time))
+export const useDelayed = (time) => useDelay(time) > 0
 
 /** For pull to refresh: asks again for everything on screen. */
 export const refreshMarket = () => queryClient.refetchQueries({ queryKey: [MARKET_KEY], type: 'active' })

@@ -1,30 +1,57 @@
+import { router } from 'expo-router'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useDelayed } from '@/src/hooks/feedStatus'
-import { formatMarketTime } from '@/src/utils/formatDates'
+import { TOUCH_TARGET } from '@/src/config/theme'
+import { useDelay, useFeedSource } from '@/src/hooks/feedStatus'
 import { Badge } from './Badge'
-import { PINNED, Text } from './Text'
+import { formatAge, formatAsOf } from './feedWords'
+import { Icon } from './Icon'
+import { PINNED, Text, TIGHT } from './Text'
+import { Touchable } from './Touchable'
 
 export const FEED_NAMES = { simulated: 'Simulated feed', real: 'Real feed' }
 
+const HEIGHT = 17
+const SLOP = (TOUCH_TARGET - HEIGHT) / 2
+const LINK = {
+  role: 'link',
+  accessibilityHint: 'Opens the Data screen',
+  hitSlop: { top: SLOP, bottom: SLOP },
+  onPress: () => router.push('/data'),
+}
+
 /**
- * Which feed some figures came from and when, with "Delayed" once `time` is old. Every screen with prices shows one.
- * `when` is said in place of the time.
+ * One line that says which feed a `reply` (a chain, a listing or a quote) came from and when, with "Delayed" and
+ * the age once it is old. Every screen with prices shows one. `when` is said in place of the time. It opens the
+ * Data screen, except from a sheet, which would stay on top.
  */
-export const FeedLine = memo(function FeedLine({ source, time, when, style }) {
-  const delayed = useDelayed(time)
-  const words = [FEED_NAMES[source], when ?? (time && formatMarketTime(time, { seconds: !delayed }))]
+export const FeedLine = memo(function FeedLine({ reply, source, time = reply?.time, when, inSheet, style }) {
+  const shown = useFeedSource()
+  const delay = useDelay(reply?.date ? null : time)
+  const asOf = when ?? formatAsOf({ ...reply, time }, { seconds: !delay && !reply?.date })
+  const Frame = inSheet ? View : Touchable
   return (
-    <View style={[styles.line, style]}>
-      <Text variant="caption" tone="muted" style={styles.words} {...PINNED}>
-        {words.filter(Boolean).join(' · ')}
+    <Frame testID="feed-line" style={[styles.line, style]} {...(!inSheet && LINK)}>
+      <Text variant="caption" tone="muted" style={styles.words} {...TIGHT}>
+        <Text variant="caption" tone={inSheet ? 'muted' : 'primary'} {...PINNED}>
+          {FEED_NAMES[source ?? reply?.source ?? shown]}
+        </Text>
+        {asOf && ` · ${asOf}`}
       </Text>
-      {delayed && <Badge label="Delayed" tone="warning" />}
-    </View>
+      {reply?.date && <Badge label="Past day" />}
+      {delay > 0 && <Badge label="Delayed" tone="warning" />}
+      {delay > 0 && delay < Infinity && (
+        <Text variant="badge" tone="warning" style={styles.age} {...TIGHT}>
+          {formatAge(delay)}
+        </Text>
+      )}
+      {!inSheet && !asOf && <Icon name="chevron-forward" tone="primary" size={12} />}
+    </Frame>
   )
 })
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, minHeight: 17 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: 4, minHeight: HEIGHT, maxWidth: '100%' },
   words: { flexShrink: 1 },
+  age: { flexShrink: 0 },
 })
