@@ -5,10 +5,25 @@ class VersionMoved extends Error {}
 
 const inRange = (scope, { from, to }) => ({ scope, key: { $gte: from, $lt: to } })
 
+const readsOf = (collection) => ({
+  async get(scope, keys) {
+    const found = await collection.find({ scope, key: { $in: keys } }).toArray()
+    const values = new Map(found.map(({ key, value }) => [key, value]))
+    return keys.map((key) => values.get(key) ?? null)
+  },
+
+  keys: (scope, range) =>
+    collection
+      .find(inRange(scope, range), { sort: { key: 1 }, projection: { _id: 0, key: 1 } })
+      .map(({ key }) => key)
+      .toArray(),
+})
+
 /** The calls are described in the SQLite store. Values are opaque here, so there is no schema to cast them by. */
 export function createMarketStore(connection) {
   const versions = connection.db.collection('market_versions')
-  const records = connection.db.collection('market_records')
+  const records = connection.db.collection('market_bytes', { promoteBuffers: true })
+  const format2 = connection.db.collection('market_records')
 
   async function write(changes, session) {
     // Where the version has moved, the upsert collides with the scope's own document.
@@ -18,22 +33,20 @@ export function createMarketStore(connection) {
     await versions.bulkWrite(moves, { session }).catch((error) => {
       throw isDuplicateKey(error) ? new VersionMoved() : error
     })
-    const puts = changes.flatMap(({ scope, put }) =>
-      put.map(({ key, value, isNew }) => {
+    const writes = changes.flatMap(({ scope, put, remove }) => [
+      ...put.map(({ key, value, isNew }) => {
         const document = { scope, key, value }
         // Inserts are several times faster than upserts.
         return isNew
           ? { insertOne: { document } }
           : { replaceOne: { filter: { scope, key }, replacement: document, upsert: true } }
       }),
-    )
-    await records.bulkWrite(puts, { session, ordered: false })
-    const ranges = changes.flatMap(({ scope, remove }) => remove.map((range) => inRange(scope, range)))
-    if (ranges.length > 0)
-      await records.bulkWrite(
-        ranges.map((filter) => ({ deleteMany: { filter } })),
-        { session },
-      )
+      ...(remove.length > 0 ? [{ deleteMany: { filter: { scope, key: { $in: remove } } } }] : []),
+    ])
+    if (writes.length > 0) await records.bulkWrite(writes, { session, ordered: false })
+    for (const { scope, removeFormat2 } of changes) {
+      for (const range of removeFormat2) await format2.deleteMany(inRange(scope, range), { session })
+    }
   }
 
   return {
@@ -42,21 +55,11 @@ export function createMarketStore(connection) {
       return new Map(found.map(({ _id, version }) => [_id, version]))
     },
 
-    async get(scope, keys) {
-      const found = await records.find({ scope, key: { $in: keys } }).toArray()
-      const values = new Map(found.map(({ key, value }) => [key, value]))
-      return keys.map((key) => values.get(key) ?? null)
-    },
+    ...readsOf(records),
 
     async list(scope, range, last = 0) {
       const options = { sort: { key: -1 }, limit: last, projection: { _id: 0, key: 1, value: 1 } }
       return (await records.find(inRange(scope, range), options).toArray()).reverse()
-    },
-
-    async pluck(scope, range, path) {
-      const options = { sort: { key: 1 }, projection: { _id: 0, field: `$value.${path.join('.')}` } }
-      const found = await records.find(inRange(scope, range), options).toArray()
-      return found.filter((record) => 'field' in record).map(({ field }) => field)
     },
 
     async commit(changes) {
@@ -68,5 +71,7 @@ export function createMarketStore(connection) {
         throw error
       }
     },
+
+    format2: { scopes: async () => (await format2.distinct('scope')).sort(), ...readsOf(format2) },
   }
 }

@@ -5,9 +5,10 @@ import { pendingMigrations } from '../pendingMigrations.js'
 import { createMarketStore } from './market.js'
 import { createMarketTables } from './migrations/001-market.js'
 import { createUserTables } from './migrations/002-users.js'
+import { createMarketBytesTable } from './migrations/003-market-bytes.js'
 import { createUserStores } from './users.js'
 
-const MIGRATIONS = [createMarketTables, createUserTables]
+const MIGRATIONS = [createMarketTables, createUserTables, createMarketBytesTable]
 
 function migrate(db) {
   for (const step of pendingMigrations(MIGRATIONS, db.pragma('user_version', { simple: true }))) {

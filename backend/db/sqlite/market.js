@@ -1,30 +1,42 @@
+const IN_RANGE = 'scope = @scope AND key >= @from AND key < @to'
+
+function readsOf(db, table, parse) {
+  const selectValue = db.prepare(`SELECT value FROM ${table} WHERE scope = ? AND key = ?`).pluck()
+  const selectKeys = db.prepare(`SELECT key FROM ${table} WHERE ${IN_RANGE} ORDER BY key`).pluck()
+  return {
+    /** The value of each key, or null. */
+    get: async (scope, keys) => keys.map((key) => parse(selectValue.get(scope, key) ?? null)),
+    keys: async (scope, range) => selectKeys.all({ scope, ...range }),
+  }
+}
+
 /**
- * The real feed's records: JSON values under sorted keys, in scopes that each carry a version.
+ * The real feed's records: bytes under sorted keys, in scopes that each carry a version.
  * A range is `{ from, to }`, where `to` is left out. MongoDB's store has the same calls.
  */
 export function createMarketStore(db) {
-  const IN_RANGE = 'scope = @scope AND key >= @from AND key < @to'
   const sql = {
     versions: db
       .prepare('SELECT scope, version FROM market_versions WHERE scope IN (SELECT value FROM json_each(?))')
       .raw(),
     version: db.prepare('SELECT version FROM market_versions WHERE scope = ?').pluck(),
     setVersion: db.prepare('INSERT OR REPLACE INTO market_versions VALUES (?, ?)'),
-    get: db.prepare('SELECT value FROM market_records WHERE scope = ? AND key = ?').pluck(),
-    list: db.prepare(`SELECT key, value FROM market_records WHERE ${IN_RANGE} ORDER BY key DESC LIMIT @last`),
-    pluck: db.prepare(`SELECT value -> @path FROM market_records WHERE ${IN_RANGE} ORDER BY key`).pluck(),
+    list: db.prepare(`SELECT key, value FROM market_bytes WHERE ${IN_RANGE} ORDER BY key DESC LIMIT @last`),
     put: db.prepare(
-      'INSERT INTO market_records VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET value = excluded.value',
+      'INSERT INTO market_bytes VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET value = excluded.value',
     ),
-    remove: db.prepare(`DELETE FROM market_records WHERE ${IN_RANGE}`),
+    remove: db.prepare('DELETE FROM market_bytes WHERE scope = ? AND key = ?'),
+    format2Scopes: db.prepare('SELECT DISTINCT scope FROM market_records ORDER BY scope').pluck(),
+    removeFormat2: db.prepare(`DELETE FROM market_records WHERE ${IN_RANGE}`),
   }
 
   const commit = db.transaction((changes) => {
     if (changes.some(({ scope, expected }) => (sql.version.get(scope) ?? null) !== expected)) return false
-    for (const { scope, version, put, remove } of changes) {
+    for (const { scope, version, put, remove, removeFormat2 } of changes) {
       sql.setVersion.run(scope, version)
-      for (const { key, value } of put) sql.put.run(scope, key, JSON.stringify(value))
-      for (const range of remove) sql.remove.run({ scope, ...range })
+      for (const range of removeFormat2) sql.removeFormat2.run({ scope, ...range })
+      for (const key of remove) sql.remove.run(scope, key)
+      for (const { key, value } of put) sql.put.run(scope, key, value)
     }
     return true
   })
@@ -32,21 +44,16 @@ export function createMarketStore(db) {
   return {
     /** A Map from each of the scopes that exists to its version. */
     versions: async (scopes) => new Map(sql.versions.all(JSON.stringify(scopes))),
-    /** The value of each key, or null. */
-    get: async (scope, keys) => keys.map((key) => JSON.parse(sql.get.get(scope, key) ?? 'null')),
+    ...readsOf(db, 'market_bytes', (bytes) => bytes),
     /** `[{ key, value }]` in order of key; only the `last` so many, if that is given. */
-    list: async (scope, range, last = -1) =>
-      sql.list
-        .all({ scope, ...range, last })
-        .map(({ key, value }) => ({ key, value: JSON.parse(value) }))
-        .reverse(),
-    /** One field, named by its path, of each value in the range that has it. */
-    pluck: async (scope, range, path) =>
-      sql.pluck
-        .all({ scope, ...range, path: `$.${path.join('.')}` })
-        .filter((text) => text !== null)
-        .map((text) => JSON.parse(text)),
+    list: async (scope, range, last = -1) => sql.list.all({ scope, ...range, last }).reverse(),
     /** Applies every change, or none: false when a scope is no longer at its `expected` version. */
     commit: async (changes) => commit.immediate(changes),
+
+    /** The JSON records of format 2 that are still to be upgraded. */
+    format2: {
+      scopes: async () => sql.format2Scopes.all(),
+      ...readsOf(db, 'market_records', JSON.parse),
+    },
   }
 }

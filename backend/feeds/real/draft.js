@@ -1,32 +1,85 @@
 import { randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
-import { isDeepStrictEqual } from 'node:util'
 import { Refusal } from '../../errors.js'
+import { decode, encode } from './codec.js'
 
 const MAX_ATTEMPTS = 30
 
-// One scope's edits, held back until the commit. Values are replaced, never changed in place.
-function openScope(market, scope, expected) {
+const isWithin = (key, { from, to }) => key >= from && key < to
+
+/** One scope's edits, held back until the commit. Its reads see them. Values are replaced, never changed in place. */
+function openDraft(market, scope, expected) {
+  // `{ bytes, value }`, or null for a key that is known to be free.
   const stored = new Map()
+  // Null for a deleted key.
   const edited = new Map()
-  const remove = []
+  const removed = []
+  const removeFormat2 = []
+
+  const isRemoved = (key) => removed.some((range) => isWithin(key, range))
+  const storedKeys = (range) => (expected === null ? [] : market.keys(scope, range))
+
+  async function load(keys) {
+    const unread = keys.filter((key) => !stored.has(key))
+    const found = expected !== null && unread.length > 0 ? await market.get(scope, unread) : []
+    unread.forEach((key, index) => stored.set(key, found[index] ? { bytes: found[index] } : null))
+  }
+
+  function valueOf(key) {
+    if (edited.has(key)) return edited.get(key)
+    const record = stored.get(key)
+    return record && !isRemoved(key) ? (record.value ??= decode(record.bytes)) : null
+  }
+
+  async function get(keys) {
+    await load(keys)
+    return keys.map(valueOf)
+  }
+
+  async function keys(range) {
+    const kept = (await storedKeys(range)).filter((key) => !edited.has(key) && !isRemoved(key))
+    const own = [...edited.keys()].filter((key) => edited.get(key) !== null && isWithin(key, range))
+    return [...kept, ...own].sort()
+  }
+
+  async function list(range, last = Infinity) {
+    const wanted = (await keys(range)).slice(-last)
+    return (await get(wanted)).map((value, index) => ({ key: wanted[index], value }))
+  }
+
+  function remove(range) {
+    for (const key of edited.keys()) if (isWithin(key, range)) edited.delete(key)
+    removed.push(range)
+  }
+
+  async function change() {
+    await load([...edited.keys()])
+    const doomed = new Set((await Promise.all(removed.map(storedKeys))).flat())
+    const put = []
+    for (const [key, value] of edited) {
+      const before = stored.get(key)
+      if (value === null) {
+        if (before) doomed.add(key)
+        continue
+      }
+      doomed.delete(key)
+      const bytes = encode(value)
+      if (!before || !bytes.equals(before.bytes)) put.push({ key, value: bytes, isNew: !before })
+    }
+    if (put.length + doomed.size + removeFormat2.length === 0) return []
+    // A random version, unlike a counter, never comes again after a database is emptied or restored.
+    return [{ scope, expected, version: randomUUID(), put, remove: [...doomed], removeFormat2 }]
+  }
 
   return {
-    async get(keys) {
-      const unread = keys.filter((key) => !stored.has(key))
-      const values = expected !== null && unread.length > 0 ? await market.get(scope, unread) : []
-      unread.forEach((key, index) => stored.set(key, values[index] ?? null))
-      return keys.map((key) => edited.get(key) ?? stored.get(key))
-    },
+    get,
+    keys,
+    list,
     set: (key, value) => void edited.set(key, value),
-    remove: (range) => void remove.push(range),
-    change() {
-      const put = [...edited]
-        .filter(([key, value]) => !isDeepStrictEqual(value, stored.get(key)))
-        .map(([key, value]) => ({ key, value, isNew: stored.get(key) === null }))
-      // A random version, unlike a counter, never comes again after a database is emptied or restored.
-      return put.length > 0 ? [{ scope, expected, version: randomUUID(), put, remove }] : []
-    },
+    delete: (key) => void edited.set(key, null),
+    remove,
+    removeFormat2: (range) => void removeFormat2.push(range),
+    change,
   }
 }
 
@@ -38,10 +91,10 @@ export async function transact(market, scopes, edit) {
   for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt++) {
     const versions = await market.versions(scopes)
     const drafts = new Map(
-      scopes.map((scope) => [scope, openScope(market, scope, versions.get(scope) ?? null)]),
+      scopes.map((scope) => [scope, openDraft(market, scope, versions.get(scope) ?? null)]),
     )
     await edit(drafts)
-    const changes = [...drafts.values()].flatMap((draft) => draft.change())
+    const changes = (await Promise.all([...drafts.values()].map((draft) => draft.change()))).flat()
     if (changes.length === 0) return false
     if (await market.commit(changes)) return true
     await sleep(Math.random() * 10 * attempt)

@@ -1,5 +1,6 @@
 import { RATE } from '../../config/market.js'
 import { createCandleReader } from './candles.js'
+import { decoding } from './codec.js'
 import { createCurrentReader } from './current.js'
 import { createHistoryReader } from './history.js'
 import { createIngest } from './ingest.js'
@@ -7,14 +8,14 @@ import { readPush } from './push.js'
 import { watchFiles } from './watch.js'
 
 /** The feed of real snapshots, from `files` and from `push`, kept in the store. */
-export async function openRealFeed({
-  store: { market },
-  files = [],
-  fileOptions: given = {},
-  log = console.log,
-}) {
+export async function openRealFeed({ store, files = [], fileOptions: given = {}, log = console.log }) {
   const fileOptions = { ...given, rate: given.rate ?? RATE.fallback }
-  const { ingest, idle } = createIngest(market)
+  const { ingest, idle } = createIngest(store.market)
+  const market = decoding(store.market)
+  market.pluck = async (scope, range, path) =>
+    (await market.list(scope, range))
+      .map(({ value }) => path.reduce((inner, field) => inner[field], value))
+      .filter(Boolean)
   const reader = createCurrentReader(market)
   const { headOf, ...current } = reader
   const watcher = files.length > 0 ? await watchFiles({ paths: files, fileOptions, ingest, log }) : null
