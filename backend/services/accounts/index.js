@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto'
+import pLimit from 'p-limit'
 import { emailProblem, normalizeEmail, passwordProblem } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
 import { DECOY_HASH, hashPassword, passwordMatches } from './passwords.js'
 import { createSessions } from './sessions.js'
 import { createThrottle } from './throttle.js'
-import { createTurns } from './turns.js'
 
 // Hashing shares Node's four worker threads with compression, so it must leave some for the market's replies.
-const HASHING = { atOnce: 2, maxWaiting: 200 }
+export const HASHING = { atOnce: 2, maxWaiting: 200 }
 
 function refuseProblem(message) {
   if (message) throw new Refusal(400, message)
@@ -17,7 +17,13 @@ function refuseProblem(message) {
 export function createAccountService({ store, clock }) {
   const sessions = createSessions({ store, clock })
   const throttle = createThrottle({ store, clock })
-  const inTurn = createTurns(HASHING)
+  const hashing = pLimit(HASHING.atOnce)
+
+  function inTurn(task) {
+    if (hashing.pendingCount >= HASHING.maxWaiting)
+      throw new Refusal(429, 'The server is busy with sign-ins. Try again in a moment.')
+    return hashing(task)
+  }
 
   async function enter({ id, email }, caller) {
     const previous = email && (await sessions.userOf(caller.token))

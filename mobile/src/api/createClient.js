@@ -6,10 +6,12 @@ const UNAVAILABLE = [502, 503, 504]
 
 /** `status` is null when nothing answered. `offline` also covers a server that answers but cannot serve. */
 class ApiError extends Error {
-  constructor(status, message) {
+  constructor(status, message, { needs, reading = false } = {}) {
     super(message)
     this.status = status
-    this.offline = status === null || UNAVAILABLE.includes(status)
+    this.needs = needs
+    this.reading = reading
+    this.offline = status === null || (UNAVAILABLE.includes(status) && !reading)
   }
 }
 
@@ -18,12 +20,13 @@ function toApiError({ response }) {
   return new ApiError(
     response.status,
     response.data?.message ?? `The server answered with error ${response.status}.`,
+    response.data ?? {},
   )
 }
 
 /**
  * An axios client that sends the `token` store's value as the bearer, unless a request sets its own.
- * `refusedToken` gets each token that is answered with a 401.
+ * `refusedToken` gets each token that is answered with a 401. A request with `operator: true` is not the account's.
  */
 export function createClient(getBaseUrl) {
   const http = axios.create({ timeout: TIMEOUT_MS })
@@ -33,7 +36,7 @@ export function createClient(getBaseUrl) {
 
   http.interceptors.request.use((request) => {
     request.baseURL = getBaseUrl()
-    if (token.get()) request.headers.set('Authorization', `Bearer ${token.get()}`, false)
+    if (token.get() && !request.operator) request.headers.set('Authorization', `Bearer ${token.get()}`, false)
     return request
   })
 
@@ -48,7 +51,7 @@ export function createClient(getBaseUrl) {
       if (axios.isCancel(failure) || !axios.isAxiosError(failure)) throw failure
       const error = toApiError(failure)
       offline.set(error.offline)
-      const sent = failure.config.headers.get('Authorization')
+      const sent = !failure.config.operator && failure.config.headers.get('Authorization')
       if (error.status === 401 && sent) refusedToken.set(sent.replace('Bearer ', ''))
       throw error
     },

@@ -3,7 +3,7 @@ import { useAutoSync } from '@/src/hooks/sync'
 import { useStore } from '@/src/hooks/useStore'
 import { accountOf, canSync, needsSignIn } from '@/src/services/createSession'
 import { adoptGuestDrafts, dropDraftsOf } from '@/src/services/notes/drafts'
-import { session } from '@/src/services/records'
+import { session } from '@/src/services/device'
 import { createRequiredContext } from '@/src/utils/createRequiredContext'
 
 const [AccountContext, useAccount] = createRequiredContext('Account')

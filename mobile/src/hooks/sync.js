@@ -2,8 +2,8 @@ import { addNetworkStateListener } from 'expo-network'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { client } from '@/src/api/client'
-import { schedule, sync, SYNC_SUMMARY, syncFailure, syncQueue } from '@/src/services/records'
-import { useAccountQuery } from './records'
+import { schedule, sync, SYNC_SUMMARY, syncFailure, syncQueue } from '@/src/services/device'
+import { useAccountQuery } from './useRecords'
 import { useStore } from './useStore'
 
 function followAppState(state) {

@@ -1,5 +1,5 @@
 import { usePlan } from '@/src/context/PlanContext'
-import { useRecords } from './records'
+import { useRecords } from './useRecords'
 
 /**
  * The account's `alerts`, undefined until they and the plan are known, and the `active` ones among them.

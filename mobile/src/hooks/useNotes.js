@@ -1,7 +1,7 @@
 import { useAccount } from '@/src/context/AccountContext'
 import { accountOf } from '@/src/services/createSession'
 import { DRAFTS } from '@/src/services/notes/drafts'
-import { useRecords } from './records'
+import { useRecords } from './useRecords'
 import { usePreference } from './usePreference'
 
 const newestFirst = (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)

@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import { inListOrder } from '@/src/services/watchlists'
-import { useRecords } from './records'
+import { useRecords } from './useRecords'
 
 /** The watchlists in the user's order; undefined until they are read. Edits are in services/watchlists. */
 export function useWatchlists() {

@@ -1,5 +1,5 @@
-import { createQueue } from '@/src/utils/createQueue'
-import { listRecords, removeRecord, saveRecord, saveRecords } from './records'
+import pLimit from 'p-limit'
+import { listRecords, removeRecord, saveRecord, saveRecords } from './device'
 
 const KIND = 'watchlists'
 
@@ -16,8 +16,11 @@ function moved(items, item, to) {
 }
 
 // Each edit starts from what the one before it stored, so quick taps never undo each other.
-const inTurn = createQueue()
-const withLists = (edit) => inTurn(async (...input) => edit(inListOrder(await listRecords(KIND)), ...input))
+const inTurn = pLimit(1)
+const withLists =
+  (edit) =>
+  (...input) =>
+    inTurn(async () => edit(inListOrder(await listRecords(KIND)), ...input))
 
 const editSymbols =
   (edit) =>

@@ -1,7 +1,7 @@
 import { addNetworkStateListener } from 'expo-network'
 import { AppState } from 'react-native'
 import { DRAFTS, keepDraft } from '@/src/services/notes/drafts'
-import { saveRecord, session } from '@/src/services/records'
+import { saveRecord, session } from '@/src/services/device'
 import { preferences } from '@/src/services/storage/preferences'
 import { readSecret, writeSecret } from '@/src/services/storage/secrets'
 import { act, pass, refusal, renderApp, screen } from '@/testing/renderApp'

@@ -1,5 +1,5 @@
 import { lockAsync, unlockAsync } from 'expo-screen-orientation'
-import { saveRecord } from '@/src/services/records'
+import { saveRecord } from '@/src/services/device'
 import { risingCandles } from '@/testing/candles'
 import { act, closeApp, fireEvent, layOut, pass, refusal, renderApp, screen } from '@/testing/renderApp'
 import { press } from '@/testing/steps'

@@ -1,5 +1,5 @@
 import { preferences } from '@/src/services/storage/preferences'
-import { listRecords, saveRecord, saveRecords } from '@/src/services/records'
+import { listRecords, saveRecord, saveRecords } from '@/src/services/device'
 import { deleteList, renameList } from '@/src/services/watchlists'
 import { testQuote } from '@/testing/market'
 import { closeApp, fireEvent, layOut, pass, refusal, renderApp, screen, within } from '@/testing/renderApp'

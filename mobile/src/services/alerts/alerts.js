@@ -1,6 +1,6 @@
 import { findCrossings } from '@/src/api/advanced'
 import { feedNow, feedSource } from '@/src/api/feed'
-import { listRecords, saveRecord, sync } from '@/src/services/records'
+import { listRecords, saveRecord, sync } from '@/src/services/device'
 import { AlertNotifier } from './AlertNotifier'
 import { createAlertCheck } from './createAlertCheck'
 

@@ -1,5 +1,5 @@
 import { counted } from '@ovc/shared'
-import { createQueue } from '@/src/utils/createQueue'
+import pLimit from 'p-limit'
 import { createStore } from '@/src/utils/createStore'
 
 const MAX_FAILURES = 5
@@ -32,7 +32,8 @@ export function createLock({ secret, hashing, biometrics }) {
     away: false,
   })
   const update = (changes) => state.set({ ...state.get(), ...changes })
-  const inTurn = createQueue()
+  const inTurn = pLimit(1)
+  const queued = (action) => inTurn.bind(null, action)
   let stored = NO_LOCK
   let waitTimer
   let leftAt = null
@@ -58,7 +59,7 @@ export function createLock({ secret, hashing, biometrics }) {
     const left = Math.max(0, until - performance.now())
     update({ waitSeconds: Math.ceil(left / 1000) })
     if (left > 0) waitTimer = setTimeout(() => wait(until), left % 1000 || 1000)
-    else inTurn(clearFailures)()
+    else inTurn(clearFailures)
   }
 
   async function verify(passcode) {
@@ -126,12 +127,12 @@ export function createLock({ secret, hashing, biometrics }) {
 
   return {
     state,
-    load: inTurn(load),
-    unlock: inTurn(unlock),
-    unlockWithBiometrics: inTurn(unlockWithBiometrics),
-    setPasscode: inTurn(setPasscode),
-    removePasscode: inTurn(removePasscode),
-    setBiometricEnabled: inTurn(setBiometricEnabled),
+    load: queued(load),
+    unlock: queued(unlock),
+    unlockWithBiometrics: queued(unlockWithBiometrics),
+    setPasscode: queued(setPasscode),
+    removePasscode: queued(removePasscode),
+    setBiometricEnabled: queued(setBiometricEnabled),
     biometricsAvailable: biometrics.available,
     setInFront,
     close: () => clearTimeout(waitTimer),

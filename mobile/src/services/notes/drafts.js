@@ -1,10 +1,10 @@
 // Every keystroke in the editor goes to a draft in the preferences, which a browser writes at once and which need no
 // database. A draft ends only when its note is stored or the user deletes it.
+import pLimit from 'p-limit'
 import { accountOf } from '@/src/services/createSession'
-import { listRecords, removeRecord, saveRecord, session } from '@/src/services/records'
+import { listRecords, removeRecord, saveRecord, session } from '@/src/services/device'
 import { preferences, setPreference } from '@/src/services/storage/preferences'
 import { GUEST_ACCOUNT } from '@/src/services/storage/recordRows'
-import { createQueue } from '@/src/utils/createQueue'
 import { changedFields, noteFromDraft } from './noteFromDraft'
 
 export const DRAFTS = 'noteDrafts'
@@ -13,7 +13,7 @@ const allDrafts = () => preferences.get()[DRAFTS] ?? []
 const without = (id) => allDrafts().filter((draft) => draft.id !== id)
 const dropDraft = (id) => setPreference(DRAFTS, without(id))
 const storedNote = async (id) => (await listRecords('notes')).find((note) => note.id === id)
-const inTurn = createQueue()
+const inTurn = pLimit(1)
 
 /** `draft` is `{ id, symbol, base, fields }`. For a new note, `id` is only the draft's own. */
 export function keepDraft(draft) {
@@ -22,19 +22,21 @@ export function keepDraft(draft) {
   return setPreference(DRAFTS, [owned, ...without(draft.id)])
 }
 
-export const saveDraft = inTurn(async (id) => {
-  const draft = allDrafts().find((other) => other.id === id)
-  if (!draft) return
-  const stored = await storedNote(id)
-  if (draft.account !== accountOf(session.state.get())) return
-  await saveRecord('notes', noteFromDraft(draft, stored))
-  if (allDrafts().includes(draft)) await dropDraft(id)
-})
+export const saveDraft = (id) =>
+  inTurn(async () => {
+    const draft = allDrafts().find((other) => other.id === id)
+    if (!draft) return
+    const stored = await storedNote(id)
+    if (draft.account !== accountOf(session.state.get())) return
+    await saveRecord('notes', noteFromDraft(draft, stored))
+    if (allDrafts().includes(draft)) await dropDraft(id)
+  })
 
-export const deleteNote = inTurn(async (id) => {
-  if (await storedNote(id)) await removeRecord('notes', id)
-  await dropDraft(id)
-})
+export const deleteNote = (id) =>
+  inTurn(async () => {
+    if (await storedNote(id)) await removeRecord('notes', id)
+    await dropDraft(id)
+  })
 
 /** Like a guest's notes, a guest's drafts move to the first account that signs in. */
 export function adoptGuestDrafts(account) {

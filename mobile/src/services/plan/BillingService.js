@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 import { client } from '@/src/api/client'
-import { session } from '@/src/services/records'
+import { session } from '@/src/services/device'
 import * as secrets from '@/src/services/storage/secrets'
 import { createSandboxBilling } from './createSandboxBilling'
 

@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@ovc/shared'
+import pLimit from 'p-limit'
 import { accountOf } from '@/src/services/createSession'
-import { createQueue, shareTurn } from '@/src/utils/createQueue'
+import { shareTurn } from '@/src/utils/shareTurn'
 import { createStore } from '@/src/utils/createStore'
 
 const SECRET = 'plan'
@@ -25,7 +26,7 @@ function aged(verdict, now) {
 export function createPlan({ billing, secrets, now = Date.now }) {
   const state = createStore({ ready: false, verdict: null, failure: null })
   // One at a time, so that a slow "free" from before a purchase cannot land after it.
-  const inTurn = createQueue()
+  const inTurn = pLimit(1)
 
   async function keep(verdict, failure) {
     state.set({ ready: true, verdict, failure })
@@ -50,11 +51,11 @@ export function createPlan({ billing, secrets, now = Date.now }) {
 
   return {
     state,
-    load: inTurn(load),
+    load: () => inTurn(load),
     /** Never rejects: after a failure the last verdict stands for what is left of its grace. */
     check: shareTurn(inTurn, check),
     /** Both resolve to 'free' or 'advanced', or reject with an error that is fit to show. */
-    purchase: inTurn(() => billing.purchase().then(accept)),
-    restore: inTurn(() => billing.restore().then(accept)),
+    purchase: () => inTurn(() => billing.purchase().then(accept)),
+    restore: () => inTurn(() => billing.restore().then(accept)),
   }
 }

@@ -1,4 +1,4 @@
-import { createQueue } from '@/src/utils/createQueue'
+import pLimit from 'p-limit'
 import { createMarketCache } from './migrations/001-marketCache'
 import { createRecordTables } from './migrations/002-records'
 
@@ -37,9 +37,9 @@ async function migrate(connection) {
  */
 export function createDatabase(connect) {
   let opened
-  const inTurn = createQueue()
-  const settled = inTurn(() => {})
-  const read = inTurn(async (task) => task(await (opened ??= connect({ settled }).then(migrate))))
+  const inTurn = pLimit(1)
+  const settled = () => inTurn(() => {})
+  const read = (task) => inTurn(async () => task(await (opened ??= connect({ settled }).then(migrate))))
 
   return { read, transaction: (task) => read((connection) => inTransaction(connection, task)) }
 }

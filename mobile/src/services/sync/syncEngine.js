@@ -1,7 +1,8 @@
 import { RECORD_KINDS } from '@ovc/shared'
+import pLimit from 'p-limit'
 import { syncApi } from '@/src/api/sync'
 import { accountOf, canSync } from '@/src/services/createSession'
-import { createQueue, shareTurn } from '@/src/utils/createQueue'
+import { shareTurn } from '@/src/utils/shareTurn'
 import { createStore } from '@/src/utils/createStore'
 
 const ofKind = (rows, kind) => rows.filter((row) => row.kind === kind)
@@ -48,7 +49,7 @@ export function createSyncEngine({ http, session, queue }) {
   }
 
   /** One at a time: calls during a sync share the next one. Resolves to the error, or null; never rejects. */
-  const sync = shareTurn(createQueue(), run)
+  const sync = shareTurn(pLimit(1), run)
 
   return { sync, failure }
 }

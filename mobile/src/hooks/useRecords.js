@@ -8,7 +8,7 @@ import {
   saveRecord,
   saveRecords,
   session,
-} from '@/src/services/records'
+} from '@/src/services/device'
 import { useStore } from './useStore'
 
 /** Reads from the device for the current account, and again whenever a write makes `name` stale. */
