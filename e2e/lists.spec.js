@@ -45,6 +45,7 @@ test('a reload keeps lists, notes, settings and text that was still being typed'
   await page.reload()
   await expect(noteText(page)).toHaveValue('Half a thought')
   await press(page, 'Back')
+  await press(page, 'Save changes')
   await expect(page.getByRole('button', { name: /Half a thought.*\d\d:\d\d/ })).toHaveCount(1)
   await expect(page.getByRole('button', { name: '<img src=x onerror=fail()>' })).toContainText('Bearish')
 

@@ -205,7 +205,91 @@ describe('the queue', () => {
   })
 })
 
+describe('two edits to one list', () => {
+  const TECH = { name: 'Tech', symbols: ['A', 'B', 'C'] }
+  const expectLists = async (phones, lists) => {
+    for (const phone of phones) expect(await phone.list('watchlists')).toMatchObject(lists)
+  }
+
+  test.each(['editor', 'sorter'])(
+    'a later reorder undoes no edit or deletion, when the %s syncs first',
+    async (first) => {
+      const { a, b, id, later } = await twoPhonesWith('watchlists', TECH)
+      const old = await a.save('watchlists', { name: 'Old', order: 1, symbols: ['X', 'Y'] })
+      await syncInTurn(a, b)
+      await a.save('watchlists', { id, name: 'Chips', symbols: ['A', 'C', 'D'] })
+      await a.remove('watchlists', old.id)
+      later()
+      await b.saveMany('watchlists', [
+        { id: old.id, order: 0, symbols: ['Y', 'X'] },
+        { id, order: 1, symbols: ['C', 'A', 'B'] },
+      ])
+      await syncInTurn(first === 'editor' ? a : b, b, a, b)
+      await expectLists([a, b], [{ name: 'Chips', order: 1, symbols: ['C', 'A', 'D'] }])
+    },
+  )
+
+  test("a symbol pushed between another phone's pull and its push is kept", async () => {
+    const { a, b, id, later } = await twoPhonesWithList()
+    await a.save('watchlists', { id, symbols: ['A'] })
+    later()
+    await b.save('watchlists', { id, symbols: ['B'] })
+    b.faults.get.push(whileInFlight(() => syncInTurn(a)))
+    await syncInTurn(b, a)
+    await expectLists([a, b], [{ symbols: ['A', 'B'] }])
+  })
+
+  test('an addition whose reply was lost is not replayed over its removal', async () => {
+    const { a, b, id } = await twoPhonesWithList()
+    await a.save('watchlists', { id, symbols: ['A'] })
+    a.faults.put.push(loseReply)
+    await a.sync()
+    await a.save('watchlists', { id, symbols: ['A', 'B'] })
+    await syncInTurn(b)
+    await b.save('watchlists', { id, symbols: [] })
+    await syncInTurn(b, a, b)
+    await expectLists([a, b], [{ symbols: ['B'] }])
+  })
+
+  test('symbols that a merge takes past 100 go to a second list', async () => {
+    const symbols = Array.from({ length: 99 }, (_, n) => `S${n}`)
+    const { a, b, id } = await twoPhonesWith('watchlists', { name: 'Tech', symbols })
+    await a.save('watchlists', { id, symbols: [...symbols, 'A'] })
+    await b.save('watchlists', { id, symbols: [...symbols, 'B'] })
+    await syncInTurn(a, b, a)
+    await expectLists([a, b], [{ symbols: [...symbols, 'A'] }, { name: 'Tech (2)', symbols: ['B'] }])
+  })
+})
+
 describe('two edits to one note', () => {
+  test.each(['before', 'during'])(
+    'text pushed %s the later sync is kept, title whole, though its phone never syncs again',
+    async (when) => {
+      const { a, b, id, later } = await twoPhonesWithNote()
+      const title = 't'.repeat(80)
+      await a.save('notes', { id, title, body: 'earlier' })
+      later()
+      await b.save('notes', { id, body: 'later' })
+      if (when === 'before') await syncInTurn(a)
+      else b.faults.get.push(whileInFlight(() => syncInTurn(a)))
+      await syncInTurn(b)
+      expect(await b.list('notes')).toMatchObject([
+        { id, body: 'later' },
+        { title, body: 'earlier', isConflictCopy: true },
+      ])
+      expect((await b.summary()).unsynced).toBe(0)
+    },
+  )
+
+  test('a later change of sentiment keeps the new text, without a copy', async () => {
+    const { a, b, id, later } = await twoPhonesWithNote()
+    await a.save('notes', { id, body: 'second' })
+    later()
+    await b.save('notes', { id, sentiment: 'bearish' })
+    await syncInTurn(a, b, a)
+    expect(await a.list('notes')).toMatchObject([{ body: 'second', sentiment: 'bearish' }])
+  })
+
   test.each(['loser', 'winner'])(
     'the loser keeps its text as a copy, when the %s syncs first',
     async (first) => {

@@ -72,6 +72,15 @@ describeEachStore('sync', (openStore) => {
     expect((await pull()).cursor).toBe(cursor)
   })
 
+  test('a later edit that says it is based on another version than the stored one is superseded', async () => {
+    const { push } = await start()
+    await push({ notes: [note('n', LATER)] })
+    const edit = (basedOn) => ({ notes: [note('n', { updatedAt: NOW, body: 'edited', basedOn })] })
+    expect(await push(edit(note('n').updatedAt))).toMatchObject([{ status: 'superseded', record: LATER }])
+    for (let sending = 0; sending < 2; sending++)
+      expect(statuses(await push(edit(LATER.updatedAt)))).toEqual(['saved'])
+  })
+
   test('a future stamp is clamped, and its retry changes nothing, even once that time has come', async () => {
     const { push, clock } = await start()
     const fast = { notes: [note('n', { body: 'fast', updatedAt: '2026-07-15T16:00:00Z' })] }

@@ -37,6 +37,9 @@ const time = (name, { blank, optional } = {}) =>
     optional,
   })
 
+const flag = (name, more) =>
+  rule((value) => typeof value === 'boolean', `${name} must be true or false.`, more)
+
 const listName = {
   blank: '',
   tidy: (value) => (isText(value) ? value.trim() : value),
@@ -59,6 +62,13 @@ const listSymbols = {
   },
 }
 
+// The last edit from each device that this version builds on, newest first.
+const lineage = rule(
+  (value) => Array.isArray(value) && value.length <= LIMITS.lineage && value.every(isRecordId),
+  `The lineage is a list of at most ${LIMITS.lineage} ids.`,
+  { optional: true },
+)
+
 const parseContract = (value) => (isText(value) ? parseContractSymbol(value) : null)
 
 const FIELDS = {
@@ -66,6 +76,7 @@ const FIELDS = {
     name: listName,
     order: rule(Number.isSafeInteger, 'The order must be a whole number.', { blank: 0 }),
     symbols: listSymbols,
+    lineage,
   },
   notes: {
     symbol: rule(isSymbolText, 'A note needs a symbol such as AAPL.', { blank: '', tidy: tidySymbol }),
@@ -74,12 +85,8 @@ const FIELDS = {
     sentiment: oneOf('sentiment', SENTIMENTS, { blank: 'neutral' }),
     trend: oneOf('trend', TRENDS, { blank: 'sideways' }),
     createdAt: time('createdAt', { optional: true }),
-    // The last edit from each device that this version builds on, newest first.
-    lineage: rule(
-      (value) => Array.isArray(value) && value.length <= LIMITS.noteLineage && value.every(isRecordId),
-      `The lineage is a list of at most ${LIMITS.noteLineage} ids.`,
-      { optional: true },
-    ),
+    lineage,
+    isConflictCopy: flag('isConflictCopy', { optional: true }),
   },
   alerts: {
     contractSymbol: rule(parseContract, 'An alert needs a contract such as AAPL260717C00200000.', {
@@ -98,7 +105,7 @@ const FIELDS = {
 const ENVELOPE = {
   id: rule(isRecordId, `The id must be 1 to ${LIMITS.recordId} ASCII characters.`),
   updatedAt: time('updatedAt'),
-  deleted: rule((value) => typeof value === 'boolean', 'deleted must be true or false.', { blank: false }),
+  deleted: flag('deleted', { blank: false }),
 }
 
 /**

@@ -11,7 +11,7 @@ export const LIMITS = {
   watchlistSymbols: 100,
   noteTitle: 80,
   noteBody: 5000,
-  noteLineage: 16,
+  lineage: 16,
   activeAlerts: 50,
   recordId: 100,
   email: 254,

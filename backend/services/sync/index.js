@@ -33,7 +33,7 @@ function readEntry(kind, input) {
   const id = isRecordId(input?.id) ? input.id : null
   if (problem)
     return { kind, id, refusal: { status: 'refused', reason: 'invalid', message: problem.message } }
-  return { kind, id, record: cleanRecord(kind, input) }
+  return { kind, id, record: cleanRecord(kind, input), basedOn: input.basedOn }
 }
 
 export function createSyncService({ store, clock }) {
@@ -72,14 +72,14 @@ export function createSyncService({ store, clock }) {
     const entries = RECORD_KINDS.flatMap((kind) => batch[kind].map((input) => readEntry(kind, input)))
     const groups = RECORD_KINDS.map((kind) => ({
       kind,
-      records: entries.filter((entry) => entry.kind === kind && entry.record).map((entry) => entry.record),
-    })).filter(({ records }) => records.length > 0)
+      pushed: entries.filter((entry) => entry.kind === kind && entry.record),
+    })).filter(({ pushed }) => pushed.length > 0)
 
     function decide(rows) {
-      const merges = groups.map(({ kind, records }) =>
+      const merges = groups.map(({ kind, pushed }) =>
         mergeRecords(
           kind,
-          records,
+          pushed,
           rows.filter((row) => row.kind === kind),
           clock(),
         ),
@@ -89,9 +89,7 @@ export function createSyncService({ store, clock }) {
         results: merges.flatMap(({ results }) => results),
       }
     }
-    const idsByKind = Object.fromEntries(
-      groups.map(({ kind, records }) => [kind, records.map(({ id }) => id)]),
-    )
+    const idsByKind = Object.fromEntries(groups.map(({ kind, pushed }) => [kind, pushed.map(({ id }) => id)]))
     const merged = await store.records.update(user.id, idsByKind, decide)
     if (!merged) throw signInAgain()
 

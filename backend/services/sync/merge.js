@@ -19,11 +19,11 @@ function amendmentOf(pushed, { amended }) {
   return amended.find(({ sent }) => sent === fingerprint)
 }
 
-function newestOfEach(records) {
+function newestOfEach(pushed) {
   const newest = new Map()
-  for (const record of records) {
-    if (!newest.has(record.id) || compareVersions(record, newest.get(record.id)) > 0)
-      newest.set(record.id, record)
+  for (const entry of pushed) {
+    const rival = newest.get(entry.record.id)
+    if (!rival || compareVersions(entry.record, rival.record) > 0) newest.set(entry.record.id, entry)
   }
   return newest.values()
 }
@@ -31,9 +31,10 @@ function newestOfEach(records) {
 /** The pushed records that beat what is stored, by id, with future stamps clamped. */
 function pickWinners(pushed, stored, now) {
   const winners = new Map()
-  for (const original of newestOfEach(pushed)) {
+  for (const { record: original, basedOn } of newestOfEach(pushed)) {
     const current = stored.get(original.id)
     if (current && amendmentOf(original, current)) continue
+    if (current && basedOn && basedOn !== current.record.updatedAt) continue
     const latestAllowed = nextStamp(now, current?.record)
     const record = original.updatedAt > latestAllowed ? { ...original, updatedAt: latestAllowed } : original
     if (current && compareVersions(record, current.record) <= 0) continue
@@ -91,8 +92,8 @@ const isStoredAs = (pushed, row) =>
   compareVersions(pushed, row.record) === 0 || amendmentOf(pushed, row)?.kept === fingerprintOf(row.record)
 
 /**
- * Merges clean `pushed` records of one kind into the stored `rows`, which must include every row that takes a slot.
- * Gives the rows to write, and a result for each pushed record.
+ * Merges `pushed`, a list of `{ record, basedOn }` of one kind, into the stored `rows`, which must include every
+ * row that takes a slot. Gives the rows to write, and a result for each pushed record.
  */
 export function mergeRecords(kind, pushed, rows, now) {
   const stored = new Map(rows.map((row) => [row.record.id, row]))
@@ -103,7 +104,7 @@ export function mergeRecords(kind, pushed, rows, now) {
     .map((winner) => toWrite(kind, winner))
   for (const row of writes) stored.set(row.record.id, row)
 
-  const results = pushed.map((record) => {
+  const results = pushed.map(({ record }) => {
     if (withoutRoom.has(record.id))
       return { status: 'refused', reason: 'limit', message: withoutRoom.get(record.id) }
     const row = stored.get(record.id)

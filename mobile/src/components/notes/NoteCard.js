@@ -8,7 +8,10 @@ import { formatLocalTime } from '@/src/utils/formatDates'
 import { MARKS } from './noteOptions'
 
 /** A note without `updatedAt` is a draft. */
-export function NoteCard({ note: { title, body, sentiment, trend, updatedAt, unsynced }, onPress }) {
+export function NoteCard({
+  note: { title, body, sentiment, trend, updatedAt, unsynced, isConflictCopy },
+  onPress,
+}) {
   const styles = useStyles(cardStyles)
   const [heading, text] = [title.trim(), body.trim()]
   return (
@@ -22,6 +25,7 @@ export function NoteCard({ note: { title, body, sentiment, trend, updatedAt, uns
       <View style={styles.marks}>
         <Badge {...MARKS[sentiment]} />
         <Badge {...MARKS[trend]} />
+        {isConflictCopy && <Badge label="Conflict copy" tone="warning" />}
         {unsynced && <Badge label="Not synced" tone="warning" />}
         <View style={styles.when}>
           {updatedAt ? (

@@ -1,5 +1,5 @@
 // Every keystroke in the editor goes to a draft in the preferences, which a browser writes at once and which need no
-// database. A draft ends only when its note is stored or the user deletes it.
+// database. A draft ends only when its note is stored or the user discards it.
 import pLimit from 'p-limit'
 import { accountOf } from '@/src/services/createSession'
 import { listRecords, removeRecord, saveRecord, session } from '@/src/services/device'
@@ -11,7 +11,7 @@ export const DRAFTS = 'noteDrafts'
 
 const allDrafts = () => preferences.get()[DRAFTS] ?? []
 const without = (id) => allDrafts().filter((draft) => draft.id !== id)
-const dropDraft = (id) => setPreference(DRAFTS, without(id))
+export const dropDraft = (id) => setPreference(DRAFTS, without(id))
 const storedNote = async (id) => (await listRecords('notes')).find((note) => note.id === id)
 const inTurn = pLimit(1)
 

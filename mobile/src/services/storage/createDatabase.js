@@ -1,8 +1,9 @@
 import pLimit from 'p-limit'
 import { createMarketCache } from './migrations/001-marketCache'
 import { createRecordTables } from './migrations/002-records'
+import { addMergeBases } from './migrations/003-mergeBases'
 
-const MIGRATIONS = [createMarketCache, createRecordTables]
+const MIGRATIONS = [createMarketCache, createRecordTables, addMergeBases]
 
 async function inTransaction(connection, task) {
   await connection.execAsync('BEGIN IMMEDIATE')

@@ -1,6 +1,6 @@
 import { cleanRecord, RECORD_KINDS, syncedRecordProblem, userRuleProblem } from '@ovc/shared'
 import { openAuthor } from '@/src/services/sync/edits'
-import { findRows, GUEST_ACCOUNT, selectRows, writeRows } from './recordRows'
+import { baseOf, findRows, GUEST_ACCOUNT, selectRows, writeRows } from './recordRows'
 
 /** A save that did not happen. Its message is for the user, and `field` names the input at fault, if one is. */
 class RecordError extends Error {
@@ -19,7 +19,8 @@ const isUnchanged = (kind, fields, previous) =>
   JSON.stringify(cleanRecord(kind, { ...fields, updatedAt: previous.updatedAt })) === JSON.stringify(previous)
 
 async function saveOne(db, author, account, kind, { update, ...changes }) {
-  const previous = changes.id && (await findRows(db, account, kind, [changes.id])).get(changes.id)?.record
+  const row = changes.id && (await findRows(db, account, kind, [changes.id])).get(changes.id)
+  const previous = row?.record
   if (update && (!previous || previous.deleted)) throw new RecordError(DELETED)
   // An edit to a record that was deleted meanwhile brings it back, provided that it carries the whole record.
   const fields = { ...previous, deleted: false, ...changes, ...update?.(previous) }
@@ -28,11 +29,11 @@ async function saveOne(db, author, account, kind, { update, ...changes }) {
   const record = author.stamp(kind, fields, previous)
   const malformed = syncedRecordProblem(kind, record)
   if (malformed) throw new RecordError(previous?.deleted ? DELETED : malformed)
-  const others = kind === 'notes' ? [] : (await liveRows(db, account, kind)).map((row) => row.record)
+  const others = kind === 'notes' ? [] : (await liveRows(db, account, kind)).map((other) => other.record)
   const problem = userRuleProblem(kind, record, others)
   if (problem) throw new RecordError(problem)
 
-  await writeRows(db, account, [{ kind, record, state: 'queued' }])
+  await writeRows(db, account, [{ kind, record, state: 'queued', base: row && baseOf(row), sent: row?.sent }])
   return record
 }
 

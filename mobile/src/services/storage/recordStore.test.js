@@ -29,6 +29,7 @@ test('a save tidies, stamps and queues the record, and an edit keeps its other f
       order: 3,
       symbols: ['AAPL', 'BRK.B'],
       deleted: false,
+      lineage: [expect.any(String)],
       updatedAt: '2026-07-15T15:00:00.001Z',
     },
   ])

@@ -7,6 +7,10 @@ import { createStore } from '@/src/utils/createStore'
 
 const ofKind = (rows, kind) => rows.filter((row) => row.kind === kind)
 
+// With `basedOn`, an edit that another device pushed since our pull comes back to be merged, and is not overwritten.
+const toPushed = ({ kind, record, base }) =>
+  kind === 'alerts' ? record : { ...record, basedOn: base?.updatedAt }
+
 /** `sync()` pulls and then pushes everything for the signed-in account. `failure` holds why the last one failed. */
 export function createSyncEngine({ http, session, queue }) {
   const failure = createStore(null)
@@ -19,12 +23,12 @@ export function createSyncEngine({ http, session, queue }) {
       await queue.applyPage(account, page)
       hasMore = page.hasMore
     }
-    for (let rows; (rows = await queue.nextBatch(account)).length > 0;) {
+    for (let rows; (rows = await queue.takeBatch(account)).length > 0;) {
       if (!isCurrent()) return
-      const batch = RECORD_KINDS.map((kind) => [kind, ofKind(rows, kind).map((row) => row.record)])
+      const batch = RECORD_KINDS.map((kind) => [kind, ofKind(rows, kind).map(toPushed)])
       const results = await api.push(Object.fromEntries(batch))
-      const sent = batch.flatMap(([kind, records]) =>
-        records.map((record) => ({ kind, id: record.id, sent: record })),
+      const sent = RECORD_KINDS.flatMap((kind) =>
+        ofKind(rows, kind).map(({ record }) => ({ kind, id: record.id, sent: record })),
       )
       if (results.length !== sent.length) throw new Error('The server did not answer for every record.')
       await queue.applyResults(

@@ -1,34 +1,37 @@
-import { cleanRecord, compareVersions, RECORD_KINDS, takesSlot } from '@ovc/shared'
-import { findRows, selectRows, writeDeviceValue, writeRows } from '@/src/services/storage/recordRows'
+import { cleanRecord, RECORD_KINDS, takesSlot } from '@ovc/shared'
+import { findRows, requeue, selectRows, writeDeviceValue, writeRows } from '@/src/services/storage/recordRows'
 import { CLOCK_OFFSET, openAuthor } from './edits'
+import { isSameVersion, reconcile } from './reconcile'
 
 // Far under the server's limits, so that a batch also fits a slow link and a proxy's default body limit.
 export const BATCH = { records: 200, bytes: 128 * 1024 }
 
-const isSame = (a, b) => compareVersions(a, b) === 0
+const rowsForPulled = (author, kind, row, { record }) => reconcile(author, kind, row, record)
 
-/** The rows that put the server's `record` in place of the local `row`, if there is one. */
-function acceptRecord(author, kind, row, record) {
-  const copy = row && kind === 'notes' && author.conflictCopy(row, record)
-  return [{ kind, record, state: 'synced' }, ...(copy ? [{ kind, record: copy, state: 'queued' }] : [])]
+function rowsForResult(author, kind, row, { sent, status, record, reason, message }) {
+  if (!row) return []
+  // An edit made while the push was on its way is still to be sent.
+  const isAnswered = isSameVersion(row.record, sent)
+  if (!record) return isAnswered ? [{ ...row, state: reason === 'limit' ? 'held' : 'refused', message }] : []
+  return isAnswered && (status === 'saved' || kind === 'alerts')
+    ? [{ kind, record, state: 'synced' }]
+    : reconcile(author, kind, row, record)
 }
 
-function rowsForPulled(author, kind, row, { record }) {
-  const isKept =
-    row && (row.state === 'synced' ? isSame(row.record, record) : compareVersions(row.record, record) > 0)
-  return isKept ? [] : acceptRecord(author, kind, row, record)
-}
-
-function rowsForResult(author, kind, row, { sent, record, reason, message }) {
-  // It was edited while the push was on its way, and that edit is still to be sent.
-  if (!row || !isSame(row.record, sent)) return []
-  if (record) return acceptRecord(author, kind, row, record)
-  return [{ ...row, state: reason === 'limit' ? 'held' : 'refused', message }]
-}
-
-async function requeue(db, account, where, params = []) {
-  const sql = `UPDATE records SET state = 'queued', message = NULL WHERE account = ? AND ${where}`
-  return (await db.runAsync(sql, [account, ...params])).changes > 0
+// Tombstones and older records go first, since they may free a slot or a name.
+async function takeBatch(db, account) {
+  const queued = await selectRows(
+    db,
+    "account = ? AND state = 'queued' ORDER BY deleted DESC, kind DESC, rowid LIMIT ?",
+    [account, BATCH.records],
+  )
+  const encoder = new TextEncoder()
+  let bytes = 0
+  const rows = queued
+    .filter(({ record }) => (bytes += encoder.encode(JSON.stringify(record)).length) <= BATCH.bytes)
+    .map((row) => ({ ...row, sent: row.record }))
+  await writeRows(db, account, rows)
+  return rows
 }
 
 const readPosition = (db, account) =>
@@ -95,20 +98,8 @@ export function createSyncQueue({ database, newId, now = Date.now, onChange = ()
       await onChange(page.reset ? RECORD_KINDS : changed)
     },
 
-    /** The next rows to push. Tombstones and older records go first, since they may free a slot or a name. */
-    async nextBatch(account) {
-      const rows = await database.read((db) =>
-        selectRows(db, "account = ? AND state = 'queued' ORDER BY deleted DESC, kind DESC, rowid LIMIT ?", [
-          account,
-          BATCH.records,
-        ]),
-      )
-      const encoder = new TextEncoder()
-      let bytes = 0
-      return rows.filter(
-        ({ record }) => (bytes += encoder.encode(JSON.stringify(record)).length) <= BATCH.bytes,
-      )
-    },
+    /** The next rows to push, which are noted as sent. */
+    takeBatch: (account) => database.transaction((db) => takeBatch(db, account)),
 
     /** `results` are the server's, each with the `sent` version that it answers. */
     applyResults: async (account, results) =>
