@@ -1,10 +1,12 @@
 import mongoose from 'mongoose'
 import { pendingMigrations } from '../pendingMigrations.js'
+import { createAccountStore, createAttemptStore, createReceiptStore } from './accounts.js'
+import { createBackups } from './backups.js'
 import { createMarketStore } from './market.js'
 import { createMarketCollections } from './migrations/001-market.js'
 import { createUserCollections } from './migrations/002-users.js'
 import { createMarketBytesCollection } from './migrations/003-market-bytes.js'
-import { createUserStores } from './users.js'
+import { createRecordStore } from './syncedRecords.js'
 
 // Several servers may start at once, so each migration must be safe to run twice.
 const MIGRATIONS = [createMarketCollections, createUserCollections, createMarketBytesCollection]
@@ -38,7 +40,11 @@ export async function openMongoStore(url) {
 
   return {
     market: createMarketStore(connection),
-    ...createUserStores(connection),
+    accounts: createAccountStore(connection),
+    attempts: createAttemptStore(connection),
+    receipts: createReceiptStore(connection),
+    records: createRecordStore(connection),
+    backups: createBackups(connection),
     ping: async () => void (await connection.db.command({ ping: 1 })),
     close: () => connection.close(),
   }

@@ -2,11 +2,13 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs'
 import { dirname } from 'node:path'
 import Database from 'better-sqlite3'
 import { pendingMigrations } from '../pendingMigrations.js'
+import { createAccountStore, createAttemptStore, createReceiptStore } from './accounts.js'
+import { createBackups } from './backups.js'
 import { createMarketStore } from './market.js'
 import { createMarketTables } from './migrations/001-market.js'
 import { createUserTables } from './migrations/002-users.js'
 import { createMarketBytesTable } from './migrations/003-market-bytes.js'
-import { createUserStores } from './users.js'
+import { createRecordStore } from './syncedRecords.js'
 
 const MIGRATIONS = [createMarketTables, createUserTables, createMarketBytesTable]
 
@@ -40,7 +42,11 @@ export function openSqliteStore(file) {
 
   return {
     market: createMarketStore(db),
-    ...createUserStores(db),
+    accounts: createAccountStore(db),
+    attempts: createAttemptStore(db),
+    receipts: createReceiptStore(db),
+    records: createRecordStore(db),
+    backups: createBackups(db),
     ping: async () => void db.prepare('SELECT 1').get(),
     close: async () => void db.close(),
   }
