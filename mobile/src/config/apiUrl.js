@@ -1,4 +1,5 @@
-const LOOPBACK = /^http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?(\/|$)/
+// The hosts that plugins/withNativeSettings.cjs opens to plain HTTP on Android.
+const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$)/
 
 /** The backend's address, or throws with what to set. The browser build defaults to the server that served it. */
 export function resolveApiUrl({ configured, platform, development }) {
