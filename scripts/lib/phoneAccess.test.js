@@ -1,5 +1,8 @@
+import { statSync } from 'node:fs'
+import { join } from 'node:path'
 import { expect, test } from 'vitest'
-import { phoneAddress } from './phoneAddress.js'
+import { temporaryFolder } from '../../backend/testing/folders.js'
+import { keptToken, phoneAddress } from './phoneAccess.js'
 
 const ipv4 = (address, internal = false) => ({ family: 'IPv4', address, internal })
 const LOOPBACK = { lo: [ipv4('127.0.0.1', true)] }
@@ -28,4 +31,13 @@ test('follows --host and --port', () => {
 
 test('never picks a public address by itself', () => {
   expect(() => phoneAddress({ ...LOOPBACK, eth0: [ipv4('203.0.113.9')] })).toThrow('--host')
+})
+
+test('each checkout has its own private token, the same at every start', () => {
+  const [file, other] = [1, 2].map(() => join(temporaryFolder(), '.cache', 'token'))
+  const token = keptToken(file)
+  expect(token).toMatch(/^[0-9a-f]{18}$/)
+  expect(keptToken(file)).toBe(token)
+  expect(keptToken(other)).not.toBe(token)
+  expect(statSync(file).mode & 0o077).toBe(0)
 })
