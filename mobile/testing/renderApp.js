@@ -12,12 +12,12 @@ export { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-lib
 const APP_FOLDER = join(__dirname, '..', 'app')
 
 /** Thrown by a route to answer with an error. A null status is a server that cannot be reached. */
-export const refusal = (status, message) => Object.assign(new Error(message), { status })
+export const refusal = (status, message, details) => Object.assign(new Error(message), { status, details })
 
 function standInServer(routes, requests) {
   return async (config) => {
     const name = `${config.method.toUpperCase()} ${config.url}`
-    const input = config.data ? JSON.parse(config.data) : (config.params ?? {})
+    const input = typeof config.data === 'string' ? JSON.parse(config.data) : (config.params ?? {})
     requests.push({ name, input })
     const headers = { 'x-feed-now': NOW }
     try {
@@ -28,9 +28,11 @@ function standInServer(routes, requests) {
         config,
         data: { success: true, source: 'simulated', ...(await routes[name](input, config)) },
       }
-    } catch ({ status, message }) {
+    } catch ({ status, message, details }) {
       const response =
-        status === null ? undefined : { status: status ?? 500, headers, data: { success: false, message } }
+        status === null
+          ? undefined
+          : { status: status ?? 500, headers, data: { success: false, message, ...details } }
       throw new AxiosError(message, undefined, config, undefined, response)
     }
   }

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 import { SPACE } from '@/src/config/theme'
+import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { useStyles } from '@/src/hooks/useStyles'
 import { Icon } from './Icon'
 import { PINNED, Text } from './Text'
@@ -7,6 +8,7 @@ import { PINNED, Text } from './Text'
 /** A strip that stays for as long as something is amiss. */
 export function Notice({ icon = 'alert-circle-outline', message, style, children }) {
   const styles = useStyles(noticeStyles)
+  useAnnouncement(message)
   return (
     <View role="alert" style={[styles.notice, style]}>
       <Icon name={icon} tone="warning" size={16} />

@@ -1,5 +1,6 @@
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
 import { useTheme } from '@/src/context/ThemeContext'
+import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { Button } from './Button'
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -42,6 +43,7 @@ function ErrorState({ error, onRetry }) {
         message: 'It will load when the server can be reached.',
       }
     : { icon: 'alert-circle-outline', title: 'This could not be loaded', message: error.message }
+  useAnnouncement(`${words.title}. ${words.message}`)
   return (
     <EmptyState
       {...words}

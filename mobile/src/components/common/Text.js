@@ -1,5 +1,7 @@
+import { Children } from 'react'
 import { Text as NativeText } from 'react-native'
 import { LARGEST_TEXT, TYPE } from '@/src/config/theme'
+import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { useStyles } from '@/src/hooks/useStyles'
 
 const TONES = {
@@ -26,9 +28,15 @@ const textStyles = ({ colors }) =>
     ),
   )
 
+function AnnouncedText(props) {
+  useAnnouncement(Children.toArray(props.children).join(''))
+  return <NativeText {...props} />
+}
+
 export function Text({ variant = 'body', tone = 'text', style, ...props }) {
   const base = useStyles(textStyles)[`${variant}-${tone}`]
-  return <NativeText maxFontSizeMultiplier={LARGEST_TEXT} {...props} style={style ? [base, style] : base} />
+  const Words = props.role === 'alert' ? AnnouncedText : NativeText
+  return <Words maxFontSizeMultiplier={LARGEST_TEXT} {...props} style={style ? [base, style] : base} />
 }
 
 /** For text that does not scroll away, such as a footer's: it grows with the system's size, but less. */

@@ -1,15 +1,31 @@
-import { TextInput, View } from 'react-native'
+import { useEffect, useImperativeHandle, useRef } from 'react'
+import { Platform, TextInput, View } from 'react-native'
 import { FONTS, LARGEST_TEXT, RADIUS, TOUCH_TARGET } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useStyles } from '@/src/hooks/useStyles'
 import { Text } from './Text'
 
+// Android's own autoFocus asks for the keyboard as the field is attached. A sheet's window has no focus yet then,
+// so the system ignores the request, and React Native reports no event for the moment when it would not.
+const FOCUSES_LATE = Platform.OS === 'android'
+const WINDOW_READY_MS = 300
+
 /** A TextInput in the theme's colours. */
-export function Input({ style, ...props }) {
+export function Input({ style, autoFocus, ref, ...props }) {
   const styles = useStyles(fieldStyles)
   const { colors, dark } = useTheme()
+  const input = useRef(null)
+  useImperativeHandle(ref, () => input.current, [])
+  useEffect(() => {
+    if (!autoFocus || !FOCUSES_LATE) return
+    const timer = setTimeout(() => input.current.focus(), WINDOW_READY_MS)
+    return () => clearTimeout(timer)
+  }, [autoFocus])
+
   return (
     <TextInput
+      ref={input}
+      autoFocus={autoFocus && !FOCUSES_LATE}
       placeholderTextColor={colors.muted}
       keyboardAppearance={dark ? 'dark' : 'light'}
       maxFontSizeMultiplier={LARGEST_TEXT}

@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
+import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { useStyles } from '@/src/hooks/useStyles'
 import { cardSurface } from './Card'
 import { Icon } from './Icon'
@@ -9,9 +10,9 @@ import { Touchable } from './Touchable'
 
 const ICONS = { info: 'information-circle', success: 'checkmark-circle', error: 'alert-circle' }
 
-function Banner({ text1, text2, isVisible, hide, props: { tone, onPress } }) {
+function Banner({ text1, text2, hide, props: { tone, onPress } }) {
   const styles = useStyles(bannerStyles)
-  if (!isVisible) return null
+  useAnnouncement([text1, text2].filter(Boolean).join('. '))
   function press() {
     hide()
     onPress?.()
@@ -35,7 +36,7 @@ function Banner({ text1, text2, isVisible, hide, props: { tone, onPress } }) {
   )
 }
 
-const TYPES = { banner: (toast) => <Banner {...toast} /> }
+const TYPES = { banner: (toast) => toast.isVisible && <Banner key={toast.text1} {...toast} /> }
 
 export function ToastHost() {
   return (

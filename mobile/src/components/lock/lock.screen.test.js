@@ -2,7 +2,7 @@ import { authenticateAsync } from 'expo-local-authentication'
 import { router } from 'expo-router'
 import * as screenCapture from 'expo-screen-capture'
 import { AppState, Platform } from 'react-native'
-import { listRecords, saveRecord } from '@/src/services/records'
+import { listRecords, saveRecord } from '@/src/services/device'
 import { readSecret } from '@/src/services/storage/secrets'
 import { act, closeApp, pass, renderApp, screen } from '@/testing/renderApp'
 import { press, settle, type } from '@/testing/steps'
@@ -171,4 +171,19 @@ test("biometrics unlock, and fall back to our passcode, never the device's", asy
   authenticateAsync.mockResolvedValueOnce({ success: true })
   await press('Use face or fingerprint')
   expect(screen.getByText('No watchlists yet')).toBeOnTheScreen()
+})
+
+test('the button says that it is checking, a frame before the check holds up JavaScript', async () => {
+  await turnOnLock()
+  await relaunch()
+  await type('Passcode', '2468')
+  const frames = jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation(() => 0)
+  await press('Unlock')
+  expect(screen.getByRole('button', { name: 'Checking…' })).toBeBusy()
+
+  const waiting = frames.mock.calls.flat()
+  frames.mockRestore()
+  act(() => waiting.forEach((draw) => draw()))
+  await settle()
+  expect(screen.queryByText('Locked')).toBeNull()
 })

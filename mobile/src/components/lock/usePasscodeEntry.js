@@ -16,7 +16,7 @@ export function usePasscodeEntry() {
       setValue('')
       return attempt(() => action(value))
     },
-    button: { busy, disabled: waiting },
+    button: { busy, disabled: waiting, ...(busy && { label: 'Checking…' }) },
     field: {
       value,
       onChangeText: setValue,

@@ -7,4 +7,10 @@ const COST = 8
 // Hermes has no Web Crypto for bcryptjs to find.
 setRandomFallback(getRandomBytes)
 
-export const passcodeHashing = { hash: (passcode) => hash(passcode, COST), compare }
+// On a phone bcryptjs yields only to microtasks, which hold back the frame that says it is working.
+const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve))
+
+export const passcodeHashing = {
+  hash: (passcode) => nextFrame().then(() => hash(passcode, COST)),
+  compare: (passcode, passcodeHash) => nextFrame().then(() => compare(passcode, passcodeHash)),
+}
