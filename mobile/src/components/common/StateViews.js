@@ -35,19 +35,31 @@ export function EmptyState({ icon, title, message, action }) {
   )
 }
 
+function explain(error) {
+  if (error.reading)
+    return {
+      icon: 'hourglass-outline',
+      title: 'The server is still reading its files',
+      message: 'This will load as soon as it has finished.',
+    }
+  if (error.offline)
+    return {
+      icon: 'cloud-offline-outline',
+      title: 'Not saved on this device',
+      message: 'It will load when the server can be reached.',
+    }
+  return { icon: 'alert-circle-outline', title: 'This could not be loaded', message: error.message }
+}
+
 function ErrorState({ error, onRetry }) {
-  const words = error.offline
-    ? {
-        icon: 'cloud-offline-outline',
-        title: 'Not saved on this device',
-        message: 'It will load when the server can be reached.',
-      }
-    : { icon: 'alert-circle-outline', title: 'This could not be loaded', message: error.message }
+  const words = explain(error)
   useAnnouncement(`${words.title}. ${words.message}`)
   return (
     <EmptyState
       {...words}
-      action={onRetry && { label: 'Try again', kind: 'secondary', onPress: () => onRetry() }}
+      action={
+        onRetry && !error.reading && { label: 'Try again', kind: 'secondary', onPress: () => onRetry() }
+      }
     />
   )
 }
