@@ -1,5 +1,11 @@
 import Joi from 'joi'
-import { isDate, isSymbol, normalizeSymbol } from '../../shared/index.js'
+import {
+  formatContractSymbol,
+  isDate,
+  isSymbol,
+  normalizeSymbol,
+  parseContractSymbol,
+} from '../../shared/index.js'
 import { ROOT } from '../config/market.js'
 
 const MAX_QUOTE_SYMBOLS = 200
@@ -22,6 +28,13 @@ export const symbolListField = Joi.string().custom((text, helpers) => {
 export const dateField = Joi.string().custom((text, helpers) =>
   isDate(text) ? text : helpers.message('{{#label}} must be a date such as 2026-12-18'),
 )
+
+export const contractField = Joi.string().custom((text, helpers) => {
+  const contract = parseContractSymbol(text)
+  return contract
+    ? formatContractSymbol(contract)
+    : helpers.message('{{#label}} must be a contract such as AAPL260717C00200000')
+})
 
 export const rootField = Joi.string()
   .trim()

@@ -1,28 +1,13 @@
 import { json, Router } from 'express'
 import Joi from 'joi'
-import {
-  ALERT_CONDITIONS,
-  formatContractSymbol,
-  IV_TYPES,
-  LIMITS,
-  parseContractSymbol,
-  SCAN_KINDS,
-  SCAN_SORTS,
-} from '../../shared/index.js'
+import { ALERT_CONDITIONS, IV_TYPES, LIMITS, SCAN_KINDS, SCAN_SORTS } from '../../shared/index.js'
 import { requirePlan } from '../middleware/auth.js'
-import { symbolField } from '../middleware/marketFields.js'
+import { contractField, symbolField } from '../middleware/marketFields.js'
 import { createPollHandlers } from '../middleware/poll.js'
 import { validate } from '../middleware/validate.js'
 import { HISTORY_RANGES } from '../services/history.js'
 
 const choice = (values) => Joi.valid(...values).empty('')
-
-const contractField = Joi.string().custom((text, helpers) => {
-  const contract = parseContractSymbol(text)
-  return contract
-    ? formatContractSymbol(contract)
-    : helpers.message('{{#label}} must be a contract such as AAPL260717C00200000')
-})
 
 const SCAN_FIELDS = {
   kind: choice(SCAN_KINDS).required(),

@@ -1,9 +1,9 @@
 import {
   alertPrice,
   newYorkDate,
-  oiDateOf,
   parseContractSymbol,
   pricedAtOf,
+  tradingDayOnOrBefore,
   underlyingOfRoot,
 } from '../../shared/index.js'
 import { startOfTradingDays } from '../times.js'
@@ -16,7 +16,9 @@ function lastSessions(points, count) {
 }
 
 function lastOfEachDay(points) {
-  const byDay = new Map(points.map((point) => [oiDateOf(Date.parse(point.time)), point]))
+  const byDay = new Map(
+    points.map((point) => [tradingDayOnOrBefore(newYorkDate(Date.parse(point.time))), point]),
+  )
   return [...byDay.values()]
 }
 
@@ -26,6 +28,12 @@ export const HISTORY_RANGES = {
   daily: lastOfEachDay,
   all: (points) => points,
 }
+
+/** A root whose symbol the feed spells in another way has no version, and is never served from the cache. */
+export const contractVersionOn =
+  (feed) =>
+  async ({ contract }) =>
+    (await feed.version(underlyingOfRoot(parseContractSymbol(contract).root))) ?? Symbol()
 
 export function createHistoryService({ feed }) {
   async function contract({ contract: contractSymbol, range }) {
@@ -38,9 +46,5 @@ export function createHistoryService({ feed }) {
     return { symbol, previousClose, points: lastSessions(points, 1) }
   }
 
-  // A root whose symbol the feed spells in another way has no version, and is never served from the cache.
-  const contractVersion = async (input) =>
-    (await feed.version(underlyingOfRoot(parseContractSymbol(input.contract).root))) ?? Symbol()
-
-  return { contract, contractVersion, intradayIv }
+  return { contract, contractVersion: contractVersionOn(feed), intradayIv }
 }

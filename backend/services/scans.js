@@ -1,7 +1,13 @@
-import { IV_TYPES, nearestThirtyDaysFirst, scanChain, selectHits, topIvHit } from '../../shared/index.js'
+import {
+  analyzeChain,
+  IV_TYPES,
+  nearestThirtyDaysFirst,
+  scanChain,
+  selectHits,
+  topIvHit,
+} from '../../shared/index.js'
 import { createCache } from '../cache.js'
 import { mapInSlices } from '../timeSlices.js'
-import { describeSeries } from './market.js'
 
 export const MAX_HITS = 200
 const SCANS_IN_MEMORY = 50_000
@@ -29,7 +35,7 @@ export function createScanService({ feed }) {
   async function moneyStrike(symbol, { series, pricedAt }) {
     for (const candidate of nearestThirtyDaysFirst(series, Date.parse(pricedAt))) {
       const chain = await feed.chain(symbol, candidate)
-      const strike = chain && describeSeries(chain).atTheMoney?.strike
+      const strike = chain && analyzeChain(chain).atTheMoney?.strike
       if (strike)
         return { chain, contracts: chain.contracts.filter((contract) => contract.strike === strike) }
     }

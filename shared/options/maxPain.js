@@ -1,4 +1,4 @@
-import { nearestIndex } from './strikes.js'
+import { lowerBound, nearestIndex } from './strikes.js'
 
 // Strikes are whole thousandths, so sums in that unit are integers and ties are exact.
 const THOUSANDTHS = 1000
@@ -11,32 +11,33 @@ const levelOf = (strike) => Math.round(strike * THOUSANDTHS)
 const openInterestOf = ({ openInterest }) => openInterest ?? 0
 const volumeOf = ({ volume }) => volume ?? 0
 
-/** The pain at every strike from the lowest, and the strikes that tie for the least, with `sizeOf` each contract open. */
-function painCurve(contracts, sizeOf) {
-  const byLevel = new Map()
-  for (const contract of contracts) {
-    const level = levelOf(contract.strike)
-    let row = byLevel.get(level)
-    if (!row) byLevel.set(level, (row = { level, call: 0, put: 0 }))
-    row[contract.type] += sizeOf(contract)
-  }
-  const rows = [...byLevel.values()].sort((a, b) => a.level - b.level)
+/** Gives `painCurve(sizeOf)`: the pain at every strike from the lowest, with `sizeOf` each contract open. */
+function painCurvesOf(contracts) {
+  const contractLevels = contracts.map(({ strike }) => levelOf(strike))
+  const levels = [...new Set(contractLevels)].sort((a, b) => a - b)
+  const places = contractLevels.map((level) => lowerBound(levels, level))
 
-  // Between two strikes, pain moves by the gap times the calls below less the puts above.
-  let slope = 0
-  let pain = 0
-  for (const { level, put } of rows) {
-    slope -= put
-    pain += put * (level - rows[0].level)
+  return function painCurve(sizeOf) {
+    // Between two strikes, pain moves by the gap times the calls below less the puts above.
+    const open = levels.map(() => 0)
+    let slope = 0
+    let pain = 0
+    contracts.forEach((contract, index) => {
+      const size = sizeOf(contract)
+      open[places[index]] += size
+      if (contract.type === 'call') return
+      slope -= size
+      pain += size * (contractLevels[index] - levels[0])
+    })
+    const pains = levels.map((level, index) => {
+      if (index > 0) pain += slope * (level - levels[index - 1])
+      slope += open[index]
+      return pain
+    })
+    const least = pains.reduce((a, b) => Math.min(a, b))
+    const levelsWhere = (test) => levels.filter((_, index) => test(pains[index]))
+    return { pains, least, levelsWhere, tied: levelsWhere((value) => value === least) }
   }
-  const pains = rows.map((row, index) => {
-    if (index > 0) pain += slope * (row.level - rows[index - 1].level)
-    slope += row.call + row.put
-    return pain
-  })
-  const least = pains.reduce((a, b) => Math.min(a, b))
-  const levelsWhere = (test) => rows.filter((_, index) => test(pains[index])).map(({ level }) => level)
-  return { pains, least, levelsWhere, tied: levelsWhere((value) => value === least) }
 }
 
 function breakTie(tied, referencePrice) {
@@ -61,7 +62,7 @@ export function noMaxPainReason(contracts) {
  */
 export function maxPain(contracts, referencePrice) {
   if (noMaxPainReason(contracts)) return null
-  const { pains, least, levelsWhere, tied } = painCurve(contracts, openInterestOf)
+  const { pains, least, levelsWhere, tied } = painCurvesOf(contracts)(openInterestOf)
   const zone = levelsWhere((pain) => pain * 100 <= least * ZONE_PERCENT)
   return {
     strike: breakTie(tied, referencePrice),
@@ -83,12 +84,12 @@ export function estimateNextMaxPain(chain) {
   const hasNewVolume = volumeDate === oiDate && contracts.some(({ volume }) => Number.isFinite(volume))
   if (!hasNewVolume || expiry <= oiDate || noMaxPainReason(contracts)) return null
 
+  const painCurve = painCurvesOf(contracts)
   const tiedWhenOpening = (side) =>
-    painCurve(contracts, (contract) =>
+    painCurve((contract) =>
       Math.max(0, openInterestOf(contract) + (contract.type === side ? 1 : -1) * volumeOf(contract)),
     ).tied
   const likely = painCurve(
-    contracts,
     (contract) => TRADES_PER_NEW_CONTRACT * openInterestOf(contract) + volumeOf(contract),
   )
   return {

@@ -8,6 +8,8 @@ export const YEAR = 365 * DAY
 
 export const seriesKey = ({ root, expiry }) => `${root} ${expiry}`
 
+export const isSameSeries = (a, b) => a?.root === b?.root && a?.expiry === b?.expiry
+
 export const settlementTime = ({ root, expiry }) =>
   settlementOf(root) === 'am' ? marketOpen(expiry) : marketClose(expiry)
 
@@ -22,6 +24,21 @@ export const compareSeries = (a, b) =>
   compareText(a.expiry, b.expiry) ||
   compareText(settlementOf(a.root), settlementOf(b.root)) ||
   compareText(a.root, b.root)
+
+/** The series without the adjusted ones, which count only where a symbol has no others. */
+export function standardSeries(seriesList) {
+  const standard = seriesList.filter(({ root }) => !isAdjustedRoot(root))
+  return standard.length > 0 ? standard : seriesList
+}
+
+/** The series that a sum by strike takes in. An adjusted root's strikes mean something else, so it stays out. */
+export const seriesToAdd = (seriesList, { from, through }) =>
+  seriesList.filter(
+    ({ root, expiry }) =>
+      !isAdjustedRoot(root) &&
+      (!from || expiry >= from) &&
+      (!through || through === 'all' || expiry <= through),
+  )
 
 /** The series that a date means when no root is named: standard before adjusted, PM before AM. */
 export function defaultSeriesOn(seriesList, expiry) {

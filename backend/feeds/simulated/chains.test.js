@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest'
 import {
+  describeSeries,
   expiryTag,
   midPrice,
   pairByStrike,
@@ -9,7 +10,6 @@ import {
   seriesTotals,
   valueContract,
 } from '../../../shared/index.js'
-import { describeSeries } from '../../services/market.js'
 import { createTestClock } from '../../testing/app.js'
 import { chainsOf, feedAt } from '../../testing/simulated.js'
 import { createSimulatedFeed } from './index.js'

@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest'
-import { currentIv, marketClose, previousTradingDay } from '../../../shared/index.js'
-import { describeSeries } from '../../services/market.js'
+import {
+  analyzeChain,
+  currentIv,
+  describeSeries,
+  marketClose,
+  previousTradingDay,
+} from '../../../shared/index.js'
 import { chainsOf, feedAt } from '../../testing/simulated.js'
 
 const NOW = '2026-07-15T16:02:20.000Z'
@@ -18,10 +23,24 @@ test("30 days of daily stats match each day's own chain", async () => {
   const august = stats.filter(({ expiry }) => expiry === AUGUST.expiry)
   expect([august.length, august.at(-1).date]).toEqual([30, '2026-07-15'])
   for (const stat of august) {
-    const { maxPain, totalCallOI, totalPutOI } = describeSeries(
-      await feedAt(closeOf(stat.date)).chain('AAPL', AUGUST),
+    const chain = await feedAt(NOW).chain('AAPL', AUGUST, stat.date)
+    expect(chain).toEqual(
+      await feedAt(stat === august.at(-1) ? NOW : closeOf(stat.date)).chain('AAPL', AUGUST),
     )
-    expect(stat).toEqual({ underlying: 'AAPL', ...AUGUST, date: stat.date, maxPain, totalCallOI, totalPutOI })
+    const { maxPain, totalCallOI, totalPutOI, nextMaxPain } = describeSeries(chain)
+    const { walls } = analyzeChain(chain)
+    expect(stat).toEqual({
+      underlying: 'AAPL',
+      ...AUGUST,
+      date: stat.date,
+      maxPain,
+      totalCallOI,
+      totalPutOI,
+      nextMaxPain,
+      underlyingPrice: chain.underlyingPrice,
+      callWall: walls.call.strike,
+      putWall: walls.put.strike,
+    })
   }
 })
 

@@ -26,6 +26,7 @@ export const StepArrow = memo(function StepArrow({ direction, disabled, onStep }
   return (
     <IconButton
       {...ARROWS[direction]}
+      rapid
       size={24}
       disabled={disabled}
       delayLongPress={HOLD_MS}

@@ -1,0 +1,49 @@
+import { compareSeries, isAdjustedRoot, settlementOf } from '../../shared/index.js'
+import { contractVersionOn } from './history.js'
+
+// An AM series settles on opening prices, and an adjusted one on more than the share price: the close judges neither.
+const settlesAtTheClose = ({ root }) => settlementOf(root) === 'pm' && !isAdjustedRoot(root)
+
+/** What a feed has kept across days. */
+export function createDailyRecordService({ feed }) {
+  const expiredOf = async (symbol) => [...(await feed.expired(symbol))].sort(compareSeries)
+
+  async function oiStats({ symbol, expiry, root }) {
+    const stats = await feed.dailyStats(symbol, root && expiry ? { root, expiry } : undefined)
+    const isWanted = (stat) => (!expiry || stat.expiry === expiry) && (!root || stat.root === root)
+    return { symbol, stats: stats.filter(isWanted) }
+  }
+
+  async function record({ symbol }) {
+    const settled = (await expiredOf(symbol)).filter(settlesAtTheClose)
+    const withMaxPain = settled.filter(({ maxPain }) => maxPain !== null)
+    const expiries = withMaxPain
+      .filter(({ close }) => close !== null)
+      .map(({ root, expiry, maxPain, close, previousClose }) => ({
+        root,
+        expiry,
+        maxPain,
+        close,
+        previousClose,
+      }))
+    return {
+      symbol,
+      expiries,
+      withoutClose: withMaxPain.length - expiries.length,
+      withoutMaxPain: settled.length - withMaxPain.length,
+      estimates: await feed.estimateRecord(symbol),
+    }
+  }
+
+  return {
+    oiStats,
+    record,
+    days: async ({ symbol }) => ({ symbol, days: await feed.days(symbol) }),
+    expired: async ({ symbol }) => ({ symbol, series: await expiredOf(symbol) }),
+    contractVersion: contractVersionOn(feed),
+    contractDays: async ({ contract }) => ({
+      contractSymbol: contract,
+      days: await feed.contractDays(contract),
+    }),
+  }
+}
