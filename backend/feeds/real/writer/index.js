@@ -1,0 +1,61 @@
+// Every write to the real feed takes its turn on one worker thread, so that no request waits while a chain is parsed.
+import { MessageChannel } from 'node:worker_threads'
+import pLimit from 'p-limit'
+import { Piscina } from 'piscina'
+import { Refusal } from '../../../errors.js'
+import { serveMarket } from './marketPort.js'
+
+const MAX_WAITING = 256
+const MAX_WAITING_BYTES = 64 * 2 ** 20
+const RETRY_AFTER_SECONDS = 2
+const IDLE_MS = 5 * 60_000
+
+// A job brings its own way to the store, so the feeds of one process share the thread.
+const thread = new Piscina({
+  filename: new URL('./jobs.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: IDLE_MS,
+  atomics: 'disabled',
+})
+
+/** `run(job, input)` runs one of jobs.js on `market`. If the thread dies, only that job fails. */
+export function createWriter(market) {
+  const inTurn = pLimit(1)
+  let waitingBytes = 0
+
+  async function runOnThread(job, input) {
+    const { port1, port2: port } = new MessageChannel()
+    const served = serveMarket(port1, market)
+    try {
+      const { result, refusal } = await thread.run({ job, input, port }, { transferList: [port] })
+      if (refusal) throw new Refusal(refusal.status, refusal.message, refusal)
+      return result
+    } catch (error) {
+      throw served.failure ?? error
+    } finally {
+      port1.close()
+    }
+  }
+
+  return {
+    /** `size` is the bytes that the job holds while it waits. */
+    run(job, input, size = 0) {
+      waitingBytes += size
+      return inTurn(runOnThread, job, input).finally(() => (waitingBytes -= size))
+    },
+
+    checkRoom() {
+      if (inTurn.pendingCount < MAX_WAITING && waitingBytes < MAX_WAITING_BYTES) return
+      throw new Refusal(
+        429,
+        'Market data is arriving faster than it can be stored. Send this again shortly.',
+        {
+          retryAfter: RETRY_AFTER_SECONDS,
+        },
+      )
+    },
+
+    idle: () => inTurn(() => {}),
+  }
+}
