@@ -40,7 +40,12 @@ test('a pushed snapshot changes a cell and its Greeks, and the rows stay where t
   await expect(row(page, 105)).toContainText('33.8%')
   expect(await topOf(row(page, 105))).toBe(top)
 
-  await side(page, 105, 'call').click()
+  // A tap just as a scroll ends: the list is hidden when the web reports that end.
+  await side(page, 105, 'call').evaluate(async (button) => {
+    button.closest('[data-testid=chain-list]').dispatchEvent(new Event('scroll'))
+    button.click()
+    await new Promise((resolve) => setTimeout(resolve, 150))
+  })
   await expect(page.getByTestId('contract-mid')).toContainText('2.55')
   await real.push(pushed(10, { strikes: [30, 35, 105] }))
   await expect(page.getByTestId('contract-mid')).toContainText('1.51')

@@ -52,6 +52,8 @@ export function StrikeList({ list, gesture, renderRow, renderOverlay, footer }) 
   }
 
   function onScroll({ nativeEvent }) {
+    // The web reports a scroll once more 100 ms after it ends. A list hidden by then reads as scrolled to the top.
+    if (nativeEvent.layoutMeasurement?.height === 0) return
     offset.current = nativeEvent.contentOffset.y
     setTop(rowAt(offset.current))
   }
