@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest'
 import { atTheMoney, currentIv } from './atTheMoney.js'
 import { parityAt, pricingInputs, valueContract } from './chainValues.js'
-import { priceBreakdown } from './priceBreakdown.js'
+import { chanceInTheMoney, moneyPrice, priceBreakdown } from './priceBreakdown.js'
 import { yearsToExpiry } from './series.js'
 import { pairByStrike } from './strikes.js'
 import { optionPrice, valueOption } from './valueOption.js'
@@ -113,12 +113,46 @@ describe('parity', () => {
   })
 })
 
-test.each([
-  ['call', { mid: 7, spread: 1, intrinsic: 5, timeValue: 2, breakEven: 102 }],
-  ['put', { mid: 7, spread: 1, intrinsic: 0, timeValue: 7, breakEven: 88 }],
-])('the parts of the price of a %s', (type, parts) => {
-  const contract = { type, strike: 95, bid: 6.5, ask: 7.5 }
-  expect(priceBreakdown(contract, { underlyingPrice: 100, forward: 101 })).toEqual(parts)
+describe('the parts of a price', () => {
+  const HALF_A_YEAR = { underlyingPrice: 100, forward: 101, years: 0.5 }
+
+  test.each([
+    ['call', { intrinsic: 5, timeValue: 2, breakEven: 102, sellerYield: 0.03 }],
+    ['put', { intrinsic: 0, timeValue: 7, breakEven: 88, sellerYield: 13 / 95 }],
+  ])('of a %s', (type, parts) => {
+    const contract = { type, strike: 95, bid: 6.5, ask: 7.5 }
+    expect(priceBreakdown(contract, HALF_A_YEAR)).toEqual({ mid: 7, spread: 1, spreadShare: 1 / 7, ...parts })
+  })
+
+  test('a bid under intrinsic value yields nothing known, and such a mid has no time value', () => {
+    const parts = (ask) => priceBreakdown({ type: 'call', strike: 95, bid: 4.8, ask }, HALF_A_YEAR)
+    expect(parts(5.6)).toMatchObject({ timeValue: expect.closeTo(0.2), sellerYield: null })
+    expect(parts(5).timeValue).toBeNull()
+  })
+
+  test('an index put under its value against the spot still has time value', () => {
+    const inputs = {
+      symbol: 'SPX',
+      model: 'black-76',
+      underlyingPrice: 4370,
+      forward: 4388,
+      rate: 0.05,
+      years: 0.08,
+    }
+    const { intrinsic, timeValue } = priceBreakdown({ type: 'put', strike: 4750, bid: 362, ask: 366 }, inputs)
+    expect([intrinsic, timeValue]).toEqual([expect.closeTo(360.55), expect.closeTo(3.45)])
+  })
+
+  test('VIX is in the money against its forward, and other indexes against the spot', () => {
+    const money = (symbol) => moneyPrice(priced({ symbol, dividends: 0.02 }).inputs)
+    expect([money('VIX'), money('SPX')]).toEqual([expect.closeTo(102.02), 100])
+  })
+
+  test('the chances of a call and a put add up to one', () => {
+    const chance = (type) =>
+      chanceInTheMoney({ type, strike: 100 }, 0.2, { forward: 100 * Math.exp(0.05), years: 1 })
+    expect([chance('call'), chance('put')]).toEqual([expect.closeTo(0.5596, 4), expect.closeTo(0.4404, 4)])
+  })
 })
 
 describe('at the money', () => {

@@ -1,56 +1,23 @@
-import { impliedDeviation } from './impliedVolatility.js'
-import { normalCdf } from './normal.js'
+import { valueAmerican } from './american.js'
+import { valueEuropean } from './european.js'
 
-const { abs, exp, log, sqrt, PI } = Math
-const INVERSE_ROOT_TWO_PI = 1 / sqrt(2 * PI)
-// Time value below this share of the price is rounding noise from taking off the intrinsic value.
-const NOISE = 1e-12
+export { optionPrice } from './european.js'
 
-/** The fair price at a given volatility, under either model. */
-export function optionPrice({ type, forward, strike, years, rate, iv }) {
-  const sign = type === 'call' ? 1 : -1
-  const deviation = iv * sqrt(years)
-  const d1 = log(forward / strike) / deviation + deviation / 2
-  const payoff = forward * normalCdf(sign * d1) - strike * normalCdf(sign * (d1 - deviation))
-  return exp(-rate * years) * sign * payoff
-}
+export const PRICING_MODELS = new Map([
+  ['black-scholes', { name: 'Black-Scholes', value: (option) => valueEuropean(option, false) }],
+  ['black-76', { name: 'Black-76', value: (option) => valueEuropean(option, true) }],
+  ['american', { name: 'American', value: valueAmerican }],
+])
 
 /**
- * IV and Greeks from a price, or null when no volatility gives that price.
- * Theta is per calendar day; vega and rho are per point. Black-76 measures against the forward and holds it still.
+ * IV and Greeks from `{ model, type, price, spot, forward, strike, years, rate }`, or null when no volatility gives
+ * that price. Theta is per calendar day; vega and rho are per point.
  */
-export function valueOption({ model, type, price, spot, forward, strike, years, rate }) {
-  const underlying = model === 'black-76' ? forward : spot
-  if (!(price > 0 && years > 0 && strike > 0 && forward > 0 && underlying > 0)) return null
-
-  const sign = type === 'call' ? 1 : -1
-  const discount = exp(-rate * years)
-  const undiscounted = price / discount
-  const intrinsic = sign * (forward - strike)
-  const timeValue = intrinsic > 0 ? undiscounted - intrinsic : undiscounted
-  if (!(timeValue > NOISE * undiscounted && timeValue < (forward < strike ? forward : strike))) return null
-
-  const moneyness = log(forward / strike)
-  const scale = sqrt(forward * strike)
-  const deviation = impliedDeviation(abs(moneyness), abs(intrinsic) / scale, timeValue / scale)
-  if (deviation === null) return null
-
-  const rootYears = sqrt(years)
-  const iv = deviation / rootYears
-  const d1 = moneyness / deviation + deviation / 2
-  const bell = exp(-0.5 * d1 * d1)
-  const density = discount * forward * INVERSE_ROOT_TWO_PI * bell
-  // The price is the first leg less the second.
-  const assetLeg = sign * discount * forward * normalCdf(sign * d1, bell)
-  const cashLeg = assetLeg - price
-  const carry = model === 'black-76' ? 0 : log(forward / spot) / years
-
-  return {
-    iv,
-    delta: assetLeg / underlying,
-    gamma: density / (underlying * underlying * deviation),
-    theta: (rate * price - carry * assetLeg - (density * iv) / (2 * rootYears)) / 365,
-    vega: (density * rootYears) / 100,
-    rho: (years * (model === 'black-76' ? -price : cashLeg)) / 100,
+export function valueOption(option) {
+  const model = PRICING_MODELS.get(option.model)
+  if (!model) {
+    const names = [...PRICING_MODELS.keys()].join(', ')
+    throw new RangeError(`"${option.model}" is not a pricing model. The models are ${names}.`)
   }
+  return model.value(option)
 }
