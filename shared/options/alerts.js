@@ -1,11 +1,16 @@
 import { midPrice } from './strikes.js'
 import { TICKS_PER_DOLLAR, toTicks } from './ticks.js'
 
-/** The price that alerts watch: the mid, else the last if the contract traded that day, else null. */
+const inTicks = (price) => price && toTicks(price) / TICKS_PER_DOLLAR
+
+/** The price that alerts watch: the mid, else that day's last trade but no more than the ask, else null. */
 export function alertPrice(quote) {
-  const price = midPrice(quote) ?? (quote.volume > 0 && quote.last > 0 ? quote.last : null)
-  return price && toTicks(price) / TICKS_PER_DOLLAR
+  const { ask, last, volume } = quote
+  return inTicks(midPrice(quote) ?? (volume > 0 && last > 0 ? Math.min(last, ask > 0 ? ask : last) : null))
 }
+
+/** What a "below" alert watches: without a price, an ask still shows that the contract is worth no more. */
+export const lowAlertPrice = (quote) => alertPrice(quote) ?? (quote.ask > 0 ? inTicks(quote.ask) : null)
 
 /** Reaching the threshold counts. */
 export function meetsAlert(alert, price) {
@@ -17,8 +22,9 @@ export function meetsAlert(alert, price) {
 /** `{ time, price }` of the first point that meets the alert, or null. Only points later than the alert count. */
 export function firstCrossing(alert, points) {
   const setAt = Date.parse(alert.createdAt)
-  const point = points.find((quote) => meetsAlert(alert, alertPrice(quote)) && Date.parse(quote.time) > setAt)
-  return point ? { time: point.time, price: alertPrice(point) } : null
+  const priceOf = alert.condition === 'below' ? lowAlertPrice : alertPrice
+  const point = points.find((quote) => meetsAlert(alert, priceOf(quote)) && Date.parse(quote.time) > setAt)
+  return point ? { time: point.time, price: priceOf(point) } : null
 }
 
 /** An alert fires only on the feed that it was set on. One synced by another client may name no feed. */

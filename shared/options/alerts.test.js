@@ -10,6 +10,7 @@ describe('the price that alerts watch', () => {
     ['the mid', { bid: 2, ask: 2.1, last: 9, volume: 5 }, 2.05],
     ["today's last without a bid", { bid: 0, ask: 2.1, last: 1.8, volume: 5 }, 1.8],
     ["today's last when the quote is crossed", { bid: 2.2, ask: 2.1, last: 1.8, volume: 5 }, 1.8],
+    ["the ask, when today's last is above it", { bid: 0, ask: 0.05, last: 1.8, volume: 5 }, 0.05],
     ["never an earlier day's last", { bid: 0, ask: 2.1, last: 1.8, volume: 0 }, null],
     ['never a last of zero', { last: 0, volume: 5 }, null],
   ])('is %s', (_, fields, price) => expect(alertPrice(quote(fields))).toBe(price))
@@ -51,6 +52,12 @@ describe('firstCrossing', () => {
 
   test('ignores prices from before the alert, and from its own instant', () => {
     expect(firstCrossing({ ...alert, createdAt: at(1) }, history(2.5, 2.5, 1.9))).toBeNull()
+  })
+
+  test('an ask alone fires "below", and never "above"', () => {
+    const asks = [3, 2].map((ask, minute) => quote({ time: at(minute + 1), bid: 0, ask }))
+    expect(firstCrossing({ ...alert, condition: 'below' }, asks)).toEqual({ time: at(2), price: 2 })
+    expect(firstCrossing(alert, asks)).toBeNull()
   })
 
   test('a contract without a price does not count as below', () => {

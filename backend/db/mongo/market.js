@@ -72,6 +72,10 @@ export function createMarketStore(connection) {
       }
     },
 
-    format2: { scopes: async () => (await format2.distinct('scope')).sort(), ...readsOf(format2) },
+    format2: {
+      scopes: async () => (await format2.distinct('scope')).sort(),
+      ...readsOf(format2),
+      reclaimSpace: async () => {},
+    },
   }
 }

@@ -48,12 +48,29 @@ export function createMarketStore(db) {
     /** `[{ key, value }]` in order of key; only the `last` so many, if that is given. */
     list: async (scope, range, last = -1) => sql.list.all({ scope, ...range, last }).reverse(),
     /** Applies every change, or none: false when a scope is no longer at its `expected` version. */
-    commit: async (changes) => commit.immediate(changes),
+    async commit(changes) {
+      // Market data is no secret, and zeroing what a push replaces would double its writes.
+      const wasSecure = db.pragma('secure_delete', { simple: true })
+      db.pragma('secure_delete = FAST')
+      try {
+        return commit.immediate(changes)
+      } finally {
+        db.pragma(`secure_delete = ${wasSecure}`)
+      }
+    },
 
     /** The JSON records of format 2 that are still to be upgraded. */
     format2: {
       scopes: async () => sql.format2Scopes.all(),
       ...readsOf(db, 'market_records', JSON.parse),
+      /** Shrinks the file. That needs room for a copy of what is left, and without it the space is still reused. */
+      async reclaimSpace() {
+        try {
+          db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')
+        } catch (error) {
+          if (error.code !== 'SQLITE_FULL') throw error
+        }
+      },
     },
   }
 }

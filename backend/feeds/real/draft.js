@@ -15,6 +15,7 @@ function openDraft(market, scope, expected) {
   const edited = new Map()
   const removed = []
   const removeFormat2 = []
+  let finished
 
   const isRemoved = (key) => removed.some((range) => isWithin(key, range))
   const storedKeys = (range) => (expected === null ? [] : market.keys(scope, range))
@@ -52,7 +53,7 @@ function openDraft(market, scope, expected) {
     removed.push(range)
   }
 
-  async function change() {
+  async function finish() {
     await load([...edited.keys()])
     const doomed = new Set((await Promise.all(removed.map(storedKeys))).flat())
     const put = []
@@ -79,7 +80,8 @@ function openDraft(market, scope, expected) {
     delete: (key) => void edited.set(key, null),
     remove,
     removeFormat2: (range) => void removeFormat2.push(range),
-    change,
+    /** Ends the edits. Gives the change to commit in a list, which is empty if the edits come to nothing. */
+    finish: () => (finished ??= finish()),
   }
 }
 
@@ -94,7 +96,7 @@ export async function transact(market, scopes, edit) {
       scopes.map((scope) => [scope, openDraft(market, scope, versions.get(scope) ?? null)]),
     )
     await edit(drafts)
-    const changes = (await Promise.all([...drafts.values()].map((draft) => draft.change()))).flat()
+    const changes = (await Promise.all([...drafts.values()].map((draft) => draft.finish()))).flat()
     if (changes.length === 0) return false
     if (await market.commit(changes)) return true
     await sleep(Math.random() * 10 * attempt)

@@ -1,4 +1,5 @@
 // Every write to the real feed takes its turn on one worker thread, so that no request waits while a chain is parsed.
+import { setImmediate } from 'node:timers/promises'
 import { MessageChannel } from 'node:worker_threads'
 import pLimit from 'p-limit'
 import { Piscina } from 'piscina'
@@ -20,8 +21,9 @@ const thread = new Piscina({
 })
 
 /** `run(job, input)` runs one of jobs.js on `market`. If the thread dies, only that job fails. */
-export function createWriter(market) {
+export function createWriter(market, log) {
   const inTurn = pLimit(1)
+  const tidying = new Set()
   let waitingBytes = 0
 
   async function runOnThread(job, input) {
@@ -38,11 +40,28 @@ export function createWriter(market) {
     }
   }
 
+  async function tidyInSteps(input) {
+    try {
+      while (await inTurn(runOnThread, 'tidy', input));
+    } catch (error) {
+      // Nothing is lost: the symbol's next push starts this again.
+      if (!(error instanceof Refusal)) log(`Could not pack the minutes of ${input.symbol}: ${error.message}`)
+    }
+  }
+
   return {
     /** `size` is the bytes that the job holds while it waits. */
     run(job, input, size = 0) {
       waitingBytes += size
       return inTurn(runOnThread, job, input).finally(() => (waitingBytes -= size))
+    },
+
+    /** Seals and prunes a symbol's minutes. Other jobs go between its steps. */
+    async tidy(input) {
+      const steps = tidyInSteps(input)
+      tidying.add(steps)
+      await steps
+      tidying.delete(steps)
     },
 
     checkRoom() {
@@ -56,6 +75,9 @@ export function createWriter(market) {
       )
     },
 
-    idle: () => inTurn(() => {}),
+    async idle() {
+      await inTurn(() => setImmediate())
+      await Promise.all(tidying)
+    },
   }
 }

@@ -1,0 +1,142 @@
+// Between points, `{ time, bid, ask, last, volume }` with NaN for null, and the records that hold them.
+// A push is `{ time, ids, bid, ask, last, volume }`, a column each. A block is `{ newestTime, ids, strips }`:
+// a strip is a grid of each field for a run of contracts, encoded apart so that one contract is cheap to read.
+import { alertPrice, lowAlertPrice, MINUTE } from '../../../../shared/index.js'
+import { decode, encode, Grid } from '../codec.js'
+import { typeOf, unknowns } from '../columns.js'
+
+const STRIP_CONTRACTS = 64
+const FIELDS = ['time', 'bid', 'ask', 'last', 'volume']
+
+export const minuteOf = (time) => Math.floor(time / MINUTE)
+
+/** Null where the source gave nothing but open interest. */
+export function pointOfPush({ time, bid, ask, last, volume }, row) {
+  const isKnown = bid[row] >= 0 || ask[row] >= 0 || last[row] >= 0 || volume[row] >= 0
+  return isKnown ? { time, bid: bid[row], ask: ask[row], last: last[row], volume: volume[row] } : null
+}
+
+function pointsOfStrip(strip, column) {
+  const [time, bid, ask, last, volume] = FIELDS.map((field) => strip[field].values)
+  const points = []
+  for (let cell = column; cell < time.length; cell += strip.time.width) {
+    if (Number.isNaN(time[cell])) continue
+    points.push({ time: time[cell], bid: bid[cell], ask: ask[cell], last: last[cell], volume: volume[cell] })
+  }
+  return points
+}
+
+export function pointsOfBlock({ ids, strips }, id) {
+  const index = ids.indexOf(id)
+  if (index < 0) return []
+  return pointsOfStrip(decode(strips[Math.floor(index / STRIP_CONTRACTS)]), index % STRIP_CONTRACTS)
+}
+
+/** A Map from each contract's id to its points: those of the block, if there is one, and then of the pushes. */
+export function gatherPoints(block, pushes) {
+  const strips = block?.strips.map(decode)
+  const byId = new Map()
+  block?.ids.forEach((id, index) =>
+    byId.set(id, pointsOfStrip(strips[Math.floor(index / STRIP_CONTRACTS)], index % STRIP_CONTRACTS)),
+  )
+  for (const push of pushes) {
+    push.ids.forEach((id, row) => {
+      const point = pointOfPush(push, row)
+      if (point) addPoint(byId, id, point)
+    })
+  }
+  return byId
+}
+
+export const addPoint = (byId, id, point) => byId.get(id)?.push(point) ?? byId.set(id, [point])
+
+function lastAndExtremes(points) {
+  let [highest, lowest, high, low] = [null, null, 0, Infinity]
+  for (const point of points) {
+    if ((alertPrice(point) ?? NaN) >= high) [highest, high] = [point, alertPrice(point)]
+    if ((lowAlertPrice(point) ?? NaN) <= low) [lowest, low] = [point, lowAlertPrice(point)]
+  }
+  return points.filter((point) => point === highest || point === lowest || point === points.at(-1))
+}
+
+/**
+ * Sorts the points, and gives those that are kept: a minute's last, and its highest and lowest, so that an alert
+ * sees a spike between two checks. Of two with one time, the later in the list is a correction.
+ */
+export function thinned(points) {
+  points.sort((a, b) => a.time - b.time)
+  const kept = []
+  let minuteStart = 0
+  for (let index = 0; index < points.length; index++) {
+    const { time } = points[index]
+    const nextTime = index + 1 < points.length ? points[index + 1].time : Infinity
+    if (nextTime > time) kept.push(points[index])
+    if (minuteOf(nextTime) === minuteOf(time)) continue
+    if (kept.length > minuteStart + 1) kept.push(...lastAndExtremes(kept.splice(minuteStart)))
+    minuteStart = kept.length
+  }
+  return kept
+}
+
+// Points of one minute share a row, since neighbouring strikes move together and the codec makes use of that.
+// A minute's extremes take the rows above its last. Gives the row of each minute's last.
+function lastRows(pointLists, start) {
+  const depths = []
+  for (const points of pointLists) {
+    let [previous, depth] = [-1, 0]
+    for (const { time } of points) {
+      const minute = minuteOf(time - start)
+      depth = minute === previous ? depth + 1 : 1
+      depths[minute] = Math.max(depths[minute] ?? 0, depth)
+      previous = minute
+    }
+  }
+  let row = -1
+  return Array.from(depths, (depth = 0) => (row += depth))
+}
+
+function toStrip(pointLists, start) {
+  const width = pointLists.length
+  const rows = lastRows(pointLists, start)
+  const columns = FIELDS.map(() => unknowns((rows.at(-1) + 1) * width))
+  const [time, bid, ask, last, volume] = columns
+  pointLists.forEach((points, column) => {
+    for (let index = points.length - 1, row = Infinity; index >= 0; index--) {
+      const point = points[index]
+      row = Math.min(row - 1, rows[minuteOf(point.time - start)])
+      const cell = row * width + column
+      time[cell] = point.time
+      bid[cell] = point.bid
+      ask[cell] = point.ask
+      last[cell] = point.last
+      volume[cell] = point.volume
+    }
+  })
+  return encode(
+    Object.fromEntries(FIELDS.map((field, n) => [field, new Grid({ values: columns[n], width })])),
+  )
+}
+
+const extremeOf = (points, pick, priceOf) =>
+  points.reduce((best, point) => pick(best, priceOf(point) ?? best), pick())
+const finiteOrNaN = (value) => (Number.isFinite(value) ? value : NaN)
+
+/** The block that begins at `start`, and its range: `{ ids, high, low }` by the prices that alerts watch. */
+export function toBlock(byId, start) {
+  const byStrike = [...byId.keys()].sort((a, b) => a - b)
+  const ids = Float64Array.from(
+    ['call', 'put'].flatMap((type) => byStrike.filter((id) => typeOf(id) === type)),
+  )
+  const pointLists = Array.from(ids, (id) => thinned(byId.get(id)))
+  const strips = []
+  for (let first = 0; first < ids.length; first += STRIP_CONTRACTS) {
+    strips.push(toStrip(pointLists.slice(first, first + STRIP_CONTRACTS), start))
+  }
+  const extremes = (pick, priceOf) =>
+    Float64Array.from(pointLists, (points) => finiteOrNaN(extremeOf(points, pick, priceOf)))
+  const newestTime = pointLists.reduce((newest, points) => Math.max(newest, points.at(-1).time), 0)
+  return {
+    block: { newestTime, ids, strips },
+    range: { ids, high: extremes(Math.max, alertPrice), low: extremes(Math.min, lowAlertPrice) },
+  }
+}
