@@ -34,12 +34,14 @@ export function noticeFullDisk(store, log) {
         throw new Refusal(503, "The server's disk is full, so nothing can be saved.")
       }
     }
-  const guardAll = (calls) =>
-    Object.fromEntries(Object.entries(calls).map(([name, call]) => [name, guarded(call)]))
+  const guardAll = (part) =>
+    typeof part === 'function'
+      ? guarded(part)
+      : Object.fromEntries(Object.entries(part).map(([name, inner]) => [name, guardAll(inner)]))
   const { ping, close, backups, ...parts } = store
 
   return {
-    ...Object.fromEntries(Object.entries(parts).map(([name, calls]) => [name, guardAll(calls)])),
+    ...guardAll(parts),
     backups,
     close,
     async ping() {
