@@ -1,6 +1,7 @@
 /**
  * A refusal whose message is meant for the user, with the HTTP status that it answers with. Of `details`,
- * `needs` ('symbol' or 'asOf') says what would make a file readable, and `retryAfter` is in seconds.
+ * `needs` ('symbol' or 'asOf') says what would make a file readable, `retryAfter` is in seconds, and
+ * `isUnrelated` marks a file that is no kind of market data, which in a downloads folder is no fault.
  */
 export class Refusal extends Error {
   constructor(status, message, details) {
@@ -15,12 +16,8 @@ export function refuse(message, details) {
   throw new Refusal(400, message, details)
 }
 
-/** The file is no kind of market data, which in a downloads folder is no fault. */
-export const refuseAsUnrelated = (message) => refuse(message, { isUnrelated: true })
-
 /** A cell as a message shows it: on one line, and short. */
-export const quoted = (text, length = 40) =>
-  JSON.stringify(text.length > length ? `${text.slice(0, length)}…` : text)
+export const quoted = (text) => JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text)
 
 /** Runs `read`, and says where a refusal came from. `place` is called only then. */
 export function locate(place, read) {

@@ -28,7 +28,10 @@ test('--json gives a row per series, expired ones included', () => {
   expect(json(CHAIN, ['--rate', '0.05'])).toEqual({
     symbol: 'ACME',
     asOf: '2025-06-20T20:00:00.000Z',
+    oiDate: '2025-06-20',
+    volumeDate: '2025-06-20',
     underlyingPrice: 100,
+    priceIsImplied: false,
     series: [
       {
         root: 'ACME',
@@ -37,9 +40,9 @@ test('--json gives a row per series, expired ones included', () => {
         expired: true,
         forward: null,
         callVolume: 9,
-        putVolume: 0,
+        putVolume: null,
         totalCallOI: 0,
-        totalPutOI: 0,
+        totalPutOI: null,
         maxPain: null,
       },
       {
@@ -78,6 +81,21 @@ test('--greeks values each contract from its mid, and lists the rest with nulls'
   })
 })
 
+test('--model american finds less volatility in a put, whose price includes early exercise', () => {
+  const [european, american] = [[], ['--model', 'american']].map(
+    (flags) => json(CHAIN.replace('P00110000,0,0', 'P00110000,13,13'), ['--greeks', ...flags]).series[1],
+  )
+  expect([european.model, american.model]).toEqual(['black-scholes', 'american'])
+  expect(american.contracts.at(-1).iv).toBeLessThan(european.contracts.at(-1).iv - 0.01)
+})
+
+test('a file with no date names the flag that gives one', () => {
+  expect(inspect('Symbol,Volume,OI\nACME250620C00100000,1,2\n').stderr).toMatch(
+    /ACME\.csv: it does not say when.*; pass --as-of/,
+  )
+  expect(inspect(CHAIN, ['--as-of', 'friday']).stderr).toContain('Expected a date')
+})
+
 test('the rate is --rate, else RISK_FREE_RATE, else 4%', () => {
   const rateUsed = (flags, env) =>
     Math.log((json(CHAIN, flags, env).series[1].forward - 100) / (10.4506 - 5.5735))
@@ -88,7 +106,7 @@ test('the rate is --rate, else RISK_FREE_RATE, else 4%', () => {
 
 test('the table', () => {
   const { stdout } = inspect(CHAIN, ['--greeks', '--rate', '0.05'])
-  expect(stdout).toMatch(/^ACME +2025-06-20 +PM, expired +— +9 +0 +0 +0 +—$/m)
+  expect(stdout).toMatch(/^ACME +2025-06-20 +PM, expired +— +9 +— +0 +— +—$/m)
   expect(stdout).toMatch(/^ACME +2026-06-20 +PM +105\.13 +1,504 +9 +130 +30 +100$/m)
   expect(stdout).toMatch(/^ACME260620C00100000 +20\.00% +0\.6368 /m)
 })
@@ -109,7 +127,7 @@ test('a bad file is one line on stderr', () => {
   expect(inspect('Strike,Bid,Ask\n1,2,3\n')).toMatchObject({
     status: 1,
     stdout: '',
-    stderr: expect.stringMatching(/^error: .*ACME\.csv: it has no volume or open interest column.*\n$/),
+    stderr: expect.stringMatching(/^error: .*ACME\.csv: it has no open interest column.*\n$/),
   })
 })
 

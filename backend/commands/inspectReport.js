@@ -1,25 +1,32 @@
 // What `inspect` prints.
 import { normalizeSymbol } from '../../shared/market/symbols.js'
-import { parityAt, pricingInputs, valueContract } from '../../shared/options/chainValues.js'
-import { pairByStrike } from '../../shared/options/strikes.js'
-import { summarizeChain } from '../../shared/options/summary.js'
+import { americanInputs, parityAt, valueContract } from '../../shared/options/chainValues.js'
+import { analyzeChain, summarizeChain } from '../../shared/options/summary.js'
 import { refuse } from '../errors.js'
+import { looksBlanked } from '../snapshots/contracts.js'
 
 const GREEKS = ['iv', 'delta', 'gamma', 'theta', 'vega', 'rho']
 const NO_GREEKS = Object.fromEntries(GREEKS.map((name) => [name, null]))
 
-function valuedContracts(chain) {
-  const rows = pairByStrike(chain.contracts)
-  const inputs = pricingInputs(chain, rows)
-  return rows.flatMap((row) => {
-    const parityGap = parityAt(row, inputs)?.gap ?? null
+function valuedContracts(chain, model) {
+  const analysis = analyzeChain(chain)
+  const inputs = model === 'american' ? americanInputs(analysis) : analysis.inputs
+  const contracts = analysis.rows.flatMap((row) => {
+    const parityGap = parityAt(row, analysis.inputs)?.gap ?? null
     return [row.call, row.put].filter(Boolean).map((contract) => ({
       contractSymbol: contract.contractSymbol,
       ...(valueContract(contract, inputs) ?? NO_GREEKS),
       parityGap,
     }))
   })
+  return { model: inputs.model, contracts }
 }
+
+// As a server with nothing on record would hold it.
+const withoutBlankedInterest = (chain) =>
+  looksBlanked(chain.contracts)
+    ? { ...chain, contracts: chain.contracts.map((contract) => ({ ...contract, openInterest: null })) }
+    : chain
 
 /** The snapshots of the file's one symbol, or of the one that `--symbol` picks from several. */
 export function snapshotsToReport(snapshots, wanted) {
@@ -32,18 +39,21 @@ export function snapshotsToReport(snapshots, wanted) {
   return snapshots.filter((snapshot) => snapshot.symbol === symbol)
 }
 
-export const chainReport = ({ symbol, pricedAt, underlyingPrice, chains }, withGreeks) => ({
-  symbol,
-  asOf: pricedAt,
-  underlyingPrice,
-  series: chains.map((chain) => ({
+export const chainReport = (snapshot, { greeks, model } = {}) => ({
+  symbol: snapshot.symbol,
+  asOf: snapshot.pricedAt,
+  oiDate: snapshot.oiDate,
+  volumeDate: snapshot.volumeDate,
+  underlyingPrice: snapshot.underlyingPrice,
+  priceIsImplied: snapshot.priceIsImplied,
+  series: snapshot.chains.map(withoutBlankedInterest).map((chain) => ({
     ...summarizeChain(chain),
-    ...(withGreeks ? { contracts: valuedContracts(chain) } : {}),
+    ...(greeks && valuedContracts(chain, model)),
   })),
 })
 
 const fixed = (value, digits) => (value === null ? '—' : value.toFixed(digits))
-const whole = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',')
+const whole = (value) => String(value ?? '—').replace(/\B(?=(\d{3})+$)/g, ',')
 
 /** The first `textColumns` are set left, the figures right. */
 function formatTable(rows, textColumns) {
@@ -70,7 +80,15 @@ const contractRow = (contract) => [
   fixed(contract.parityGap, 2),
 ]
 
-export function formatChainReport({ symbol, asOf, underlyingPrice, series }) {
+export function formatChainReport({
+  symbol,
+  asOf,
+  oiDate,
+  volumeDate,
+  underlyingPrice,
+  priceIsImplied,
+  series,
+}) {
   const seriesHeader = [
     'Root',
     'Expiry',
@@ -85,7 +103,7 @@ export function formatChainReport({ symbol, asOf, underlyingPrice, series }) {
   const contractHeader = ['Contract', 'IV', 'Delta', 'Gamma', 'Theta', 'Vega', 'Rho', 'Parity gap']
   const contracts = series.flatMap((row) => row.contracts ?? [])
   return [
-    `${symbol}  ${fixed(underlyingPrice, 2)}  as of ${asOf}`,
+    `${symbol}  ${fixed(underlyingPrice, 2)}${priceIsImplied ? ' (implied)' : ''}  as of ${asOf}\nVolume of ${volumeDate}, open interest of ${oiDate}`,
     formatTable([seriesHeader, ...series.map(seriesRow)], 3),
     ...(contracts.length > 0 ? [formatTable([contractHeader, ...contracts.map(contractRow)], 1)] : []),
   ].join('\n\n')

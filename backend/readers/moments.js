@@ -1,18 +1,15 @@
 // A moment is `{ date, time, zoned, isMidnight }`: the date as written, and the instant in ms (null for a bare date).
 import { createRequire } from 'node:module'
-import { isTradingDay } from '../../shared/market/calendar.js'
 import { dateToUtc, DAY, isDate, MINUTE, utcToDate } from '../../shared/market/dates.js'
-import { newYorkInstant } from '../../shared/market/newYork.js'
-import { quoted, refuse } from '../errors.js'
-import { isEmptyCell } from './table/numbers.js'
-import { cellText, eachRow } from './table/table.js'
+import { newYorkInstant, newYorkOffset } from '../../shared/market/newYork.js'
 
 const require = createRequire(import.meta.url)
 
 const YEAR_FIRST = /^(\d{4})([-/.])(\d\d?)\2(\d\d?)(?:[T\s,]+(.+))?$/i
 const COMPACT = /^(\d{4})()(\d\d)(\d\d)(?:[T\s]+(.+))?$/i
-const YEAR_LAST = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)(?:[\s,]+(.+))?$/
+export const YEAR_LAST = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)(?:[\s,]+(.+))?$/
 const CLOCK = /^([01]?\d|2[0-3]):?([0-5]\d)(?::?([0-5]\d(?:\.\d+)?))? ?(Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i
+const ISO_TIME = /^20\d\d-\d\d-\d\d[T ](?!00:00:00)\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)?$/
 const SPREADSHEET_EPOCH = dateToUtc('1899-12-30')
 const MAX_LENGTH = 200
 
@@ -57,14 +54,21 @@ function withClock(date, text) {
   return atClock(date, hour * 60 + Number(minute) + second / 60, offset)
 }
 
+// Seconds, milliseconds, microseconds or nanoseconds: only one of them falls between 1973 and 2096.
+function epochToMs(epoch) {
+  const time = Math.round(
+    epoch < 1e11 ? epoch * 1e3 : epoch < 1e14 ? epoch : epoch / (epoch < 1e17 ? 1e3 : 1e6),
+  )
+  return time >= 1e11 && time < 4e12 ? time : null
+}
+
 function fromNumber(text) {
   if (/^[3-6]\d{4}([.,]\d+)?$/.test(text)) {
     const wall = SPREADSHEET_EPOCH + Math.round((text.replace(',', '.') * DAY) / 1000) * 1000
     return wall % DAY === 0 ? bare(utcToDate(wall)) : atClock(utcToDate(wall), (wall % DAY) / MINUTE, null)
   }
-  if (!/^([1-3]\d{9}(\d{3})?|\d{9})(\.0+)?$/.test(text)) return null
-  const time = text < 1e11 ? text * 1000 : Number(text)
-  return { date: utcToDate(time), time, zoned: true, isMidnight: time % DAY === 0 }
+  const time = /^\d{9,19}(\.\d+)?$/.test(text) ? epochToMs(Number(text)) : null
+  return time && { date: utcToDate(time), time, zoned: true, isMidnight: time % DAY === 0 }
 }
 
 /** The moment in text that starts with its year, or null. Programs write no other kind, so none is guessed at. */
@@ -84,51 +88,24 @@ export function parseMoment(cell, dayFirst = false) {
   return withClock(dayFirst ? dateOf(year, second, first) : dateOf(year, first, second), clock)
 }
 
-/** A bare date means the end of that day in New York. Programs write a bare date as its midnight. */
+/** Programs write a bare date as its midnight. */
 export const isWholeDay = ({ time, isMidnight }) => time === null || isMidnight
-export const instantOf = (moment) =>
-  isWholeDay(moment) ? newYorkInstant(moment.date, 24 * 60) - 1000 : moment.time
 
-// 03/04/25 is March in a US file, unless the file's other dates, or the exchange's calendar, show otherwise.
-function isDayFirst(table, columns, looksForeign) {
-  const found = new Set()
-  eachRow(table, (cells) => {
-    for (const text of columns.map((column) => cellText(cells, column))) {
-      if (YEAR_LAST.test(text)) found.add(text.split(/[\s,]/)[0])
-    }
-  })
-  const dates = [...found]
-  const reading = (dayFirst) => dates.map((text) => parseMoment(text, dayFirst)?.date)
-  const [asUs, asForeign] = [reading(false), reading(true)]
-  const differing = dates.find((_, index) => asUs[index] !== asForeign[index])
-  if (!differing) return false
-  for (const isPlausible of [Boolean, (date) => date && isTradingDay(date)]) {
-    const [us, foreign] = [asUs, asForeign].map((list) => list.every(isPlausible))
-    if (us !== foreign) return foreign
-  }
-  if (differing.includes('.')) return true
-  if (looksForeign)
-    refuse(`the date ${quoted(differing)} could be day or month first; write dates as YYYY-MM-DD`)
-  return false
-}
+/** A moment as the time of a trade, in ms. A bare date is its midnight in New York. */
+export const asTrade = (moment) =>
+  moment && (isWholeDay(moment) ? newYorkInstant(moment.date, 0) : moment.time)
 
-/** Readers of a table's dates. `optional` gives null where `required` refuses; both give null for an empty cell. */
-export function momentReaders(table, columns, decimalMark) {
-  const seen = new Map()
-  let dayFirst
-
-  function optional(text) {
-    if (!seen.has(text)) {
-      if (YEAR_LAST.test(text)) dayFirst ??= isDayFirst(table, columns, decimalMark === ',')
-      seen.set(text, isEmptyCell(text) ? null : parseMoment(text, dayFirst))
-    }
-    return seen.get(text)
+/**
+ * The same from text or a number; null if it is no time. Each contract has its own, so epochs and ISO times are
+ * read directly, and only the rest go to `readOther`.
+ */
+export function tradeTime(value, readOther = (text) => asTrade(parseMoment(text))) {
+  if (typeof value === 'number') {
+    const time = epochToMs(value)
+    return time && time % DAY !== 0 ? time : readOther(String(value))
   }
-  function required(text, title) {
-    return (
-      optional(text) ??
-      (isEmptyCell(text) ? null : refuse(`${title} is ${quoted(text)}, which is not a date`))
-    )
-  }
-  return { optional, required }
+  if (!ISO_TIME.test(value)) return readOther(value)
+  if (value.length > 19 && /[Z+-]/.test(value.slice(19))) return Date.parse(value) || null
+  const wall = Date.parse(`${value}Z`)
+  return wall ? wall - newYorkOffset(wall - newYorkOffset(wall)) : null
 }

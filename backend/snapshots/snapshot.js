@@ -1,70 +1,42 @@
-// Files and pushes both become snapshots here.
-import { marketSession, oiDateOf, pricedAtOf, volumeDateOf } from '../../shared/market/calendar.js'
+// The one model between the readers and the feed: one symbol, as observed at one time.
+import {
+  marketSession,
+  pricedAtOf,
+  tradingDayOnOrBefore,
+  volumeDateOf,
+} from '../../shared/market/calendar.js'
 import { newYorkDate } from '../../shared/market/newYork.js'
 import { isAdjustedRoot, isIndex, settlementOf } from '../../shared/market/symbols.js'
-import { formatContractSymbol } from '../../shared/options/contractSymbol.js'
 import { impliedForward } from '../../shared/options/forward.js'
-import { compareSeries, seriesKey, yearsToExpiry } from '../../shared/options/series.js'
+import { yearsToExpiry } from '../../shared/options/series.js'
 import { pairByStrike } from '../../shared/options/strikes.js'
-import { Refusal } from '../errors.js'
+import { refuse } from '../errors.js'
 import { toIso } from '../times.js'
-import { MIN_PRICE } from './limits.js'
+import { labelOf, validateContracts } from './contracts.js'
+import { checkNotAhead, clearOldVolume, dateObservation } from './dating.js'
+import { MAX_NAME_LENGTH, MAX_PRICE, MIN_PRICE } from './limits.js'
 
-const FIGURES = ['bid', 'ask', 'last', 'volume', 'openInterest']
+export { compareContracts, looksBlanked } from './contracts.js'
 
 export const roundPrice = (price) => Math.round(price * 1e4) / 1e4
-export const compareContracts = (a, b) => a.strike - b.strike || (a.type === 'put') - (b.type === 'put')
 
-// Vendors write -1 for no quote, and 0 for a contract that has never traded or has no IV.
-const quotedPrice = (value) => (value != null && value >= 0 ? value : null)
-const positive = (value) => (value >= MIN_PRICE ? value : null)
+const positive = (value) => (value >= MIN_PRICE && value <= MAX_PRICE ? value : null)
+const nameByPosition = (index, field) => `option ${index + 1}: the ${labelOf(field)}`
 
-const toContract = (given, underlying) => ({
-  contractSymbol: formatContractSymbol(given),
-  underlying,
-  expiry: given.expiry,
-  strike: Math.round(given.strike * 1000) / 1000,
-  type: given.type,
-  bid: quotedPrice(given.bid),
-  ask: quotedPrice(given.ask),
-  last: positive(given.last),
-  volume: given.volume ?? 0,
-  openInterest: given.openInterest ?? 0,
-  iv: positive(given.iv),
-})
-
-function withoutRepeats(contracts) {
-  return contracts.sort(compareContracts).filter((contract, index) => {
-    const previous = contracts[index - 1]
-    if (!previous || compareContracts(previous, contract) !== 0) return true
-    const field = FIGURES.find((name) => previous[name] !== contract[name])
-    if (!field) return false
-    const { strike, type, expiry } = contract
-    throw new Refusal(
-      400,
-      `contracts has the ${expiry} ${strike} ${type} twice, with ${field} ${previous[field]} and ${contract[field]}`,
-    )
-  })
+function checkUnderlying({ last, close, change, previousClose }) {
+  const isPrice = (value) => value == null || (typeof value === 'number' && Math.abs(value) <= MAX_PRICE)
+  if (![last, close, change, previousClose].every(isPrice))
+    refuse(`the underlying's price and change must be numbers up to ${MAX_PRICE}`)
 }
 
-function groupBySeries(contracts, symbol) {
-  const groups = new Map()
-  let group
-  for (const contract of contracts) {
-    const { root, expiry } = contract
-    if (group?.root !== root || group.expiry !== expiry) {
-      const key = seriesKey(contract)
-      if (!groups.has(key)) groups.set(key, { root, expiry, contracts: [] })
-      group = groups.get(key)
-    }
-    group.contracts.push(toContract(contract, symbol))
-  }
-  return [...groups.values()]
-    .sort(compareSeries)
-    .map((series) => ({ ...series, contracts: withoutRepeats(series.contracts) }))
+function statedPrice({ underlying = {}, time, asOf }, symbol, dates) {
+  const seenAt = underlying.time ?? time ?? (dates.hasClockTime ? dates.time : null)
+  const goesWithOptions =
+    seenAt && pricedAtOf(seenAt) === seenAt && (asOf || volumeDateOf(seenAt) === dates.volumeDate)
+  return (goesWithOptions || isIndex(symbol) ? positive(underlying.last) : null) ?? positive(underlying.close)
 }
 
-function priceImpliedBy(seriesList, pricedAt, rate) {
+function impliedPrice(seriesList, pricedAt, rate) {
   for (const series of seriesList) {
     const years = yearsToExpiry(series, pricedAt)
     if (years <= 0 || isAdjustedRoot(series.root)) continue
@@ -74,57 +46,71 @@ function priceImpliedBy(seriesList, pricedAt, rate) {
   return null
 }
 
+function previousCloseOf({ previousClose, change }, price, time) {
+  // Before the open, a file's change has been reset for the new day, while its price is still yesterday's.
+  const isSameDay = tradingDayOnOrBefore(newYorkDate(time)) === newYorkDate(pricedAtOf(time))
+  return (
+    positive(previousClose) ?? (isSameDay && change != null ? positive(roundPrice(price - change)) : null)
+  )
+}
+
 /**
- * One symbol as observed at `time` (ms). `contracts` have a root, expiry, type and strike, and any figures.
- * Of `underlying`, all optional: `last` is the latest trade, after hours too; `close` is the price at which
- * the options were quoted; `change` is that of regular hours. Gives the chains and the quote.
+ * Checks what a reader found, and applies the rules that need no history. An observation has `contracts`, as
+ * `validateContracts` takes them, the `rate` and `now`, and may have:
+ * - `symbol`, `nameOf`, `changesOnly`, and a `quote` that stands apart from the options;
+ * - `time` and `pricedAt` in ms, or a bare `date`: what the source states;
+ * - `trades`: when each contract last traded, and `latestTrade` if that is not the newest of them;
+ * - `asOf`, `fromName`, `fetchedAt`: what is known from outside the source;
+ * - `underlying`: `last` is its latest trade, after hours too, and `time` is when that was seen; `close` is the
+ *   price at which the options were quoted; `change` is that of regular hours; `previousClose`, `volume`, `name`.
  */
-export function buildSnapshot({ symbol, time, rate, contracts, underlying = {} }) {
-  const pricedAt = pricedAtOf(time)
-  const seriesList = groupBySeries(contracts, symbol)
-  const last = positive(underlying.last)
-  const lastIsRegular = time === pricedAt || isIndex(symbol)
-  const stated = (lastIsRegular ? last : null) ?? positive(underlying.close)
-  const underlyingPrice = stated ?? priceImpliedBy(seriesList, pricedAt, rate)
-  const priceIsImplied = stated !== underlyingPrice
-  const times = {
-    time: toIso(time),
-    pricedAt: toIso(pricedAt),
-    oiDate: oiDateOf(time),
-    volumeDate: volumeDateOf(pricedAt),
-    hasClockTime: true,
+export function buildSnapshot(observation) {
+  const { rate, trades = [], underlying = {}, nameOf = nameByPosition, changesOnly = false } = observation
+  const { symbol, contracts, seriesList } = validateContracts(
+    observation.contracts,
+    observation.symbol,
+    nameOf,
+  )
+  checkUnderlying(underlying)
+  const dates = dateObservation(observation, symbol, seriesList)
+  clearOldVolume(contracts, trades, symbol, dates.volumeDate)
+
+  const stated = statedPrice(observation, symbol, dates)
+  const underlyingPrice = stated ?? impliedPrice(seriesList, dates.pricedAt, rate)
+  const priceIsImplied = underlyingPrice !== stated
+  // The source's change belongs to its own price, so an implied one gets none.
+  const previousClose = stated && previousCloseOf(underlying, stated, dates.time)
+  const common = {
+    symbol,
+    ...dates,
+    time: toIso(dates.time),
+    pricedAt: toIso(dates.pricedAt),
+    underlyingPrice,
     priceIsImplied,
   }
-  // Before the open, a file's change has been reset for the new day, while its price is still yesterday's.
-  const change = times.oiDate === newYorkDate(pricedAt) ? underlying.change : null
-  const previousClose =
-    positive(underlying.previousClose) ??
-    (underlyingPrice && change != null ? positive(roundPrice(underlyingPrice - change)) : null)
+  const quote = underlyingPrice && {
+    last: underlyingPrice,
+    priceIsImplied,
+    previousClose,
+    extPrice: marketSession(dates.time) === 'regular' || isIndex(symbol) ? null : positive(underlying.last),
+    volume: Number.isSafeInteger(underlying.volume) && underlying.volume >= 0 ? underlying.volume : null,
+    time: dates.time,
+    hasClockTime: dates.hasClockTime,
+    ...observation.quote,
+  }
+  if (quote) checkNotAhead(quote.time, observation.now)
 
   return {
-    symbol,
-    name: underlying.name ?? null,
-    ...times,
-    underlyingPrice,
-    changesOnly: false,
-    quote: underlyingPrice && {
-      priceIsImplied,
-      last: underlyingPrice,
-      previousClose,
-      extPrice: marketSession(time) === 'regular' || isIndex(symbol) ? null : last,
-      volume: underlying.volume ?? null,
-      time: times.time,
-    },
-    chains: seriesList.map(({ root, expiry, contracts }) => ({
-      symbol,
-      root,
-      expiry,
-      settlement: settlementOf(root),
-      underlyingPrice,
+    ...common,
+    name: (typeof underlying.name === 'string' && underlying.name.slice(0, MAX_NAME_LENGTH)) || null,
+    changesOnly,
+    quote: quote && { ...quote, time: toIso(quote.time) },
+    chains: seriesList.map((series) => ({
+      ...common,
+      ...series,
+      settlement: settlementOf(series.root),
       previousClose,
       rate,
-      ...times,
-      contracts,
     })),
   }
 }

@@ -1,5 +1,6 @@
 // What the log says of the files that were not read. A downloads folder can hold thousands of them.
 import { counted } from '../../shared/index.js'
+import { describeRefusal } from './file.js'
 
 const MOST_NAMED = 20
 const GATHER_MS = 1000
@@ -30,14 +31,16 @@ export function createSkipLog(log, namedByUser) {
   return {
     /** A file that keeps changing, as another program's log does, is told of once for each cause. */
     add(path, error) {
-      const message = error.message.startsWith(path) ? error.message : `${path}: ${error.message}`
+      const message = describeRefusal(path, error)
       if (lastCauses.get(path) === message) return
       lastCauses.set(path, message)
-      gathered.push({ message, isUnrelated: error.isUnrelated && !namedByUser.has(path) })
+      gathered.push({ path, message, isUnrelated: error.isUnrelated && !namedByUser.has(path) })
       if (isStarted) timer ??= setTimeout(flush, GATHER_MS).unref()
     },
     /** For a file that was read or removed: its next fault is news again. */
-    forget: (path) => void lastCauses.delete(path),
+    forget(path) {
+      if (lastCauses.delete(path)) gathered = gathered.filter((skip) => skip.path !== path)
+    },
     start() {
       isStarted = true
       flush()

@@ -2,7 +2,7 @@
 import { readMarketText } from '../readers/index.js'
 
 export const read = (text, name = 'download.csv', options) =>
-  readMarketText(text, name, { rate: 0, ...options }).snapshots
+  readMarketText(text, { name, rate: 0, ...options }).snapshots
 export const one = (...args) => read(...args)[0]
 export const lines = (...rows) => `${rows.join('\n')}\n`
 export const figures = ({ chains }) =>

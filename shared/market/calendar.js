@@ -68,6 +68,8 @@ export const tradingDayOnOrBefore = (date) => (isTradingDay(date) ? date : previ
 
 export const marketOpen = (date) => newYorkInstant(date, OPEN)
 export const marketClose = (date) => newYorkInstant(date, isHalfDay(date) ? EARLY_CLOSE : CLOSE)
+/** When the night after `date` begins, for the options that trade in it. */
+export const nightStart = (date) => newYorkInstant(date, NIGHT_START)
 
 /** 'pre', 'regular' or 'post'. Nights and closed days are 'post': their last trade was after hours. */
 export function marketSession(ms) {

@@ -14,7 +14,7 @@ export const INDEXES = {
   MBTX: { name: 'Cboe Mini Bitcoin U.S. ETF Index', am: ['MBTX'], pm: ['MBTXW'] },
 }
 
-// Option roots drop the dot of a share class.
+// Option roots drop the dot of a share class, and some brokers write a space.
 const SHARE_CLASSES = [
   'BRK.A',
   'BRK.B',
@@ -32,15 +32,15 @@ const indexes = Object.entries(INDEXES)
 const AM_ROOTS = new Set(indexes.flatMap(([, { am }]) => am))
 const SYMBOL_OF_ROOT = new Map([
   ...indexes.flatMap(([symbol, { am, pm }]) => [...am, ...pm].map((root) => [root, symbol])),
-  ...SHARE_CLASSES.map((symbol) => [symbol.replace('.', ''), symbol]),
+  ...SHARE_CLASSES.flatMap((symbol) => ['', ' '].map((gap) => [symbol.replace('.', gap), symbol])),
 ])
 
-/** The one spelling of a symbol: `^spx` and `SPXW` give SPX, `brk/b` gives BRK.B. */
+/** The one spelling of a symbol: `^spx`, `$SPX.X`, `I:SPX` and `SPXW` give SPX, `brk/b` gives BRK.B. */
 export function normalizeSymbol(text) {
   const symbol = text
     .trim()
     .toUpperCase()
-    .replace(/^[$^_.]/, '')
+    .replace(/^\$(.+)\.X$|^I:|^[$^_.]/, '$1')
     .replace(/[/-]/g, '.')
   return SYMBOL_OF_ROOT.get(symbol) ?? symbol
 }

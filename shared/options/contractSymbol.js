@@ -1,9 +1,12 @@
 import { isDate } from '../market/dates.js'
 
 // Read from the right, since an adjusted root ends in a digit. The OCC pads roots with spaces.
-const OCC_SYMBOL = /^([A-Z][A-Z0-9]{0,5}) {0,5}(\d{6})([CP])(\d{8})$/
-// A chain repeats a few dozen dates over thousands of contracts.
+const STEM = /^([A-Z][A-Z0-9]{0,5}) {0,5}(\d{6})$/
+const TYPES = { C: 'call', c: 'call', P: 'put', p: 'put' }
+const STRIKE_DIGITS = 8
+// A chain repeats a few dozen dates over thousands of contracts, a series at a time.
 const expiries = new Map()
+let latest = { stem: '', root: null, expiry: null }
 
 function expiryOf(digits) {
   if (expiries.has(digits)) return expiries.get(digits)
@@ -13,15 +16,34 @@ function expiryOf(digits) {
   return date
 }
 
-/** `BABA2251017C00145000` gives `{ root: 'BABA2', expiry: '2025-10-17', type: 'call', strike: 145 }`; else null. */
-export function parseContractSymbol(text) {
-  const match = OCC_SYMBOL.exec(text.trim().toUpperCase())
-  const expiry = match && expiryOf(match[2])
-  const strike = expiry && Number(match[4]) / 1000
-  return strike ? { root: match[1], expiry, type: match[3] === 'C' ? 'call' : 'put', strike } : null
+function seriesOf(stem) {
+  if (stem === latest.stem) return latest
+  const match = STEM.exec(stem.toUpperCase())
+  return (latest = { stem, root: match && match[1], expiry: match && expiryOf(match[2]) })
 }
 
-export function formatContractSymbol({ root, expiry, type, strike }) {
-  const date = expiry.slice(2, 4) + expiry.slice(5, 7) + expiry.slice(8)
-  return root + date + (type === 'call' ? 'C' : 'P') + String(Math.round(strike * 1000)).padStart(8, '0')
+/** `BABA2251017C00145000` gives `{ root: 'BABA2', expiry: '2025-10-17', type: 'call', strike: 145 }`; else null. */
+export function parseContractSymbol(text) {
+  const symbol = text.trim()
+  const typeAt = symbol.length - STRIKE_DIGITS - 1
+  const type = typeAt > 0 && TYPES[symbol[typeAt]]
+  if (!type) return null
+  let thousandths = 0
+  for (let index = typeAt + 1; index < symbol.length; index++) {
+    const digit = symbol.charCodeAt(index) - 48
+    if (digit < 0 || digit > 9) return null
+    thousandths = thousandths * 10 + digit
+  }
+  const { root, expiry } = seriesOf(symbol.slice(0, typeAt))
+  return expiry && thousandths > 0 ? { root, expiry, type, strike: thousandths / 1000 } : null
 }
+
+/** What the symbols of a series' contracts all start with. */
+export const contractStem = ({ root, expiry }) =>
+  root + expiry.slice(2, 4) + expiry.slice(5, 7) + expiry.slice(8)
+
+/** What follows the stem. */
+export const contractSuffix = ({ type, strike }) =>
+  (type === 'call' ? 'C' : 'P') + String(Math.round(strike * 1000)).padStart(STRIKE_DIGITS, '0')
+
+export const formatContractSymbol = (contract) => contractStem(contract) + contractSuffix(contract)

@@ -2,22 +2,22 @@ import { isSymbol, normalizeSymbol } from '../../../shared/market/symbols.js'
 import { buildCandleSet, candleFault } from '../candleSet.js'
 import { groupBy } from '../../../shared/groupBy.js'
 import { quoted, refuse } from '../../errors.js'
-import { momentReaders } from '../moments.js'
+import { dateReaders } from './dates.js'
 import { numberReaders } from './numbers.js'
 import { cellText, eachRow } from './table.js'
 
 const PRICES = ['open', 'high', 'low', 'close']
 
 /** `[{ symbol, interval, candles }]`, with each candle's start in ms. */
-export function readCandleTable(table, fromName, options) {
+export function readCandleTable(table, options) {
   const columns = Object.fromEntries(Object.entries(table.fields).map(([field, [first]]) => [field, first]))
   if (table.fields.close.length > 1) refuse('it has several close columns; save one symbol to a file')
   // yfinance heads its date column "Price", or not at all.
   const dateColumn = columns.barDate ?? columns.barTime ?? { index: 0, title: 'the date' }
   const numbers = numberReaders(table, PRICES)
-  const moments = momentReaders(table, [dateColumn], numbers.mark)
+  const moments = dateReaders(table, [dateColumn], numbers.mark)
   // A first word in small letters may be no symbol at all: "daily.csv".
-  const { symbol: certain, firstWord, isShouted } = fromName
+  const { symbol: certain, firstWord, isShouted } = options.fromName
   const fallbackSymbol = certain ?? (isShouted ? firstWord : null) ?? options.symbol ?? firstWord
   const bars = []
 
@@ -33,7 +33,7 @@ export function readCandleTable(table, fromName, options) {
     const clock = columns.barDate && !date.includes(':') ? cellText(cells, columns.barTime) : ''
     const moment = moments.required(`${date} ${clock}`.trim(), dateColumn.title) ?? refuse('it has no date')
     const written = cellText(cells, columns.symbol) || fallbackSymbol
-    if (!written) refuse("the file's name does not start with a symbol; rename it or pass --symbol")
+    if (!written) refuse("the file's name does not start with a symbol", { needs: 'symbol' })
     const symbol = normalizeSymbol(written.replace(/\.US$/i, ''))
     if (!isSymbol(symbol)) refuse(`${quoted(written)} is not a symbol`)
     const volume = Math.round(numbers.number(cells, columns.volume) ?? 0)

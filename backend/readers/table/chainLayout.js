@@ -2,17 +2,9 @@
 import { refuse } from '../../errors.js'
 
 const FIGURES = ['bid', 'ask', 'last', 'volume', 'openInterest', 'iv']
-const LABELS = { volume: 'volume', openInterest: 'open interest' }
 
-// A missing column must not read as zeros, which would replace the day's true figures.
-function checkRequired(fields) {
-  const missing = Object.keys(LABELS).filter((field) => !fields[field])
-  if (missing.length === 0) return
-  refuse(`it has no ${missing.map((field) => LABELS[field]).join(' or ')} column; export the chain with both`)
-}
-
-function middleOf(fields, volumes) {
-  const [left, right] = volumes.map(({ index }) => index)
+function middleOf(fields, counts) {
+  const [left, right] = counts.map(({ index }) => index)
   const strike = fields.strike?.[0].index
   return strike > left && strike < right ? strike : (left + right) / 2
 }
@@ -64,22 +56,22 @@ function sideColumns(fields, middle, type, place) {
 /** For each contract in a row, its column of each field, and the `typeByPlace` that its side stands for. */
 export function chainLayout(table) {
   const { fields } = table
-  checkRequired(fields)
+  if (!fields.openInterest) refuse('it has no open interest column; add one, and export the chain again')
   // Beside "Call Volume" and "Put Volume", a plain "Volume" is their total or the stock's.
-  const [volumes, interests] = [fields.volume, fields.openInterest].map((all) =>
+  const [volumes, interests] = [fields.volume ?? [], fields.openInterest].map((all) =>
     all.filter(({ side }) => side).length === 2 ? all.filter(({ side }) => side) : all,
   )
-  if (volumes.length !== interests.length || volumes.length > 2) {
+  if ((volumes.length > 0 && volumes.length !== interests.length) || interests.length > 2) {
     refuse('each contract needs one volume column and one open interest column')
   }
-  if (volumes.length === 1) {
+  if (interests.length === 1) {
     const columns = Object.entries(fields).map(([field, all]) => [
       field,
       all.find(({ side }) => !side) ?? all[0],
     ])
-    return [{ ...Object.fromEntries(columns), typeByPlace: volumes[0].side }]
+    return [{ ...Object.fromEntries(columns), typeByPlace: (volumes[0] ?? interests[0]).side }]
   }
   checkSidesApart(fields)
-  const middle = middleOf(fields, volumes)
+  const middle = middleOf(fields, volumes.length > 0 ? volumes : interests)
   return typesLeftToRight(table, middle).map((type, place) => sideColumns(fields, middle, type, place))
 }

@@ -1,71 +1,133 @@
 // Reads each row of a chain table into its contracts.
 import { isSymbol, normalizeSymbol, underlyingOfRoot } from '../../../shared/market/symbols.js'
-import { ROOT } from '../../config/market.js'
-import { checkCount, MAX_STRIKE } from '../../snapshots/limits.js'
-import { chainLayout } from './chainLayout.js'
-import { parseContractName, parseType, rootFor } from '../contractNames.js'
 import { quoted, refuse } from '../../errors.js'
-import { isEmptyCell } from './numbers.js'
+import { parseContractName, parseType, rootFor } from '../../snapshots/contractNames.js'
+import { readSheetName } from '../fileName.js'
+import { isWholeDay } from '../moments.js'
+import { chainLayout } from './chainLayout.js'
+import { dateReaders } from './dates.js'
+import { isEmptyCell, numberReaders } from './numbers.js'
 import { cellText, eachRow } from './table.js'
+import { statedMoment, statedUnderlying } from './titles.js'
 
 const OWN_FIELDS = ['contract', 'bid', 'ask', 'last', 'volume', 'openInterest']
+const ROWS_SAMPLED = 20
+
+export const contractKey = ({ root, expiry, type, strike }) => `${root} ${expiry} ${type} ${strike}`
 
 function remembered(compute) {
   const results = new Map()
   return (key) => results.get(key) ?? results.set(key, compute(key)).get(key)
 }
 
-/** `{ contracts, footers }`. A contract also has its `symbol`, and what its row says of the time and the underlying. */
-export function readContracts(table, { numbers, moments, fromName, fallbackSymbol, asOf }) {
-  const layout = chainLayout(table)
-  const symbolOfRoot = remembered(underlyingOfRoot)
-  const isTicker = remembered((text) => isSymbol(normalizeSymbol(text)))
-  const rootOn = remembered((written) => remembered((expiry) => rootFor(written, expiry, fromName.isWeekly)))
-  const readObserved = asOf ? moments.optional : moments.required
-  const contracts = []
+// Contract symbols are known by sight, under any header or none, as in the index column of pandas.
+function withContractColumn(table) {
+  const { fields, header } = table
+  if (fields.contract) return table
+  const found = new Set()
+  const note = (cell, index) => parseContractName(String(cell).trim()) && found.add(index)
+  eachRow(table, (cells) => cells.forEach(note), ROWS_SAMPLED)
+  const contract = [...found]
+    .sort((a, b) => a - b)
+    .map((index) => ({ index, title: header[index], side: null }))
+  return contract.length === fields.openInterest?.length
+    ? { ...table, fields: { ...fields, contract } }
+    : table
+}
 
+// Old Cboe files follow a contract's total with a row for each exchange.
+function withoutSingleExchanges(contracts) {
+  if (!contracts.some(({ exchange }) => exchange)) return contracts
+  const totals = new Set(contracts.filter(({ exchange }) => !exchange).map(contractKey))
+  return contracts.filter((contract) => !contract.exchange || !totals.has(contractKey(contract)))
+}
+
+// A script that loops over expiries may head them "Date".
+function areExpiries({ expiry, observed }, contracts) {
+  const isExpiry = (row) => row.observed?.date === row.expiry && isWholeDay(row.observed)
+  return !expiry && observed?.[0].key === 'date' && contracts.every(isExpiry)
+}
+
+/** Gives the reader of a contract that its row names by columns, with `named` for what they leave unsaid. */
+function identityReader({ numbers, dates, named, fallbackSymbol }) {
+  const isTicker = remembered((text) => isSymbol(normalizeSymbol(text)))
+  const rootOn = remembered((written) => remembered((expiry) => rootFor(written, expiry, named.isWeekly)))
   const tickerIn = (cells, column) =>
     column && isTicker(cellText(cells, column)) ? cellText(cells, column) : null
 
-  function fromColumns(cells, columns) {
+  function expiryIn(cells, columns) {
+    const text = cellText(cells, columns.expiry)
+    if (!/^\d{6}$/.test(text)) return dates.required(text, columns.expiry.title)?.date
+    // Six digits are in the order of a contract symbol's, unless the option would then have expired.
+    const expiry = dates.optional(`20${text}`)?.date
+    if (expiry && !(expiry < dates.optional(cellText(cells, columns.observed))?.date)) return expiry
+    return refuse(`the expiry ${quoted(text)} is not year, month and day; write dates as YYYY-MM-DD`)
+  }
+
+  return (cells, columns) => {
     const strike = numbers.price(cells, columns.strike)
     const name = cellText(cells, columns.contract ?? columns.symbol)
     if (strike === null)
       refuse(columns.strike ? 'it has no strike' : `${quoted(name)} is not a contract symbol`)
-    const expiry = columns.expiry
-      ? moments.required(cellText(cells, columns.expiry), columns.expiry.title)?.date
-      : fromName.expiry
+    const expiry = columns.expiry ? expiryIn(cells, columns) : named.expiry
     if (!expiry) refuse('it has no expiry: it needs an expiry column or a contract symbol')
     const typeText = cellText(cells, columns.type)
-    const type = typeText ? parseType(typeText) : (columns.typeByPlace ?? fromName.type)
+    const type = typeText ? parseType(typeText) : (columns.typeByPlace ?? named.type)
     if (!type)
       refuse(typeText ? `${quoted(typeText)} is neither call nor put` : 'it does not say call or put')
-    const naming = [columns.root, columns.symbol, columns.underlying].filter(Boolean)
-    const written = naming.map((column) => tickerIn(cells, column)).find(Boolean)
+    const ticker =
+      tickerIn(cells, columns.root) ?? tickerIn(cells, columns.symbol) ?? tickerIn(cells, columns.underlying)
     // A damaged contract symbol may hide another root, so its row cannot pass for the standard one.
     if (/\d{6}[CP]\d/i.test(name)) refuse(`${quoted(name)} is not a contract symbol`)
-    const other = written ? '' : cellText(cells, columns.symbol ?? columns.root)
+    const other = ticker ? '' : cellText(cells, columns.symbol ?? columns.root)
     if (other && !other.startsWith(fallbackSymbol)) refuse(`${quoted(other)} is not a symbol`)
-    if (!written && !fallbackSymbol) refuse('it does not name its underlying; pass --symbol')
-    return {
-      root: rootOn(written ?? fallbackSymbol)(expiry),
-      expiry,
-      type,
-      strike,
-      written: written ?? fallbackSymbol,
-    }
+    const written =
+      ticker ?? fallbackSymbol ?? refuse('it does not name its underlying symbol', { needs: 'symbol' })
+    return { root: rootOn(written)(expiry), expiry, type, strike, written }
+  }
+}
+
+/**
+ * `{ contracts, stamp, title, hasCounts, hasUndatedTrades }`. A contract also has its `symbol`, its place, and what
+ * its row says of the time and the underlying. `stamp` and `title` are what the lines around the table say of those.
+ */
+export function readChainRows(found, { fromName, symbol, asOf }) {
+  const table = withContractColumn(found)
+  const { fields } = table
+  const layout = chainLayout(table)
+  const numbers = numberReaders(
+    table,
+    ['bid', 'ask', 'last', 'strike', 'iv', 'spot'],
+    ['volume', 'openInterest'],
+  )
+  const dates = dateReaders(table, [fields.expiry, fields.observed, fields.lastTrade].flat(), numbers.mark)
+  const title = statedUnderlying(table.titles, numbers.mark)
+  const fromColumns = identityReader({
+    numbers,
+    dates,
+    named: { ...fromName, ...readSheetName(table.name) },
+    fallbackSymbol:
+      title.symbol ?? fromName.symbol ?? (symbol || (fromName.isShouted ? fromName.firstWord : null)),
+  })
+  const symbolOfRoot = remembered(underlyingOfRoot)
+  const readObserved = asOf ? dates.optional : dates.required
+  const contracts = []
+  let hasCounts = false
+
+  // An empty cell in a column of counts is 0. With no such column, the count is unknown.
+  function countIn(cells, column) {
+    const count = numbers.count(cells, column)
+    hasCounts ||= count !== null
+    return column ? (count ?? 0) : null
   }
 
-  function readContract(cells, columns) {
-    const named =
+  function readContract(cells, columns, row) {
+    const { root, expiry, type, strike, exchange, written } =
       parseContractName(cellText(cells, columns.contract)) ??
       parseContractName(cellText(cells, columns.symbol)) ??
-      parseContractName(cellText(cells, columns.root))
-    const { root, expiry, type, strike, exchange, written } = named ?? fromColumns(cells, columns)
-    if (!(strike >= 0.001 && strike <= MAX_STRIKE)) refuse(`the strike ${strike} is out of range`)
-    if (!expiry.startsWith('20')) refuse(`the expiry ${expiry} is out of range`)
-    if (!ROOT.test(root)) refuse(`${quoted(root)} is not an option root`)
-    const { observed } = columns
+      parseContractName(cellText(cells, columns.root)) ??
+      fromColumns(cells, columns)
+    const { observed, lastTrade } = columns
     return {
       symbol: symbolOfRoot(written ?? root),
       root,
@@ -75,12 +137,14 @@ export function readContracts(table, { numbers, moments, fromName, fallbackSymbo
       bid: numbers.price(cells, columns.bid),
       ask: numbers.price(cells, columns.ask),
       last: numbers.price(cells, columns.last),
-      volume: numbers.count(cells, columns.volume),
-      openInterest: numbers.count(cells, columns.openInterest),
+      volume: countIn(cells, columns.volume),
+      openInterest: countIn(cells, columns.openInterest),
       iv: numbers.number(cells, columns.iv),
       exchange,
+      tableName: table.name,
+      row,
       observed: observed ? readObserved(cellText(cells, observed), observed.title) : null,
-      lastTrade: cellText(cells, columns.lastTrade),
+      trade: lastTrade ? cells[lastTrade.index] : null,
       spot: numbers.price(cells, columns.spot),
       spotClose: numbers.price(cells, columns.spotClose),
     }
@@ -88,23 +152,20 @@ export function readContracts(table, { numbers, moments, fromName, fallbackSymbo
 
   const isBlank = (cells, columns) =>
     OWN_FIELDS.every((field) => isEmptyCell(cellText(cells, columns[field])))
-
-  const footers = eachRow(table, (cells) => {
+  const footers = eachRow(table, (cells, row) => {
     for (const columns of layout) {
       // One side of a pair may not be listed.
-      if (layout.length > 1 && isBlank(cells, columns)) continue
-      contracts.push(readContract(cells, columns))
+      if (layout.length === 1 || !isBlank(cells, columns)) contracts.push(readContract(cells, columns, row))
     }
-    checkCount(contracts.length, 'contracts')
   })
-  return { contracts: withoutSingleExchanges(contracts), footers }
-}
 
-export const contractKey = ({ root, expiry, type, strike }) => `${root} ${expiry} ${type} ${strike}`
-
-// Old Cboe files follow a contract's total with a row for each exchange.
-function withoutSingleExchanges(contracts) {
-  if (!contracts.some(({ exchange }) => exchange)) return contracts
-  const totals = new Set(contracts.filter(({ exchange }) => !exchange).map(contractKey))
-  return contracts.filter((contract) => !contract.exchange || !totals.has(contractKey(contract)))
+  if (areExpiries(fields, contracts)) for (const contract of contracts) contract.observed = null
+  const stamp = statedMoment(table, footers)
+  // A column of last trades is read as a whole: its zone shows only in all of it, and its day may be in a footer.
+  const { trades, hasUndatedTrades } = dates.trades(
+    fields.lastTrade ? contracts.map(({ trade }) => trade) : [],
+    stamp,
+  )
+  trades.forEach((trade, index) => (contracts[index].trade = trade))
+  return { contracts: withoutSingleExchanges(contracts), stamp, title, hasCounts, hasUndatedTrades }
 }

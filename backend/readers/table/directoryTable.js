@@ -1,9 +1,8 @@
 import { isSymbol, normalizeSymbol } from '../../../shared/market/symbols.js'
-import { refuseAsUnrelated } from '../../errors.js'
+import { refuse } from '../../errors.js'
+import { MAX_NAME_LENGTH } from '../../snapshots/limits.js'
 import { isEmptyCell, numberReaders } from './numbers.js'
 import { cellText, eachRow } from './table.js'
-
-const MAX_TEXT = 120
 
 /** `[{ symbol, name, sector, marketValue }]`, null where the table does not say. */
 export function readDirectoryTable(table) {
@@ -20,7 +19,7 @@ export function readDirectoryTable(table) {
   eachRow(table, (cells) => {
     rowCount++
     const text = (columns) => {
-      const value = cellText(cells, columns?.[0]).slice(0, MAX_TEXT)
+      const value = cellText(cells, columns?.[0]).slice(0, MAX_NAME_LENGTH)
       return isEmptyCell(value) ? null : value
     }
     const symbol = normalizeSymbol(cellText(cells, symbolColumn))
@@ -29,6 +28,7 @@ export function readDirectoryTable(table) {
     const value = numbers.number(cells, marketValue?.[0])
     listings.push({ symbol, name: text(name), sector: text(sector), marketValue: value > 0 ? value : null })
   })
-  if (listings.length * 2 <= rowCount) refuseAsUnrelated('its symbol column holds no stock symbols')
+  if (listings.length * 2 <= rowCount)
+    refuse('its symbol column holds no stock symbols', { isUnrelated: true })
   return listings
 }

@@ -20,9 +20,9 @@ const SYNONYMS = {
   spotClose: 'underlyingclose stockclose stockpriceclose underlyingcloseprice',
   observed: `quotedatetime quotereadtime snapshottime snapshottimestamp snapshotts fetchedat fetchtime downloadtime
     asof quotedate datadate sessiondate snapshotdate asofdate tradedate tradingdate downloaddate fetchdate
-    datetime timestamp date quotetime`,
+    datetime timestamp date quotetime updated lastupdated updatedat`,
   lastTrade:
-    'lasttradetime lasttradedate lasttradedatetime lasttradedateedt lasttradedateest lasttrade tradetime time',
+    'lasttradetime lasttradedate lasttradedatetime lasttradedateedt lasttradedateest lasttrade tradetime tradetimeinlong time',
   barDate: 'datetime timestamp date tradedate day',
   barTime: 'time',
   open: 'open openprice',
@@ -32,16 +32,18 @@ const SYNONYMS = {
   name: 'name security securityname companyname company longname shortname',
   sector: 'sector gicssector',
   marketValue: 'marketcap marketcapitalization mktcap',
+  account: 'accountnumber accountname accountid account costbasis costbasistotal averagecost avgcost',
+  quantity: 'quantity qty',
 }
 const NAMES = Object.entries(SYNONYMS).map(([field, names]) => [field, names.split(/\s+/)])
 const KNOWN = new Set(NAMES.flatMap(([, names]) => names))
 const SIDE_PATTERNS = [/^(?<side>calls?|puts?|c|p)(?<key>.+)$/, /^(?<key>.+?)(?<side>calls?|puts?)$/]
 
-// pandas numbers a repeated header: "Bid.1".
+// pandas numbers a repeated header, "Bid.1", or after a merge marks it, "bid_x".
 const headerKey = (text) =>
   text
     .toLowerCase()
-    .replace(/\.\d\s*$/, '')
+    .replace(/(\.\d|_[xy])\s*$/, '')
     .replace(/[^a-z0-9%~]/g, '')
 
 // Each kind in `tableKind` needs one of these fields. "Calls" and "Puts" head contract symbols.

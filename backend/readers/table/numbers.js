@@ -1,4 +1,4 @@
-import { MAX_COUNT, MAX_PRICE } from '../../snapshots/limits.js'
+import { MAX_PRICE } from '../../snapshots/limits.js'
 import { quoted, refuse } from '../../errors.js'
 import { cellText, eachRow } from './table.js'
 
@@ -55,6 +55,7 @@ const readingsOf = (text, isValid) => MARKS.filter((mark) => isValid(parseNumber
 // 1,234 reads both ways. A column's decimal mark is that of its first cell that reads only one way.
 function markShownBy(rows, column, isValid) {
   for (const cells of rows) {
+    if (typeof cells[column.index] === 'number') continue
     const text = cellText(cells, column)
     const marks = /[.,]/.test(text) ? readingsOf(text, isValid) : []
     if (marks.length === 1) return marks[0]
@@ -88,6 +89,9 @@ export function numberReaders(table, priceFields, countFields = []) {
   }
 
   const reader = (expected, isValid) => (cells, column) => {
+    if (!column) return null
+    const cell = cells[column.index]
+    if (typeof cell === 'number' && isValid(cell, '0')) return cell
     const text = cellText(cells, column)
     if (text === '') return null
     const value = read(text, column)
@@ -102,11 +106,7 @@ export function numberReaders(table, priceFields, countFields = []) {
     // "1.2K" is refused: open interest that has been rounded can move max pain.
     count: reader(
       'an exact count of contracts',
-      (value, text) =>
-        Number.isInteger(value) &&
-        value >= 0 &&
-        value <= MAX_COUNT &&
-        !ABBREVIATIONS.includes(text[text.length - 1]),
+      (value, text) => Number.isFinite(value) && !ABBREVIATIONS.includes(text[text.length - 1]),
     ),
   }
 }

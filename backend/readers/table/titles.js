@@ -1,9 +1,11 @@
 // What the titles and footers around a table say about its time and its underlying.
+import { QUOTE_DELAY } from '../../snapshots/dating.js'
 import { parseCboeStamp } from './cboeStamp.js'
-import { findWordedMoment } from '../moments.js'
+import { findWordedMoment, parseMoment } from '../moments.js'
 import { parseNumber } from './numbers.js'
 
 const STAMP = /^date ?:(.+)|\bas of\b:?(.+)|^(.+ @ .+)/i
+const THINKORSWIM = /option quote for (\S+) on (.+)/
 const NAMED_SYMBOL = /^([$^]?[A-Z][A-Z.]{0,6}) \((.+)\)$/
 const MAX_LENGTH = 200
 
@@ -14,6 +16,7 @@ function readStamp(cells) {
     .filter(Boolean)
     .join(', ')
     .split(/, bid\b/i)[0]
+  if (THINKORSWIM.test(line)) return parseMoment(THINKORSWIM.exec(line)[2])
   const stamp = STAMP.exec(line)?.slice(1).find(Boolean).slice(0, MAX_LENGTH)
   if (!stamp) return null
   const moment = parseCboeStamp(stamp) ?? findWordedMoment(stamp)
@@ -23,11 +26,13 @@ function readStamp(cells) {
 }
 
 /** The moment in a "Date:" or "as of" line, or null. One with a clock beats a bare date. */
-export function statedMoment(titles, footers) {
+export function statedMoment({ titles, fields }, footers) {
+  // Cboe heads its two columns of contract symbols "Calls" and "Puts".
+  const delay = fields.contract?.some(({ title }) => /^(call|put)s$/i.test(title)) ? QUOTE_DELAY : 0
   let bareDate = null
   for (const cells of [...titles.toReversed(), ...footers]) {
     const moment = readStamp(cells)
-    if (moment?.zoned) return moment
+    if (moment?.zoned) return { ...moment, time: moment.time - delay }
     bareDate ??= moment
   }
   return bareDate
@@ -64,7 +69,7 @@ export function statedUnderlying(titles, decimalMark) {
     }
   }
   const classic = rows.find(([first, last]) => NAMED_SYMBOL.test(first) && number(last) > 0)
-  if (!classic) return {}
+  if (!classic) return { symbol: THINKORSWIM.exec(rows[0]?.[0])?.[1] }
   const [, symbol, name] = NAMED_SYMBOL.exec(classic[0])
   return { symbol, name, last: number(classic[1]), change: number(classic[2]), volume }
 }

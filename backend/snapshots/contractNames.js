@@ -7,6 +7,7 @@ import { monthlyExpiry } from '../../shared/options/series.js'
 
 const BARCHART = /^([$^]?[A-Z][A-Z0-9.]{0,6})\|(\d{4})(\d\d)(\d\d)\|(\d+(?:\.\d+)?)(W?)([CP])$/
 const BROKER = /^[.-]([A-Z]{1,5}\d?)(\d\d)(\d\d)(\d\d)([CP])(\d{1,5}(?:\.\d+)?)$/
+const AMERITRADE = /^([A-Z]{1,5}\d?)_(\d\d)(\d\d)(\d\d)([CP])(\d{1,5}(?:\.\d+)?)$/
 // Cboe until 2019: year, day, a letter for month and type, strike, and perhaps one exchange's letter.
 const OLD_CBOE = /\(([A-Z]{1,5}\d?)(\d\d)(\d\d)([A-X])(\d+(?:\.\d+)?)(-\w+)?\)$/
 const TYPES = new Map(
@@ -28,7 +29,7 @@ export function rootFor(written, expiry, isWeekly = false) {
   if (!isIndex(symbol)) return standardRoot(symbol)
   const roots = [...INDEXES[symbol].am, ...INDEXES[symbol].pm]
   const named = written.toUpperCase().replace(/[^A-Z]/g, '')
-  if (named !== symbol) return named
+  if (named !== symbol && roots.includes(named)) return named
   return isWeekly || !isMonthly(symbol, expiry) ? (roots[1] ?? symbol) : symbol
 }
 
@@ -42,6 +43,9 @@ function fromBroker([, root, year, month, day, type, strike]) {
   return { root, expiry: `20${year}-${month}-${day}`, type: parseType(type), strike: Number(strike) }
 }
 
+const fromAmeritrade = ([all, root, month, day, year, ...rest]) =>
+  fromBroker([all, root, year, month, day, ...rest])
+
 function fromOldCboe([, root, year, day, letter, strike, exchange]) {
   const code = letter.charCodeAt(0) - 'A'.charCodeAt(0)
   const expiry = `20${year}-${String((code % 12) + 1).padStart(2, '0')}-${day}`
@@ -51,6 +55,7 @@ function fromOldCboe([, root, year, day, letter, strike, exchange]) {
 const SPELLINGS = [
   [BARCHART, fromBarchart],
   [BROKER, fromBroker],
+  [AMERITRADE, fromAmeritrade],
   [OLD_CBOE, fromOldCboe],
 ]
 

@@ -1,0 +1,102 @@
+// A chain as scripts save it: lists of records, or of columns, at any depth. Each is read as a table.
+import { Refusal, refuse } from '../errors.js'
+import { checkNoComplaint } from './document.js'
+import { isRecord } from './jsonFields.js'
+import { matchHeaders } from './table/headers.js'
+import { readTables } from './table/index.js'
+import { tableHeadedBy, visitorOf } from './table/table.js'
+
+const MAX_DEPTH = 8
+const MAX_PARTS = 20_000
+// What a list takes from the objects around it. A bid or a volume out there is the stock's.
+const INHERITED = ['symbol', 'underlying', 'expiry', 'spot', 'spotClose', 'observed']
+
+const isGroup = (value) => typeof value === 'object' && value !== null
+const toCell = (value) =>
+  typeof value === 'number' || typeof value === 'string' ? value : value == null ? '' : JSON.stringify(value)
+const headsChain = (keys) => tableHeadedBy(keys)?.kind === 'chain'
+const isContract = (value) =>
+  isRecord(value) && headsChain(Object.keys(value).filter((key) => !isGroup(value[key])))
+
+function fromRecords(records) {
+  const keys = new Set()
+  let previous = []
+  for (const record of records) {
+    if (!isRecord(record)) refuse('its list of contracts also holds something else')
+    const own = Object.keys(record)
+    if (own.some((key, index) => key !== previous[index])) for (const key of (previous = own)) keys.add(key)
+  }
+  return { keys: [...keys], items: records, valueOf: (record, key) => record[key] }
+}
+
+// A column is an array, or as pandas writes it, an object by row number.
+function fromColumns(node, keys) {
+  const items = Array.isArray(node[keys[0]]) ? [...node[keys[0]].keys()] : Object.keys(node[keys[0]])
+  const lengthOf = (column) => (Array.isArray(column) ? column : Object.keys(column)).length
+  if (keys.some((key) => lengthOf(node[key]) !== items.length)) refuse('its columns are of different lengths')
+  return { keys, items, valueOf: (row, key) => node[key][row] }
+}
+
+function fromRows(columns, rows) {
+  if (rows.some((row) => row?.length !== columns.length)) refuse('its rows are of different lengths')
+  return { keys: columns, items: rows, valueOf: (row, key) => row[columns.indexOf(key)] }
+}
+
+const knownKeys = (keys, fields = Object.values(matchHeaders(keys))) =>
+  keys.filter((_, index) => fields.some((columns) => columns?.some((column) => column.index === index)))
+const isHeader = (value) =>
+  Array.isArray(value) && value.every((cell) => typeof cell === 'string') && headsChain(value)
+
+function listIn(node) {
+  if (Array.isArray(node)) {
+    if (isHeader(node[0])) return fromRows(node[0], node.slice(1))
+    return node.slice(0, 20).some(isContract) ? fromRecords(node) : null
+  }
+  if (isHeader(node.columns) && Array.isArray(node.data)) return fromRows(node.columns, node.data)
+  const groups = Object.keys(node).filter((key) => isGroup(node[key]))
+  if (headsChain(groups)) return fromColumns(node, knownKeys(groups))
+  return isContract(node[groups[0]]) ? fromRecords(groups.map((key) => node[key])) : null
+}
+
+function toTable({ keys, items, valueOf }, path, around) {
+  const own = knownKeys(keys)
+  const [ownFields, outerFields] = [own, Object.keys(around)].map(matchHeaders)
+  const inherited = knownKeys(
+    Object.keys(around),
+    INHERITED.filter((field) => !ownFields[field]).map((field) => outerFields[field]),
+  )
+  const header = [...own, ...inherited]
+  const cellsOf = (item) =>
+    header.map((key, index) => toCell(index < own.length ? valueOf(item, key) : around[key]))
+  const table = { kind: 'chain', header, fields: matchHeaders(header), titles: [], hasOnlyRecords: true }
+  return { ...table, name: path.join(' '), visitRows: visitorOf(items, cellsOf) }
+}
+
+function findTables(json) {
+  let parts = 0
+  function search(node, path, around) {
+    if (++parts > MAX_PARTS)
+      throw new Refusal(413, 'its JSON has too many parts to be an option chain', { isUnrelated: true })
+    const list = listIn(node)
+    if (list) return [toTable(list, path, around)]
+    if (path.length === MAX_DEPTH) return []
+    const keys = Object.keys(node)
+    const facts = Array.isArray(node)
+      ? []
+      : knownKeys(keys.slice(0, 100).filter((key) => !isGroup(node[key])))
+    const known = { ...around, ...Object.fromEntries(facts.map((key) => [key, node[key]])) }
+    return keys.flatMap((key) => (isGroup(node[key]) ? search(node[key], [...path, key], known) : []))
+  }
+  return search(json, [], {})
+}
+
+export const flatJson = {
+  matches: ({ json }) => json,
+
+  read({ json }, options) {
+    const tables = findTables(json)
+    if (tables.length > 0) return readTables(tables, options)
+    checkNoComplaint(json)
+    return refuse('its JSON holds no option chain with open interest', { isUnrelated: true })
+  },
+}
