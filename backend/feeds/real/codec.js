@@ -5,6 +5,8 @@ import { Decoder, Encoder, ExtensionCodec } from '@msgpack/msgpack'
 import { packNumbers, unpackNumbers } from './codecColumns.js'
 
 const VERSION = 1
+// In a series' columns calls and puts take turns, so a number is most like the one two before it.
+const SIDES = 2
 
 /** Rows of `width` numbers, end to end. It packs tightest when each row is a small step from the one before. */
 export class Grid {
@@ -17,7 +19,7 @@ export class Grid {
 const extensionCodec = new ExtensionCodec()
 extensionCodec.register({
   type: 0,
-  encode: (value) => (value instanceof Float64Array ? packNumbers(value) : null),
+  encode: (value) => (value instanceof Float64Array ? packNumbers(value, SIDES) : null),
   decode: (bytes) => unpackNumbers(bytes).values,
 })
 extensionCodec.register({
@@ -29,7 +31,7 @@ const encoder = new Encoder({ extensionCodec, ignoreUndefined: true })
 const decoder = new Decoder({ extensionCodec })
 
 export const encode = (value) =>
-  Buffer.concat([Buffer.of(VERSION), deflateRawSync(encoder.encodeSharedRef(value), { level: 1 })])
+  Buffer.concat([Buffer.of(VERSION), deflateRawSync(encoder.encodeSharedRef(value))])
 
 export function decode(bytes) {
   if (bytes[0] !== VERSION)

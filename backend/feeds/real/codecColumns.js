@@ -1,40 +1,44 @@
-// Numbers as bytes that deflate well. Prices are decimals on a tick, so a column is counted in whole ticks, and
-// each value is written as its distance from a guess. A value that is no short decimal is written as it is.
-const MAX_DIGITS = 8
+// Rows of numbers as bytes that deflate well. Prices are decimals on a tick, so they are counted in whole ticks, and
+// each is written as its distance from a guess: the number above it, moved as those to its left have moved.
+// A number that is no short decimal is written as it is.
+const MAX_SCALE = 1e8
 // Leaves a distance, with its sign and token, room in a double's 53 bits.
 const MAX_UNITS = 2 ** 48
-const [NULL, VERBATIM, UNCHANGED, FIRST_DISTANCE] = [0, 1, 2, 3]
+const NULL = 0
+const VERBATIM = 1
+const UNCHANGED = 2
+const FIRST_DISTANCE = 3
 const HEADER_BYTES = 32
 const MAX_VALUE_BYTES = 9
 
-/** `value` as a whole number of 1 / `scale`, or NaN unless dividing that gives the very same double back. */
+/** `value` as a whole number of 1 / `scale`, or NaN unless dividing that gives the very same number back. */
 function toUnits(value, scale) {
   const units = Math.floor(value * scale + 0.5)
-  return Object.is(units / scale, value) && Math.abs(units) < MAX_UNITS ? units : NaN
-}
-
-function scaleOf(values) {
-  let scale = 1
-  for (let index = 0; index < values.length; index++) {
-    const value = values[index]
-    if (Number.isNaN(value)) continue
-    let needed = scale
-    while (needed <= 10 ** MAX_DIGITS && Number.isNaN(toUnits(value, needed))) needed *= 10
-    if (needed <= 10 ** MAX_DIGITS) scale = needed
-  }
-  return scale
+  return units / scale === value && Math.abs(units) < MAX_UNITS ? units : NaN
 }
 
 const commonDivisor = (a, b) => (b === 0 ? a : commonDivisor(b, a % b))
 
-function tickOf(values, scale) {
+/** The values are all, but for the odd ones, multiples of `tick` / `scale`. */
+function measure(values) {
+  let scale = 1
   let tick = 0
-  for (let index = 0; index < values.length && tick !== 1; index++) {
-    const units = Math.abs(toUnits(values[index], scale))
-    if (units > 0 && !Number.isInteger(units / tick)) tick = commonDivisor(units, tick)
+  for (let index = 0; index < values.length; index++) {
+    const value = Math.abs(values[index])
+    if (!(value > 0) || (index > 0 && value === values[index - 1])) continue
+    let needed = scale
+    let units = toUnits(value, needed)
+    while (Number.isNaN(units) && needed < MAX_SCALE) units = toUnits(value, (needed *= 10))
+    if (Number.isNaN(units)) continue
+    if (needed > scale) tick *= needed / scale
+    scale = needed
+    if (tick !== 1 && !Number.isInteger(units / tick)) tick = commonDivisor(units, tick)
   }
-  return tick || 1
+  return { scale, tick: tick || 1 }
 }
+
+const guessFrom = (above, drift, left) => (Number.isNaN(above) ? left : above + Math.floor(drift + 0.5))
+const nextDrift = (drift, move) => (Number.isNaN(move) ? drift : drift + (move - drift) * 0.25)
 
 function writeVarint(bytes, offset, number) {
   while (number > 127) {
@@ -46,55 +50,29 @@ function writeVarint(bytes, offset, number) {
   return offset + 1
 }
 
-/** Guesses each value in turn: the one above it, moved as its neighbours moved, or else the one before it. */
-class Guesser {
-  column = 0
-  before = 0
-  drift = 0
-
-  constructor(width) {
-    this.rowAbove = new Float64Array(width).fill(NaN)
-  }
-
-  get above() {
-    return this.rowAbove[this.column]
-  }
-
-  get guess() {
-    return Number.isNaN(this.above) ? this.before : this.above + Math.floor(this.drift + 0.5)
-  }
-
-  /** Takes the true value, in ticks, or NaN. */
-  advance(ticks) {
-    if (!Number.isNaN(ticks)) {
-      const move = ticks - this.above
-      if (move) this.drift += (move - this.drift) / 4
-      this.before = this.rowAbove[this.column] = ticks
-    }
-    if (++this.column === this.rowAbove.length) this.column = this.drift = 0
-  }
-}
-
 /** `values` are rows of `width` numbers. */
-export function packNumbers(values, width = values.length) {
-  const scale = scaleOf(values)
-  const tick = tickOf(values, scale)
+export function packNumbers(values, width) {
+  const { scale, tick } = measure(values)
   const bytes = Buffer.allocUnsafe(HEADER_BYTES + values.length * MAX_VALUE_BYTES)
   let offset = 0
   for (const number of [values.length, width, scale, tick]) offset = writeVarint(bytes, offset, number)
 
-  const guesser = new Guesser(width)
-  for (let index = 0; index < values.length; index++) {
+  const rowAbove = new Float64Array(width).fill(NaN)
+  for (let index = 0, column = 0, drift = 0, left = 0; index < values.length; index++, column++) {
+    if (column === width) column = drift = 0
     const value = values[index]
+    const above = rowAbove[column]
     const ticks = toUnits(value, scale) / tick
-    if (Number.isNaN(value)) bytes[offset++] = NULL
-    else if (ticks === guesser.above) bytes[offset++] = UNCHANGED
+    if (ticks === above) bytes[offset++] = UNCHANGED
+    else if (Number.isNaN(value)) bytes[offset++] = NULL
     else if (Number.isNaN(ticks)) offset = bytes.writeDoubleLE(value, writeVarint(bytes, offset, VERBATIM))
     else {
-      const distance = ticks - guesser.guess
-      offset = writeVarint(bytes, offset, FIRST_DISTANCE + (distance < 0 ? -2 * distance - 1 : 2 * distance))
+      const distance = ticks - guessFrom(above, drift, left)
+      // 0, -1, 1, -2 and so on become 0, 1, 2, 3.
+      offset = writeVarint(bytes, offset, FIRST_DISTANCE + Math.abs(2 * distance + 0.5) - 0.5)
+      drift = nextDrift(drift, ticks - above)
+      left = rowAbove[column] = ticks
     }
-    guesser.advance(ticks)
   }
   return bytes.subarray(0, offset)
 }
@@ -112,17 +90,22 @@ export function unpackNumbers(bytes) {
 
   const [length, width, scale, tick] = [readVarint(), readVarint(), readVarint(), readVarint()]
   const values = new Float64Array(length)
-  const guesser = new Guesser(width)
-  for (let index = 0; index < length; index++) {
+  const rowAbove = new Float64Array(width).fill(NaN)
+  for (let index = 0, column = 0, drift = 0, left = 0; index < length; index++, column++) {
+    if (column === width) column = drift = 0
     const token = readVarint()
-    let ticks = NaN
     if (token >= FIRST_DISTANCE) {
+      const above = rowAbove[column]
       const half = (token - FIRST_DISTANCE) / 2
-      ticks = guesser.guess + (Number.isInteger(half) ? half : -half - 0.5)
-    } else if (token === UNCHANGED) ticks = guesser.above
-    values[index] = token === VERBATIM ? view.getFloat64(offset, true) : (ticks * tick) / scale
-    if (token === VERBATIM) offset += Float64Array.BYTES_PER_ELEMENT
-    guesser.advance(ticks)
+      left = rowAbove[column] = guessFrom(above, drift, left) + (Number.isInteger(half) ? half : -half - 0.5)
+      drift = nextDrift(drift, left - above)
+    }
+    if (token >= UNCHANGED) values[index] = (rowAbove[column] * tick) / scale
+    else if (token === NULL) values[index] = NaN
+    else {
+      values[index] = view.getFloat64(offset, true)
+      offset += Float64Array.BYTES_PER_ELEMENT
+    }
   }
   return { values, width }
 }
