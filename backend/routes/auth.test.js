@@ -120,11 +120,34 @@ describeEachStore('accounts', (openStore) => {
     expect((await user.call('get', '/sync')).status).toBe(401)
   })
 
+  test('a guest is pruned when it signs out or its token expires, but not its receipt, nor an idle account', async () => {
+    const { signUp, guest, store, clock } = await start()
+    const [account, active, idle, left] = [await signUp(ANN), await guest(), await guest(), await guest()]
+    const { planExpiresAt } = (await idle.verify('t1')).body
+    await idle.push({ notes: [note('n')] })
+    await left.call('post', '/auth/signout').expect(200)
+    clock.advance(60 * DAY)
+    await active.pull()
+    clock.advance(30 * DAY)
+    expect((await (await guest()).verify('t1')).body.planExpiresAt).toBe(planExpiresAt)
+
+    const positions = await Promise.all(
+      [account, active, idle, left].map(({ user }) => store.records.position(user.id)),
+    )
+    expect(positions.map(Boolean)).toEqual([true, true, false, false])
+    expect(await store.records.changes(idle.user.id, { after: 0, upTo: 9, limit: 9 })).toEqual([])
+  })
+
   test("deleting an account takes its tokens and records, and nobody else's", async () => {
-    const { signUp, signIn, guest, store } = await start()
+    const { api, signUp, signIn, guest, store } = await start()
     const [phone, tablet, other] = [await signUp(ANN), await signIn(ANN), await guest()]
     for (const user of [phone, other]) await user.push({ notes: [note('n')] })
-    await phone.call('delete', '/auth/account').expect(200)
+    const wasDeleted = async () =>
+      (await api.post('/auth/deleted').send({ userId: phone.user.id })).body.deleted
+    await phone.call('delete', '/auth/account').send({ password: 'mistyped' }).expect(403)
+    expect(await wasDeleted()).toBe(false)
+    await phone.call('delete', '/auth/account').send({ password: PASSWORD }).expect(200)
+    expect(await wasDeleted()).toBe(true)
 
     await tablet.call('get', '/sync').expect(401)
     await expect(signIn(ANN)).rejects.toThrow('401')

@@ -90,6 +90,7 @@ describeEachStore('billing', (openStore) => {
     const production = await createUserApp({ store, settings: { sandbox: false } })
     const there = actingAs(production.api, buyer)
 
+    expect((await production.api.get('/billing/stores')).body.stores).toEqual([])
     expect(await there.verify('t2')).toMatchObject({ status: 403, body: { success: false } })
     expect(await there.plan()).toMatchObject({ plan: 'free', planExpiresAt: null })
     await production.services.billing.grant(buyer.user, 1)

@@ -211,6 +211,59 @@ describeEachStore('sync', (openStore) => {
     ])
   })
 
+  test('the 5,001st note is refused until one is deleted, and the others stay editable', async () => {
+    const { push } = await start()
+    const notes = many(LIMITS.notes, note)
+    while (notes.length > 0) await push({ notes: notes.splice(0, LIMITS.pushRecords) })
+    expect(
+      await push({ notes: [note('extra'), note('r0', { ...LATER, body: 'x'.repeat(99) })] }),
+    ).toMatchObject([
+      { reason: 'limit', message: 'You can have at most 5,000 notes. Delete one to make room.' },
+      { status: 'saved' },
+    ])
+    const swap = [note('r0', { updatedAt: NOW, deleted: true }), note('extra'), note('another')]
+    expect(statuses(await push({ notes: swap }))).toEqual(['saved', 'saved', 'refused'])
+  })
+
+  test('an account is full at 16 MB, of tombstones too, and can still delete and end an alert', async () => {
+    const { push } = await start()
+    await push({ alerts: [alert('a')] })
+    const notes = many(840, (id) => note(id, { body: '📈'.repeat(5000) }))
+    const results = []
+    while (notes.length > 0) results.push(...(await push({ notes: notes.splice(0, 100) })))
+    expect(statuses(results).indexOf('refused')).toBe(831)
+    const tombstones = await push({ notes: many(200, (id) => note(`gone-${id}`, { deleted: true })) })
+    expect(tombstones.at(-1)).toMatchObject({
+      reason: 'limit',
+      message: expect.stringMatching('at most 16 MB'),
+    })
+
+    const ended = alert('a', {
+      ...LATER,
+      state: 'triggered',
+      triggeredAt: NOW,
+      createdAt: NOW,
+      source: 'simulated',
+    })
+    expect(statuses(await push({ alerts: [ended] }))).toEqual(['saved'])
+    expect(statuses(await push({ notes: [note('r0', { ...LATER, deleted: true }), note('new')] }))).toEqual([
+      'saved',
+      'saved',
+    ])
+  })
+
+  test("the store lists every user's live watchlists and active alerts", async () => {
+    const { push, guest, store } = await start()
+    await push({
+      watchlists: [watchlist('gone', { deleted: true })],
+      alerts: [alert('a'), alert('off', { state: 'cancelled' })],
+    })
+    await (await guest()).push({ watchlists: [watchlist('w')], alerts: [alert('b')] })
+    const ids = async (kind) => (await store.records.inUse(kind, 9)).map(({ id }) => id).sort()
+    expect([await ids('watchlists'), await ids('alerts')]).toEqual([['w'], ['a', 'b']])
+    expect(await store.records.inUse('alerts', 1)).toHaveLength(1)
+  })
+
   test('pushes that race keep the limit, and a reader among them misses nothing', async () => {
     const { push, pull } = await start()
     const pushes = Promise.all(

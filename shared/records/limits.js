@@ -9,6 +9,8 @@ export const LIMITS = {
   watchlists: 20,
   watchlistName: 40,
   watchlistSymbols: 100,
+  notes: 5000,
+  accountMegabytes: 16,
   noteTitle: 80,
   noteBody: 5000,
   lineage: 16,

@@ -1,3 +1,4 @@
+import { counted } from '../counted.js'
 import { LIMITS, withSuffix } from './limits.js'
 
 const QUOTAS = {
@@ -21,6 +22,15 @@ export function roomProblem(kind, records) {
   const taken = records.filter((record) => takesSlot(kind, record)).length
   return taken >= QUOTAS[kind]?.limit ? { field: null, message: QUOTAS[kind].message } : null
 }
+
+/** Like `roomProblem`, from the number of notes alone, since they are too many to read. */
+export const noteRoomProblem = (count) =>
+  count >= LIMITS.notes
+    ? {
+        field: null,
+        message: `You can have at most ${counted(LIMITS.notes, 'note')}. Delete one to make room.`,
+      }
+    : null
 
 const nameKey = (name) => name.trim().normalize().toLowerCase()
 export const isSameName = (a, b) => nameKey(a) === nameKey(b)

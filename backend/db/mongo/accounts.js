@@ -3,10 +3,26 @@ import { inTransaction } from './transaction.js'
 
 // The calls are described in the SQLite stores.
 
+// A sign-in waits for the pruning, and adds only one session.
+const PRUNED_AT_ONCE = 10
+
 export function createAccountStore(connection) {
-  const [users, sessions, receipts, records] = ['users', 'sessions', 'receipts', 'user_records'].map((name) =>
-    connection.db.collection(name),
-  )
+  const [users, sessions, receipts, records, deleted] = [
+    'users',
+    'sessions',
+    'receipts',
+    'user_records',
+    'deleted_users',
+  ].map((name) => connection.db.collection(name))
+
+  const remove = (userId) =>
+    inTransaction(connection, async (session) => {
+      const user = await users.findOneAndDelete({ _id: userId }, { session })
+      if (user?.email) await deleted.insertOne({ _id: userId }, { session })
+      await sessions.deleteMany({ userId }, { session })
+      await records.deleteMany({ userId }, { session })
+      await receipts.updateMany({ userId }, { $set: { userId: null } }, { session })
+    })
 
   return {
     async add({ id, email, passwordHash }) {
@@ -33,13 +49,8 @@ export function createAccountStore(connection) {
         await sessions.deleteMany({ userId }, { session })
       }),
 
-    remove: (userId) =>
-      inTransaction(connection, async (session) => {
-        await users.deleteOne({ _id: userId }, { session })
-        await sessions.deleteMany({ userId }, { session })
-        await records.deleteMany({ userId }, { session })
-        await receipts.updateMany({ userId }, { $set: { userId: null } }, { session })
-      }),
+    remove,
+    wasDeleted: async (userId) => (await deleted.findOne({ _id: userId })) !== null,
 
     addSession: async ({ tokenHash, ...session }) =>
       void (await sessions.insertOne({ _id: tokenHash, ...session })),
@@ -53,7 +64,16 @@ export function createAccountStore(connection) {
     extendSession: async (tokenHash, expiresAt) =>
       void (await sessions.updateOne({ _id: tokenHash }, { $set: { expiresAt } })),
     removeSession: async (tokenHash) => void (await sessions.deleteOne({ _id: tokenHash })),
-    removeExpiredSessions: async (now) => void (await sessions.deleteMany({ expiresAt: { $lte: now } })),
+
+    async removeExpiredSessions(now) {
+      for await (const { _id, userId } of sessions.find(
+        { expiresAt: { $lte: now } },
+        { limit: PRUNED_AT_ONCE },
+      )) {
+        if (await users.findOne({ _id: userId, email: { $exists: false } })) await remove(userId)
+        else await sessions.deleteOne({ _id })
+      }
+    },
   }
 }
 
@@ -83,6 +103,11 @@ export function createReceiptStore({ db }) {
         { $set: { userId }, $setOnInsert: { store, startsAt, expiresAt } },
         { upsert: true },
       )
+    },
+    async holderOf({ store, transactionId }) {
+      const receipt = await receipts.findOne({ _id: `${store}:${transactionId}` })
+      const user = receipt && (await db.collection('users').findOne({ _id: receipt.userId }))
+      return user && { id: user._id, email: user.email ?? null }
     },
     move: async (fromUserId, toUserId) =>
       void (await receipts.updateMany({ userId: fromUserId }, { $set: { userId: toUserId } })),

@@ -6,10 +6,16 @@ import { createMarketStore } from './market.js'
 import { createMarketCollections } from './migrations/001-market.js'
 import { createUserCollections } from './migrations/002-users.js'
 import { createMarketBytesCollection } from './migrations/003-market-bytes.js'
+import { addAccountLimits } from './migrations/004-account-limits.js'
 import { createRecordStore } from './syncedRecords.js'
 
 // Several servers may start at once, so each migration must be safe to run twice.
-const MIGRATIONS = [createMarketCollections, createUserCollections, createMarketBytesCollection]
+const MIGRATIONS = [
+  createMarketCollections,
+  createUserCollections,
+  createMarketBytesCollection,
+  addAccountLimits,
+]
 // Short enough that a 503 reaches the app before its own 10 s timeout.
 const SERVER_SELECTION_MS = 3000
 

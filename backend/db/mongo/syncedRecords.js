@@ -20,10 +20,14 @@ export function createRecordStore(connection) {
       { userId, kind, takesSlot: true },
     ])
     const found = involved.length > 0 ? await records.find({ $or: involved }, { session }).toArray() : []
-    const decision = decide(found.map(toRow))
+    const decision = decide(found.map(toRow), user.usage ?? { notes: 0, bytes: 0 })
     if (decision.writes.length === 0) return decision
 
-    await users.updateOne({ _id: userId }, { $inc: { counter: decision.writes.length } }, { session })
+    await users.updateOne(
+      { _id: userId },
+      { $inc: { counter: decision.writes.length }, $set: { usage: decision.usage } },
+      { session },
+    )
     const writes = decision.writes.map(({ kind, record, takesSlot, amended }, index) => ({
       updateOne: {
         filter: { userId, kind, id: record.id },
@@ -42,6 +46,12 @@ export function createRecordStore(connection) {
       const [epoch, user] = await Promise.all([epochs.findOne({}), users.findOne({ _id: userId }, COMMITTED)])
       return user && { epoch: epoch.value, counter: user.counter }
     },
+
+    inUse: (kind, limit) =>
+      records
+        .find({ kind, takesSlot: true }, { limit })
+        .map(({ body }) => JSON.parse(body))
+        .toArray(),
 
     async changes(userId, { after, upTo, limit }) {
       const filter = { userId, counter: { $gt: after, $lte: upTo } }

@@ -18,7 +18,22 @@ export function createAccountStore(db) {
   const deleteSession = db.prepare('DELETE FROM sessions WHERE token_hash = ?')
   const deleteSessionsOf = db.prepare('DELETE FROM sessions WHERE user_id = ?')
   const deleteExpiredSessions = db.prepare('DELETE FROM sessions WHERE expires_at <= ?')
+  const deleteExpiredGuests = db.prepare(
+    'DELETE FROM users WHERE email IS NULL AND id IN (SELECT user_id FROM sessions WHERE expires_at <= ?)',
+  )
+  const insertDeleted = db.prepare(
+    'INSERT INTO deleted_users SELECT id FROM users WHERE id = ? AND email NOT NULL',
+  )
+  const selectDeleted = db.prepare('SELECT 1 FROM deleted_users WHERE id = ?')
 
+  const remove = db.transaction((userId) => {
+    insertDeleted.run(userId)
+    deleteUser.run(userId)
+  })
+  const removeExpired = db.transaction((now) => {
+    deleteExpiredGuests.run(now)
+    deleteExpiredSessions.run(now)
+  })
   const replacePassword = db.transaction((userId, passwordHash) => {
     updatePassword.run(passwordHash, userId)
     deleteSessionsOf.run(userId)
@@ -32,8 +47,9 @@ export function createAccountStore(db) {
     count: async () => countUsers.get(),
     /** Also ends the user's sessions. */
     setPassword: async (userId, passwordHash) => replacePassword(userId, passwordHash),
-    /** Takes the user's sessions and records too. Receipts stay, without an owner. */
-    remove: async (userId) => void deleteUser.run(userId),
+    /** Takes the user's sessions and records too. Receipts stay, without an owner, and so does an account's id. */
+    remove: async (userId) => remove(userId),
+    wasDeleted: async (userId) => selectDeleted.get(userId) !== undefined,
 
     addSession: async (session) => void insertSession.run(session),
     async findSession(tokenHash) {
@@ -42,7 +58,8 @@ export function createAccountStore(db) {
     },
     extendSession: async (tokenHash, expiresAt) => void updateSession.run(expiresAt, tokenHash),
     removeSession: async (tokenHash) => void deleteSession.run(tokenHash),
-    removeExpiredSessions: async (now) => void deleteExpiredSessions.run(now),
+    /** A guest has one session, and goes with it. */
+    removeExpiredSessions: async (now) => removeExpired(now),
   }
 }
 
@@ -73,6 +90,9 @@ export function createReceiptStore(db) {
     `INSERT INTO receipts SELECT :store, :transactionId, id, :startsAt, :expiresAt FROM users WHERE id = :userId
      ON CONFLICT DO UPDATE SET user_id = excluded.user_id`,
   )
+  const selectHolder = db.prepare(
+    'SELECT id, email FROM receipts JOIN users ON id = user_id WHERE store = ? AND transaction_id = ?',
+  )
   const updateOwner = db.prepare('UPDATE receipts SET user_id = ? WHERE user_id = ?')
   const selectByUser = db.prepare(
     'SELECT store, starts_at AS startsAt, expires_at AS expiresAt FROM receipts WHERE user_id = ?',
@@ -81,6 +101,8 @@ export function createReceiptStore(db) {
   return {
     /** Gives the receipt to its `userId`. One that is already known keeps its dates. */
     claim: async (receipt) => void upsert.run(receipt),
+    /** `{ id, email }`, or null. */
+    holderOf: async ({ store, transactionId }) => selectHolder.get(store, transactionId) ?? null,
     move: async (fromUserId, toUserId) => void updateOwner.run(toUserId, fromUserId),
     listFor: async (userId) => selectByUser.all(userId),
   }

@@ -8,9 +8,10 @@ import { createMarketStore } from './market.js'
 import { createMarketTables } from './migrations/001-market.js'
 import { createUserTables } from './migrations/002-users.js'
 import { createMarketBytesTable } from './migrations/003-market-bytes.js'
+import { addAccountLimits } from './migrations/004-account-limits.js'
 import { createRecordStore } from './syncedRecords.js'
 
-const MIGRATIONS = [createMarketTables, createUserTables, createMarketBytesTable]
+const MIGRATIONS = [createMarketTables, createUserTables, createMarketBytesTable, addAccountLimits]
 
 function migrate(db) {
   for (const step of pendingMigrations(MIGRATIONS, db.pragma('user_version', { simple: true }))) {

@@ -19,15 +19,26 @@ export function createRecordStore(db) {
        WHERE user_id = :userId AND kind = :kind AND takes_slot`,
   )
   const upsert = db.prepare('INSERT OR REPLACE INTO user_records VALUES (?, ?, ?, ?, ?, ?, ?)')
-  const updateCounter = db.prepare('UPDATE users SET counter = ? WHERE id = ?')
+  const selectInUse = db
+    .prepare(
+      'SELECT body FROM user_records INDEXED BY user_records_in_slots WHERE kind = ? AND takes_slot LIMIT ?',
+    )
+    .pluck()
+  const selectUser = db.prepare(
+    'SELECT counter, note_count AS notes, record_bytes AS bytes FROM users WHERE id = ?',
+  )
+  const updateUser = db.prepare(
+    'UPDATE users SET counter = :counter, note_count = :notes, record_bytes = :bytes WHERE id = :userId',
+  )
 
   const update = db.transaction((userId, idsByKind, decide) => {
-    let counter = selectPosition.get(userId)?.counter
-    if (counter === undefined) return null
+    const user = selectUser.get(userId)
+    if (!user) return null
+    let { counter } = user
     const rows = Object.entries(idsByKind).flatMap(([kind, ids]) =>
       selectInvolved.all({ userId, kind, ids: JSON.stringify(ids) }).map(toRow),
     )
-    const decision = decide(rows)
+    const decision = decide(rows, { notes: user.notes, bytes: user.bytes })
     for (const { kind, record, takesSlot, amended } of decision.writes) {
       upsert.run(
         userId,
@@ -39,7 +50,7 @@ export function createRecordStore(db) {
         JSON.stringify(record),
       )
     }
-    if (decision.writes.length > 0) updateCounter.run(counter, userId)
+    if (decision.writes.length > 0) updateUser.run({ ...decision.usage, counter, userId })
     return decision
   })
 
@@ -47,12 +58,16 @@ export function createRecordStore(db) {
     /** `{ epoch, counter }`; null for a user who is gone. */
     position: async (userId) => selectPosition.get(userId) ?? null,
 
+    /** Any user's records of this kind that take a slot: live watchlists, or active alerts. */
+    inUse: async (kind, limit) => selectInUse.all(kind, limit).map((body) => JSON.parse(body)),
+
     changes: async (userId, { after, upTo, limit }) =>
       selectChanges.all(userId, after, upTo, limit).map(toRow),
 
     /**
      * In one transaction: reads the rows with these ids and those of the same kinds that take a slot, and stores
-     * the `writes` of `decide(rows)`, which may run more than once. Gives its result; null for a user who is gone.
+     * the `writes` and `usage` of `decide(rows, usage)`, which may run more than once. `usage` is the user's
+     * `{ notes, bytes }`. Gives the decision; null for a user who is gone.
      */
     update: async (userId, idsByKind, decide) => update.immediate(userId, idsByKind, decide),
   }

@@ -32,13 +32,11 @@ export function createAccountService({ store, clock }) {
   }
 
   // Each attempt counts as a failure until it succeeds, so guesses sent together cannot outrun the count.
-  async function checkPassword(email, password, { address }) {
+  async function checkPassword(email, password, { address }, refusal) {
     await throttle.count('failuresPerAddress', address)
     await throttle.count('failuresPerEmail', email)
     const user = await store.accounts.findByEmail(email)
-    if (!(await passwordMatches(password, user?.passwordHash ?? DECOY_HASH))) {
-      throw new Refusal(401, 'The email or password is wrong.')
-    }
+    if (!(await passwordMatches(password, user?.passwordHash ?? DECOY_HASH))) throw refusal
     await throttle.takeBack('failuresPerAddress', address)
     await throttle.clear('failuresPerEmail', email)
     return user
@@ -53,8 +51,17 @@ export function createAccountService({ store, clock }) {
   return {
     findAccount,
     userOf: sessions.userOf,
-    signOut: sessions.end,
-    remove: (user) => store.accounts.remove(user.id),
+    wasDeleted: (userId) => store.accounts.wasDeleted(userId),
+    /** A guest has no way back in, so nothing of it is kept. */
+    signOut: (user, token) => (user.email ? sessions.end(token) : store.accounts.remove(user.id)),
+
+    /** A wrong `password` is a 403, since a 401 would say that the token is dead. */
+    async remove(user, password, caller) {
+      const wrong = new Refusal(403, 'The password is wrong.')
+      if (user.email && password !== undefined)
+        await inTurn(() => checkPassword(user.email, password, caller, wrong))
+      await store.accounts.remove(user.id)
+    },
 
     async signUp({ email, password }, caller) {
       refuseProblem(emailProblem(email) ?? passwordProblem(password))
@@ -66,8 +73,10 @@ export function createAccountService({ store, clock }) {
       return enter(user, caller)
     },
 
-    signIn: async ({ email, password }, caller) =>
-      enter(await inTurn(() => checkPassword(normalizeEmail(email), password, caller)), caller),
+    async signIn({ email, password }, caller) {
+      const wrong = new Refusal(401, 'The email or password is wrong.')
+      return enter(await inTurn(() => checkPassword(normalizeEmail(email), password, caller, wrong)), caller)
+    },
 
     async addGuest(caller) {
       await throttle.count('newUsersPerAddress', caller.address)

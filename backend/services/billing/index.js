@@ -30,11 +30,15 @@ export function createBillingService({ store, settings, clock }) {
 
   return {
     planOf,
+    stores: [...verifiers.keys()],
 
     /** The receipt moves to this user. It keeps the dates that it got when it was first sent. */
-    async verify(user, receipt) {
+    async verify(user, { takeFromAccount, ...receipt }) {
       const verifier = verifiers.get(receipt.store)
       if (!verifier) throw new Refusal(403, `This server does not accept ${receipt.store} purchases.`)
+      const holder = takeFromAccount ? null : await store.receipts.holderOf(receipt)
+      if (holder?.email && holder.id !== user.id)
+        throw new Refusal(409, 'This purchase belongs to another account.')
       await store.receipts.claim({
         ...receipt,
         ...(await verifier.verify(receipt.transactionId)),

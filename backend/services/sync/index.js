@@ -75,16 +75,17 @@ export function createSyncService({ store, clock }) {
       pushed: entries.filter((entry) => entry.kind === kind && entry.record),
     })).filter(({ pushed }) => pushed.length > 0)
 
-    function decide(rows) {
+    function decide(rows, usage) {
       const merges = groups.map(({ kind, pushed }) =>
         mergeRecords(
           kind,
           pushed,
           rows.filter((row) => row.kind === kind),
-          clock(),
+          { now: clock(), usage },
         ),
       )
       return {
+        usage,
         writes: merges.flatMap(({ writes }) => writes),
         results: merges.flatMap(({ results }) => results),
       }

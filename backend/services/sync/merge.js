@@ -7,6 +7,7 @@ import {
   takesSlot,
 } from '../../../shared/index.js'
 import { digest } from '../digest.js'
+import { chargeStorage } from './storageLimit.js'
 
 // A push that was stored with another stamp or name no longer equals its record, so a retry would look like a new
 // edit. Each row remembers the last few such pushes.
@@ -93,15 +94,19 @@ const isStoredAs = (pushed, row) =>
 
 /**
  * Merges `pushed`, a list of `{ record, basedOn }` of one kind, into the stored `rows`, which must include every
- * row that takes a slot. Gives the rows to write, and a result for each pushed record.
+ * row that takes a slot. Gives the rows to write, which it adds to `usage`, and a result for each pushed record.
  */
-export function mergeRecords(kind, pushed, rows, now) {
+export function mergeRecords(kind, pushed, rows, { now, usage }) {
   const stored = new Map(rows.map((row) => [row.record.id, row]))
   const winners = pickWinners(pushed, stored, now)
   const withoutRoom = applyUserRules(kind, winners, stored)
-  const writes = [...winners.values()]
-    .filter(({ record }) => !withoutRoom.has(record.id))
-    .map((winner) => toWrite(kind, winner))
+  const writes = []
+  for (const [id, winner] of winners) {
+    const row = toWrite(kind, winner)
+    const refusal = withoutRoom.get(id) ?? chargeStorage(usage, row, stored.get(id))
+    if (refusal) withoutRoom.set(id, refusal)
+    else writes.push(row)
+  }
   for (const row of writes) stored.set(row.record.id, row)
 
   const results = pushed.map(({ record }) => {
