@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { IconButton } from './Button'
 import { Text } from './Text'
+import { oncePerTap } from './Touchable'
 
 const ORIENTATIONS = ['portrait', 'landscape']
 
@@ -25,7 +26,7 @@ export function Sheet({ title, onClose, tall = false, children, testID }) {
         behavior="padding"
         style={[styles.backdrop, { paddingTop: top + 24, paddingLeft: left, paddingRight: right }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={oncePerTap(onClose)} style={StyleSheet.absoluteFill} />
         <View testID={testID} style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
           <View style={styles.heading}>
             <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
