@@ -1,12 +1,15 @@
 import { join } from 'node:path'
 import { expect, test } from 'vitest'
 import { temporaryFolder } from '../backend/testing/folders.js'
+import { PASSWORD } from '../backend/testing/users.js'
 import { needsSignIn } from '../mobile/src/services/createSession.js'
 import { DAY } from '../shared/index.js'
-import { createPhone, startSyncTest, syncInTurn, whileInFlight } from './support/syncDevices.js'
+import { createPhone, loseReply, startSyncTest, syncInTurn, whileInFlight } from './support/syncDevices.js'
 
 const [ANN, BOB] = ['ann@example.com', 'bob@example.com']
 const names = async (phone) => (await phone.list('watchlists')).map(({ name }) => name).sort()
+const storedRows = (phone) => phone.connection.getAllAsync('SELECT * FROM records')
+const PATIENT = { timeout: 20_000 }
 const addList = (phone, name) => phone.save('watchlists', { name })
 
 async function signedUpPhone(dataDir) {
@@ -16,13 +19,16 @@ async function signedUpPhone(dataDir) {
   return { server, phone, phoneOf }
 }
 
-test("the first sign-in keeps the guest's lists beside the account's, and no later account gets them", async () => {
+test("a sign-in takes the guest's lists only when asked, and no later account gets them", async () => {
   const { server, phone: other } = await signedUpPhone()
   await addList(other, 'Tech')
   const phone = createPhone(server)
   await addList(phone, 'Tech')
   await phone.signIn(ANN)
   await syncInTurn(other, phone, other)
+  expect([await names(other), await phone.strays()]).toEqual([['Tech'], [{ kind: 'watchlists', count: 1 }]])
+  await phone.adoptStrays()
+  await syncInTurn(phone, other)
   expect(await names(other)).toEqual(['Tech', 'Tech (2)'])
 
   await phone.session.signOut()
@@ -50,10 +56,11 @@ test('a sync that is under way when the account changes touches neither the queu
   const { phone, phoneOf } = await signedUpPhone()
   await addList(await phoneOf(ANN), 'Pulled')
   await addList(phone, 'Queued')
+  const ann = phone.session.state.get().user
   phone.faults.get.push(whileInFlight(() => phone.session.signOut().then(() => phone.signUp(BOB))))
   await syncInTurn(phone, phone)
   expect([await names(phone), await names(await phoneOf(BOB))]).toEqual([[], []])
-  expect((await phone.syncQueue.summary(ANN)).queued).toBe(1)
+  expect((await phone.syncQueue.summary(ann.id)).queued).toBe(1)
 })
 
 test('a 401 asks for sign-in and keeps the queue, which then syncs', async () => {
@@ -99,29 +106,60 @@ test('deleting the account erases it here too, but only once the server has', as
   await addList(phone, 'Tech')
   await syncInTurn(phone)
   phone.offline = true
-  await expect(phone.session.deleteAccount()).rejects.toMatchObject({ offline: true })
+  await expect(phone.session.deleteAccount(PASSWORD)).rejects.toMatchObject({ offline: true })
   expect(await names(phone)).toEqual(['Tech'])
 
   phone.offline = false
-  await phone.session.deleteAccount()
+  await phone.session.deleteAccount(PASSWORD)
   await phone.signUp(ANN)
   await syncInTurn(phone)
   expect(await names(phone)).toEqual([])
 })
 
-test("a second phone gives a deleted account's records to no new account of that email, but keeps its unsent edits", async () => {
-  const { phone, phoneOf } = await signedUpPhone()
-  const second = await phoneOf(ANN)
-  await addList(phone, 'Erased')
-  await syncInTurn(phone, second)
-  await phone.session.deleteAccount()
-  await second.sync()
-  await addList(second, 'Unsent')
+test.each(['signed in', 'signed out', 'offline'])(
+  'a second phone that was %s erases a deleted account, and gives nothing to the next owner of its email',
+  async (state) => {
+    const { phone, phoneOf } = await signedUpPhone()
+    const second = await phoneOf(ANN)
+    await addList(phone, 'Synced')
+    await syncInTurn(phone, second)
+    await addList(second, 'Unsent')
+    if (state === 'signed out') await second.session.signOut()
+    await phone.session.deleteAccount(PASSWORD)
+    await phone.signUp(ANN)
 
-  await phone.signUp(ANN)
-  await second.signIn(ANN)
-  await syncInTurn(second, phone)
-  expect([await names(second), await names(phone)]).toEqual([['Unsent'], ['Unsent']])
+    if (state !== 'offline') {
+      await second.relaunch().then(() => second.sync())
+      await expect.poll(() => storedRows(second), PATIENT).toEqual([])
+      expect(second.session.state.get().user).toBeNull()
+    }
+    await second.signIn(ANN)
+    await syncInTurn(second, phone)
+    expect([await storedRows(second), await names(phone)]).toEqual([[], []])
+  },
+)
+
+test.each(['at once', 'on reconnecting'])(
+  'a deletion whose reply is lost erases the phone %s',
+  async (when) => {
+    const { phone } = await signedUpPhone()
+    await addList(phone, 'Tech')
+    phone.faults.delete.push((send, lose) =>
+      loseReply(send, lose).finally(() => (phone.offline = when !== 'at once')),
+    )
+    const error = await phone.session.deleteAccount(PASSWORD).catch((failure) => failure)
+    expect(Boolean(error)).toBe(phone.offline)
+    phone.offline = false
+    if (error) await phone.sync()
+    await expect.poll(() => storedRows(phone), PATIENT).toEqual([])
+    expect(phone.session.state.get().user).toBeNull()
+  },
+)
+
+test('a mistyped password does not end the current sign-in', async () => {
+  const { phone } = await signedUpPhone()
+  await expect(phone.session.signIn({ email: ANN, password: 'mistyped' })).rejects.toThrow('is wrong')
+  expect(needsSignIn(phone.session.state.get())).toBe(false)
 })
 
 test('a guest is made once, syncs nothing, can be renewed, and hands its purchase to the account', async () => {
@@ -139,13 +177,16 @@ test('a guest is made once, syncs nothing, can be renewed, and hands its purchas
   expect([await phone.session.renewGuest(), await names(phone)]).toEqual([user, ['Tech']])
 })
 
-test('a server that has lost everything gets it all back from the phone', async () => {
+test('a server that has lost everything gets it all back from the phone, once its user agrees', async () => {
   const { server, phone, phoneOf } = await signedUpPhone()
   await addList(phone, 'Tech')
   await syncInTurn(phone, phone)
   await server.restart()
   await phone.sync()
   await phone.signUp(ANN)
+  await syncInTurn(phone)
+  expect(await names(phone)).toEqual([])
+  await phone.adoptStrays()
   await syncInTurn(phone)
   expect(await names(await phoneOf(ANN))).toEqual(['Tech'])
 })

@@ -64,9 +64,14 @@ export const whileInFlight = (action) => async (send) => {
   return reply
 }
 
+const NO_DRAFTS = { of: () => [], move() {}, drop() {} }
+
 /** A phone whose clock is `skew` ms ahead of the server's. `relaunch()` keeps only what it has stored. */
-export function createPhone(server, { skew = 0, newId = randomUUID } = {}) {
-  const connection = openTestConnection()
+export function createPhone(
+  server,
+  { skew = 0, newId = randomUUID, connection = openTestConnection() } = {},
+) {
+  const database = createDatabase(async () => connection)
   const keychain = new Map()
   const secrets = {
     readSecret: async (name) => keychain.get(name) ?? null,
@@ -79,14 +84,17 @@ export function createPhone(server, { skew = 0, newId = randomUUID } = {}) {
     connection,
     secrets,
     offline: false,
-    faults: { get: [], put: [], post: [] },
+    faults: { get: [], put: [], post: [], delete: [] },
     requests: [],
     relaunch() {
       const client = createClient(() => server.url)
       client.http.defaults.adapter = unreliable(phone)
-      const database = createDatabase(async () => connection)
       const now = () => server.clock() + phone.skew
-      Object.assign(phone, { client }, createDevice({ client, secrets, database, newId, now }))
+      Object.assign(
+        phone,
+        { client },
+        createDevice({ client, secrets, database, drafts: NO_DRAFTS, newId, now }),
+      )
       return phone.session.load()
     },
     signUp: (email) => phone.session.signUp({ email, password: PASSWORD }),
@@ -95,6 +103,8 @@ export function createPhone(server, { skew = 0, newId = randomUUID } = {}) {
     saveMany: (kind, records) => phone.recordStore.save(account(), kind, records),
     remove: (kind, id) => phone.recordStore.remove(account(), kind, id),
     list: (kind) => phone.recordStore.list(account(), kind),
+    strays: () => phone.accountStore.countStrays(account()),
+    adoptStrays: () => phone.accountStore.adoptStrays(account()),
     summary: () => phone.syncQueue.summary(account()),
   }
   phone.relaunch()

@@ -1,8 +1,7 @@
 import { useEffect, useMemo } from 'react'
 import { useAutoSync } from '@/src/hooks/sync'
 import { useStore } from '@/src/hooks/useStore'
-import { accountOf, canSync, needsSignIn } from '@/src/services/createSession'
-import { adoptGuestDrafts, dropDraftsOf } from '@/src/services/notes/drafts'
+import { canSync, needsSignIn } from '@/src/services/createSession'
 import { session } from '@/src/services/device'
 import { createRequiredContext } from '@/src/utils/createRequiredContext'
 
@@ -11,16 +10,9 @@ export { useAccount }
 
 const { state: sessionState, load, unload, ...actions } = session
 
-async function deleteAccount() {
-  const account = accountOf(sessionState.get())
-  await session.deleteAccount()
-  await dropDraftsOf(account)
-}
-
 /** `user` is null, a guest (whose email is null) or the signed-in user. */
 export function AccountProvider({ children }) {
   const state = useStore(sessionState)
-  useEffect(() => sessionState.subscribe((current) => adoptGuestDrafts(accountOf(current))), [])
   useEffect(() => {
     load()
     return unload
@@ -33,7 +25,6 @@ export function AccountProvider({ children }) {
       user: state.user,
       needsSignIn: needsSignIn(state),
       ...actions,
-      deleteAccount,
     }),
     [state],
   )

@@ -4,17 +4,24 @@ import { useEffect, useMemo, useState } from 'react'
 import { planRefusal } from '@/src/api/advanced'
 import { useStore } from '@/src/hooks/useStore'
 import { BillingService } from '@/src/services/plan/BillingService'
-import { createPlan, subscriberOf } from '@/src/services/plan/createPlan'
+import { createPlan, reasonWithoutPlan } from '@/src/services/plan/createPlan'
 import * as secrets from '@/src/services/storage/secrets'
+import { showToast } from '@/src/services/toast'
 import { createRequiredContext } from '@/src/utils/createRequiredContext'
 import { useAccount } from './AccountContext'
 
 const [PlanContext, usePlan] = createRequiredContext('Plan')
 export { usePlan }
 
-/** Gives `{ ready, advanced, expiresAt, unconfirmed, sandbox, purchase, restore }`. `unconfirmed` means in grace. */
+const onLatePurchase = () =>
+  showToast({ tone: 'success', title: 'Advanced is on', message: 'The server has now confirmed your plan.' })
+
+/**
+ * Gives `{ ready, advanced, reason, expiresAt, unconfirmed, sandbox, check, purchase, restore }`. `reason` says why
+ * the plan is not in force, as `reasonWithoutPlan` does. `unconfirmed` means in grace.
+ */
 export function PlanProvider({ children }) {
-  const [plan] = useState(() => createPlan({ billing: BillingService, secrets }))
+  const [plan] = useState(() => createPlan({ billing: BillingService, secrets, onLatePurchase }))
   const { ready, verdict, failure } = useStore(plan.state)
   const { ready: userKnown, user, needsSignIn } = useAccount()
 
@@ -34,20 +41,23 @@ export function PlanProvider({ children }) {
     if (userKnown) plan.check()
   }, [plan, userKnown, user?.id, needsSignIn])
 
-  const advanced = verdict?.plan === 'advanced' && verdict.subscriber === subscriberOf(user)
-  const expiresAt = advanced ? verdict.planExpiresAt : null
+  const reason = reasonWithoutPlan(verdict, { user, needsSignIn })
+  const advanced = reason === null
+  const expiresAt = advanced || reason === 'expired' ? verdict.planExpiresAt : null
   const unconfirmed = advanced && failure !== null
   const value = useMemo(
     () => ({
       ready: ready && userKnown,
       advanced,
+      reason,
       expiresAt,
       unconfirmed,
       sandbox: BillingService.sandbox,
+      check: plan.check,
       purchase: plan.purchase,
       restore: plan.restore,
     }),
-    [plan, ready, userKnown, advanced, expiresAt, unconfirmed],
+    [plan, ready, userKnown, advanced, reason, expiresAt, unconfirmed],
   )
   return <PlanContext value={value}>{children}</PlanContext>
 }

@@ -1,6 +1,6 @@
 import { useAccount } from '@/src/context/AccountContext'
 import { accountOf } from '@/src/services/createSession'
-import { DRAFTS } from '@/src/services/notes/drafts'
+import { DRAFTS } from '@/src/services/storage/draftStore'
 import { useRecords } from './useRecords'
 import { usePreference } from './usePreference'
 

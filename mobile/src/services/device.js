@@ -3,24 +3,32 @@ import { client } from '@/src/api/client'
 import { queryClient } from '@/src/api/queryClient'
 import { accountOf } from './createSession'
 import { database } from './storage/database'
+import { draftStore } from './storage/draftStore'
 import * as secrets from './storage/secrets'
 import { createDevice } from './sync/createDevice'
 
 export const RECORDS_KEY = 'records'
 export const SYNC_SUMMARY = 'syncSummary'
+export const STRAYS = 'strays'
 
 async function showChanges(kinds) {
-  const stale = [...kinds, SYNC_SUMMARY]
+  const stale = [...kinds, SYNC_SUMMARY, STRAYS]
   const filter = { queryKey: [RECORDS_KEY], predicate: ({ queryKey }) => stale.includes(queryKey[1]) }
   // A first read that is still under way would otherwise be taken for the fresh one.
   await queryClient.cancelQueries(filter)
+  // What no screen shows now would otherwise flash by later, though it may have moved to another account.
+  queryClient.removeQueries({
+    ...filter,
+    predicate: (query) => filter.predicate(query) && query.getObserversCount() === 0,
+  })
   await queryClient.invalidateQueries(filter)
 }
 
-export const { session, recordStore, syncQueue, schedule, sync, syncFailure } = createDevice({
+export const { session, accountStore, recordStore, syncQueue, schedule, sync, syncFailure } = createDevice({
   client,
   secrets,
   database,
+  drafts: draftStore,
   newId: randomUUID,
   onChange: showChanges,
 })

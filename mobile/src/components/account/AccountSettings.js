@@ -3,13 +3,17 @@ import { useState } from 'react'
 import { Button } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
 import { ConfirmSheet } from '@/src/components/common/ConfirmSheet'
-import { DeleteSheet } from '@/src/components/common/DeleteSheet'
+import { Row } from '@/src/components/common/Row'
 import { LoadingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
+import { TextField } from '@/src/components/common/TextField'
 import { useAccount } from '@/src/context/AccountContext'
 import { useSyncStatus } from '@/src/hooks/sync'
 import { useAttempt } from '@/src/hooks/useAttempt'
+import { useAccountQuery } from '@/src/hooks/useRecords'
+import { accountStore, STRAYS } from '@/src/services/device'
 import { openSignIn, openSignUp } from './links'
+import { describeStrays, MergeSheet } from './MergeSheet'
 import { SyncStatus } from './SyncStatus'
 
 function SignedOut() {
@@ -46,8 +50,41 @@ function SignOutSheet({ summary, onClose }) {
   )
 }
 
+function DeleteAccountSheet({ onClose }) {
+  const { user, deleteAccount } = useAccount()
+  const [password, setPassword] = useState('')
+  const { attempt, busy, error } = useAttempt()
+
+  async function confirm() {
+    if (!password) throw new Error('Enter your password.')
+    await deleteAccount(password)
+  }
+
+  return (
+    <ConfirmSheet
+      title="Delete your account?"
+      message={`This erases ${user.email} with its watchlists, notes and alerts, on the server and on your devices. It cannot be undone.`}
+      action="Delete"
+      busy={busy}
+      onConfirm={() => attempt(confirm)}
+      onClose={onClose}
+    >
+      <TextField
+        label="Password"
+        value={password}
+        onChangeText={setPassword}
+        error={error?.message}
+        secureTextEntry
+        autoComplete="current-password"
+        autoCapitalize="none"
+      />
+    </ConfirmSheet>
+  )
+}
+
 function SignedIn() {
-  const { user, needsSignIn, deleteAccount } = useAccount()
+  const { user, needsSignIn } = useAccount()
+  const { data: strays = [] } = useAccountQuery(STRAYS, accountStore.countStrays)
   const { summary, failure } = useSyncStatus()
   const [asking, setAsking] = useState(null)
   const stopAsking = () => setAsking(null)
@@ -64,18 +101,15 @@ function SignedIn() {
         </>
       )}
       {summary && <SyncStatus summary={summary} failure={failure} isPaused={needsSignIn} />}
+      {strays.length > 0 && (
+        <Row label="Not in this account" detail={describeStrays(strays)} onPress={() => setAsking('merge')} />
+      )}
       <Button kind="secondary" label="Sign out" onPress={() => setAsking('signOut')} />
       {!needsSignIn && <Button kind="danger" label="Delete account" onPress={() => setAsking('delete')} />}
 
       {asking === 'signOut' && <SignOutSheet summary={summary} onClose={stopAsking} />}
-      {asking === 'delete' && (
-        <DeleteSheet
-          title="Delete your account?"
-          message={`This erases ${user.email} with its watchlists, notes and alerts, on the server and on this device. It cannot be undone.`}
-          onDelete={deleteAccount}
-          onClose={stopAsking}
-        />
-      )}
+      {asking === 'delete' && <DeleteAccountSheet onClose={stopAsking} />}
+      {asking === 'merge' && <MergeSheet strays={strays} onClose={stopAsking} />}
     </>
   )
 }

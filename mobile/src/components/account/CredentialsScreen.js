@@ -12,7 +12,9 @@ import { TextField } from '@/src/components/common/TextField'
 import { SPACE } from '@/src/config/theme'
 import { useAccount } from '@/src/context/AccountContext'
 import { useAttempt } from '@/src/hooks/useAttempt'
+import { accountStore } from '@/src/services/device'
 import { showToast } from '@/src/services/toast'
+import { MergeSheet } from './MergeSheet'
 
 const MODES = {
   signIn: {
@@ -47,18 +49,26 @@ function CredentialsScreen({ initialMode }) {
   const [password, setPassword] = useState('')
   const [isPasswordShown, setPasswordShown] = useState(false)
   const [wasSubmitted, setSubmitted] = useState(false)
+  const [submittedAs, setSubmittedAs] = useState(null)
+  const [strays, setStrays] = useState(null)
   const passwordInput = useRef(null)
   const { attempt, busy, error, clearError } = useAttempt()
 
   const { title, intro, checkPassword, passwordField, other } = MODES[mode]
   const email = typedEmail ?? account.user?.email ?? ''
+  const currentEmail = submittedAs ?? account.user?.email
   const problems = { email: emailProblem(email), password: checkPassword(password) }
 
   async function enter() {
+    // So that the words above the form stay as they are while the screen closes.
+    setSubmittedAs(account.user?.email ?? '')
     const user = await account[mode]({ email, password })
     showToast({ tone: 'success', title: 'Signed in', message: user.email, seconds: 3 })
+    const found = await accountStore.countStrays(user.id).catch(() => [])
     // The user may have left while the server was answering.
-    if (navigation.isFocused()) leave()
+    if (!navigation.isFocused()) return
+    if (found.length > 0) setStrays(found)
+    else leave()
   }
 
   function submit() {
@@ -76,7 +86,11 @@ function CredentialsScreen({ initialMode }) {
     <Screen title={title} back={leave}>
       <Page>
         <Card style={styles.form}>
-          <Text tone="muted">{intro}</Text>
+          <Text tone="muted">
+            {currentEmail
+              ? `What ${currentEmail} has on this device stays with that account, and syncs when you sign in to it.`
+              : intro}
+          </Text>
           <TextField
             label="Email"
             value={email}
@@ -111,6 +125,7 @@ function CredentialsScreen({ initialMode }) {
           <Button kind="plain" label={other.label} disabled={busy} onPress={changeMode} />
         </Card>
       </Page>
+      {strays && <MergeSheet strays={strays} onClose={leave} />}
     </Screen>
   )
 }

@@ -1,11 +1,16 @@
+import { render } from '@testing-library/react-native'
 import { addNetworkStateListener } from 'expo-network'
+import { router } from 'expo-router'
 import { AppState } from 'react-native'
-import { DRAFTS, keepDraft } from '@/src/services/notes/drafts'
+import { queryClient } from '@/src/api/queryClient'
+import { Touchable } from '@/src/components/common/Touchable'
+import { keepDraft } from '@/src/services/notes/drafts'
 import { saveRecord, session } from '@/src/services/device'
-import { preferences } from '@/src/services/storage/preferences'
+import { DRAFTS } from '@/src/services/storage/draftStore'
+import { preferences, setPreference } from '@/src/services/storage/preferences'
 import { readSecret, writeSecret } from '@/src/services/storage/secrets'
-import { act, pass, refusal, renderApp, screen } from '@/testing/renderApp'
-import { press, type } from '@/testing/steps'
+import { act, fireEvent, pass, refusal, renderApp, screen } from '@/testing/renderApp'
+import { press, settle, type } from '@/testing/steps'
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }))
 
@@ -126,13 +131,20 @@ test('held-back and refused records are listed with the reason', async () => {
     expectText(text)
 })
 
-test('deleting the account asks first, says so when it fails, and takes its drafts too', async () => {
+test('deleting the account asks for the password, says so when it fails, and takes its drafts too', async () => {
   const server = await launchSignedIn({ 'DELETE /auth/account': refuse(503, 'The database is down.') })
   await act(() => keepDraft({ id: 'd1', symbol: 'AAPL', base: {}, fields: { body: 'typed' } }))
   await press('Delete account')
+  await press('Delete')
+  expectText('Enter your password.')
   expect(countOf(server, 'DELETE /auth/account')).toBe(0)
+  await type('Password', 'correct horse')
   await press('Delete')
   expectText('The database is down.')
+  expect(server.requests).toContainEqual({
+    name: 'DELETE /auth/account',
+    input: { password: 'correct horse' },
+  })
   expect(preferences.get()[DRAFTS]).toHaveLength(1)
 
   server.routes['DELETE /auth/account'] = () => ({})
@@ -141,15 +153,108 @@ test('deleting the account asks first, says so when it fails, and takes its draf
   expect(preferences.get()[DRAFTS]).toEqual([])
 })
 
-test("a guest's draft moves to the first account that signs in, and is hidden once that signs out", async () => {
-  await renderApp('/symbol/ACME?tab=notes', ROUTES)
-  const fields = { title: 'Private', body: '', sentiment: 'neutral', trend: 'sideways' }
-  await act(() => keepDraft({ id: 'd1', symbol: 'ACME', base: {}, fields }))
-  await act(() => session.signIn({}))
-  await pass(50)
-  expectText('Private')
+const DRAFT = {
+  id: 'd1',
+  symbol: 'ACME',
+  base: {},
+  fields: { title: 'Private', body: '', sentiment: 'neutral', trend: 'sideways' },
+}
 
+async function open(url) {
+  act(() => router.navigate(url))
+  await settle()
+}
+
+test('signing in asks before it takes notes and drafts, and signing out leaves no trace of them or of a search', async () => {
+  await saveRecord('notes', { symbol: 'ACME', title: 'Thesis' })
+  const server = await renderApp('/search', ROUTES)
+  await open('/symbol/ACME?tab=notes')
+  await act(() => keepDraft(DRAFT))
+  await press('Back')
+  await open('/settings')
+  await press('Sign in')
+  await type('Email', 'ann@example.com')
+  await type('Password', 'correct horse')
+  await press('Sign in')
+  await press('Keep separate')
+  await pass(5000)
+  expect(countOf(server, 'PUT /sync')).toBe(0)
+
+  await press(/1 note, 1 draft/)
+  await press('Add to my account')
+  await pass(400)
+  expect(countOf(server, 'PUT /sync')).toBe(1)
+
+  await open('/search')
+  await type('Symbol or name', 'acme')
   await act(() => session.signOut())
-  await pass(50)
+  expect(screen.getByLabelText('Symbol or name')).toHaveDisplayValue('')
+  expect(queryClient.getQueryData(['records', 'notes', ''])).toBeUndefined()
+  await open('/symbol/ACME?tab=notes')
   expectText('No notes on ACME')
+})
+
+test("a draft filed under the email is still its user's, until another device deletes the account", async () => {
+  await setPreference(DRAFTS, [{ ...DRAFT, account: SESSION.user.email }])
+  const { routes } = await launchSignedIn({ 'POST /auth/deleted': () => ({ deleted: true }) })
+  await open('/note/d1?symbol=ACME')
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Private')
+  routes['GET /sync'] = refuse(401, 'Sign in.')
+  await pass(4000)
+  await settle()
+  expectText('The account was deleted')
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('')
+  expect(preferences.get()[DRAFTS]).toEqual([])
+})
+
+test('after an ended sign-in, Scanners asks a subscriber to sign in, and the form promises no merge', async () => {
+  const plan = () => ({ plan: 'advanced', planExpiresAt: '2099-01-01T00:00:00.000Z' })
+  const { routes } = await launchSignedIn({ 'GET /billing/plan': plan, 'GET /sync': refuse(401, 'Sign in.') })
+  await open('/scanners')
+  expectText(/^Your sign-in has ended/)
+  expect(screen.queryByText('Subscribe')).toBeNull()
+
+  routes['GET /sync'] = ROUTES['GET /sync']
+  await open('/paywall')
+  await press('Sign in')
+  await press('Create an account instead')
+  expectText(/stays with that account/)
+  await press('Sign in instead')
+  await type('Password', 'correct horse')
+  await press('Sign in')
+  expect(screen).toHavePathname('/scanners')
+  expect(screen.getByLabelText('Scanner')).toBeOnTheScreen()
+})
+
+test('a plan that lapsed unchecked says so, and a server without a store offers no purchase', async () => {
+  await writeSecret('plan', { subscriber: SESSION.user.email, plan: 'advanced', checkedAt: 0, seenAt: 0 })
+  const { routes } = await launchSignedIn({
+    'GET /billing/plan': refuse(null),
+    'GET /billing/stores': () => ({ stores: [] }),
+  })
+  await press(/not confirmed your plan in the last 24 hours/)
+  routes['GET /billing/plan'] = ROUTES['GET /billing/plan']
+  await press('Check again')
+  expectText(/^This server does not sell the plan/)
+  expect(screen.queryByText('Subscribe')).toBeNull()
+})
+
+test('the second tap of a double tap presses nothing, while a stepper takes every tap', async () => {
+  const tap = (name, timestamp, pageY = 500) => {
+    fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { pageX: 160, pageY, timestamp } })
+    return settle()
+  }
+  await launchSignedIn()
+  await tap('Sign out', 0)
+  await tap('Sign out of this device', 200, 508)
+  await tap('Cancel', 250, 560)
+  await tap('Sign out', 300)
+  await tap('Sign out of this device', 700)
+  expectText(/only on this device/)
+
+  screen.unmount()
+  const onPress = jest.fn()
+  render(<Touchable rapid aria-label="Next" onPress={onPress} />)
+  for (const timestamp of [2000, 2050, 2100]) await tap('Next', timestamp)
+  expect(onPress).toHaveBeenCalledTimes(3)
 })

@@ -7,6 +7,7 @@ import { Notice } from '@/src/components/common/Notice'
 import { Screen } from '@/src/components/common/Screen'
 import { EmptyState, PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
+import { usePlanLapse } from '@/src/components/plan/usePlanLapse'
 import { SPACE } from '@/src/config/theme'
 import { usePlan } from '@/src/context/PlanContext'
 import { useAlerts } from '@/src/hooks/useAlerts'
@@ -18,6 +19,7 @@ const activeThenNewest = (a, b) =>
 
 function Alerts() {
   const { advanced } = usePlan()
+  const lapse = usePlanLapse()
   const { alerts, active, error } = useAlerts()
   if (!alerts) return <PendingState query={{ error }} />
   if (alerts.length === 0) {
@@ -34,8 +36,18 @@ function Alerts() {
   return (
     <>
       {!advanced && (
-        <Notice icon="pause-circle-outline" message="Alerts are kept, but paused, on the free plan.">
-          <Button kind="plain" label="See Advanced" onPress={() => router.push('/paywall')} />
+        <Notice
+          icon="pause-circle-outline"
+          message={
+            lapse ? `Alerts are paused. ${lapse.message}` : 'Alerts are kept, but paused, on the free plan.'
+          }
+        >
+          <Button
+            kind="plain"
+            label="See Advanced"
+            onPress={() => router.push('/paywall')}
+            {...lapse?.action}
+          />
         </Notice>
       )}
       <LongList

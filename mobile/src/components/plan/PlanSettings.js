@@ -5,10 +5,14 @@ import { usePlan } from '@/src/context/PlanContext'
 import { useAlerts } from '@/src/hooks/useAlerts'
 import { formatAlertCount } from '@/src/services/alerts/alertWords'
 import { formatLocalTime } from '@/src/utils/formatDates'
+import { usePlanLapse } from './usePlanLapse'
 
 function PlanRow() {
   const { ready, advanced, expiresAt, unconfirmed } = usePlan()
+  const lapse = usePlanLapse()
   if (!ready) return <Row label="Checking your plan" />
+  if (lapse)
+    return <Row label="Plan not confirmed" detail={lapse.message} onPress={() => router.push('/paywall')} />
   if (!advanced) {
     return (
       <Row

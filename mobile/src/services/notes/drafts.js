@@ -1,15 +1,11 @@
-// Every keystroke in the editor goes to a draft in the preferences, which a browser writes at once and which need no
-// database. A draft ends only when its note is stored or the user discards it.
+// Every keystroke in the editor goes to a draft, which ends only when its note is stored or the user discards it.
 import pLimit from 'p-limit'
 import { accountOf } from '@/src/services/createSession'
 import { listRecords, removeRecord, saveRecord, session } from '@/src/services/device'
-import { preferences, setPreference } from '@/src/services/storage/preferences'
-import { GUEST_ACCOUNT } from '@/src/services/storage/recordRows'
+import { allDrafts, DRAFTS } from '@/src/services/storage/draftStore'
+import { setPreference } from '@/src/services/storage/preferences'
 import { changedFields, noteFromDraft } from './noteFromDraft'
 
-export const DRAFTS = 'noteDrafts'
-
-const allDrafts = () => preferences.get()[DRAFTS] ?? []
 const without = (id) => allDrafts().filter((draft) => draft.id !== id)
 export const dropDraft = (id) => setPreference(DRAFTS, without(id))
 const storedNote = async (id) => (await listRecords('notes')).find((note) => note.id === id)
@@ -37,20 +33,3 @@ export const deleteNote = (id) =>
     if (await storedNote(id)) await removeRecord('notes', id)
     await dropDraft(id)
   })
-
-/** Like a guest's notes, a guest's drafts move to the first account that signs in. */
-export function adoptGuestDrafts(account) {
-  const isGuests = (draft) => draft.account === GUEST_ACCOUNT
-  if (account === GUEST_ACCOUNT || !allDrafts().some(isGuests)) return
-  setPreference(
-    DRAFTS,
-    allDrafts().map((draft) => (isGuests(draft) ? { ...draft, account } : draft)),
-  )
-}
-
-/** For an account that is being deleted. */
-export const dropDraftsOf = (account) =>
-  setPreference(
-    DRAFTS,
-    allDrafts().filter((draft) => draft.account !== account),
-  )

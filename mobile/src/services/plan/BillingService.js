@@ -4,5 +4,5 @@ import { session } from '@/src/services/device'
 import * as secrets from '@/src/services/storage/secrets'
 import { createSandboxBilling } from './createSandboxBilling'
 
-/** `{ sandbox, purchase(), restore(), currentPlan() }`. A store's own billing would take the sandbox's place here. */
+/** `{ sandbox, isOnSale(), purchase(), restore(), currentPlan() }`. A store's own billing would go here. */
 export const BillingService = createSandboxBilling({ http: client.http, session, secrets, newId: randomUUID })

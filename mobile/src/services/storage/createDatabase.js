@@ -2,8 +2,9 @@ import pLimit from 'p-limit'
 import { createMarketCache } from './migrations/001-marketCache'
 import { createRecordTables } from './migrations/002-records'
 import { addMergeBases } from './migrations/003-mergeBases'
+import { addAccounts } from './migrations/004-accounts'
 
-const MIGRATIONS = [createMarketCache, createRecordTables, addMergeBases]
+const MIGRATIONS = [createMarketCache, createRecordTables, addMergeBases, addAccounts]
 
 async function inTransaction(connection, task) {
   await connection.execAsync('BEGIN IMMEDIATE')

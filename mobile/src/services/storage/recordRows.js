@@ -1,7 +1,7 @@
 // The SQL that the record store and the sync queue share. A row is `{ kind, record, state, message, base, sent }`.
 // Until it is synced, `base` is the server's version that it was edited from, and `sent` the last one pushed.
 
-/** Whose records they are while nobody is signed in. Any other account is named by its email. */
+/** Whose records they are while nobody is signed in. Any other account is named by its user's id. */
 export const GUEST_ACCOUNT = ''
 
 /** The rows that match `where`, an SQL condition that may end in an order and a limit. */
@@ -56,10 +56,10 @@ export function writeRows(db, account, rows) {
 }
 
 /** Queues the account's rows that match `where` again, and tells whether there were any. */
-export async function requeue(db, account, where, params = []) {
+export async function requeue(db, account, where) {
   const sql = `UPDATE records SET state = 'queued', message = NULL, base = iif(state = 'synced', body, base)
     WHERE account = ? AND ${where}`
-  return (await db.runAsync(sql, [account, ...params])).changes > 0
+  return (await db.runAsync(sql, [account])).changes > 0
 }
 
 export async function readDeviceValue(db, name) {

@@ -1,4 +1,4 @@
-import { cleanRecord, RECORD_KINDS, syncedRecordProblem, userRuleProblem } from '@ovc/shared'
+import { cleanRecord, noteRoomProblem, syncedRecordProblem, userRuleProblem } from '@ovc/shared'
 import { openAuthor } from '@/src/services/sync/edits'
 import { baseOf, findRows, GUEST_ACCOUNT, selectRows, writeRows } from './recordRows'
 
@@ -18,6 +18,18 @@ const liveRows = (db, account, kind) =>
 const isUnchanged = (kind, fields, previous) =>
   JSON.stringify(cleanRecord(kind, { ...fields, updatedAt: previous.updatedAt })) === JSON.stringify(previous)
 
+async function ruleProblem(db, account, kind, record, previous) {
+  if (kind !== 'notes')
+    return userRuleProblem(
+      kind,
+      record,
+      (await liveRows(db, account, kind)).map((row) => row.record),
+    )
+  if (record.deleted || previous?.deleted === false) return null
+  const sql = "SELECT count(*) AS count FROM records WHERE account = ? AND kind = 'notes' AND NOT deleted"
+  return noteRoomProblem((await db.getFirstAsync(sql, [account])).count)
+}
+
 async function saveOne(db, author, account, kind, { update, ...changes }) {
   const row = changes.id && (await findRows(db, account, kind, [changes.id])).get(changes.id)
   const previous = row?.record
@@ -29,8 +41,7 @@ async function saveOne(db, author, account, kind, { update, ...changes }) {
   const record = author.stamp(kind, fields, previous)
   const malformed = syncedRecordProblem(kind, record)
   if (malformed) throw new RecordError(previous?.deleted ? DELETED : malformed)
-  const others = kind === 'notes' ? [] : (await liveRows(db, account, kind)).map((other) => other.record)
-  const problem = userRuleProblem(kind, record, others)
+  const problem = await ruleProblem(db, account, kind, record, previous)
   if (problem) throw new RecordError(problem)
 
   await writeRows(db, account, [{ kind, record, state: 'queued', base: row && baseOf(row), sent: row?.sent }])
@@ -69,21 +80,5 @@ export function createRecordStore({ database, newId, now = Date.now, onChange = 
       const rows = await database.read((db) => liveRows(db, account, kind))
       return rows.map(({ record, state, message }) => (message ? { ...record, unsynced: state } : record))
     },
-
-    /** Moves what was made while signed out into the account. Moved, so that no second account can get it. */
-    adoptGuestRecords: (account) =>
-      write(RECORD_KINDS, async (db) => {
-        await db.runAsync('DELETE FROM records WHERE account = ? AND deleted', [GUEST_ACCOUNT])
-        await db.runAsync('UPDATE OR REPLACE records SET account = ? WHERE account = ?', [
-          account,
-          GUEST_ACCOUNT,
-        ])
-      }),
-
-    erase: (account) =>
-      write(RECORD_KINDS, async (db) => {
-        await db.runAsync('DELETE FROM records WHERE account = ?', [account])
-        await db.runAsync('DELETE FROM sync_cursors WHERE account = ?', [account])
-      }),
   }
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { openTestConnection } from '@/testing/sqlite'
 import { createDatabase } from './createDatabase'
-import { GUEST_ACCOUNT } from './recordRows'
+import { writeRows } from './recordRows'
 import { createRecordStore } from './recordStore'
 
 const ANN = 'ann@example.com'
@@ -13,8 +13,8 @@ function setUp() {
   const clock = { now: Date.parse('2026-07-15T15:00:00Z') }
   const database = createDatabase(async () => connection)
   const store = createRecordStore({ database, newId: randomUUID, now: () => clock.now })
-  const save = async (kind, record, account = ANN) => (await store.save(account, kind, [record]))[0]
-  const names = async (account = ANN) => (await store.list(account, 'watchlists')).map(({ name }) => name)
+  const save = async (kind, record) => (await store.save(ANN, kind, [record]))[0]
+  const names = async () => (await store.list(ANN, 'watchlists')).map(({ name }) => name)
   return { connection, clock, store, save, names }
 }
 
@@ -100,18 +100,11 @@ test('a storage failure is reported in words', async () => {
   await expect(save('watchlists', { name: 'Tech' })).rejects.toThrow('It could not be saved on this device.')
 })
 
-test("a guest's records go to the first account only, and erasing one account spares the others", async () => {
-  const { store, save, names } = setUp()
-  await save('watchlists', { name: 'Mine' }, GUEST_ACCOUNT)
-  await store.adoptGuestRecords(ANN)
-  await store.adoptGuestRecords('bob@example.com')
-  expect([await names(GUEST_ACCOUNT), await names('bob@example.com'), await names()]).toEqual([
-    [],
-    [],
-    ['Mine'],
-  ])
-
-  await save('watchlists', { name: 'His' }, 'bob@example.com')
-  await store.erase(ANN)
-  expect([await names(), await names('bob@example.com')]).toEqual([[], ['His']])
+test('the 5,001st note is refused, and the others stay editable', async () => {
+  const { connection, save } = setUp()
+  const note = await save('notes', { symbol: 'AAPL' })
+  const copy = (_, n) => ({ kind: 'notes', record: { ...note, id: `n${n}` }, state: 'synced' })
+  await writeRows(connection, ANN, Array.from({ length: 4999 }, copy))
+  await expect(save('notes', { symbol: 'AAPL' })).rejects.toThrow('at most 5,000 notes')
+  expect(await save('notes', { id: note.id, body: 'More' })).toMatchObject({ body: 'More' })
 })

@@ -20,7 +20,8 @@ function unmoved(base, symbols) {
 /** `theirs`, with the symbols that `mine` added to, removed from or moved in `base`. */
 function replaySymbols(base, mine, theirs) {
   const wanted = mine.filter((symbol) => theirs.includes(symbol) || !base.includes(symbol))
-  const still = unmoved(base, mine)
+  const addedByBoth = mine.filter((symbol) => theirs.includes(symbol) && !base.includes(symbol))
+  const still = [...unmoved(base, mine), ...addedByBoth]
   const merged = theirs.filter(
     (symbol) => still.includes(symbol) || !(base.includes(symbol) || mine.includes(symbol)),
   )

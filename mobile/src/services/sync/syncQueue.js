@@ -68,8 +68,9 @@ export function createSyncQueue({ database, newId, now = Date.now, onChange = ()
       await writeRows(db, account, rows)
 
       const mayHaveRoom = items.some(({ record }) => record && !takesSlot(kind, record))
-      const released = mayHaveRoom && (await requeue(db, account, "state = 'held' AND kind = ?", [kind]))
-      if (rows.length > 0 || released) changed.push(kind)
+      const released = mayHaveRoom && (await requeue(db, account, "state = 'held'"))
+      if (released) changed.push(...RECORD_KINDS)
+      else if (rows.length > 0) changed.push(kind)
     }
     return changed
   }
