@@ -32,7 +32,14 @@ const step = (type, weight, fields) => ({
   weight,
   arbitrary: fc.record({ type: fc.constant(type), ...fields }),
 })
-const fault = fc.constantFrom('loseRequest', 'loseReply', 'sendTwice', 'editInFlight', 'restartInFlight')
+const fault = fc.constantFrom(
+  'loseRequest',
+  'loseReply',
+  'sendTwice',
+  'editInFlight',
+  'rivalInFlight',
+  'restartInFlight',
+)
 const steps = fc.array(
   fc.oneof(
     step('edit', 10, { phone: phoneIndex, edit }),
@@ -129,6 +136,11 @@ async function createWorld(server, run, skews) {
     loseReply,
     sendTwice: (send) => send().then(send),
     editInFlight: whileInFlight(() => applyEdit(phone, inFlightEdit)),
+    rivalInFlight: whileInFlight(async () => {
+      const rival = phones.find((other) => other !== phone)
+      await applyEdit(rival, inFlightEdit)
+      await syncInTurn(rival)
+    }),
     restartInFlight: (send, lose) => send().then(server.restart).then(lose),
   })
 

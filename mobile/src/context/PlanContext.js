@@ -41,7 +41,7 @@ export function PlanProvider({ children }) {
     if (userKnown) plan.check()
   }, [plan, userKnown, user?.id, needsSignIn])
 
-  const reason = reasonWithoutPlan(verdict, { user, needsSignIn })
+  const reason = reasonWithoutPlan({ verdict, failure }, { user, needsSignIn })
   const advanced = reason === null
   const expiresAt = advanced || reason === 'expired' ? verdict.planExpiresAt : null
   const unconfirmed = advanced && failure !== null

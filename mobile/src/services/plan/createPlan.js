@@ -20,9 +20,9 @@ function aged(verdict, now) {
 }
 
 /** Why Advanced is not in force: 'free', 'expired', 'signInEnded', 'unchecked' or 'clockTurnedBack'. Null if it is. */
-export function reasonWithoutPlan(verdict, { user, needsSignIn }) {
+export function reasonWithoutPlan({ verdict, failure }, { user, needsSignIn }) {
   if (needsSignIn) return 'signInEnded'
-  if (verdict?.subscriber !== subscriberOf(user)) return 'free'
+  if (verdict?.subscriber !== subscriberOf(user)) return failure && user?.email ? 'unchecked' : 'free'
   if (verdict.plan === 'advanced') return verdict.lapsed ?? null
   return verdict.planExpiresAt ? 'expired' : 'free'
 }

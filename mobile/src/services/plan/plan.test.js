@@ -41,7 +41,7 @@ async function createPhone(options) {
   }
 
   phone.reason = () =>
-    reasonWithoutPlan(phone.plan.state.get().verdict, {
+    reasonWithoutPlan(phone.plan.state.get(), {
       user: phone.user(),
       needsSignIn: needsSignIn(phone.session.state.get()),
     })
@@ -154,6 +154,14 @@ describe('whose plan it is', () => {
     expect([await phone.check(), (await ann.plan()).plan]).toEqual(['free', 'advanced'])
     expect(await phone.plan.restore({ takeFromAccount: true })).toBe('advanced')
     expect((await ann.plan()).plan).toBe('free')
+  })
+
+  test('an account whose plan was never checked here is not taken for a free one', async () => {
+    const phone = await createPhone()
+    await phone.session.signUp(ANN)
+    phone.lose = { requests: /./ }
+    await phone.check()
+    expect(phone.reason()).toBe('unchecked')
   })
 
   test('an account that gets a 401 is not replaced by a guest', async () => {

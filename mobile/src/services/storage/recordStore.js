@@ -1,6 +1,6 @@
 import { cleanRecord, noteRoomProblem, syncedRecordProblem, userRuleProblem } from '@ovc/shared'
 import { openAuthor } from '@/src/services/sync/edits'
-import { baseOf, findRows, GUEST_ACCOUNT, selectRows, writeRows } from './recordRows'
+import { baseOf, findRows, selectRows, writeRows } from './recordRows'
 
 /** A save that did not happen. Its message is for the user, and `field` names the input at fault, if one is. */
 class RecordError extends Error {

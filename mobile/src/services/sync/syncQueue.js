@@ -18,11 +18,13 @@ function rowsForResult(author, kind, row, { sent, status, record, reason, messag
     : reconcile(author, kind, row, record)
 }
 
-// Tombstones and older records go first, since they may free a slot or a name.
+// New notes go first, so that a conflict copy arrives no later than what replaces its text. Then tombstones and older
+// records, since they may free a slot or a name.
 async function takeBatch(db, account) {
   const queued = await selectRows(
     db,
-    "account = ? AND state = 'queued' ORDER BY deleted DESC, kind DESC, rowid LIMIT ?",
+    `account = ? AND state = 'queued'
+     ORDER BY kind = 'notes' AND base IS NULL DESC, deleted DESC, kind DESC, rowid LIMIT ?`,
     [account, BATCH.records],
   )
   const encoder = new TextEncoder()
