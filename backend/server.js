@@ -4,6 +4,8 @@ import { isIPv6 } from 'node:net'
 import { createApp } from './app.js'
 import { openStore } from './db/index.js'
 import { openFeed } from './feeds/index.js'
+import { startPolling } from './sources/poll/index.js'
+import { followSavedSymbols } from './sources/poll/savedSymbols.js'
 
 // Node's own 5 s equals the app's polling period, so it would close each connection just as it is reused.
 const KEEP_ALIVE_MS = 65_000
@@ -38,14 +40,22 @@ async function drain(server) {
 }
 
 /** Opens the database and both feeds, and listens. If a step fails, what was opened is closed again. */
-export async function startServer({ host, port, storeOptions, feedOptions, settings, log = console.log }) {
+export async function startServer({
+  host,
+  port,
+  storeOptions,
+  feedOptions,
+  pollOptions,
+  settings,
+  log = console.log,
+}) {
   const closers = []
   async function close() {
     while (closers.length > 0) await closers.pop()()
   }
 
   try {
-    const store = await openStore(storeOptions).catch((error) => {
+    const store = await openStore({ ...storeOptions, log }).catch((error) => {
       throw new Error(`Cannot open the database: ${error.message}`)
     })
     closers.push(() => store.close())
@@ -53,7 +63,10 @@ export async function startServer({ host, port, storeOptions, feedOptions, setti
     const real = await openFeed({ ...feedOptions, source: 'real', store, log })
     closers.push(() => real.close())
     const feeds = feedOptions.source === 'real' ? [real, simulated] : [simulated, real]
-    const server = await listen(createApp({ feeds, store, settings, log }), host, port)
+    const poller = pollOptions && startPolling({ ...pollOptions, take: real.take, log })
+    if (poller) closers.push(poller.close)
+    if (poller?.fetchesAny) closers.push(followSavedSymbols(poller, store.records))
+    const server = await listen(createApp({ feeds, poller, store, settings, log }), host, port)
     closers.push(() => drain(server))
     return { url: `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`, close }
   } catch (error) {

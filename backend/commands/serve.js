@@ -1,6 +1,9 @@
 import { InvalidArgumentError, Option } from 'commander'
+import { counted } from '../../shared/counted.js'
 import { isDate } from '../../shared/market/dates.js'
 import { newYorkInstant } from '../../shared/market/newYork.js'
+import { isSymbol, normalizeSymbol } from '../../shared/market/symbols.js'
+import { POLLING } from '../config/market.js'
 import { addFileOptions, dataDirOption, numberBetween } from './options.js'
 
 const ISO_TIME =
@@ -15,10 +18,30 @@ function parseClock(text) {
   throw new InvalidArgumentError('Expected an ISO time from 2010 to 2089, such as 2026-07-17T16:00:00Z.')
 }
 
-function chooseSource({ feed, files, symbol, asOf }) {
-  if (!files && (symbol ?? asOf))
-    throw new Error('--symbol and --as-of describe files, so they need --files.')
-  return feed ?? (files ? 'real' : 'simulated')
+function parseSymbols(text) {
+  const symbols = text
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .map(normalizeSymbol)
+  if (symbols.length > 0 && symbols.every(isSymbol)) return [...new Set(symbols)]
+  throw new InvalidArgumentError('Expected symbols with commas between, such as SPY,SPX.')
+}
+
+// The addresses are checked by the poller, since commander's own error would print them, key and all.
+function pollOptionsOf(options, command) {
+  const { poll: url, pollIndex: indexUrl, pollSymbols: symbols = [], pollMaxSymbols: maxSymbols } = options
+  if ((url ?? indexUrl) === undefined) {
+    const isGiven = (option) => command.getOptionValueSource(option.attributeName()) === 'cli'
+    const stray = command.options.find((option) => option.long.startsWith('--poll-') && isGiven(option))
+    if (stray) throw new Error(`${stray.long} needs --poll.`)
+    return undefined
+  }
+  const any = Boolean(options.pollAny || options.sandbox)
+  if (!any && symbols.length === 0) throw new Error('--poll needs --poll-symbols or --poll-any.')
+  if (symbols.length > maxSymbols)
+    throw new Error(`--poll-symbols has over ${counted(maxSymbols, 'symbol')}. Raise --poll-max-symbols.`)
+  const { pollEvery: everySeconds, pollMaxRequests: maxRequests, pollTimeout: timeoutSeconds } = options
+  return { url, indexUrl, symbols, any, everySeconds, maxSymbols, maxRequests, timeoutSeconds }
 }
 
 function closeOnSignal(server) {
@@ -29,9 +52,12 @@ function closeOnSignal(server) {
     process.on(signal, () => (closing ??= server.close().then(() => process.exit())))
 }
 
-async function serve(options) {
+async function serve(options, command) {
   const { host, port, dataDir, memory, files = [], clock, seed, symbol, asOf, rate } = options
-  const source = chooseSource(options)
+  if (files.length === 0 && (symbol ?? asOf))
+    throw new Error('--symbol and --as-of describe files, so they need --files.')
+  const polling = pollOptionsOf(options, command)
+  const source = options.feed ?? (files.length > 0 || polling ? 'real' : 'simulated')
   // The server outlives whatever was reading its log.
   process.stdout.on('error', () => {})
   const { readSettings } = await import('../config/settings.js')
@@ -43,6 +69,7 @@ async function serve(options) {
     settings,
     storeOptions: { databaseUrl: settings.databaseUrl, dataDir, memory },
     feedOptions: { source, seed, startAt: clock, files, fileOptions: { symbol, asOf, rate } },
+    pollOptions: polling && { ...polling, header: settings.pollHeader },
   })
   closeOnSignal(server)
   const notes = [`${source} feed`, settings.sandbox && 'sandbox purchases', memory && 'nothing is saved']
@@ -64,6 +91,33 @@ export function addServeCommand(program) {
       ]),
     )
     .option('--files <path...>', 'read these files and watch these folders; implies --feed real')
+    .option('--poll <url>', 'fetch chains from here, with {symbol} filled in; implies --feed real')
+    .option('--poll-index <url>', 'the address for indexes, where it differs')
+    .option('--poll-symbols <list>', 'the symbols to fetch first, such as SPY,SPX', parseSymbols)
+    .option('--poll-any', 'also fetch what users open, list or set an alert on; --sandbox implies it')
+    .option(
+      '--poll-every <seconds>',
+      `the period, at all hours (default: ${POLLING.seconds} in trading hours, else ${POLLING.secondsWhenClosed})`,
+      numberBetween(0.1, 86_400),
+    )
+    .option(
+      '--poll-max-symbols <count>',
+      'the most symbols to follow',
+      numberBetween(1, 1000, { whole: true }),
+      POLLING.maxSymbols,
+    )
+    .option(
+      '--poll-max-requests <count>',
+      'the most requests a minute',
+      numberBetween(1, 60_000, { whole: true }),
+      POLLING.maxRequests,
+    )
+    .option(
+      '--poll-timeout <seconds>',
+      'how long a request may take',
+      numberBetween(0.1, 300),
+      POLLING.timeoutSeconds,
+    )
     .option('--clock <time>', 'start the simulated market at this ISO time', parseClock)
     .option(
       '--seed <number>',

@@ -29,13 +29,14 @@ const variables = Joi.object({
     .pattern(/^mongodb(\+srv)?:\/\//)
     .message('DATABASE_URL must start with mongodb:// or mongodb+srv://.'),
   FEED_TOKEN: text,
+  POLL_HEADER: text,
   TRUST_PROXY: text,
   CORS_ORIGINS: text.default(''),
   RATE_LIMIT: Joi.number().integer().min(1).empty('').default(DEFAULT_REQUESTS_PER_MINUTE),
 }).prefs({ stripUnknown: true, errors: { wrap: { label: false } } })
 
 /** The server's settings, from its flags and environment variables. Throws a one-line error for a bad one. */
-export function readSettings({ sandbox = false } = {}, env = process.env) {
+export function readSettings({ sandbox = false, host } = {}, env = process.env) {
   const { error, value } = variables.validate({ ...env })
   if (error) throw new Error(error.message)
   if (sandbox && value.NODE_ENV === 'production') {
@@ -43,8 +44,10 @@ export function readSettings({ sandbox = false } = {}, env = process.env) {
   }
   return {
     sandbox,
+    host,
     databaseUrl: value.DATABASE_URL,
     feedToken: value.FEED_TOKEN,
+    pollHeader: value.POLL_HEADER,
     trustProxy: parseTrustProxy(value.TRUST_PROXY),
     corsOrigins: splitList(value.CORS_ORIGINS).map(parseOrigin),
     requestsPerMinute: value.RATE_LIMIT,

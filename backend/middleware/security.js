@@ -1,3 +1,4 @@
+import { isIP } from 'node:net'
 import cors from 'cors'
 import { rateLimit } from 'express-rate-limit'
 import helmet from 'helmet'
@@ -21,7 +22,12 @@ export const pageHeaders = () =>
 export const allowOrigins = (origins) =>
   cors({ origin: origins, exposedHeaders: ['X-Feed-Now', 'ETag', 'Retry-After'], maxAge: 7200 })
 
-const isLoopback = (address = '') => address === '::1' || /^(::ffff:)?127\./.test(address)
+export function neverCache(req, res, next) {
+  res.set('Cache-Control', 'no-store')
+  next()
+}
+
+export const isLoopback = (address = '') => /^(::1$|(::ffff:)?127\.)/.test(address) && isIP(address) > 0
 
 /** Limits each address. The server's own machine is exempt: its operator, or a proxy that hides its clients. */
 export const limitRequests = (requestsPerMinute) =>

@@ -247,10 +247,10 @@ describe('crossings', () => {
 
     const history = vi.spyOn(feed, 'contractHistory')
     expect((await check([{ ...alert, checkedTo }]))[0].crossing).toEqual({ time: at(3), price: 2 })
-    expect(history.mock.calls).toEqual([[CALL, Date.parse(at(2))]])
+    expect(history.mock.calls).toEqual([[CALL, Date.parse(at(2)), { above: 2 }]])
   })
 
-  test('an alert set on the other feed is not looked at', async () => {
+  test('an alert set on the other feed does not fire on this one', async () => {
     const { check, pushMid } = await real()
     await pushMid(at(2), 2.05)
     expect(await check([{ ...alert, source: 'simulated' }])).toEqual([])

@@ -1,31 +1,79 @@
-import { timingSafeEqual } from 'node:crypto'
-import { json, Router } from 'express'
+import { raw, Router } from 'express'
+import Joi from 'joi'
 import { Refusal } from '../errors.js'
-import { bearerOf } from '../middleware/auth.js'
-import { digest } from '../services/digest.js'
+import { dateField, symbolField } from '../middleware/marketFields.js'
+import { requireFeedToken, requireOperator } from '../middleware/operator.js'
+import { neverCache } from '../middleware/security.js'
+import { validate } from '../middleware/validate.js'
+import { MAX_BYTES, MAX_MEGABYTES } from '../snapshots/limits.js'
 
-const BODY_LIMIT = '64mb'
+const IMPORT = Joi.object({
+  name: Joi.string().trim().max(255).required(),
+  // The spelling is kept, because SPXW names a root as well as SPX.
+  symbol: symbolField.raw().empty(''),
+  asOf: Joi.string().trim().max(100).empty(''),
+})
+// A misspelt or empty date must never be taken for "every day".
+const REMOVAL = Joi.object({
+  symbol: symbolField.required(),
+  date: dateField,
+  source: Joi.valid('real'),
+}).unknown(false)
 
-// Digests are of one length, so the comparison gives away neither the token nor its length.
-const isSameToken = (a, b) => timingSafeEqual(Buffer.from(digest(a)), Buffer.from(digest(b)))
+const MAX_NOTED = 200
+const NOT_POLLING = { polling: false, fetchesAny: false, failing: [] }
 
-export function feedRoutes({ feeds, settings }) {
+// The body parser would refuse it too, but only after the whole of it had arrived.
+function refuseOversized(req, res, next) {
+  if (req.headers['content-length'] > MAX_BYTES)
+    throw new Refusal(413, `It is over the limit of ${MAX_MEGABYTES} MB.`)
+  next()
+}
+
+const readBytes = [refuseOversized, raw({ limit: MAX_BYTES, type: () => true })]
+
+/** The ways to change the real feed. Each guard comes first, so that a stranger's body is never read. */
+export function feedRoutes({ feeds, poller, settings }) {
   const feed = feeds.find(({ source }) => source === 'real')
+  const router = Router()
+  const operator = [neverCache, requireOperator(settings)]
+  const take = (req, details) => feed.take({ bytes: req.body ?? Buffer.alloc(0), ...details })
+  const reply = (res, fields) => res.json({ success: true, source: 'real', ...fields })
 
-  function requireFeedToken(req, res, next) {
-    if (!settings.feedToken) throw new Refusal(404, 'POST /feed is off, because FEED_TOKEN is not set.')
-    if (isSameToken(bearerOf(req) ?? '', settings.feedToken)) return next()
-    res.set('WWW-Authenticate', 'Bearer')
-    throw new Refusal(401, 'Send FEED_TOKEN as the bearer token.')
+  router.get('/feed', neverCache, (req, res) => reply(res, poller?.publicStatus() ?? NOT_POLLING))
+
+  router.post('/feed', requireFeedToken(settings), readBytes, async (req, res) => {
+    const { imported } = await take(req, { name: 'push', origin: 'push' })
+    reply(res, imported[0])
+  })
+
+  router.delete('/feed', operator, validate('query', REMOVAL), async (req, res) => {
+    const { symbol, date } = req.input
+    const removed = await feed.forget(symbol, date)
+    poller?.forget(symbol)
+    reply(res, { symbol, date, ...removed })
+  })
+
+  router.post('/imports', operator, validate('query', IMPORT), readBytes, async (req, res) => {
+    reply(res, await take(req, { ...req.input, origin: 'import' }))
+  })
+
+  router.get('/imports', operator, async (req, res) => {
+    const [holdings, files, ready] = await Promise.all([feed.holdings(), feed.receipts(), feed.ready()])
+    reply(res, { holdings, files, polls: poller?.polls() ?? [], reading: !ready, maxBytes: MAX_BYTES })
+  })
+  return router
+}
+
+/** Tells the poller which symbols people are looking at on the real feed. */
+export function noteInterest({ feeds, poller }) {
+  const note = (field, reason) => (req, res, next) => {
+    const { source, [field]: text } = req.query
+    if ((source || feeds[0].source) === 'real' && typeof text === 'string')
+      for (const symbol of text.split(',', MAX_NOTED)) poller.want(symbol, reason)
+    next()
   }
-
-  // The token comes first, so that a stranger's body is never parsed.
-  return Router().post(
-    '/feed',
-    requireFeedToken,
-    json({ limit: BODY_LIMIT, type: () => true }),
-    async (req, res) => {
-      res.json({ success: true, source: feed.source, ...(await feed.push(req.body)) })
-    },
-  )
+  return Router()
+    .get('/quotes', note('symbols', 'quoted'))
+    .get(['/options/:route', '/oi-stats', '/candles'], note('symbol', 'open'))
 }

@@ -10,11 +10,11 @@ const NO_BUILD = 'The web app is not built yet. Run "npm run build", then reload
 // No segment starts with a dot, so a path can neither leave the folder nor name a hidden file.
 const FILE_PATH = /^(\/[^./\\][^/\\]*)+$/
 const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/
-const NEVER_A_SCREEN = /^\/(api|auth|billing|feed|iv|options|scans|sync|_expo|assets)(\/|$)/
+const NEVER_A_SCREEN = /^\/(api|auth|billing|feed|imports|iv|options|scans|sync|_expo|assets)(\/|$)/
 
 // A browser may open any screen. Other clients get the page only at the documented addresses.
 const wantsScreen = (req) =>
-  /^\/($|symbol\/)/.test(req.path) ||
+  /^\/($|data$|symbol\/)/.test(req.path) ||
   (!NEVER_A_SCREEN.test(req.path) && /text\/html/.test(req.headers.accept))
 
 function decodePath(path) {

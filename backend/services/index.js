@@ -8,12 +8,12 @@ import { createScanService } from './scans.js'
 import { createSyncService } from './sync/index.js'
 
 /** The services that a server has one of. `clock` is the wall clock that accounts use; each feed has its own. */
-export const createServices = ({ feeds, store, settings, clock = Date.now }) => ({
-  health: createHealthService({ feed: feeds[0], feeds, store }),
+export const createServices = ({ feeds, poller, store, settings, clock = Date.now }) => ({
+  health: createHealthService({ feeds, store }),
   accounts: createAccountService({ store, clock }),
   billing: createBillingService({ store, settings, clock }),
   sync: createSyncService({ store, clock }),
-  alerts: createAlertService({ feeds, clock }),
+  alerts: createAlertService({ feeds, poller, clock }),
 })
 
 /** Each feed has its own set of these, so nothing that they cache can reach the other. */

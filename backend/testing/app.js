@@ -35,7 +35,7 @@ export async function createTestApp({
     clock,
     store: store ?? (await openTestStore()),
     feed: feed ?? createSimulatedFeed({ clock }),
-    settings: { ...readSettings({ sandbox: true }, {}), ...settings },
+    settings: { ...readSettings({ sandbox: true, host: '127.0.0.1' }, {}), ...settings },
   }
   const feeds = [parts.feed, otherFeed].filter(Boolean)
   const app = createApp({ ...parts, feeds, log: (line) => logs.push(line) })
