@@ -11,13 +11,17 @@ import { Touchable } from './Touchable'
 
 export const FEED_NAMES = { simulated: 'Simulated feed', real: 'Real feed' }
 
+export const openDataScreen = () => router.push('/data')
+/** The button of every state in which the real feed lacks something. */
+export const ADD_DATA = { label: 'Add real data', icon: 'document-attach-outline', onPress: openDataScreen }
+
 const HEIGHT = 17
 const SLOP = (TOUCH_TARGET - HEIGHT) / 2
 const LINK = {
   role: 'link',
   accessibilityHint: 'Opens the Data screen',
   hitSlop: { top: SLOP, bottom: SLOP },
-  onPress: () => router.push('/data'),
+  onPress: openDataScreen,
 }
 
 /**

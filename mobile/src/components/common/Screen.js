@@ -2,24 +2,9 @@ import { useState } from 'react'
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SPACE } from '@/src/config/theme'
-import { useOffline } from '@/src/hooks/feedStatus'
-import { useStorageError } from '@/src/hooks/useStorageError'
 import { useStyles } from '@/src/hooks/useStyles'
 import { Header } from './Header'
-import { Notice } from './Notice'
-
-function Notices() {
-  const offline = useOffline()
-  const storageError = useStorageError()
-  return (
-    <>
-      {offline && (
-        <Notice icon="cloud-offline-outline" message="Offline. Showing what is saved on this device." />
-      )}
-      {storageError && <Notice message={storageError.message} />}
-    </>
-  )
-}
+import { StatusNotices } from './StatusNotices'
 
 /**
  * Every screen's frame: header, notices, safe areas and room for the keyboard. A `bare` screen has no header.
@@ -34,7 +19,7 @@ export function Screen({ bare = false, children, ...header }) {
       <View style={[styles.top, sides, { paddingTop: top }]}>{!bare && <Header {...header} />}</View>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.fill, sides, (bare || header.back) && { paddingBottom: bottom }]}>
-          <Notices />
+          <StatusNotices />
           {children}
         </View>
       </KeyboardAvoidingView>

@@ -1,16 +1,28 @@
+import { isSymbol, normalizeSymbol, symbolType } from '@ovc/shared'
 import { useState } from 'react'
 import { Keyboard, ScrollView, View } from 'react-native'
-import { FeedLine } from '@/src/components/common/FeedLine'
+import { ADD_DATA, FeedLine } from '@/src/components/common/FeedLine'
 import { EmptyState, PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
 import { SPACE } from '@/src/config/theme'
+import { useSourceStatus } from '@/src/hooks/feedStatus'
 import { useSymbolSearch } from '@/src/hooks/market'
 import { useStyles } from '@/src/hooks/useStyles'
-import { matchesOf } from './matches'
 import { MatchRow } from './MatchRow'
 import { SearchField } from './SearchField'
 
-function NoMatches({ search, query }) {
+// The typed symbol is offered too where the server can fetch it, and offline, so that lists stay editable.
+function matchesOf({ data, error }, query, fetchesAny) {
+  const found = data?.symbols ?? []
+  const symbol = normalizeSymbol(query)
+  const name = data
+    ? fetchesAny && 'Not loaded yet: fetch its chain'
+    : error?.offline && 'As typed: not checked while offline'
+  const isOffered = name && isSymbol(symbol) && !found.some((match) => match.symbol === symbol)
+  return isOffered ? [...found, { symbol, name, type: symbolType(symbol) }] : found
+}
+
+function NoMatches({ search, query, inSheet }) {
   if (search.error?.offline) {
     return (
       <EmptyState
@@ -22,31 +34,33 @@ function NoMatches({ search, query }) {
     )
   }
   if (!search.data) return <PendingState query={search} />
-  return query ? (
-    <EmptyState
-      icon="search-outline"
-      title="No matches"
-      message="This feed has no symbol or name like that. Check the spelling."
-    />
-  ) : (
-    <EmptyState
-      icon="document-outline"
-      title="No chains loaded"
-      message="Symbols appear here once the server has read a chain file or received a snapshot."
-    />
-  )
+  const isReal = search.data.source === 'real'
+  const words = isReal
+    ? {
+        icon: 'document-outline',
+        title: query ? 'No chain loaded' : 'No chains loaded',
+        message: `The real feed has ${query ? 'nothing like that' : 'no symbols'} yet. Add a chain that you have downloaded.`,
+      }
+    : {
+        icon: 'search-outline',
+        title: 'No matches',
+        message:
+          'The simulated market has no symbol or name like that. Check the spelling, or add its real chain.',
+      }
+  return <EmptyState {...words} action={inSheet ? undefined : ADD_DATA} />
 }
 
 /**
  * A search field over its matches. With `isChecked(symbol)` the matches are checkboxes, and the keyboard stays
  * for the next one. `renderAction(symbol)` puts a second control on each row.
  */
-export function SymbolSearch({ onPick, isChecked, renderAction, autoFocus }) {
+export function SymbolSearch({ onPick, isChecked, renderAction, autoFocus, inSheet = true }) {
   const styles = useStyles(searchStyles)
   const [text, setText] = useState('')
   const query = text.trim()
   const search = useSymbolSearch(query)
-  const matches = matchesOf(search, query)
+  const { fetchesAny } = useSourceStatus()
+  const matches = matchesOf(search, query, fetchesAny)
 
   function pick(symbol) {
     if (!isChecked) Keyboard.dismiss()
@@ -56,7 +70,7 @@ export function SymbolSearch({ onPick, isChecked, renderAction, autoFocus }) {
   // The rows on screen may still answer an earlier keystroke, so the best match is asked for.
   async function pickBest() {
     if (!query) return
-    const [best] = matchesOf(await search.refetch(), query)
+    const [best] = matchesOf(await search.refetch(), query, fetchesAny)
     if (best && !isChecked?.(best.symbol)) pick(best.symbol)
   }
 
@@ -67,7 +81,7 @@ export function SymbolSearch({ onPick, isChecked, renderAction, autoFocus }) {
         <Text variant="label" tone="muted">
           {query ? 'Matches' : 'Symbols with options'}
         </Text>
-        {search.data && <FeedLine source={search.data.source} />}
+        {search.data && <FeedLine reply={search.data} inSheet={inSheet} />}
       </View>
       <ScrollView key={query} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.matches}>
         {matches.map((match) => (
@@ -80,7 +94,7 @@ export function SymbolSearch({ onPick, isChecked, renderAction, autoFocus }) {
             {renderAction?.(match.symbol)}
           </MatchRow>
         ))}
-        {matches.length === 0 && <NoMatches search={search} query={query} />}
+        {matches.length === 0 && <NoMatches search={search} query={query} inSheet={inSheet} />}
       </ScrollView>
     </>
   )

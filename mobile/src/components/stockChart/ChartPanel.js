@@ -5,6 +5,7 @@ import { ChartBox } from '@/src/components/charts/ChartBox'
 import { Legend } from '@/src/components/charts/Legend'
 import { Button, IconButton } from '@/src/components/common/Button'
 import { Chips } from '@/src/components/common/Chips'
+import { ADD_DATA } from '@/src/components/common/FeedLine'
 import { EmptyState, PendingState } from '@/src/components/common/StateViews'
 import { SPACE } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
@@ -23,11 +24,14 @@ const ROOM_FOR_TITLE_AND_LABEL = 740
 function WithoutCandles({ query, symbol, interval }) {
   if (!query.data) return <PendingState query={query} />
   const remedy = isIntraday(interval) ? 'Try a longer interval, or add' : 'Add'
-  const message =
+  const words =
     query.data.source === 'real'
-      ? `The server has no ${interval} candles for ${symbol}. ${remedy} a file of them to the folder that it watches.`
-      : `The simulated market has no ${symbol}.`
-  return <EmptyState icon="stats-chart-outline" title="No candles" message={message} />
+      ? {
+          message: `The server has no ${interval} candles for ${symbol}. ${remedy} a file of them.`,
+          action: ADD_DATA,
+        }
+      : { message: `The simulated market has no ${symbol}.` }
+  return <EmptyState icon="stats-chart-outline" title="No candles" {...words} />
 }
 
 function StudyLegend({ studies, columns }) {
