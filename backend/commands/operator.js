@@ -45,6 +45,8 @@ async function restore(file, { store }) {
   return `Restored the database, with ${await countAccounts(store)}. Devices will send what it lacks.`
 }
 
+const forget = async (...args) => (await import('./forget.js')).forget(...args)
+
 export function addOperatorCommands(program) {
   const add = (usage, description, task) =>
     program.command(usage).description(description).addOption(dataDirOption()).action(onDatabase(task))
@@ -58,4 +60,7 @@ export function addOperatorCommands(program) {
   add('set-password <email>', "set an account's password, read from the terminal or a pipe", setPassword)
   add('backup <file>', 'save the whole database to a new file', backUp)
   add('restore <file>', 'replace the whole database with a backup; stop the servers first', restore)
+  add('forget <symbol>', "remove a symbol's real market data", forget)
+    .option('--date <date>', "only that day's open interest, volume and prices")
+    .option('--yes', 'do not ask first')
 }

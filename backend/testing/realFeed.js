@@ -43,3 +43,40 @@ export const straddleAt = (time, iv, series = JUNE) =>
     const price = optionPrice({ type, forward: 100, strike: 100, years, rate: 0, iv })
     return contract({ expiry: series.expiry, type, bid: price, ask: price })
   })
+
+export const STRIKES = [90, 95, 100, 105, 110]
+const INTERESTS = [200, 500, 1000, 500, 200]
+
+/** June's whole chain: five strikes, 2,400 OI and 25 volume a side, max pain 100. `change` gives each one's own fields. */
+export const wholeChain = (change = () => {}) =>
+  STRIKES.flatMap((strike, index) =>
+    ['call', 'put'].map((type) => {
+      const usual = contract({ strike, type, volume: 5, openInterest: INTERESTS[index] })
+      return { ...usual, ...change(usual) }
+    }),
+  )
+
+/** Everything that the feed can say about a symbol's days. */
+export async function everythingAbout(feed, symbol = 'ACME') {
+  const days = await feed.days(symbol)
+  const dayOf = async (date) => {
+    const listing = await feed.listing(symbol, date)
+    const chains = await Promise.all(
+      (listing?.series ?? []).map((series) => feed.chain(symbol, series, date)),
+    )
+    return { listing, chains }
+  }
+  return {
+    days,
+    now: await dayOf(),
+    past: await Promise.all(days.map(dayOf)),
+    quotes: await feed.quotes([symbol]),
+    stats: await feed.dailyStats(symbol),
+    expired: await feed.expired(symbol),
+    estimates: await feed.estimateRecord(symbol),
+    baselines: await Promise.all([JUNE, JULY].map((series) => feed.baselines(symbol, series))),
+    iv: await feed.ivHistory(symbol),
+    contractDays: await feed.contractDays(`${symbol}250620C00100000`),
+    holdings: (await feed.holdings()).filter((holding) => holding.symbol === symbol),
+  }
+}

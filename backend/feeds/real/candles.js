@@ -7,7 +7,7 @@ import {
   resampleCandles,
 } from '../../../shared/index.js'
 import { createCache } from '../../cache.js'
-import { prefixes, under } from './records.js'
+import { keyOf, under } from './layout.js'
 
 const MAX_CANDLES = 10_000
 // Days of an intraday interval, years of a longer one.
@@ -27,20 +27,20 @@ function overlay(given, built, interval) {
 }
 
 /** Gives `candles(symbol, interval)`: those stored at that interval, and those built from the next smaller one. */
-export function createCandleReader(market, { headOf }) {
+export function createCandleReader(market, openSymbol) {
   const recall = createCache(CANDLES_IN_MEMORY, (candles) => candles.length)
 
   const candlesAt = (symbol, revision, interval) =>
     recall(`${symbol} ${interval}`, revision, async () => {
       const smaller = INTERVALS[INTERVALS.indexOf(interval) - 1]
-      const periods = await market.list(symbol, under(prefixes.candles(interval)), PERIODS_READ)
+      const periods = await market.list(symbol, under(keyOf.candles(interval)), PERIODS_READ)
       const given = periods.flatMap(({ value }) => value.map(({ knownAt, ...candle }) => candle))
       const built = smaller ? resampleCandles(await candlesAt(symbol, revision, smaller), interval) : []
       return overlay(interval === '1W' ? resampleCandles(given, interval) : given, built, interval)
     })
 
   return async function candles(symbol, interval) {
-    const { candleRevision } = await headOf(symbol)
+    const { candleRevision } = (await openSymbol(symbol)).head
     return candleRevision ? (await candlesAt(symbol, candleRevision, interval)).slice(-MAX_CANDLES) : []
   }
 }

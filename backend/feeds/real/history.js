@@ -1,66 +1,105 @@
-// The feed's past: daily figures, minutes, IV and the baselines that scans compare against.
+// The feed's past: daily figures, expired series, IV and the baselines that scans compare against.
 import {
   compareSeries,
-  formatContractSymbol,
-  oiDateOf,
+  lowerBound,
+  newYorkDate,
+  NO_ESTIMATES,
   parseContractSymbol,
   previousTradingDay,
+  pricedAtOf,
   seriesKey,
+  settlementTime,
   standardRoot,
   underlyingOfRoot,
 } from '../../../shared/index.js'
 import { createCache } from '../../cache.js'
-import { toIso } from '../../times.js'
-import { intradayStart } from './intraday.js'
-import {
-  closeBefore,
-  contractStem,
-  entryName,
-  fromEntry,
-  minuteOf,
-  prefixes,
-  pricedDateOf,
-  under,
-} from './records.js'
+import { mapInSlices } from '../../timeSlices.js'
+import { idOf, orNull } from './columns.js'
+import { statOf, tieBreakerOf } from './dailyStats.js'
+import { settle, timeAt } from './figures.js'
+import { aroundThirtyDays, ivPoint, readIvPoints } from './ivHistory.js'
+import { keyOf, OUTCOMES, PREFIXES, under } from './layout.js'
+import { isPriceJump } from './openInterest.js'
+import { closeBefore, closeOf, pricesSince } from './prices.js'
+import { volumeBaselines } from './recentVolumes.js'
 
-const BASELINE_DAYS = 20
-// A contract missing from partial files finds its twenty days further back, as far as this.
-const BASELINE_REACH = 60
-const BASELINES_IN_MEMORY = 500_000
+const ROWS_IN_MEMORY = 200_000
+const RECORDS_PER_READ = 16
 
-function toBaselines(series, oiDate, days) {
-  const yesterday = previousTradingDay(oiDate)
-  const byName = new Map()
-  for (const { value: day } of days.toReversed()) {
-    for (const [name, entry] of Object.entries(day.entries)) {
-      const { volume, openInterest } = fromEntry(entry)
-      if (!byName.has(name)) {
-        byName.set(name, {
-          days: 0,
-          totalVolume: 0,
-          previousOpenInterest: day.oiDate === yesterday ? openInterest : null,
-        })
-      }
-      const baseline = byName.get(name)
-      if (baseline.days === BASELINE_DAYS) continue
-      baseline.days++
-      baseline.totalVolume += volume
-    }
-  }
-  const stem = contractStem(series)
-  return new Map([...byName].map(([name, baseline]) => [stem + name, baseline]))
+/** Maps each `(value, key)` in a range, a few at a time, so that a year of them keeps no request waiting. */
+async function mapRecords(records, range, task) {
+  const keys = await records.keys(range)
+  const batches = Array.from({ length: Math.ceil(keys.length / RECORDS_PER_READ) }, (_, index) =>
+    keys.slice(index * RECORDS_PER_READ, (index + 1) * RECORDS_PER_READ),
+  )
+  const results = await mapInSlices(batches, async (batch) =>
+    (await records.get(batch)).flatMap((value, index) => (value && task(value, batch[index])) ?? []),
+  )
+  return results.flat()
 }
 
-export function createHistoryReader(market, { headOf, optionSymbols }) {
-  const recallBaselines = createCache(BASELINES_IN_MEMORY, (baselines) => baselines.size)
+/** Maps `(record, row, date)` over those of a series' dated records that have the contract. */
+const mapContractRows = (records, range, contract, task) =>
+  mapRecords(records, range, (record, key) => {
+    const row = lowerBound(record.ids, idOf(contract))
+    return record.ids[row] === idOf(contract) ? task(record, row, key.slice(-10)) : null
+  })
 
-  async function dailyStats(symbol) {
-    const days = await market.list(symbol, under(prefixes.stats))
-    return days.flatMap(({ key, value }) =>
-      Object.values(value)
-        .sort(compareSeries)
-        .map((stat) => ({ underlying: symbol, date: key.slice(prefixes.stats.length), ...stat })),
-    )
+export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
+  const recall = createCache(ROWS_IN_MEMORY, (rows) => rows.size ?? rows.length ?? 1)
+
+  async function withNewestFigures({ head, records, day: openDay }, stat) {
+    const { day } = await openDay(null)
+    const entry = day.series[seriesKey(stat)]
+    const [interest, given] = await records.get([keyOf.oi(stat, stat.date), keyOf.given(stat, stat.date)])
+    if (!entry || !interest) return stat
+    const { row } = statOf(entry, interest, given, await tieBreakerOf(records, head, day))
+    return { ...stat, underlyingPrice: row.underlyingPrice, nextMaxPain: row.nextMaxPain }
+  }
+
+  async function dailyStats(symbol, series) {
+    const opened = await openSymbol(symbol)
+    const range = under(series ? keyOf.stats(series) : PREFIXES.stats)
+    const bySeries = await mapRecords(opened.records, range, (rows, key) => {
+      const [root, expiry] = key.slice(PREFIXES.stats.length).split(' ')
+      return { root, expiry, rows }
+    })
+    const byDate = new Map(opened.head.dates.map((date) => [date, []]))
+    await mapInSlices(bySeries.sort(compareSeries), async ({ root, expiry, rows }) => {
+      for (const { adjustedOn, ...row } of rows) {
+        const stat = { underlying: symbol, root, expiry, ...row }
+        byDate
+          .get(row.date)
+          ?.push(row.date === opened.head.dates.at(-1) ? await withNewestFigures(opened, stat) : stat)
+      }
+    })
+    return [...byDate.values()].flat()
+  }
+
+  const outcomesOf = ({ symbol, head, records }) =>
+    recall(`${symbol} outcomes`, head.pastRevision, async () => {
+      const outcomes = Object.values((await records.get([OUTCOMES]))[0] ?? {}).sort(compareSeries)
+      const prices =
+        outcomes.length > 0 ? await pricesSince(records, previousTradingDay(outcomes[0].expiry)) : {}
+      return outcomes.map(({ price, estimates, ...outcome }) => {
+        // Candles downloaded after a split are adjusted for it, and the strikes of that day were not.
+        const inThatDaysTerms = (close) => (isPriceJump(price, close) ? null : close)
+        const close = inThatDaysTerms(closeOf(prices, outcome.expiry))
+        const previousClose = inThatDaysTerms(closeBefore(prices, head, outcome.expiry, close))
+        return { row: { ...outcome, close, previousClose }, settledAt: settlementTime(outcome), estimates }
+      })
+    })
+
+  async function expired(symbol) {
+    const opened = await openSymbol(symbol)
+    const pricedAt = Date.parse((await opened.day(null))?.listing.pricedAt)
+    return (await outcomesOf(opened)).filter(({ settledAt }) => settledAt <= pricedAt).map(({ row }) => row)
+  }
+
+  async function estimateRecord(symbol) {
+    const outcomes = await outcomesOf(await openSymbol(symbol))
+    const sumOf = (field) => outcomes.reduce((sum, { estimates }) => sum + estimates[field], 0)
+    return Object.fromEntries(Object.keys(NO_ESTIMATES).map((field) => [field, sumOf(field)]))
   }
 
   // A share class that the table of roots does not know is found among the symbols on record.
@@ -70,47 +109,100 @@ export function createHistoryReader(market, { headOf, optionSymbols }) {
     return symbols.includes(usual) ? usual : symbols.find((symbol) => standardRoot(symbol) === usual)
   }
 
-  // With `since`, the caller is looking for a crossing, and gets each minute's extremes as well as its last.
-  async function contractHistory(contractSymbol, since = 0) {
+  async function contractDays(contractSymbol) {
     const contract = parseContractSymbol(contractSymbol)
     const symbol = contract && (await ownerOf(contract))
     if (!symbol) return []
-    const name = entryName(formatContractSymbol(contract))
-    const start = intradayStart((await headOf(symbol)).newest)
-    const dayRange = under(prefixes.day(contract), { from: since > 0 ? oiDateOf(since) : '' })
-    const minuteRange = under(prefixes.minute(contract), { from: minuteOf(Math.max(since, start)) })
-    const days = since < start ? await market.pluck(symbol, dayRange, ['entries', name]) : []
-    const minutes = await market.pluck(symbol, minuteRange, [name])
-    return [
-      ...days.map(fromEntry).filter(({ time }) => time < start),
-      ...minutes.flatMap((entries) => (since > 0 ? entries : entries.slice(-1))).map(fromEntry),
-    ]
-      .filter(({ time }) => time >= since)
-      .map(({ time, bid, ask, last, volume }) => ({ time: toIso(time), bid, ask, last, volume }))
+    const { records } = await openSymbol(symbol)
+    const interests = await mapContractRows(
+      records,
+      under(keyOf.oi(contract)),
+      contract,
+      (record, row, date) => {
+        const isCarried = record.dates[record.ages[row]] !== date
+        return { date, value: isCarried ? null : record.values[row], adjustedOn: record.adjustedOn }
+      },
+    )
+    const interestOn = new Map(interests.map(({ date, value }) => [date, value]))
+    const days = await mapContractRows(
+      records,
+      under(keyOf.given(contract)),
+      contract,
+      (given, row, date) => {
+        const volume = orNull(settle(given.volume).values?.[row] ?? null)
+        return { date, openInterest: interestOn.get(date) ?? null, volume }
+      },
+    )
+    // Before a split, the same name meant another contract.
+    const from = interests.at(-1)?.adjustedOn ?? ''
+    return days.filter(({ date, openInterest, volume }) => date >= from && (openInterest ?? volume) !== null)
   }
 
-  async function ivHistory(symbol) {
-    const { newest, ivCloses } = await headOf(symbol)
-    if (!newest) return { points: [], previousClose: null }
-    const points = await market.list(symbol, under(prefixes.iv))
+  /** A contract as it last stood on each day: `[{ time, bid, ask, last, volume }]`, with `time` in ms. */
+  async function contractCloses(symbol, contract, sinceMs = 0) {
+    const { records } = await openSymbol(symbol)
+    const range = under(keyOf.given(contract), { from: sinceMs > 0 ? newYorkDate(pricedAtOf(sinceMs)) : '' })
+    return mapContractRows(records, range, contract, (given, row) => {
+      const point = { time: 0 }
+      for (const name of ['bid', 'ask', 'last', 'volume']) {
+        const figure = settle(given[name])
+        point[name] = figure.values?.[row] >= 0 ? figure.values[row] : null
+        if (point[name] !== null) point.time = Math.max(point.time, timeAt(figure, row))
+      }
+      return point.time > 0 && point.time >= sinceMs ? point : null
+    })
+  }
+
+  async function ivOn(opened, date) {
+    const { day, listing } = (await opened.day(date)) ?? {}
+    if (!day) return null
+    const seriesList = Object.values(day.series).sort(compareSeries)
+    const chainOn = (series) => chainOf(opened, series, date)
+    return ivPoint(listing.time, await aroundThirtyDays(seriesList, Date.parse(listing.pricedAt), chainOn))
+  }
+
+  // The newest point and the previous close are read off whole chains, so they agree with the figures on screen.
+  async function ivHistory(symbol, sinceMs = 0) {
+    const opened = await openSymbol(symbol)
+    const listing = (await opened.day(null))?.listing
+    if (!listing) return { points: [], previousClose: null }
+    const newest = await ivOn(opened, null)
+    const isEarlier = ({ time }) => !newest || time.slice(0, 16) < newest.time.slice(0, 16)
+    const earlier = newest && sinceMs >= Date.parse(newest.time) ? [] : await readIvPoints(opened.records)
+    const points = [...earlier.filter(isEarlier), ...(newest ? [newest] : [])]
+
+    const isSplitDay = opened.head.splits.includes(listing.volumeDate)
+    const close = isSplitDay ? null : await ivOn(opened, previousTradingDay(listing.volumeDate))
     return {
-      points: points.map(({ value }) => value),
-      previousClose: closeBefore(ivCloses, pricedDateOf(newest)),
+      points,
+      previousClose: close && { call: close.call, put: close.put, both: close.both, days: close.days },
     }
   }
 
   async function baselines(symbol, series) {
-    const head = await headOf(symbol)
-    const oiDate = head.series[seriesKey(series)]?.oiDate
-    if (!oiDate) return new Map()
-    return recallBaselines(`${symbol} ${seriesKey(series)}`, `${oiDate} ${head.pastRevision}`, async () =>
-      toBaselines(
-        series,
-        oiDate,
-        await market.list(symbol, under(prefixes.day(series), { to: oiDate }), BASELINE_REACH),
-      ),
-    )
+    const opened = await openSymbol(symbol)
+    const chain = await chainOf(opened, series, null)
+    if (!chain) return new Map()
+    const { volumeDate, oiDate, previousOiDate } = chain
+    const { adjustedOn, oiRevision } = (await opened.day(null)).day.series[seriesKey(series)]
+    const revision = [volumeDate, oiRevision, opened.head.pastRevision].join()
+
+    return recall(`${symbol} ${seriesKey(series)} baselines`, revision, async () => {
+      const [volumes] = await opened.records.get([keyOf.volumes(series)])
+      const ids = Float64Array.from(chain.contracts, idOf)
+      const { counts, totals } = volumeBaselines(volumes, ids, { from: adjustedOn, before: volumeDate })
+      const hasDayBefore = previousOiDate === previousTradingDay(oiDate)
+      return new Map(
+        chain.contracts.map(({ contractSymbol, openInterest, oiChange }, row) => {
+          const previousOpenInterest = hasDayBefore && oiChange !== null ? openInterest - oiChange : null
+          return [
+            contractSymbol,
+            { days: counts[row] || 0, totalVolume: totals[row] || 0, previousOpenInterest },
+          ]
+        }),
+      )
+    })
   }
 
-  return { dailyStats, contractHistory, ivHistory, baselines }
+  return { dailyStats, expired, estimateRecord, ownerOf, contractDays, contractCloses, ivHistory, baselines }
 }

@@ -1,37 +1,50 @@
 import { RATE } from '../../config/market.js'
 import { watchFiles } from '../../sources/watch.js'
-import { createCandleReader } from './candles.js'
 import { decoding } from './codec.js'
-import { createCurrentReader } from './current.js'
-import { createHistoryReader } from './history.js'
-import { createIngest } from './ingest.js'
+import { transact } from './draft.js'
+import { mergeContent, scopesOf } from './ingest.js'
+import { createContractHistory } from './intraday/contractHistory.js'
 import { fingerprintOf, isOnDisk, listReceipts, recallFile } from './ledger.js'
+import { createReader } from './reader.js'
 import { createWriter } from './writer/index.js'
+
+async function upgrade(market, log) {
+  if ((await market.format2.scopes()).length === 0) return
+  const { upgradeMinutes } = await import('./intraday/upgrade.js')
+  const { upgradeFormat2 } = await import('./upgrade.js')
+  await upgradeMinutes(market, log)
+  await upgradeFormat2(market, log)
+  await market.format2.reclaimSpace()
+}
 
 /** The feed of real snapshots, kept in the store. It reads `files` itself, and is ready when it has. */
 export async function openRealFeed({ store, files = [], fileOptions = {}, log = console.log }) {
+  await upgrade(store.market, log)
   const { symbol, asOf, rate = RATE.fallback } = fileOptions
   const market = decoding(store.market)
-  market.pluck = async (scope, range, path) =>
-    (await market.list(scope, range))
-      .map(({ value }) => path.reduce((inner, field) => inner[field], value))
-      .filter(Boolean)
-  const reader = createCurrentReader(market)
-  const { headOf, ...current } = reader
-  const writer = createWriter(store.market)
+  const reader = createReader(market)
+  const writer = createWriter(store.market, log)
+
+  async function write(file, size) {
+    const { untidy = [], ...result } = await writer.run('take', file, size)
+    untidy.forEach(writer.tidy)
+    return result
+  }
 
   async function take(given) {
     const file = { ...given, rate, now: Date.now() }
     if (isOnDisk(file)) {
       const fingerprint = await fingerprintOf(file)
-      return (await recallFile(market, fingerprint)) ?? writer.run('take', { ...file, fingerprint })
+      return (await recallFile(market, fingerprint)) ?? write({ ...file, fingerprint })
     }
     writer.checkRoom()
     const size = [file.bytes].flat().reduce((sum, page) => sum + page.length, 0)
-    return writer.run('take', file, size)
+    return write(file, size)
   }
 
-  const old = { fileOptions: { symbol, asOf, rate }, ingest: createIngest(store.market).ingest }
+  const ingest = (content) =>
+    transact(store.market, scopesOf(content), (drafts) => mergeContent(drafts, content))
+  const old = { fileOptions: { symbol, asOf, rate }, ingest }
   const watcher =
     files.length > 0 ? await watchFiles({ paths: files, symbol, asOf, take, log, ...old }) : null
 
@@ -39,13 +52,18 @@ export async function openRealFeed({ store, files = [], fileOptions = {}, log = 
     source: 'real',
     now: () => Date.now(),
     ready: async () => watcher?.isReady() ?? true,
-    ...current,
-    ...createHistoryReader(market, reader),
-    candles: createCandleReader(market, reader),
+    ...reader,
+    contractHistory: createContractHistory(market, reader),
     take,
-    receipts: () => listReceipts(market),
     push: async (body) =>
       (await take({ bytes: Buffer.from(JSON.stringify(body)), origin: 'push' })).imported[0],
+    receipts: () => listReceipts(market),
+
+    async forget(symbol, date) {
+      const forgotten = await writer.run('forget', { symbol, date })
+      await writer.tidy({ symbol })
+      return forgotten
+    },
 
     async close() {
       await watcher?.close()

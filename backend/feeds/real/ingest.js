@@ -1,43 +1,71 @@
-// The one way in, for files and pushes alike.
-import { DAY } from '../../../shared/index.js'
+// The one way in, for files, polls and pushes alike. `content` is `{ snapshots, candleSets, listings }`.
+import { groupBy } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
-import { transact } from './draft.js'
-import { groupBy } from '../../../shared/groupBy.js'
-import { MAX_DAYS_AHEAD } from './limits.js'
+import { findChain, openDay } from './chains.js'
+import { deriveDays } from './deriveDays.js'
+import { aroundThirtyDays, dropOldIv, ifNearTheMoney, recordIv } from './ivHistory.js'
+import { CATALOG, EMPTY_HEAD, HEAD } from './layout.js'
 import { mergeCandles } from './mergeCandles.js'
-import { mergeQuote } from './mergeQuote.js'
 import { mergeSnapshot } from './mergeSnapshot.js'
-import { CATALOG, EMPTY_HEAD, HEAD } from './records.js'
+import { mergePrices, quoteChange } from './prices.js'
 
 const UNLISTED = { name: null, sector: null, marketValue: null, hasChains: false }
 
-function checkTimes({ snapshots, candleSets }) {
-  const times = [
-    ...snapshots.flatMap(({ time, quote }) => [time, quote?.time]),
-    ...candleSets.map(({ candles }) => candles.at(-1).time),
-  ]
-  const future = times.find((time) => Date.parse(time) > Date.now() + MAX_DAYS_AHEAD * DAY)
-  if (future) throw new Refusal(400, `the time ${future} is more than ${MAX_DAYS_AHEAD} days in the future`)
+const symbolsIn = (...lists) => [...new Set(lists.flat().map(({ symbol }) => symbol))]
+const hasChains = ({ chains }) => chains.length > 0
+
+export const scopesOf = ({ snapshots, candleSets }) => [CATALOG, ...symbolsIn(snapshots, candleSets)]
+
+// Only a push of changes speaks for the quotes that it leaves out, and only while it is the newest.
+async function termStructureOf(draft, head, snapshot) {
+  const pricedAt = Date.parse(snapshot.pricedAt)
+  if (!snapshot.changesOnly) return aroundThirtyDays(snapshot.chains, pricedAt, ifNearTheMoney)
+  const today = await openDay(draft, head)
+  if (today.listing.time !== snapshot.time) return []
+  const chainOf = async (series) => (await findChain(draft, head, snapshot.symbol, today, series)).load()
+  return aroundThirtyDays(today.listing.series, pricedAt, chainOf)
 }
 
-async function mergeSymbol(draft, snapshots = [], candleSets = []) {
-  let head = (await draft.get([HEAD]))[0] ?? EMPTY_HEAD
-  for (const candleSet of candleSets) head = await mergeCandles(draft, head, candleSet)
-  for (const snapshot of snapshots) {
-    if (snapshot.quote) head = mergeQuote(head, snapshot.quote)
-    if (snapshot.chains.length > 0) head = await mergeSnapshot(draft, head, snapshot)
+/** Writes one symbol's share of the content into its draft. `prices` are more changes for `mergePrices`. */
+export async function mergeSymbol(draft, { snapshots = [], candleSets = [], prices = [] }) {
+  const oldHead = (await draft.get([HEAD]))[0] ?? EMPTY_HEAD
+  const withChains = snapshots.filter(hasChains)
+  const priceChanges = [...prices]
+  let head = oldHead
+
+  for (const candleSet of candleSets) {
+    const merged = await mergeCandles(draft, head, candleSet)
+    head = merged.head
+    for (const change of merged.prices) priceChanges.push(change)
   }
+  for (const { quote, time, pricedAt } of snapshots)
+    if (quote) priceChanges.push(quoteChange(quote, quote.time === time ? pricedAt : quote.time))
+  head = await mergePrices(draft, head, priceChanges)
+
+  for (const snapshot of withChains) head = await mergeSnapshot(draft, head, snapshot)
+  const touched = [
+    ...priceChanges.map(({ date }) => date),
+    ...withChains.flatMap(({ oiDate, volumeDate }) => [oiDate, volumeDate]),
+  ]
+  const lastDate = oldHead.dates.at(-1)
+  if (lastDate < head.dates.at(-1)) {
+    touched.push(lastDate)
+    dropOldIv(draft, head)
+  }
+  head = await deriveDays(draft, head, touched)
+  for (const snapshot of withChains)
+    await recordIv(draft, head, snapshot, await termStructureOf(draft, head, snapshot))
   draft.set(HEAD, head)
 }
 
 // A symbol list outranks the name in a chain file's title.
 async function mergeCatalog(draft, { snapshots, candleSets, listings }) {
-  const symbols = [...new Set([...snapshots, ...candleSets, ...listings].map(({ symbol }) => symbol))]
+  const symbols = symbolsIn(snapshots, candleSets, listings)
   const stored = await draft.get(symbols)
   const records = new Map(symbols.map((symbol, index) => [symbol, { ...(stored[index] ?? UNLISTED) }]))
-  for (const { symbol, name, chains } of snapshots) {
-    records.get(symbol).name ??= name
-    records.get(symbol).hasChains ||= chains.length > 0
+  for (const snapshot of snapshots) {
+    records.get(snapshot.symbol).name ??= snapshot.name
+    records.get(snapshot.symbol).hasChains ||= hasChains(snapshot)
   }
   for (const { symbol, ...facts } of listings) {
     for (const [field, value] of Object.entries(facts)) if (value != null) records.get(symbol)[field] = value
@@ -45,30 +73,55 @@ async function mergeCatalog(draft, { snapshots, candleSets, listings }) {
   for (const [symbol, record] of records) draft.set(symbol, record)
 }
 
-function storeContent(market, content) {
+/** A watched folder also holds private files, and a statement or a budget can pass for a symbol list or candles. */
+async function withoutPrivateData(catalog, content) {
+  const snapshots = content.snapshots.filter(hasChains)
+  const candleSymbols = symbolsIn(content.candleSets)
+  const records = await catalog.get(candleSymbols)
+  const known = new Set([
+    ...symbolsIn(snapshots),
+    ...candleSymbols.filter((_, index) => records[index]?.hasChains),
+  ])
+  const candleSets = content.candleSets.filter(({ symbol }) => known.has(symbol))
+  if (snapshots.length + candleSets.length > 0) return { snapshots, candleSets, listings: [] }
+
+  const refusal = new Refusal(400, 'it holds no option chain, nor candles of a symbol that has one', {
+    isUnrelated: true,
+  })
+  throw Object.assign(refusal, candleSymbols.length > 0 && { awaitsChainOf: candleSymbols })
+}
+
+/** Writes `content` into the drafts of its `scopesOf`. Gives a row for each snapshot or set of candles that it took. */
+export async function mergeContent(drafts, given, { origin } = {}) {
+  const catalog = drafts.get(CATALOG)
+  const content = origin === 'watched' ? await withoutPrivateData(catalog, given) : given
+  await mergeCatalog(catalog, content)
+
   const [snapshots, candleSets] = [content.snapshots, content.candleSets].map((list) =>
     groupBy(list, ({ symbol }) => symbol),
   )
-  const symbols = [...new Set([...snapshots.keys(), ...candleSets.keys()])]
-  return transact(market, [CATALOG, ...symbols], async (drafts) => {
-    await mergeCatalog(drafts.get(CATALOG), content)
-    for (const symbol of symbols)
-      await mergeSymbol(drafts.get(symbol), snapshots.get(symbol), candleSets.get(symbol))
-  })
-}
+  for (const symbol of symbolsIn(content.snapshots, content.candleSets))
+    await mergeSymbol(drafts.get(symbol), {
+      snapshots: snapshots.get(symbol),
+      candleSets: candleSets.get(symbol),
+    })
 
-/** `ingest({ snapshots, candleSets, listings })` stores all of it or none, and says whether anything changed. */
-export function createIngest(market) {
-  // A server's own writes to a symbol take turns, so only another server can make one start again.
-  const queues = new Map()
-
-  async function ingest(content) {
-    checkTimes(content)
-    const symbol = (content.snapshots[0] ?? content.candleSets[0])?.symbol ?? CATALOG
-    const result = Promise.allSettled([queues.get(symbol)]).then(() => storeContent(market, content))
-    queues.set(symbol, result)
-    return result.finally(() => queues.get(symbol) === result && queues.delete(symbol))
-  }
-
-  return { ingest, idle: () => Promise.allSettled(queues.values()) }
+  return [
+    ...content.snapshots.map(({ symbol, time, oiDate, chains }) => {
+      const contracts = chains.reduce((sum, chain) => sum + chain.contracts.length, 0)
+      return { symbol, time, oiDate, series: chains.length, contracts }
+    }),
+    ...content.candleSets
+      .filter(({ symbol }) => !snapshots.has(symbol))
+      .map(({ symbol, candles }) => {
+        return {
+          symbol,
+          time: candles.at(-1).time,
+          oiDate: null,
+          series: 0,
+          contracts: 0,
+          candles: candles.length,
+        }
+      }),
+  ]
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 import {
+  groupBy,
   INTERVAL_MINUTES,
   isIntraday,
   isTradingDay,
@@ -10,9 +11,11 @@ import {
   newYorkDate,
 } from '../../../shared/index.js'
 import { toIso } from '../../times.js'
-import { groupBy } from '../../../shared/groupBy.js'
-import { mergeQuote } from './mergeQuote.js'
-import { prefixes } from './records.js'
+import { keyOf } from './layout.js'
+import { quoteChange } from './prices.js'
+
+// Years of daily candles give their closes, and a whole quote only for the last few days.
+const DAYS_QUOTED = 5
 
 const dateOf = ({ time }) => newYorkDate(Date.parse(time))
 
@@ -34,15 +37,14 @@ function dayQuote(date, candles, interval) {
   }
 }
 
-// The last three days give the price, and the close before it even when the last has only pre-market bars.
-function withQuotes(head, candles, interval) {
-  const days = [...groupBy(candles, dateOf)].filter(([date]) => isTradingDay(date)).slice(-3)
-  let last
-  return days.reduce((current, [date, own]) => {
-    const quote = dayQuote(date, own, interval)
-    last = quote.last ?? last
-    return last ? mergeQuote(current, { ...quote, last }) : current
-  }, head)
+// A day with only extended-hours bars has no price of its own, and borrows none.
+function priceChanges(candles, interval) {
+  const days = [...groupBy(candles, dateOf)].filter(([date]) => isTradingDay(date))
+  const quoteOf = ([date, own]) => quoteChange(dayQuote(date, own, interval))
+  if (isIntraday(interval)) return days.map(quoteOf)
+  const finished = days.filter(([date, [candle]]) => candle.knownAt >= marketClose(date))
+  const closes = finished.map(([date, [{ close }]]) => ({ date, apply: () => ({ candle: close }) }))
+  return [...closes, ...days.slice(-DAYS_QUOTED).map(quoteOf)]
 }
 
 // A file of candles does not say when it was saved. The one that reaches further is the newer.
@@ -53,21 +55,21 @@ const reachOf = (candles, interval) =>
 function mergePeriod(stored, given, knownAt) {
   const byTime = new Map(stored.map((candle) => [candle.time, candle]))
   for (const candle of given) {
-    if (!(byTime.get(candle.time)?.knownAt > knownAt)) byTime.set(candle.time, { ...candle, knownAt })
+    if (!(byTime.get(candle.time)?.knownAt > knownAt)) byTime.set(candle.time, { knownAt, ...candle })
   }
   return [...byTime.keys()].sort().map((time) => byTime.get(time))
 }
 
-/** Writes candles into their symbol's draft, and gives the new head. `knownAt` is when they were observed, in ms. */
+/** Writes candles, observed at `knownAt` (ms), into their symbol's draft. Gives the head, and changes for `mergePrices`. */
 export async function mergeCandles(draft, head, { interval, candles, knownAt = reachOf(candles, interval) }) {
   const periodOf = isIntraday(interval) ? dateOf : (candle) => dateOf(candle).slice(0, 4)
   const periods = [...groupBy(candles, periodOf)]
-  const keys = periods.map(([period]) => prefixes.candles(interval) + period)
+  const keys = periods.map(([period]) => keyOf.candles(interval, period))
   const stored = await draft.get(keys)
   const merged = periods.map(([, own], index) => mergePeriod(stored[index] ?? [], own, knownAt))
-  if (isDeepStrictEqual(merged, stored)) return head
+  if (isDeepStrictEqual(merged, stored)) return { head, prices: [] }
 
   keys.forEach((key, index) => draft.set(key, merged[index]))
-  const revised = { ...head, candleRevision: randomUUID() }
-  return interval === '1W' ? revised : withQuotes(revised, merged.slice(-5).flat(), interval)
+  const prices = interval === '1W' ? [] : priceChanges(merged.flat(), interval)
+  return { head: { ...head, candleRevision: randomUUID() }, prices }
 }

@@ -1,129 +1,103 @@
-// The rules by which a snapshot joins what is stored. Every contract keeps the time of its own observation,
-// so snapshots give the same chains in whatever order they come.
+// Files a snapshot's chains: OI under its oiDate, and volume and prices under its volumeDate.
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
-import {
-  isExpired,
-  maxPain,
-  newYorkDate,
-  painReference,
-  seriesKey,
-  seriesTotals,
-} from '../../../shared/index.js'
-import { Refusal } from '../../errors.js'
-import { intradayStart, moneyPoint, recordIntraday } from './intraday.js'
-import { MAX_SERIES_CONTRACTS } from './limits.js'
-import { entryName, fromEntry, prefixes, pricedDateOf, timeOf, toChain, toEntry } from './records.js'
+import { lowerBound, seriesKey } from '../../../shared/index.js'
+import { countRows, isSameColumn } from './columns.js'
+import { doubtedInOrder } from './figures.js'
+import { NOTHING_GIVEN, standing, withOpenInterest, withTrading } from './givenFigures.js'
+import { emptyDay, emptyEntry, keyOf, later, withDate } from './layout.js'
+import { isPriceJump } from './openInterest.js'
 
-function mergeEntries(stored, { root, expiry, time, contracts }) {
-  const ms = Date.parse(time)
-  const entries = { ...stored }
-  for (const contract of contracts) {
-    const name = entryName(contract.contractSymbol)
-    // At equal times the later arrival wins, so that a finished download replaces its own first half.
-    if (!entries[name] || timeOf(entries[name]) <= ms) entries[name] = toEntry(contract, ms)
-  }
-  if (Object.keys(entries).length > MAX_SERIES_CONTRACTS) {
-    throw new Refusal(
-      413,
-      `contracts: ${root} ${expiry} would have more than ${MAX_SERIES_CONTRACTS}, the limit of a series`,
-    )
-  }
-  return entries
-}
+// Figures are the same objects until they change.
+const isSameRecord = ({ priced, price, ...figures }, other) =>
+  Object.keys(figures).every((name) => figures[name] === other[name]) &&
+  isDeepStrictEqual([priced, price], [other.priced, other.price])
 
-function mergeDay(stored, chain) {
-  const [older, newer] = stored?.time > chain.time ? [chain, stored] : [stored, chain]
-  const { root, expiry, rate, time, pricedAt, oiDate } = newer
-  const sameSession = older && pricedDateOf(older) === pricedDateOf(newer) ? older : null
-  return {
-    root,
-    expiry,
-    underlyingPrice: newer.underlyingPrice ?? sameSession?.underlyingPrice ?? null,
-    previousClose: newer.previousClose ?? sameSession?.previousClose ?? null,
-    rate,
-    time,
-    pricedAt,
-    oiDate,
-    entries: mergeEntries(stored?.entries, chain),
-  }
-}
+const reportsOf = ({ openInterest }) =>
+  doubtedInOrder(openInterest)
+    .map(({ report }) => report.values)
+    .filter((values, index, all) => values !== all[index - 1])
 
-const hasNewOpenInterest = (stored, day) =>
-  Object.entries(day.entries).some(
-    ([name, entry]) =>
-      !stored?.entries[name] ||
-      fromEntry(stored.entries[name]).openInterest !== fromEntry(entry).openInterest,
+// A live feed repeats the day's OI in every push, which must not cost a new max pain each time.
+function saysSameOfOi(before, after) {
+  if (before.ids !== after.ids || !before.listedAtPrice.values) return false
+  const [was, is] = [before.listedAtPrice.values, after.listedAtPrice.values]
+  const isRelisted = (row) =>
+    was[row] > 0 && is[row] > 0 ? isPriceJump(was[row], is[row]) : !Object.is(was[row], is[row])
+  const [earlier, now] = [reportsOf(before), reportsOf(after)]
+  return (
+    earlier.length === now.length &&
+    earlier.every((values, index) => values === now[index]) &&
+    countRows(is, isRelisted) === 0
   )
+}
 
-function dailyStat(chain) {
-  const { root, expiry, contracts } = chain
-  const { totalCallOI, totalPutOI } = seriesTotals(contracts)
-  return {
-    root,
-    expiry,
-    maxPain: maxPain(contracts, painReference(chain))?.strike ?? null,
-    totalCallOI,
-    totalPutOI,
+function withDelay(delays, { time, pricedAt }) {
+  const index = lowerBound(delays.times, time)
+  const isKnown = delays.times[index] === time
+  if (pricedAt === time && !isKnown) return delays
+  const withRow = (column, value) => Float64Array.from([...column].toSpliced(index, Number(isKnown), value))
+  return { times: withRow(delays.times, time), pricedAts: withRow(delays.pricedAts, pricedAt) }
+}
+
+const BY_OI_DATE = {
+  merge: withOpenInterest,
+  ofDay: (day, { moment, price }) => ({
+    listed: later(day.listed, moment),
+    firstPrice: !price || day.firstPrice?.time < price.time ? day.firstPrice : price,
+    lastPrice: later(day.lastPrice, price),
+  }),
+  ofEntry: (before, after, oiDate, revision) =>
+    !saysSameOfOi(before, after) && { oiDate, reportRevision: revision },
+}
+
+const BY_VOLUME_DATE = {
+  merge: withTrading,
+  ofDay: (day, { moment, price, changesOnly }) => ({
+    priced: later(day.priced, moment),
+    price: later(day.price, price),
+    confirmed: later(day.confirmed, changesOnly && moment),
+    confirmedPrice: later(day.confirmedPrice, changesOnly && price),
+    delays: withDelay(day.delays, moment),
+  }),
+  ofEntry(before, after, volumeDate, revision) {
+    const isSameForStats =
+      before.priced &&
+      before.price?.value === after.price?.value &&
+      isSameColumn(standing(before, 'volume'), standing(after, 'volume'))
+    return { volumeDate, priceRevision: revision, ...(!isSameForStats && { volumeRevision: revision }) }
+  },
+}
+
+async function fileUnder(draft, date, { merge, ofDay, ofEntry }, chains, observation) {
+  const keys = chains.map((chain) => keyOf.given(chain, date))
+  const [storedDay, ...records] = await draft.get([keyOf.day(date), ...keys])
+  const day = storedDay ?? emptyDay(date)
+  const series = { ...day.series }
+  const revision = randomUUID()
+
+  for (const [index, chain] of chains.entries()) {
+    const before = records[index] ?? NOTHING_GIVEN
+    const after = merge(before, chain, observation)
+    if (isSameRecord(before, after)) continue
+    draft.set(keys[index], after)
+    const key = seriesKey(chain)
+    series[key] = { ...(series[key] ?? emptyEntry(chain)), ...ofEntry(before, after, date, revision) }
   }
+  draft.set(keyOf.day(date), { ...day, ...ofDay(day, observation), series })
 }
 
-async function mergeDays(draft, head, { symbol, oiDate, chains }) {
-  const statsKey = prefixes.stats + oiDate
-  const keys = chains.map((chain) => prefixes.day(chain) + oiDate)
-  const [storedStats, ...storedDays] = await draft.get([statsKey, ...keys])
-  const stats = { ...storedStats }
-  const series = { ...head.series }
-  let { pastRevision } = head
-
-  for (const [index, stored] of storedDays.entries()) {
-    const day = mergeDay(stored, chains[index])
-    if (isDeepStrictEqual(day, stored)) continue
-    draft.set(keys[index], day)
-    const chain = toChain(symbol, head, day)
-    const { root, expiry } = day
-    const key = seriesKey(day)
-    if (hasNewOpenInterest(stored, day)) stats[key] = dailyStat(chain)
-    if (series[key]?.oiDate > oiDate) pastRevision = randomUUID()
-    else
-      series[key] = {
-        root,
-        expiry,
-        oiDate,
-        pricedDate: pricedDateOf(day),
-        revision: randomUUID(),
-        atTheMoney: moneyPoint(chain),
-      }
+/** Writes a snapshot's chains into its symbol's draft, and gives the new head. `deriveDays` must follow. */
+export async function mergeSnapshot(draft, head, snapshot) {
+  const { oiDate, volumeDate, hasClockTime, underlyingPrice, priceIsImplied, chains } = snapshot
+  const time = Date.parse(snapshot.time)
+  const observation = {
+    moment: { time, pricedAt: Date.parse(snapshot.pricedAt), hasClockTime, rate: chains[0].rate },
+    price: underlyingPrice && { time, value: underlyingPrice, isImplied: priceIsImplied },
+    changesOnly: snapshot.changesOnly,
+    isOiUpdated: snapshot.isOiUpdated,
   }
-  draft.set(statsKey, stats)
-  return { ...head, series, pastRevision }
-}
-
-// A series leaves the head once it has expired and has no minutes left to drop. Its days stay for good.
-function withoutFinishedSeries(head) {
-  const firstDay = newYorkDate(intradayStart(head.newest))
-  const isNeeded = ([, series]) =>
-    !isExpired(series, Date.parse(head.newest.pricedAt)) || series.oiDate >= firstDay
-  return { ...head, series: Object.fromEntries(Object.entries(head.series).filter(isNeeded)) }
-}
-
-function withNewest(head, { time, pricedAt, oiDate, underlyingPrice }) {
-  if (head.newest?.time > time) return head
-  const sameSession =
-    head.newest && pricedDateOf(head.newest) === pricedDateOf({ pricedAt }) ? head.newest : null
-  return {
-    ...head,
-    newest: {
-      time,
-      pricedAt,
-      oiDate,
-      underlyingPrice: underlyingPrice ?? sameSession?.underlyingPrice ?? null,
-    },
-  }
-}
-
-/** Writes a snapshot's chains and history into its symbol's draft, and gives the new head. */
-export async function mergeSnapshot(draft, previous, snapshot) {
-  const head = await mergeDays(draft, withNewest(previous, snapshot), snapshot)
-  return withoutFinishedSeries(await recordIntraday(draft, previous, head, snapshot))
+  await fileUnder(draft, oiDate, BY_OI_DATE, chains, observation)
+  await fileUnder(draft, volumeDate, BY_VOLUME_DATE, chains, observation)
+  return { ...head, dates: withDate(withDate(head.dates, oiDate), volumeDate) }
 }

@@ -1,8 +1,11 @@
 // What the writer thread runs.
+import { groupBy } from '../../../../shared/index.js'
 import { refuse, Refusal } from '../../../errors.js'
 import { readMarketBytes, readPush } from '../../../readers/index.js'
 import { transact } from '../draft.js'
-import { createIngest } from '../ingest.js'
+import { forget } from '../forget.js'
+import { mergeContent, scopesOf } from '../ingest.js'
+import { recordMinutes, tidyMinutes } from '../intraday/index.js'
 import { isFile, LEDGER, recordFile } from '../ledger.js'
 import { connectMarket } from './marketPort.js'
 
@@ -17,6 +20,24 @@ function parseBody(bytes) {
   }
 }
 
+/** The days, the minutes and the file's receipt are one commit. `untidy` has an input for each `tidy` that is due. */
+async function store(market, file, content) {
+  let result
+  await transact(market, [...scopesOf(content), LEDGER], async (drafts) => {
+    const taken = await mergeContent(drafts, content, { origin: file.origin })
+    result = { imported: [], untidy: [] }
+    for (const [symbol, snapshots] of groupBy(content.snapshots, (snapshot) => snapshot.symbol)) {
+      const pushedTime = await recordMinutes(drafts.get(symbol), snapshots)
+      if (pushedTime) result.untidy.push({ symbol, pushedTime })
+    }
+    for (const row of taken) {
+      result.imported.push({ ...row, changed: (await drafts.get(row.symbol).finish()).length > 0 })
+    }
+    if (isFile(file)) await recordFile(drafts.get(LEDGER), file, result)
+  })
+  return result
+}
+
 async function readAndStore(market, file) {
   const { bytes, origin, name, symbol, asOf, rate, now, fetchedAt } = file
   const content =
@@ -24,15 +45,7 @@ async function readAndStore(market, file) {
       ? readPush(parseBody(bytes), { rate, now })
       : await readMarketBytes(bytes, { name, symbol, asOf, rate, now, fetchedAt })
   if (content.nextUrl && origin === 'poll') return { imported: [], nextUrl: content.nextUrl }
-
-  const changed = await createIngest(market).ingest(content)
-  const imported = content.snapshots.map(({ symbol, time, oiDate, chains }) => {
-    const contracts = chains.reduce((sum, chain) => sum + chain.contracts.length, 0)
-    return { symbol, time, oiDate, series: chains.length, contracts, changed }
-  })
-  if (isFile(file))
-    await transact(market, [LEDGER], (drafts) => recordFile(drafts.get(LEDGER), file, { imported }))
-  return { imported }
+  return store(market, file, content)
 }
 
 // These would be refused again, whatever arrives meanwhile and however much time passes.
@@ -51,7 +64,7 @@ async function take(market, file) {
   }
 }
 
-const JOBS = { take }
+const JOBS = { take, tidy: tidyMinutes, forget: (market, { symbol, date }) => forget(market, symbol, date) }
 
 export default async function runJob({ job, input, port }) {
   try {

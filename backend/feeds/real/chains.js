@@ -1,0 +1,168 @@
+// Listings and Chains, from a symbol's records. `records` is its draft or a reader's view: anything with `get(keys)`.
+import {
+  compareSeries,
+  formatContractSymbol,
+  isExpired,
+  lowerBound,
+  MINUTE,
+  seriesKey,
+  settlementOf,
+} from '../../../shared/index.js'
+import { toIso } from '../../times.js'
+import { aligned, orNull, strikeOf, typeOf, unknowns } from './columns.js'
+import { settle, timeAt } from './figures.js'
+import { NOTHING_GIVEN, standing } from './givenFigures.js'
+import { keyOf, later } from './layout.js'
+import { carriedPart, unknownInterest } from './openInterest.js'
+import { previousCloseOf } from './prices.js'
+
+const QUOTE_LIFE = 5 * MINUTE
+
+const dayOf = async (records, date) => (date ? (await records.get([keyOf.day(date)]))[0] : null)
+const newestOf = (entries, field) =>
+  entries.reduce((newest, entry) => (!newest || entry[field] > newest ? entry[field] : newest), null)
+
+const describeMoment = ({ time, pricedAt, hasClockTime }, price) => ({
+  time: toIso(time),
+  pricedAt: toIso(pricedAt),
+  hasClockTime,
+  underlyingPrice: price?.value ?? null,
+  priceIsImplied: price?.isImplied ?? false,
+})
+
+/** The day record of `date`, or the newest, with its listing. Null for a date that is not on record. */
+export async function openDay(records, head, date) {
+  const day = await dayOf(records, date ?? head.dates.at(-1))
+  if (!day) return null
+  const entries = Object.values(day.series).filter(({ oiDate }) => oiDate)
+  const volumeDate = date ?? newestOf(entries, 'volumeDate') ?? day.date
+  const { priced, price } = (volumeDate === day.date ? day : await dayOf(records, volumeDate)) ?? day
+  const moment = priced ?? day.listed
+  const seriesWhere = (test) =>
+    entries
+      .filter(test)
+      .map(({ root, expiry }) => ({ root, expiry }))
+      .sort(compareSeries)
+  const isListed = (series) => (date ? series.expiry >= date : !isExpired(series, moment.pricedAt))
+
+  const listing = {
+    ...describeMoment(moment, price),
+    oiDate: date ?? newestOf(entries, 'oiDate'),
+    volumeDate,
+    previousClose: await previousCloseOf(records, head, volumeDate, price?.value),
+    series: seriesWhere(isListed),
+    expiredToday: seriesWhere((series) => series.expiry === volumeDate && !isListed(series)),
+  }
+  return { day, listing, isDated: Boolean(date) }
+}
+
+/** When each quote in the rows of `ids` was priced. A `changesOnly` push vouches for those before it. */
+function quotesPricedAt(given, ids, { delays, confirmed }) {
+  const sides = [settle(given.bid), settle(given.ask)].filter(({ values }) => values)
+  const pricedAts = given.ids.map((_, row) => {
+    let time = -Infinity
+    for (const side of sides) if (side.values[row] >= 0) time = Math.max(time, timeAt(side, row))
+    if (time === -Infinity) return NaN
+    if (confirmed?.time >= time) return confirmed.pricedAt
+    const index = lowerBound(delays.times, time)
+    return delays.times[index] === time ? delays.pricedAts[index] : time
+  })
+  return aligned(pricedAts, given.ids, ids)
+}
+
+function contractsOf(symbol, { root, expiry }, interest, given, oldQuoteTimeAt) {
+  const { ids } = interest
+  const [bid, ask, last, volume, iv] = ['bid', 'ask', 'last', 'volume', 'iv'].map((name) =>
+    standing(given, name, ids),
+  )
+  return Array.from(ids, (id, row) => {
+    const [strike, type] = [strikeOf(id), typeOf(id)]
+    const contract = {
+      contractSymbol: formatContractSymbol({ root, expiry, type, strike }),
+      underlying: symbol,
+      expiry,
+      strike,
+      type,
+      bid: bid[row] >= 0 ? bid[row] : null,
+      ask: ask[row] >= 0 ? ask[row] : null,
+      last: orNull(last[row]),
+      volume: orNull(volume[row]),
+      openInterest: orNull(interest.values[row]),
+      oiChange: orNull(interest.changes[row]),
+      iv: orNull(iv[row]),
+    }
+    const oldQuoteTime = oldQuoteTimeAt(row)
+    if (oldQuoteTime) contract.oldQuoteTime = oldQuoteTime
+    return contract
+  })
+}
+
+/**
+ * One series of an opened day as `{ revision, load }`, or null. `load()` gives its Chain, which is the same for as long
+ * as `revision` is. A dated chain has only that date's volume and prices; a live one has the last on record.
+ */
+export async function findChain(records, head, symbol, { day, listing, isDated }, series) {
+  const entry = day.series[seriesKey(series)]
+  if (!entry) return null
+  const { root, expiry } = entry
+  const oiDate = (!isDated && entry.oiDate) || day.date
+  const volumeDate = (!isDated && entry.volumeDate) || listing.volumeDate
+  const isPriced = entry.volumeDate === volumeDate
+  const isListed = entry.oiDate === oiDate
+  const isOld = volumeDate < listing.volumeDate
+  const pricedDay = (volumeDate === day.date ? day : await dayOf(records, volumeDate)) ?? day
+  const previousClose = isOld
+    ? await previousCloseOf(records, head, volumeDate, pricedDay.price?.value)
+    : listing.previousClose
+
+  async function load() {
+    const [storedInterest, storedGiven] = await records.get([
+      keyOf.oi(entry, entry.oiDate),
+      ...(isPriced ? [keyOf.given(entry, volumeDate)] : []),
+    ])
+    const given = storedGiven ?? NOTHING_GIVEN
+    const known = storedInterest ?? unknownInterest(given.ids)
+    const interest = isListed
+      ? known
+      : { ...known, changes: unknowns(known.ids.length), previousOiDate: known.dates[0] ?? null }
+    const moment = later(given.priced, isPriced && pricedDay.confirmed) ?? day.priced ?? day.listed
+    const price = isPriced ? later(given.price, pricedDay.confirmedPrice) : pricedDay.price
+
+    // Where the newest snapshot has no quotes, the series is still priced at the last one that had.
+    const quotedAt = quotesPricedAt(given, interest.ids, pricedDay)
+    const pricedAt = quotedAt.reduce((newest, time) => (time > newest ? time : newest), 0) || moment.pricedAt
+    const oldQuoteTimeAt = (row) => pricedAt - quotedAt[row] > QUOTE_LIFE && toIso(quotedAt[row])
+
+    return {
+      symbol,
+      root,
+      expiry,
+      settlement: settlementOf(root),
+      ...describeMoment({ ...moment, pricedAt }, price),
+      previousClose,
+      rate: moment.rate,
+      oiDate,
+      volumeDate,
+      isOld,
+      ...carriedPart(interest, oiDate),
+      previousOiDate: interest.previousOiDate,
+      previousMaxPain: isListed ? entry.previousMaxPain : entry.maxPain,
+      contracts: contractsOf(symbol, entry, interest, given, oldQuoteTimeAt),
+    }
+  }
+
+  const { oiRevision, priceRevision, maxPain, previousMaxPain } = entry
+  const pricing = isPriced
+    ? [priceRevision, pricedDay.confirmed, pricedDay.confirmedPrice]
+    : [day.priced, day.listed, pricedDay.price]
+  const revision = JSON.stringify([
+    oiRevision,
+    pricing,
+    maxPain,
+    previousMaxPain,
+    previousClose,
+    volumeDate,
+    isOld,
+  ])
+  return { revision, load }
+}
