@@ -1,8 +1,6 @@
 import { RATE } from '../../config/market.js'
 import { watchFiles } from '../../sources/watch.js'
 import { decoding } from './codec.js'
-import { transact } from './draft.js'
-import { mergeContent, scopesOf } from './ingest.js'
 import { createContractHistory } from './intraday/contractHistory.js'
 import { fingerprintOf, isOnDisk, listReceipts, recallFile } from './ledger.js'
 import { createReader } from './reader.js'
@@ -42,11 +40,9 @@ export async function openRealFeed({ store, files = [], fileOptions = {}, log = 
     return write(file, size)
   }
 
-  const ingest = (content) =>
-    transact(store.market, scopesOf(content), (drafts) => mergeContent(drafts, content))
-  const old = { fileOptions: { symbol, asOf, rate }, ingest }
+  const { optionSymbols } = reader
   const watcher =
-    files.length > 0 ? await watchFiles({ paths: files, symbol, asOf, take, log, ...old }) : null
+    files.length > 0 ? await watchFiles({ paths: files, symbol, asOf, take, optionSymbols, log }) : null
 
   return {
     source: 'real',
