@@ -1,4 +1,11 @@
-import { compareSeries, isAdjustedRoot, settlementOf } from '../../shared/index.js'
+import {
+  compareSeries,
+  isAdjustedRoot,
+  isSameSeries,
+  parseContractSymbol,
+  settlementOf,
+  underlyingOfRoot,
+} from '../../shared/index.js'
 import { contractVersionOn } from './history.js'
 
 // An AM series settles on opening prices, and an adjusted one on more than the share price: the close judges neither.
@@ -35,15 +42,23 @@ export function createDailyRecordService({ feed }) {
     }
   }
 
+  /** `liveDate` is the day that the live chain shows, or null once the contract's series is no longer in it. */
+  async function contractDays({ contract }) {
+    const series = parseContractSymbol(contract)
+    const listing = await feed.listing(underlyingOfRoot(series.root))
+    return {
+      contractSymbol: contract,
+      liveDate: listing?.series.some((live) => isSameSeries(live, series)) ? listing.oiDate : null,
+      days: await feed.contractDays(contract),
+    }
+  }
+
   return {
     oiStats,
     record,
     days: async ({ symbol }) => ({ symbol, days: await feed.days(symbol) }),
     expired: async ({ symbol }) => ({ symbol, series: await expiredOf(symbol) }),
     contractVersion: contractVersionOn(feed),
-    contractDays: async ({ contract }) => ({
-      contractSymbol: contract,
-      days: await feed.contractDays(contract),
-    }),
+    contractDays,
   }
 }

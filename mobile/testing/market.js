@@ -1,8 +1,9 @@
 // A small market for screen tests: ACME at 100, with three expiries.
-import { atTheMoney, pairByStrike, pricingInputs, settlementOf, summarizeChain } from '@ovc/shared'
+import { describeSeries, NO_ESTIMATES, seriesToAdd, settlementOf, sumByStrike } from '@ovc/shared'
 import { ladder, snapshot, SNAPSHOT_TIME } from '../../e2e/support/snapshots.js'
 
 export const NOW = SNAPSHOT_TIME
+const TODAY = NOW.slice(0, 10)
 
 /** A chain reply. Its open interest is heaped on `heapedAt`, which is therefore its max pain. */
 export function testChain({
@@ -25,7 +26,9 @@ export function testChain({
     settlement: settlementOf(root),
     previousClose: 99,
     pricedAt: NOW,
-    oiDate: NOW.slice(0, 10),
+    oiDate: TODAY,
+    volumeDate: TODAY,
+    hasClockTime: true,
   }
 }
 
@@ -52,16 +55,13 @@ const CHAINS = [
   testChain({ expiry: '2026-04-17', heapedAt: 110 }),
 ]
 
-function listed(chain) {
-  const rows = pairByStrike(chain.contracts)
-  const { time, oiDate } = chain
-  return {
-    ...summarizeChain(chain),
-    time,
-    oiDate,
-    strikeCount: rows.length,
-    atTheMoney: atTheMoney(rows, pricingInputs(chain, rows)),
-  }
+const LISTING = {
+  time: NOW,
+  pricedAt: NOW,
+  oiDate: TODAY,
+  volumeDate: TODAY,
+  hasClockTime: true,
+  underlyingPrice: 100,
 }
 
 export const marketRoutes = (chains = CHAINS) => ({
@@ -69,12 +69,31 @@ export const marketRoutes = (chains = CHAINS) => ({
   'GET /quotes': ({ symbols }) => ({ quotes: symbols.split(',').map((symbol) => testQuote(symbol)) }),
   'GET /options/expiries': ({ symbol }) => ({
     symbol,
-    time: NOW,
-    pricedAt: NOW,
-    underlyingPrice: 100,
-    series: chains.filter((chain) => chain.symbol === symbol).map(listed),
+    ...LISTING,
+    series: chains.filter((chain) => chain.symbol === symbol).map(describeSeries),
   }),
+  'GET /options/strikes': ({ symbol, from, through }) => {
+    const ofSymbol = chains.filter((chain) => chain.symbol === symbol)
+    return {
+      symbol,
+      ...LISTING,
+      from,
+      through,
+      ...sumByStrike(seriesToAdd(ofSymbol, { from, through }), 100),
+    }
+  },
   'GET /options/chain': ({ root, expiry }) =>
     chains.find((chain) => chain.root === root && chain.expiry === expiry),
   'GET /oi-stats': () => ({ stats: [] }),
+  'GET /options/days': ({ symbol }) => ({
+    days: chains.some((chain) => chain.symbol === symbol) ? [TODAY] : [],
+  }),
+  'GET /options/expired': () => ({ series: [] }),
+  'GET /options/record': () => ({
+    expiries: [],
+    withoutClose: 0,
+    withoutMaxPain: 0,
+    estimates: NO_ESTIMATES,
+  }),
+  'GET /options/contract-days': () => ({ liveDate: TODAY, days: [] }),
 })

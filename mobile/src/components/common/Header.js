@@ -15,7 +15,7 @@ export function Header({ title, subtitle, back, actions = [] }) {
   const side = { width: TOUCH_TARGET * Math.max(1, actions.length) }
   return (
     <View style={styles.header}>
-      <View style={side}>
+      <View style={[styles.start, side]}>
         {back && (
           <IconButton
             icon="chevron-back"
@@ -53,7 +53,9 @@ const headerStyles = ({ colors }) => ({
     paddingHorizontal: 4,
     backgroundColor: colors.header,
   },
-  title: { flex: 1 },
+  // The start is as wide as the actions, which centres the title, until the title would run out of room.
+  start: { flexShrink: 100, minWidth: TOUCH_TARGET },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 136, minWidth: 0 },
   words: { textAlign: 'center' },
   actions: { flexDirection: 'row' },
 })

@@ -1,20 +1,33 @@
+import { counted, isSameSeries } from '@ovc/shared'
 import { memo, useMemo, useState } from 'react'
 import { callPutLegend } from '@/src/components/charts/CallPutBars'
 import { ChartBox } from '@/src/components/charts/ChartBox'
 import { Legend } from '@/src/components/charts/Legend'
 import { Card } from '@/src/components/common/Card'
 import { Chips } from '@/src/components/common/Chips'
-import { METRICS } from '@/src/components/volume/chartOptions'
+import { PendingState } from '@/src/components/common/StateViews'
+import { Text } from '@/src/components/common/Text'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useSettled } from '@/src/hooks/useSettled'
+import { formatDate } from '@/src/utils/formatDates'
 import { ByExpiryChart } from './ByExpiryChart'
-import { isSameSeries } from './seriesList'
 
-const MEASURES = METRICS.filter(({ value }) => value !== 'both')
+const MEASURES = [
+  { value: 'volume', label: 'Volume' },
+  { value: 'oi', label: 'OI' },
+]
 const BOX = { height: 260 }
 
-const Contents = memo(function Contents({ stops, current, spot, onSelect }) {
+function oldSeriesNote(stops) {
+  const old = stops.filter(({ isOld }) => isOld)
+  if (old.length === 0) return null
+  const dates = old.map(({ volumeDate }) => volumeDate).sort()
+  const span = [...new Set([dates[0], dates.at(-1)])].map((date) => formatDate(date, 'MMM d')).join(' to ')
+  return `Faded: ${counted(old.length, 'expiry', 'expiries')} as of ${span}, with nothing newer on record.`
+}
+
+const Contents = memo(function Contents({ shown: { stops, series, listing, date }, onSelect }) {
   const { colors } = useTheme()
   const [measure, setMeasure] = useState('oi')
   const legend = useMemo(
@@ -25,34 +38,41 @@ const Contents = memo(function Contents({ stops, current, spot, onSelect }) {
     ],
     [colors],
   )
+  const note = oldSeriesNote(stops)
   return (
     <Card
-      title="By expiry"
+      title={date ? `By expiry, ${formatDate(date, 'MMM d')}` : 'By expiry'}
       aside={<Chips label="By expiry metric" options={MEASURES} value={measure} onChange={setMeasure} />}
     >
       <ChartBox style={BOX} testID="by-expiry-box">
-        {(size) => (
-          <ByExpiryChart
-            size={size}
-            stops={stops}
-            currentIndex={stops.findIndex((stop) => isSameSeries(stop, current))}
-            spot={spot}
-            measure={measure}
-            onSelect={onSelect}
-          />
-        )}
+        {(size) =>
+          !listing.data ? (
+            <PendingState query={listing} />
+          ) : (
+            <ByExpiryChart
+              size={size}
+              stops={stops}
+              currentIndex={stops.findIndex((stop) => isSameSeries(stop, series))}
+              spot={listing.data.underlyingPrice}
+              measure={measure}
+              onSelect={onSelect}
+            />
+          )
+        }
       </ChartBox>
       <Legend items={legend} />
+      {note && (
+        <Text variant="caption" tone="warning">
+          {note}
+        </Text>
+      )}
     </Card>
   )
 })
 
 export function ByExpiryCard() {
-  const { stops, series, listing, select } = useExpiry()
-  const current = useSettled(series)
-  return (
-    stops.length > 0 && (
-      <Contents stops={stops} current={current} spot={listing.data.underlyingPrice} onSelect={select} />
-    )
-  )
+  const { stops, series, listing, date, select } = useExpiry()
+  // It follows a step a frame late, all of it at once, and its title names its day.
+  const shown = useSettled(useMemo(() => ({ stops, series, listing, date }), [stops, series, listing, date]))
+  return <Contents shown={shown} onSelect={select} />
 }

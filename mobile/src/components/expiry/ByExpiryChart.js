@@ -73,6 +73,10 @@ export function ByExpiryChart({ size, stops, currentIndex, spot, measure, onSele
   )
   const { title, noun } = MEASURES[measure]
   const markWidth = Math.min(Math.max(frame.pixelsPerUnit, 8), 56)
+  const oldBands = places
+    .filter((index) => stops[index].isOld)
+    .map((index) => barPath(frame.x(index - 0.5), frame.pixelsPerUnit, frame.height, divide + TITLE_STRIP))
+    .join('')
 
   const tooltipAt = (index) => ({
     title: [formatDate(stops[index].expiry), rootLabel(stops[index], stops)].filter(Boolean).join(' '),
@@ -80,6 +84,9 @@ export function ByExpiryChart({ size, stops, currentIndex, spot, measure, onSele
       { label: `Call ${noun}`, value: formatNumber(sides.calls[index]), tone: 'call' },
       { label: `Put ${noun}`, value: formatNumber(sides.puts[index]), tone: 'put' },
       { label: 'Max pain', value: formatStrike(pains[index]), tone: 'warning' },
+      ...(stops[index].isOld
+        ? [{ label: 'As of', value: formatDate(stops[index].volumeDate, 'MMM d') }]
+        : []),
     ],
   })
   const overlay = (
@@ -111,6 +118,7 @@ export function ByExpiryChart({ size, stops, currentIndex, spot, measure, onSele
         />
       )}
       <CallPutBars paths={bars} testID="by-expiry-bars" />
+      {oldBands && <Path testID="old-expiry-marks" d={oldBands} fill={colors.card} fillOpacity={0.6} />}
       {spot != null && (
         <Line d={horizontalPath(frame, priceY(spot))} color={colors.primary} width={1.5} dashed />
       )}

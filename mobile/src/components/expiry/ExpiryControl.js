@@ -1,4 +1,3 @@
-import { seriesKey } from '@ovc/shared'
 import { memo, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
@@ -9,17 +8,19 @@ import { TOUCH_TARGET } from '@/src/config/theme'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useLatest } from '@/src/hooks/useLatest'
 import { afterPaint } from '@/src/hooks/useSettled'
+import { formatDate } from '@/src/utils/formatDates'
 import { ExpirySheet } from './ExpirySheet'
 import { seriesDetail, seriesTitle } from './seriesLabel'
-import { neighbours } from './seriesList'
+import { neighbourViews } from './seriesList'
 import { StepArrow } from './StepArrow'
 import { stepFeedback } from './stepFeedback'
 import { useArrowKeys } from './useArrowKeys'
 
 const SWIPE_DISTANCE = 24
+const WIDTH_FOR_FULL_DATE = 230
 
 // Bare words, so that a step renders them and not the label around them.
-const Title = () => seriesTitle(useExpiry())
+const Title = ({ isNarrow }) => seriesTitle(useExpiry(), isNarrow)
 const Detail = () => seriesDetail(useExpiry())
 
 /** A swipe to the left turns to the next expiry, as with a page. `swiping` tells it from a tap on the label. */
@@ -43,23 +44,25 @@ function useSwipe(step) {
 
 const Controls = memo(function Controls({ atFirst, atLast, filtered, step }) {
   const [listing, setListing] = useState(false)
+  const [isNarrow, setNarrow] = useState(false)
   const { gesture, swiping } = useSwipe(step)
   useArrowKeys(step)
 
   return (
     <View style={styles.control}>
-      <StepArrow direction={-1} disabled={atFirst} onStep={step} />
+      <StepArrow over="expiry" direction={-1} disabled={atFirst} onStep={step} />
       <GestureDetector gesture={gesture}>
         <Touchable
           testID="expiry-label"
           collapsable={false}
           accessibilityHint="Opens the list of expiries"
           style={styles.label}
+          onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < WIDTH_FOR_FULL_DATE)}
           onPress={() => !swiping.current && setListing(true)}
         >
           <View style={styles.title}>
             <Text variant="strong" style={styles.date} adjustsFontSizeToFit {...TIGHT}>
-              <Title />
+              <Title isNarrow={isNarrow} />
             </Text>
             <Icon name={filtered ? 'funnel' : 'caret-down'} tone={filtered ? 'primary' : 'muted'} size={12} />
           </View>
@@ -68,28 +71,32 @@ const Controls = memo(function Controls({ atFirst, atLast, filtered, step }) {
           </Text>
         </Touchable>
       </GestureDetector>
-      <StepArrow direction={1} disabled={atLast} onStep={step} />
+      <StepArrow over="expiry" direction={1} disabled={atLast} onStep={step} />
       {listing && <ExpirySheet onClose={() => setListing(false)} />}
     </View>
   )
 })
 
 function useStepFeedback(expiry) {
-  const key = seriesKey(expiry.series)
-  const announced = useRef(key)
+  const { viewKey, date } = expiry
+  const announced = useRef({ viewKey, date })
   const announce = useLatest(() => {
-    if (announced.current !== key) stepFeedback(`${seriesTitle(expiry)}, ${seriesDetail(expiry)}`)
-    announced.current = key
+    const news = [
+      announced.current.date !== date && (date ? `As of ${formatDate(date, 'EEE, MMM d, yyyy')}` : 'Now'),
+      announced.current.viewKey !== viewKey && `${seriesTitle(expiry)}, ${seriesDetail(expiry)}`,
+    ].filter(Boolean)
+    if (news.length > 0) stepFeedback(news.join('. '))
+    announced.current = { viewKey, date }
   })
-  useEffect(() => afterPaint(announce), [key, announce])
+  useEffect(() => afterPaint(announce), [viewKey, date, announce])
 }
 
 /** The arrows and the label that opens the list of expiries. Use it under `OptionsGate`. */
 export function ExpiryControl() {
   const expiry = useExpiry()
-  const { series, stops, filter, step } = expiry
+  const { series, from, through, stops, filter, step } = expiry
   useStepFeedback(expiry)
-  const atEnd = (direction) => neighbours(stops, series, direction).length === 0
+  const atEnd = (direction) => neighbourViews(stops, { series, from, through }, direction).length === 0
   return <Controls atFirst={atEnd(-1)} atLast={atEnd(1)} filtered={filter !== 'all'} step={step} />
 }
 

@@ -1,14 +1,15 @@
-import { isAdjustedRoot, putCallRatio } from '@ovc/shared'
+import { isAdjustedRoot, putCallRatio, sumKnown } from '@ovc/shared'
 import { Fragment } from 'react'
 import { View } from 'react-native'
 import { Badge } from '@/src/components/common/Badge'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { Unseen } from '@/src/components/common/Unseen'
-import { SPACE } from '@/src/config/theme'
+import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
-import { formatCompact, formatNumber, formatStrike } from '@/src/utils/format'
+import { formatCompact, formatNumber, formatPrice, formatStrike } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
+import { oldSeriesLabel } from './seriesLabel'
 
 const COLUMNS = { volume: 'Volume', ratio: 'P/C OI', maxPain: 'Max pain' }
 
@@ -45,38 +46,89 @@ function OpenInterestBar({ type, count, largest }) {
   )
 }
 
+function Choice({ current, ...props }) {
+  const styles = useStyles(rowStyles)
+  return (
+    <Touchable
+      aria-current={current}
+      accessibilityState={{ selected: current }}
+      style={[styles.row, current && styles.current]}
+      {...props}
+    />
+  )
+}
+
+const Name = ({ current, children }) => (
+  <Text variant="cellStrong" tone={current ? 'primary' : 'text'} {...TIGHT}>
+    {children}
+  </Text>
+)
+
+const Detail = ({ current, children }) => (
+  <Text variant="caption" tone={current ? 'text' : 'muted'} {...TIGHT}>
+    {children}
+  </Text>
+)
+
+function SeriesName({ series, root, current, detail, warning }) {
+  const styles = useStyles(rowStyles)
+  const adjusted = isAdjustedRoot(series.root)
+  return (
+    <View style={[styles.line, styles.name]}>
+      <Name current={current}>{formatDate(series.expiry, 'EEE, MMM d')}</Name>
+      {root && (
+        <Badge label={adjusted ? `${series.root} adjusted` : root} tone={adjusted ? 'warning' : 'primary'} />
+      )}
+      {detail && <Detail current={current}>{detail}</Detail>}
+      {warning && <Badge label={warning} tone="warning" />}
+    </View>
+  )
+}
+
+export function SumRow({ name, detail, current, ...props }) {
+  const styles = useStyles(rowStyles)
+  return (
+    <Choice current={current} {...props}>
+      <View style={[styles.line, styles.name, styles.apart]}>
+        <Name current={current}>{name}</Name>
+        <Detail current={current}>{detail}</Detail>
+      </View>
+    </Choice>
+  )
+}
+
+export function ExpiredRow({ series, root, current, onPress }) {
+  const styles = useStyles(rowStyles)
+  const { expiry, lastDate, maxPain, close } = series
+  const warning = lastDate < expiry && `As of ${formatDate(lastDate, 'MMM d')}`
+  return (
+    <Choice testID={`expired-row-${series.root}-${expiry}`} current={current} onPress={() => onPress(series)}>
+      <View style={[styles.line, styles.name, styles.apart]}>
+        <SeriesName series={series} root={root} current={current} warning={warning} />
+        <Detail current={current}>{`Max pain ${formatStrike(maxPain)} · Close ${formatPrice(close)}`}</Detail>
+      </View>
+    </Choice>
+  )
+}
+
 export function ExpiryRow({ series, root, timeLeft, largestOI, current, onPress }) {
   const styles = useStyles(rowStyles)
   const { expiry, totalCallOI, totalPutOI } = series
-  const adjusted = isAdjustedRoot(series.root)
   const figures = {
-    volume: formatCompact(series.callVolume + series.putVolume),
+    volume: formatCompact(sumKnown([series.callVolume, series.putVolume])),
     ratio: formatNumber(putCallRatio(totalPutOI, totalCallOI), 2),
     maxPain: formatStrike(series.maxPain),
   }
 
   return (
-    <Touchable
-      testID={`expiry-row-${series.root}-${expiry}`}
-      aria-current={current}
-      accessibilityState={{ selected: current }}
-      style={[styles.row, current && styles.current]}
-      onPress={() => onPress(series)}
-    >
-      <View style={[styles.line, styles.name]}>
-        <Text variant="cellStrong" tone={current ? 'primary' : 'text'} {...TIGHT}>
-          {formatDate(expiry, 'EEE, MMM d')}
-        </Text>
-        {root && (
-          <Badge
-            label={adjusted ? `${series.root} adjusted` : root}
-            tone={adjusted ? 'warning' : 'primary'}
-          />
-        )}
-        <Text variant="caption" tone={current ? 'text' : 'muted'} {...TIGHT}>
-          {timeLeft}
-        </Text>
-      </View>
+    <Choice testID={`expiry-row-${series.root}-${expiry}`} current={current} onPress={() => onPress(series)}>
+      <SeriesName
+        series={series}
+        root={root}
+        current={current}
+        detail={timeLeft}
+        warning={oldSeriesLabel(series)}
+      />
       <View style={styles.line}>
         <View style={styles.bars}>
           <OpenInterestBar type="call" count={totalCallOI} largest={largestOI} />
@@ -91,7 +143,7 @@ export function ExpiryRow({ series, root, timeLeft, largestOI, current, onPress 
           </Fragment>
         ))}
       </View>
-    </Touchable>
+    </Choice>
   )
 }
 
@@ -106,6 +158,8 @@ const rowStyles = ({ colors }) => ({
     borderColor: colors.border,
   },
   row: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
     gap: 2,
     paddingVertical: 8,
     paddingLeft: SPACE.page - 3,
@@ -118,6 +172,7 @@ const rowStyles = ({ colors }) => ({
   current: { backgroundColor: colors.primarySoft, borderLeftColor: colors.primary },
   line: { flexDirection: 'row', alignItems: 'center' },
   name: { flexWrap: 'wrap', columnGap: 6 },
+  apart: { justifyContent: 'space-between' },
   bars: { flex: 1 },
   count: { minWidth: 48, paddingRight: 4 },
   call: bar(colors.call),

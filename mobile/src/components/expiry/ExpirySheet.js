@@ -1,88 +1,115 @@
-import { seriesKey } from '@ovc/shared'
-import { FlashList } from '@shopify/flash-list'
-import { View } from 'react-native'
+import { isSameSeries, seriesKey } from '@ovc/shared'
+import { useState } from 'react'
 import { Chips } from '@/src/components/common/Chips'
 import { FeedLine } from '@/src/components/common/FeedLine'
 import { Sheet } from '@/src/components/common/Sheet'
-import { Text, TIGHT } from '@/src/components/common/Text'
+import { EmptyState, PendingState } from '@/src/components/common/StateViews'
+import { TextTabs } from '@/src/components/common/TextTabs'
 import { SPACE } from '@/src/config/theme'
 import { useExpiry } from '@/src/context/ExpiryContext'
+import { useExpired } from '@/src/hooks/market'
 import { useStyles } from '@/src/hooks/useStyles'
-import { formatDate } from '@/src/utils/formatDates'
-import { ExpiryColumns, ExpiryRow } from './ExpiryRow'
+import { ExpiredRow, ExpiryColumns, ExpiryRow } from './ExpiryRow'
+import { ListByMonth } from './ListByMonth'
 import { rootLabel, timeLeftLabel } from './seriesLabel'
-import { EXPIRY_FILTERS, filterSeries, isSameSeries, resolveSeries } from './seriesList'
+import { EXPIRY_FILTERS, filterSeries, resolveSeries, stopsOf } from './seriesList'
+import { SumChoices } from './SumChoices'
 
-const ROWS_ABOVE_CURRENT = 3
-const isMonth = (item) => typeof item === 'string'
-const monthOf = (series) => series?.expiry.slice(0, 7)
-
-const withMonths = (list) =>
-  list.flatMap((series, index) =>
-    monthOf(series) === monthOf(list[index - 1])
-      ? [series]
-      : [formatDate(series.expiry, 'MMMM yyyy'), series],
-  )
-
-export function ExpirySheet({ onClose }) {
+function OneSeries({ onDone }) {
   const styles = useStyles(sheetStyles)
-  const { listing, list, series: current, time, filter, setFilter, select } = useExpiry()
+  const { list, series: current, through, time, filter, setFilter, select } = useExpiry()
   const shown = filterSeries(list, filter, time)
-  const items = withMonths(shown)
   const largestOI = Math.max(1, ...shown.flatMap(({ totalCallOI, totalPutOI }) => [totalCallOI, totalPutOI]))
   const filters = EXPIRY_FILTERS.map((option) => ({
     ...option,
-    disabled: filterSeries(list, option.value, time).length === 0,
+    disabled: stopsOf(list, option.value, time).filter !== option.value,
   }))
-  const { series: nearest } = resolveSeries(shown, current)
 
-  function chooseFilter(next) {
-    setFilter(next)
-    select(resolveSeries(filterSeries(list, next, time), current).series)
-  }
   function choose(series) {
     select(series)
-    onClose()
+    onDone()
   }
+  return (
+    <>
+      <Chips label="Show" options={filters} value={filter} onChange={setFilter} style={styles.inset} />
+      <ExpiryColumns />
+      <ListByMonth
+        key={filter}
+        items={shown}
+        keyOf={seriesKey}
+        opensAt={resolveSeries(shown, current).series}
+        renderRow={(series) => (
+          <ExpiryRow
+            series={series}
+            root={rootLabel(series, list)}
+            timeLeft={timeLeftLabel(series, time)}
+            largestOI={largestOI}
+            current={!through && isSameSeries(series, current)}
+            onPress={choose}
+          />
+        )}
+      />
+    </>
+  )
+}
 
-  const renderItem = ({ item }) =>
-    isMonth(item) ? (
-      <Text variant="label" role="heading" aria-level={3} style={styles.month} {...TIGHT}>
-        {item}
-      </Text>
-    ) : (
-      <ExpiryRow
-        series={item}
-        root={rootLabel(item, list)}
-        timeLeft={timeLeftLabel(item, time)}
-        largestOI={largestOI}
-        current={isSameSeries(item, current)}
-        onPress={choose}
+function ExpiredSeries({ onDone }) {
+  const { symbol, series: current, select } = useExpiry()
+  const query = useExpired(symbol)
+  if (!query.data) return <PendingState query={query} />
+  const newestFirst = [...query.data.series].reverse()
+  if (newestFirst.length === 0) {
+    return (
+      <EmptyState
+        icon="time-outline"
+        title="None has expired yet"
+        message="A series moves here when it expires, as it stood on its last day."
       />
     )
+  }
 
+  function choose(series) {
+    select(series, series.lastDate)
+    onDone()
+  }
+  return (
+    <ListByMonth
+      items={newestFirst}
+      keyOf={seriesKey}
+      opensAt={newestFirst.find((series) => isSameSeries(series, current))}
+      renderRow={(series) => (
+        <ExpiredRow
+          series={series}
+          root={rootLabel(series, newestFirst)}
+          current={isSameSeries(series, current)}
+          onPress={choose}
+        />
+      )}
+    />
+  )
+}
+
+const PAGES = [
+  { value: 'one', label: 'One expiry', Body: OneSeries },
+  { value: 'several', label: 'Several', Body: SumChoices },
+  { value: 'expired', label: 'Expired', Body: ExpiredSeries },
+]
+
+export function ExpirySheet({ onClose }) {
+  const styles = useStyles(sheetStyles)
+  const { listing, series, through } = useExpiry()
+  const [page, setPage] = useState(through ? 'several' : series.expired ? 'expired' : 'one')
+  const { Body } = PAGES.find(({ value }) => value === page)
   return (
     <Sheet tall title="Expiries" testID="expiry-sheet" onClose={onClose}>
-      <Chips label="Show" options={filters} value={filter} onChange={chooseFilter} style={styles.inset} />
-      <ExpiryColumns />
-      <View style={styles.list}>
-        <FlashList
-          key={filter}
-          data={items}
-          renderItem={renderItem}
-          keyExtractor={(item) => (isMonth(item) ? item : seriesKey(item))}
-          getItemType={(item) => (isMonth(item) ? 'month' : 'series')}
-          initialScrollIndex={Math.max(0, items.indexOf(nearest) - ROWS_ABOVE_CURRENT)}
-        />
-      </View>
-      <FeedLine source={listing.data.source} time={listing.data.time} style={[styles.inset, styles.footer]} />
+      <TextTabs label="Kinds of expiry" options={PAGES} value={page} onChange={setPage} />
+      {listing.data || page === 'expired' ? <Body onDone={onClose} /> : <PendingState query={listing} />}
+      {listing.data && <FeedLine inSheet reply={listing.data} style={[styles.inset, styles.footer]} />}
     </Sheet>
   )
 }
 
 const sheetStyles = ({ colors }) => ({
   inset: { paddingHorizontal: SPACE.page },
-  list: { flex: 1 },
-  month: { paddingHorizontal: SPACE.page, paddingVertical: 6, backgroundColor: colors.divider },
   footer: { paddingVertical: 8, borderTopWidth: 1, borderColor: colors.border },
 })

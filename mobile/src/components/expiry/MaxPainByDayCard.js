@@ -1,67 +1,111 @@
-import { memo } from 'react'
+import { isSameSeries, previousTradingDay } from '@ovc/shared'
+import { memo, useEffect, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { LineChart } from '@/src/components/charts/LineChart'
 import { Card } from '@/src/components/common/Card'
 import { Change } from '@/src/components/common/Change'
+import { SwitchRow } from '@/src/components/common/Row'
 import { PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useOiStats } from '@/src/hooks/market'
+import { usePreference } from '@/src/hooks/usePreference'
 import { useSettled } from '@/src/hooks/useSettled'
 import { formatStrike } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
-import { maxPainByDay } from './maxPainByDay'
+import { useSelectedChain } from './SelectedChain'
 
-function History({ stats, series }) {
+const formatLevel = (value) => formatStrike(Number(value.toFixed(2)))
+
+// From the expiry list's row rather than the days' own figures, since it compares nothing across a split.
+function Move({ series: { maxPain, previousMaxPain, oiDate, previousOiDate } }) {
+  if (!maxPain || !previousMaxPain) return null
+  const amount = maxPain - previousMaxPain
+  const gap = previousOiDate === previousTradingDay(oiDate) ? '' : ', the last day on record'
+  return (
+    <View style={styles.change} testID="max-pain-change">
+      {amount === 0 ? (
+        <Text variant="cellStrong">Unchanged</Text>
+      ) : (
+        <Change amount={amount} digits={Number.isInteger(amount) ? 0 : 2} />
+      )}
+      <Text variant="cell" tone="muted">
+        {`since ${formatDate(previousOiDate, 'EEE, MMM d')}${gap}`}
+      </Text>
+    </View>
+  )
+}
+
+function History({ stats, series, date, onOpenDay }) {
   const { colors } = useTheme()
-  const { days, change } = maxPainByDay(stats, series)
-  if (!change) {
+  const [showsWalls, setShowsWalls] = usePreference('wallsByDay', true)
+  const days = stats.filter((stat) => isSameSeries(stat, series) && stat.maxPain !== null)
+  if (days.length < 2) {
     return (
       <Text variant="cell" tone="muted">
         {days.length === 0
-          ? 'No open interest on record for this expiry.'
+          ? 'No max pain on record for this expiry.'
           : 'One day on record. The trend appears with the next day’s chain.'}
       </Text>
     )
   }
-  const since = `since ${formatDate(change.since, 'EEE, MMM d')}${change.consecutive ? '' : ', the last day on record'}`
+
+  const line = (label, field, color, dashed) => ({
+    label,
+    color,
+    dashed,
+    values: days.map((day) => day[field] ?? null),
+  })
+  const walls = [
+    line('Call wall', 'callWall', colors.call, true),
+    line('Put wall', 'putWall', colors.put, true),
+  ]
+  const lines = [
+    ...(showsWalls ? walls : []),
+    line('Price', 'underlyingPrice', colors.primary),
+    line('Max pain', 'maxPain', colors.warning),
+  ]
+  const place = days.findIndex((day) => day.date === date)
   return (
     <>
-      <View style={styles.change} testID="max-pain-change">
-        {change.amount === 0 ? (
-          <Text variant="cellStrong">Unchanged</Text>
-        ) : (
-          <Change amount={change.amount} digits={Number.isInteger(change.amount) ? 0 : 2} />
-        )}
-        <Text variant="cell" tone="muted">
-          {since}
-        </Text>
-      </View>
+      <Move series={series} />
       <LineChart
         testID="max-pain-by-day"
-        label="Max pain by day"
-        height={150}
-        lines={[{ label: 'Max pain', values: days.map(({ maxPain }) => maxPain), color: colors.warning }]}
+        label="Max pain, price and walls by day"
+        height={200}
+        lines={lines}
+        marks={place < 0 ? [] : [{ label: formatDate(date, 'MMM d'), x: place, color: colors.muted }]}
         formatX={(index) => formatDate(days[index].date, 'MMM d')}
         titleAt={(index) => formatDate(days[index].date, 'EEE, MMM d, yyyy')}
-        formatY={formatStrike}
+        formatY={formatLevel}
+        onTap={(index) => onOpenDay(days[index].date)}
+      />
+      <SwitchRow
+        label="Walls"
+        detail="Tap a day in the chart to open it."
+        value={showsWalls}
+        onChange={setShowsWalls}
       />
     </>
   )
 }
 
-const Contents = memo(function Contents({ symbol, root, expiry }) {
-  const query = useOiStats(symbol)
+const Contents = memo(function Contents({ symbol, shown: { series, date, liveChain }, onOpenDay }) {
+  const query = useOiStats(symbol, series)
+  // Today's figures move with the chain, so they follow it instead of a poll of their own.
+  const { refetch } = query
+  useEffect(() => void (liveChain && refetch({ cancelRefetch: false })), [liveChain, refetch])
+
   const aside = (
     <Text variant="caption" tone="muted">
-      {`${root} ${formatDate(expiry)}`}
+      {`${series.root} ${formatDate(series.expiry)}`}
     </Text>
   )
   return (
     <Card title="Max pain by day" aside={aside}>
       {query.data ? (
-        <History stats={query.data.stats} series={{ root, expiry }} />
+        <History stats={query.data.stats} series={series} date={date} onOpenDay={onOpenDay} />
       ) : (
         <PendingState query={query} />
       )}
@@ -69,10 +113,13 @@ const Contents = memo(function Contents({ symbol, root, expiry }) {
   )
 })
 
+/** Use it under `SelectedChain`. */
 export function MaxPainByDayCard() {
-  const { symbol, series } = useExpiry()
-  const { root, expiry } = useSettled(series)
-  return <Contents symbol={symbol} root={root} expiry={expiry} />
+  const { symbol, series, date, openDay } = useExpiry()
+  const { data: chain } = useSelectedChain()
+  const liveChain = date ? null : chain
+  const shown = useSettled(useMemo(() => ({ series, date, liveChain }), [series, date, liveChain]))
+  return <Contents symbol={symbol} shown={shown} onOpenDay={openDay} />
 }
 
 const styles = StyleSheet.create({ change: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } })

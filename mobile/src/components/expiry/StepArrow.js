@@ -7,12 +7,18 @@ const FASTEST_REPEAT_MS = 60
 const SPEED_UP = 0.82
 
 const ARROWS = {
-  '-1': { testID: 'expiry-prev', icon: 'chevron-back', label: 'Previous expiry' },
-  1: { testID: 'expiry-next', icon: 'chevron-forward', label: 'Next expiry' },
+  expiry: {
+    '-1': { testID: 'expiry-prev', icon: 'chevron-back', size: 24, label: 'Previous expiry' },
+    1: { testID: 'expiry-next', icon: 'chevron-forward', size: 24, label: 'Next expiry' },
+  },
+  day: {
+    '-1': { testID: 'day-prev', icon: 'caret-back', size: 20, label: 'Previous day' },
+    1: { testID: 'day-next', icon: 'caret-forward', size: 20, label: 'Next day' },
+  },
 }
 
-/** Steps on a tap, and faster and faster while held. */
-export const StepArrow = memo(function StepArrow({ direction, disabled, onStep }) {
+/** Steps `over` expiries or days on a tap, and faster and faster while held. */
+export const StepArrow = memo(function StepArrow({ over, direction, tone, disabled, onStep }) {
   const timer = useRef(null)
   const stop = useCallback(() => clearTimeout(timer.current), [])
   // An arrow that is disabled or removed under the finger never hears it lift.
@@ -25,9 +31,9 @@ export const StepArrow = memo(function StepArrow({ direction, disabled, onStep }
 
   return (
     <IconButton
-      {...ARROWS[direction]}
+      {...ARROWS[over][direction]}
       rapid
-      size={24}
+      tone={tone}
       disabled={disabled}
       delayLongPress={HOLD_MS}
       onPress={() => onStep(direction)}

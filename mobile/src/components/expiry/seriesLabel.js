@@ -1,15 +1,34 @@
-import { counted, daysToExpiry, expiryTag, isAdjustedRoot } from '@ovc/shared'
+import {
+  counted,
+  daysToExpiry,
+  expiryTag,
+  isAdjustedRoot,
+  isIndex,
+  isSameSeries,
+  seriesToAdd,
+  settlementOf,
+  standardSeries,
+  underlyingOfRoot,
+} from '@ovc/shared'
 import { formatDate } from '@/src/utils/formatDates'
-import { isSameSeries, standardSeries } from './seriesList'
 
-/** 'SPXW PM' where a date has two series or the root is adjusted; else null. */
-export function rootLabel(series, list) {
-  const shared = list.some(({ root, expiry }) => expiry === series.expiry && root !== series.root)
-  return shared || isAdjustedRoot(series.root) ? `${series.root} ${series.settlement.toUpperCase()}` : null
+/** 'SPXW PM' for an index, an adjusted root or a date with two series; else null. */
+export function rootLabel({ root, expiry }, list) {
+  const isTold =
+    isIndex(underlyingOfRoot(root)) ||
+    isAdjustedRoot(root) ||
+    list.some((other) => other.expiry === expiry && other.root !== root)
+  return isTold ? `${root} ${settlementOf(root).toUpperCase()}` : null
 }
 
+/** 'As of Jul 22' for a series that newer data has left behind; else null. */
+export const oldSeriesLabel = ({ isOld, volumeDate }) =>
+  isOld ? `As of ${formatDate(volumeDate, 'MMM d')}` : null
+
 export const timeLeftLabel = (series, time) =>
-  `${counted(daysToExpiry(series, time), 'day')} · ${expiryTag(series, time)}`
+  `${series.expired ? 'Expired' : counted(daysToExpiry(series, time), 'day')} · ${expiryTag(series, time)}`
+
+export const countedSeries = (count) => counted(count, 'series', 'series')
 
 function placeLabel(series, list, stops) {
   for (const among of [stops, standardSeries(list)]) {
@@ -19,8 +38,23 @@ function placeLabel(series, list, stops) {
   return 'adjusted'
 }
 
-export const seriesTitle = ({ series, list }) =>
-  [formatDate(series.expiry, 'EEE, MMM d, yyyy'), rootLabel(series, list)].filter(Boolean).join(' · ')
+export function seriesTitle({ series, list, from, through }, isNarrow = false) {
+  const dateOf = (date) => formatDate(date, isNarrow ? 'MMM d ’yy' : 'EEE, MMM d, yyyy')
+  if (!through) return [dateOf(series.expiry), rootLabel(series, list)].filter(Boolean).join(' · ')
+  if (through === 'all') return from ? `From ${dateOf(from)}` : 'All expiries'
+  return from === through ? `${dateOf(through)} · both roots` : `Through ${dateOf(through)}`
+}
 
-export const seriesDetail = ({ series, list, stops, time }) =>
-  `${timeLeftLabel(series, time)} · ${placeLabel(series, list, stops)}`
+export function seriesDetail({ series, list, stops, time, from, through }) {
+  const isLoaded = list.length > 0
+  if (!through) {
+    return [timeLeftLabel(series, time), isLoaded && placeLabel(series, list, stops)]
+      .filter(Boolean)
+      .join(' · ')
+  }
+  if (!isLoaded) return 'Added by strike'
+  const added = seriesToAdd(list, { from, through })
+  return from === through
+    ? added.map(({ root }) => root).join(' + ')
+    : `${countedSeries(added.length)} from ${formatDate(added[0].expiry, 'MMM d')}`
+}

@@ -9,16 +9,32 @@ import { SESSION_NAMES } from '@/src/components/symbol/QuoteHeader'
 import { SPACE } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatPrice } from '@/src/utils/format'
-import { formatMarketTime } from '@/src/utils/formatDates'
+import { formatMarketDate, formatMarketTime } from '@/src/utils/formatDates'
 import { symbolLink } from '@/src/utils/links'
 
 export const CHANGE_WIDTH = 84
 
-export const QuoteRow = memo(function QuoteRow({ row }) {
+/** A watchlist's line: a `figure` with its `detail`, then the children in a pill tinted by `move`. */
+export function SymbolRow({
+  symbol,
+  listId,
+  name,
+  missing,
+  figure,
+  detail,
+  move,
+  footnote,
+  isDelayed,
+  testID,
+  children,
+}) {
   const styles = useStyles(rowStyles)
-  const { symbol, name, last, changePct, extended, staleTime, missing } = row
   return (
-    <Touchable testID={`quote-${symbol}`} onPress={() => router.push(symbolLink(symbol))} style={styles.row}>
+    <Touchable
+      testID={testID}
+      onPress={() => router.push(symbolLink(symbol, { list: listId }))}
+      style={styles.row}
+    >
       <View style={styles.line}>
         <View style={styles.names}>
           <Text variant="strong" {...TIGHT}>
@@ -38,29 +54,48 @@ export const QuoteRow = memo(function QuoteRow({ row }) {
           <>
             <View style={styles.prices}>
               <Text variant="strong" adjustsFontSizeToFit {...TIGHT}>
-                {formatPrice(last)}
+                {figure}
               </Text>
-              {extended && (
-                <Text variant="caption" tone="muted" style={styles.extended} {...TIGHT} numberOfLines={2}>
-                  {`${SESSION_NAMES[extended.session]} ${formatPrice(extended.price)}`}
+              {detail && (
+                <Text variant="caption" tone="muted" style={styles.detail} {...TIGHT} numberOfLines={2}>
+                  {detail}
                 </Text>
               )}
             </View>
-            <View style={[styles.change, styles[toneOfChange(changePct)]]}>
-              <Change percent={changePct} {...TIGHT} />
-            </View>
+            <View style={[styles.change, styles[toneOfChange(move)]]}>{children}</View>
           </>
         )}
       </View>
-      {staleTime && (
+      {footnote ? (
         <View style={styles.stale}>
           <Text variant="caption" tone="muted" {...TIGHT}>
-            {formatMarketTime(staleTime)}
+            {footnote}
           </Text>
-          <Badge label="Delayed" tone="warning" />
+          {isDelayed && <Badge label="Delayed" tone="warning" />}
         </View>
-      )}
+      ) : null}
     </Touchable>
+  )
+}
+
+export const QuoteRow = memo(function QuoteRow({ row, listId }) {
+  const { symbol, name, last, changePct, extended, priceIsImplied, staleTime, missing } = row
+  const extendedPrice = extended && `${SESSION_NAMES[extended.session]} ${formatPrice(extended.price)}`
+  return (
+    <SymbolRow
+      testID={`quote-${symbol}`}
+      symbol={symbol}
+      listId={listId}
+      name={name}
+      missing={missing}
+      figure={formatPrice(last)}
+      detail={[priceIsImplied && 'Implied', extendedPrice].filter(Boolean).join(' · ') || null}
+      move={changePct}
+      footnote={staleTime && (row.hasClockTime === false ? formatMarketDate : formatMarketTime)(staleTime)}
+      isDelayed
+    >
+      <Change percent={changePct} {...TIGHT} />
+    </SymbolRow>
   )
 })
 
@@ -77,7 +112,7 @@ const rowStyles = ({ colors }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
   names: { flex: 1, minWidth: 64 },
   prices: { flexShrink: 1, alignItems: 'flex-end' },
-  extended: { textAlign: 'right' },
+  detail: { textAlign: 'right' },
   change: {
     alignItems: 'flex-end',
     minWidth: CHANGE_WIDTH,

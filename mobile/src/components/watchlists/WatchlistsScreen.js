@@ -29,6 +29,13 @@ function NoLists({ onCreate }) {
           onPress={() => router.navigate('/search')}
           style={[styles.choice, styles.second]}
         />
+        <Button
+          kind="plain"
+          icon="document-attach-outline"
+          label="Chart real data"
+          onPress={() => router.push('/data')}
+          style={styles.choice}
+        />
       </View>
     </Page>
   )
@@ -37,7 +44,13 @@ function NoLists({ onCreate }) {
 function List({ list, onAdd }) {
   const add = { label: 'Add symbols', icon: 'add', onPress: onAdd }
   if (list.symbols.length > 0)
-    return <QuoteList symbols={list.symbols} footer={<Button kind="plain" style={styles.add} {...add} />} />
+    return (
+      <QuoteList
+        listId={list.id}
+        symbols={list.symbols}
+        footer={<Button kind="plain" style={styles.add} {...add} />}
+      />
+    )
   return (
     <Page>
       <EmptyState

@@ -15,12 +15,15 @@ export function quoteRows(symbols, quotes, missing) {
   const newest = Date.parse(newestTime(quotes))
   return symbols.map((symbol) => {
     if (!quoteOf.has(symbol)) return { symbol, missing }
-    const { name, last, changePct, session, extPrice, time } = quoteOf.get(symbol)
+    const { name, last, changePct, session, extPrice, priceIsImplied, time, hasClockTime } =
+      quoteOf.get(symbol)
     return {
       symbol,
       name: name === symbol ? null : name,
       last,
       changePct,
+      priceIsImplied,
+      hasClockTime,
       extended: session === 'regular' || extPrice == null ? null : { session, price: extPrice },
       staleTime: newest - Date.parse(time) > DELAYED_AFTER_MS ? time : null,
     }

@@ -1,23 +1,61 @@
-// The most that is kept of each kind. Twenty full watchlists hold 2,000 quotes.
-export const CACHE_LIMITS = { quote: 2100, chain: 120, expiries: 60, oiStats: 60, candles: 40 }
+// The most that is kept of each kind. Twenty full watchlists hold 2,000 symbols.
+export const CACHE_LIMITS = {
+  quote: 2100,
+  nearest: 2100,
+  chain: 240,
+  strikes: 20,
+  expiries: 160,
+  days: 100,
+  expired: 60,
+  record: 100,
+  oiStats: 160,
+  contractDays: 100,
+  candles: 40,
+}
+// Android backs up no app of over 25 MB, and the user's notes are in the same file.
+export const CACHE_BYTES = 12 * 2 ** 20
+// These are small and bounded by their count, so a long look at chains never costs a watchlist its prices.
+const ROWS_OF_LISTS = ['quote', 'nearest']
 const ROWS_A_STATEMENT = 200
 
-async function write(db, rows) {
+async function inStatements(rows, run) {
   for (let first = 0; first < rows.length; first += ROWS_A_STATEMENT) {
     const some = rows.slice(first, first + ROWS_A_STATEMENT)
-    await db.runAsync(
-      `INSERT OR REPLACE INTO market_cache VALUES ${some.map(() => '(?, ?, ?, ?)')}`,
-      some.flatMap(([kind, source, key, value]) => [kind, source, key, JSON.stringify(value)]),
-    )
+    await run(some.map((row) => `(${row.map(() => '?')})`).join(), some.flat())
   }
-  for (const kind of new Set(rows.map(([rowKind]) => rowKind))) {
-    // A replaced row gets a new rowid, so the lowest are the longest unseen.
+}
+
+// A replaced row gets a new rowid, so the lowest are the longest unseen.
+async function trim(db, kinds) {
+  for (const kind of kinds) {
     await db.runAsync(
       `DELETE FROM market_cache WHERE rowid IN
          (SELECT rowid FROM market_cache WHERE kind = ? ORDER BY rowid DESC LIMIT -1 OFFSET ?)`,
       [kind, CACHE_LIMITS[kind]],
     )
   }
+  if (kinds.every((kind) => ROWS_OF_LISTS.includes(kind))) return
+  await db.runAsync(
+    `WITH sizes AS MATERIALIZED
+       (SELECT rowid AS id, octet_length(body) AS bytes FROM market_cache WHERE kind NOT IN (?, ?))
+     DELETE FROM market_cache WHERE rowid IN
+       (SELECT id FROM (SELECT id, sum(bytes) OVER (ORDER BY id DESC) AS total FROM sizes) WHERE total > ?)`,
+    [...ROWS_OF_LISTS, CACHE_BYTES],
+  )
+}
+
+async function write(db, rows) {
+  const kept = rows.filter(([, , , value]) => value !== null)
+  await inStatements(
+    rows.filter(([, , , value]) => value === null).map((row) => row.slice(0, 3)),
+    (places, values) =>
+      db.runAsync(`DELETE FROM market_cache WHERE (kind, source, key) IN (VALUES ${places})`, values),
+  )
+  await inStatements(
+    kept.map(([kind, source, key, value]) => [kind, source, key, JSON.stringify(value)]),
+    (places, values) => db.runAsync(`INSERT OR REPLACE INTO market_cache VALUES ${places}`, values),
+  )
+  await trim(db, [...new Set(kept.map(([kind]) => kind))])
 }
 
 /** The latest replies, for offline use. Keyed by source, so that simulated and real figures never mix. */
@@ -39,7 +77,7 @@ export function createMarketCacheStore(database) {
   }
 
   return {
-    /** `entries` maps each key to its value. */
+    /** `entries` maps each key to its value, or to null to drop it. */
     save(kind, source, entries) {
       batch ??= startBatch()
       for (const [key, value] of Object.entries(entries))

@@ -1,0 +1,93 @@
+import { memo, useMemo, useRef } from 'react'
+import { View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { Text, TIGHT } from '@/src/components/common/Text'
+import { TOUCH_TARGET } from '@/src/config/theme'
+import { useLatest } from '@/src/hooks/useLatest'
+import { useStyles } from '@/src/hooks/useStyles'
+
+const THUMB = 14
+const MOST_TICKS = 45
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+
+const Ticks = memo(function Ticks({ count }) {
+  const styles = useStyles(scrubberStyles)
+  return (
+    <View style={styles.rail}>
+      {count <= MOST_TICKS &&
+        Array.from({ length: count }, (_, index) => <View key={index} style={styles.tick} />)}
+    </View>
+  )
+})
+
+/** A slider over `count` places, which follows a finger from wherever it lands. */
+export function DayScrubber({ count, place, caption, tone, onChange }) {
+  const styles = useStyles(scrubberStyles)
+  const width = useRef(0)
+  const last = Math.max(0, count - 1)
+
+  function moveTo(target) {
+    const next = Math.max(0, Math.min(last, Math.round(target)))
+    if (count > 1 && next !== place) onChange(next)
+  }
+  const follow = useLatest(({ x }) => moveTo(((x - THUMB / 2) / (width.current - THUMB)) * last))
+  const gesture = useMemo(
+    () => Gesture.Pan().withTestId('day-scrub').runOnJS(true).minDistance(0).onBegin(follow).onUpdate(follow),
+    [follow],
+  )
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="day-scrubber"
+        accessible
+        collapsable={false}
+        role="slider"
+        aria-label="Day"
+        aria-valuemin={0}
+        aria-valuemax={last}
+        aria-valuenow={Math.max(0, place)}
+        aria-valuetext={caption}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          moveTo(place + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
+        style={styles.scrubber}
+      >
+        <Text variant="badge" tone={tone} style={styles.caption} {...TIGHT}>
+          {caption}
+        </Text>
+        <View style={styles.track}>
+          <Ticks count={count} />
+          {place >= 0 && <View style={[styles[tone], { left: `${last ? (place / last) * 100 : 100}%` }]} />}
+        </View>
+      </View>
+    </GestureDetector>
+  )
+}
+
+const thumb = (backgroundColor) => ({
+  position: 'absolute',
+  width: THUMB,
+  height: THUMB,
+  marginLeft: -THUMB / 2,
+  borderRadius: THUMB / 2,
+  backgroundColor,
+})
+
+const scrubberStyles = ({ colors }) => ({
+  scrubber: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', gap: 3 },
+  caption: { textAlign: 'center', fontSize: 12 },
+  track: { height: THUMB, marginHorizontal: THUMB / 2, justifyContent: 'center' },
+  rail: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    height: 1,
+    backgroundColor: colors.control,
+  },
+  tick: { width: 1, height: 7, backgroundColor: colors.control },
+  primary: thumb(colors.primary),
+  warning: thumb(colors.warningText),
+})

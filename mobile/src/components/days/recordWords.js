@@ -1,0 +1,32 @@
+import { counted, SHORTEST_RECORD } from '@ovc/shared'
+import { formatNumber, formatPercent } from '@/src/utils/format'
+
+export const countedExpiries = (count) => counted(count, 'expiry', 'expiries')
+export const formatMiss = (fraction) => formatPercent(fraction === null ? null : fraction * 100)
+
+/** What `judgeMaxPain` found, in sentences. */
+export function maxPainVerdict({ count, compared, wins }) {
+  if (count === 0) return 'No expiry to judge by yet. One counts once it has that day’s OI and a known close.'
+  const score =
+    compared === 0
+      ? `${countedExpiries(count)} on record, but no previous close to compare with.`
+      : `Max pain beat “the price stays put” on ${wins} of ${countedExpiries(compared)}.`
+  return compared < SHORTEST_RECORD ? `${score} That is too few to judge by.` : score
+}
+
+/** Which expiries the record lacks, and what would bring them in; null when none. */
+export function gapsInRecord({ withoutClose, withoutMaxPain }, { count, compared }) {
+  const sentences = [
+    withoutClose > 0 && `The close is missing for ${countedExpiries(withoutClose)}.`,
+    count > compared && `The previous close is missing for ${countedExpiries(count - compared)}.`,
+    (withoutClose > 0 || count > compared) && 'Import daily prices to fill the gaps.',
+    withoutMaxPain > 0 && `That day’s OI is missing for ${countedExpiries(withoutMaxPain)}.`,
+  ]
+  return sentences.filter(Boolean).join(' ') || null
+}
+
+export function estimateVerdict({ count, inRange }) {
+  if (count === 0) return 'None to judge by yet. It takes a day’s volume and the next trading day’s OI.'
+  const score = `Its range held the next day’s max pain in ${formatNumber(inRange)} of ${counted(count, 'estimate')}.`
+  return count < SHORTEST_RECORD ? `${score} That is too few to judge by.` : score
+}
