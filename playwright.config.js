@@ -8,7 +8,13 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,
-  // Long enough for two polls on a busy machine.
+  // Long enough for a busy machine.
   expect: { timeout: 20_000 },
-  use: { ...PHONE, launchOptions, actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    // Without a graphics card, Chromium would spend much of its time emulating one.
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, '--disable-gpu'] },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
 })

@@ -1,7 +1,11 @@
+const { availableParallelism } = require('node:os')
 const { join } = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
+
+// Metro would leave one of two cores idle.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(2, availableParallelism()))
 
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm')
