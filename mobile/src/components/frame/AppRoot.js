@@ -18,6 +18,7 @@ import { ThemeProvider } from '@/src/context/ThemeContext'
 import { wasDisplaced } from '@/src/services/storage/browserTabs'
 import { loadPreferences } from '@/src/services/storage/preferences'
 import { DisplacedScreen } from './DisplacedScreen'
+import { preloadScreens } from './preloadScreens'
 import { RootStack } from './RootStack'
 
 SplashScreen.preventAutoHideAsync()
@@ -36,6 +37,7 @@ function useStarted() {
     Promise.allSettled([loadFonts(FONT_FILES), loadPreferences()]).then(() => {
       setStarted(true)
       SplashScreen.hideAsync()
+      preloadScreens()
     })
   }, [])
   return started
