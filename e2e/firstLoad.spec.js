@@ -38,3 +38,12 @@ test('the other screens follow, and then open offline', async ({ page, context, 
   await press(page, /^Sign in$/)
   await expect(page.getByRole('textbox', { name: 'Password' })).toBeVisible()
 })
+
+test('a screen whose code cannot be fetched says so, and Back still works', async ({ page, simulated }) => {
+  await page.route('**/sign-in-*.js', (route) => route.abort())
+  await page.goto(`${simulated.url}/settings`)
+  await press(page, /^Sign in$/)
+  await expect(page.getByText('This screen could not be opened')).toBeVisible()
+  await press(page, 'Back')
+  await expect(page.getByRole('switch', { name: 'Passcode lock' })).toBeVisible()
+})
