@@ -1,9 +1,10 @@
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation'
+import pLimit from 'p-limit'
 import { Dimensions } from 'react-native'
 
 // Requests go in order. One that is refused, as in a tablet's split view, leaves a chart that still works upright.
-let queue = Promise.resolve()
-const request = (turn) => void (queue = queue.then(turn).catch(() => {}))
+const inOrder = pLimit(1)
+const request = (turn) => void inOrder(turn).catch(() => {})
 
 /** Turns the screen sideways. Returns a function that turns it back, and lets it follow the phone again. */
 export function holdLandscape() {
