@@ -3,6 +3,9 @@ import { Text as NativeText } from 'react-native'
 import { LARGEST_TEXT, TYPE } from '@/src/config/theme'
 import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { useStyles } from '@/src/hooks/useStyles'
+import { withTextScale } from './textScale'
+
+const ScaledText = withTextScale(NativeText)
 
 const TONES = {
   text: 'text',
@@ -30,12 +33,12 @@ const textStyles = ({ colors }) =>
 
 function AnnouncedText(props) {
   useAnnouncement(Children.toArray(props.children).join(''))
-  return <NativeText {...props} />
+  return <ScaledText {...props} />
 }
 
 export function Text({ variant = 'body', tone = 'text', style, ...props }) {
   const base = useStyles(textStyles)[`${variant}-${tone}`]
-  const Words = props.role === 'alert' ? AnnouncedText : NativeText
+  const Words = props.role === 'alert' ? AnnouncedText : ScaledText
   return <Words maxFontSizeMultiplier={LARGEST_TEXT} {...props} style={style ? [base, style] : base} />
 }
 
