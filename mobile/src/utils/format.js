@@ -16,7 +16,9 @@ export const formatNumber = orMissing((value, digits = 0) => {
   return value < 0 && /[1-9]/.test(text) ? MINUS + text : text
 })
 
-export const formatPrice = (value) => formatNumber(value, 2)
+/** Cents. Under a dollar, where shares trade in hundredths of a cent, up to two more digits: 0.05, 0.4312. */
+export const formatPrice = (value) =>
+  Math.abs(value) < 1 ? formatNumber(value, 4).replace(/0{1,2}$/, '') : formatNumber(value, 2)
 
 export function formatSigned(value, digits = 2) {
   const text = formatNumber(value, digits)

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { formatCompact, formatIv, formatNumber, formatSigned, formatStrike } from './format'
+import { formatCompact, formatIv, formatNumber, formatPrice, formatSigned, formatStrike } from './format'
 import { formatMarketTime } from './formatDates'
 
 test('shortens counts without ever writing 1000K', () => {
@@ -20,8 +20,13 @@ test('groups thousands, and drops the sign of what rounds to zero', () => {
   ]).toEqual(['1,234,567.89', '0.00', '0.00', '+1.20', '−1.20'])
 })
 
+test('a price under a dollar keeps its hundredths of a cent', () => {
+  const prices = [0, 0.05, 0.0042, 0.431, 0.43126, 0.99999, 1.2345].map(formatPrice)
+  expect(prices.join(' ')).toBe('0.00 0.05 0.0042 0.431 0.4313 1.00 1.23')
+})
+
 test('a missing figure is a dash, never zero or NaN', () => {
-  const formats = [formatCompact, formatIv, formatNumber, formatSigned, formatStrike]
+  const formats = [formatCompact, formatIv, formatNumber, formatPrice, formatSigned, formatStrike]
   expect(
     new Set(formats.flatMap((format) => [null, undefined, NaN, Infinity].map((value) => format(value)))),
   ).toEqual(new Set(['—']))
