@@ -1,4 +1,5 @@
 import { memoizeByObject, normalizeSymbol } from '../../shared/index.js'
+import { BRANDS, COMPANY_NAMES } from './symbolSearchNames.js'
 
 const MAX_MATCHES = 20
 // Market value ranks companies, but says nothing of the indexes and funds that options traders watch most.
@@ -6,19 +7,29 @@ const MAX_MATCHES = 20
 const BEST_KNOWN = ['SPY', 'SPX', 'QQQ', 'AAPL', 'NVDA', 'TSLA', 'AMZN', 'MSFT', 'META', 'AMD', 'IWM', 'VIX', 'NDX', 'RUT']
 const FAME = new Map(BEST_KNOWN.map((symbol, place) => [symbol, BEST_KNOWN.length - place]))
 
+// Symbol lists and traders both spell these in many ways, or leave them out.
+const JOINING_WORDS = /(?<!\S)(the|and)(?!\S)/gi
+const FILLER = 'THE AND INCORPORATED CORPORATION COMPANY LTD LIMITED PLC GROUP HOLDINGS STOCK'.split(' ')
+
 const bestKnownFirst = (a, b) =>
   (FAME.get(b.symbol) ?? 0) - (FAME.get(a.symbol) ?? 0) ||
   (b.marketValue ?? 0) - (a.marketValue ?? 0) ||
   a.symbol.length - b.symbol.length ||
   (a.symbol < b.symbol ? -1 : 1)
 
-const toWords = (text) =>
+const wordsOf = (text) =>
   text
     .normalize('NFD')
     .toUpperCase()
-    .replace(/[\u0300-\u036f'’.]/g, '')
-    .replace(/[^A-Z0-9&]+/g, ' ')
-    .trim()
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .match(/[A-Z0-9]+/g) ?? []
+
+// A name from each of its words on, without spaces, so that "jp morgan" and "jpmorgan" read the same.
+function tailsOf(name) {
+  // JPMorgan and ExxonMobil are two words each.
+  const words = wordsOf(name.replace(JOINING_WORDS, '').replace(/([A-Za-z])(?=[A-Z][a-z])/g, '$1 '))
+  return words.map((_, place) => words.slice(place).join(''))
+}
 
 // Texts by their first letter, so that a search reads only those that can match.
 function createPrefixTable() {
@@ -28,10 +39,10 @@ function createPrefixTable() {
       if (!shelves.has(text[0])) shelves.set(text[0], [])
       shelves.get(text[0]).push({ text, entry })
     },
-    collect(prefix, matches) {
+    collect(prefix, matches, accepts = () => true) {
       for (const { text, entry } of shelves.get(prefix[0]) ?? []) {
         if (matches.size === MAX_MATCHES) return
-        if (text.startsWith(prefix)) matches.add(entry)
+        if (text.startsWith(prefix) && accepts(entry)) matches.add(entry)
       }
     },
   }
@@ -39,37 +50,46 @@ function createPrefixTable() {
 
 function buildIndex(directory) {
   const entries = [...directory].sort(bestKnownFirst)
-  const [symbols, names, laterWords] = Array.from({ length: 3 }, createPrefixTable)
+  const [symbols, names, brands, words] = Array.from({ length: 4 }, createPrefixTable)
+  const tails = new Map()
   for (const entry of entries) {
-    const name = toWords(entry.name ?? '')
+    const ofEachName = [entry.name, COMPANY_NAMES.get(entry.symbol)].filter(Boolean).map(tailsOf)
+    tails.set(entry, ofEachName.flat())
     symbols.add(entry.symbol, entry)
-    names.add(name, entry)
-    for (let space = name.indexOf(' '); space >= 0; space = name.indexOf(' ', space + 1)) {
-      laterWords.add(name.slice(space + 1), entry)
-    }
+    for (const [whole] of ofEachName) if (whole) names.add(whole, entry)
+    for (const brand of BRANDS[entry.symbol] ?? []) brands.add(tailsOf(brand)[0], entry)
+    for (const tail of tails.get(entry)) words.add(tail, entry)
   }
-  return {
-    entries,
-    bySymbol: new Map(entries.map((entry) => [entry.symbol, entry])),
-    symbols,
-    names,
-    laterWords,
-  }
+  const bySymbol = new Map(entries.map((entry) => [entry.symbol, entry]))
+  return { entries, bySymbol, symbols, names, brands, words, tails }
 }
 
 const indexOf = memoizeByObject(buildIndex)
 
 const toMatch = ({ symbol, name, type, sector }) => ({ symbol, name, type, sector })
 
-/** The exact symbol, then the symbols, the names and the later words of names that start with the query. */
+// Also a filler word that is cut short or half typed: "inc", "corp", "an".
+const isFiller = (word) => word.length > 1 && FILLER.some((filler) => filler.startsWith(word))
+
+/**
+ * The exact symbol, then the symbols, names, brands and later words of names that start with the query, then names
+ * that have all its words in any order. Spaces and punctuation in a name count for nothing.
+ */
 export function searchSymbols(directory, query) {
-  const { bySymbol, symbols, names, laterWords } = indexOf(directory)
-  const [symbol, words] = [normalizeSymbol(query), toWords(query)]
-  if (!words) return []
+  const { bySymbol, symbols, names, brands, words, tails } = indexOf(directory)
+  const symbol = normalizeSymbol(query)
+  const unjoined = wordsOf(query.replace(JOINING_WORDS, ''))
+  const typed = unjoined.length > 0 ? unjoined : wordsOf(query)
+  if (typed.length === 0) return []
+
   const matches = new Set(bySymbol.has(symbol) ? [bySymbol.get(symbol)] : [])
   symbols.collect(symbol, matches)
-  names.collect(words, matches)
-  laterWords.collect(words, matches)
+  for (const table of [names, brands, words]) table.collect(typed.join(''), matches)
+
+  const needed = typed.filter((word, place) => place === 0 || !isFiller(word))
+  if (matches.size === 0) for (const table of [names, brands]) table.collect(needed.join(''), matches)
+  const hasAll = (entry) => needed.every((word) => tails.get(entry).some((tail) => tail.startsWith(word)))
+  if (matches.size === 0 || needed.length > 1) words.collect(needed[0], matches, hasAll)
   return [...matches].map(toMatch)
 }
 

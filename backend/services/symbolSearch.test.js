@@ -22,6 +22,17 @@ const directory = [
   entry('MCD', 'McDonald’s'),
   entry('EL', 'Estée Lauder'),
   entry('BARE', null),
+  entry('JPM', 'JPMorgan Chase & Co.'),
+  entry('MS', 'Morgan Stanley'),
+  entry('AOS', 'A. O. Smith'),
+  entry('ORLY', "O'Reilly Automotive"),
+  entry('TTD', 'Trade Desk (The)'),
+  entry('SWK', 'Stanley Black & Decker'),
+  entry('ANDE', 'The Andersons'),
+  entry('T', 'AT&T'),
+  entry('GOOGL', 'Alphabet Inc. (Class A)'),
+  entry('META', null),
+  entry('NVDA', 'NVDA'),
 ]
 const find = (query) => searchSymbols(directory, query).map(({ symbol }) => symbol)
 
@@ -43,11 +54,35 @@ test.each([
   ["mcdonald's", 'MCD'],
   ['estee', 'EL'],
   ['bare', 'BARE'],
+  ['jp morgan', 'JPM'],
+  ['J.P. Morgan', 'JPM'],
+  ['chase jp morgan', 'JPM'],
+  ['cocacola', 'KO'],
+  ['mc donalds', 'MCD'],
+  ['ao smith', 'AOS'],
+  ['o reilly', 'ORLY'],
+  ['the trade desk', 'TTD'],
+  ['trade desk, inc.', 'TTD'],
+  ['black and decker', 'SWK'],
+  ['black an', 'SWK'],
+  ['and', 'ANDE'],
+  ['at and t', 'T'],
+  ['att', 'T'],
+  ['sp500', 'SPX'],
+  ['S & P 500', 'SPX'],
+  ['appian corp', 'APPN'],
+  ['google', 'GOOGL'],
+  ['face book', 'META'],
+  ['nvidia', 'NVDA'],
 ])('%s finds %s first', (query, symbol) => {
   expect(find(query)[0]).toBe(symbol)
 })
 
-test.each(['zzz', '^', '.*', '苹果'])('%s finds nothing', (query) => {
+test('a word inside a run-together name matches, after the names that start with it', () => {
+  expect(find('morgan')).toEqual(['MS', 'JPM'])
+})
+
+test.each(['zzz', '^', '.*', '苹果', 'morgan zzz', 'taco bell'])('%s finds nothing', (query) => {
   expect(find(query)).toEqual([])
 })
 
