@@ -38,23 +38,28 @@ function barStart(day, ms, interval) {
 
 const weekStart = ({ date }) => newYorkInstant(addDays(date, -((weekdayOf(date) + 6) % 7)), 0)
 
-function countedEntries(day, interval) {
+function countedEntries(day, interval, minuteAt) {
   if (isIntraday(interval)) return day.entries
   const regular = day.entries.filter(({ ms }) => inRegularHours(day, ms))
-  return regular.length > 0 ? regular : day.entries
+  if (regular.length === 0) return day.entries
+  const closing = minuteAt.get(day.close)
+  return closing ? [...regular, { ms: day.close, candle: closing }] : regular
 }
 
 /**
  * Builds longer bars from shorter ones, oldest first, cut on New York time. Hours count from the 09:30 open,
  * days start at midnight and weeks on Monday. A day or week leaves out extended hours, as the official one does.
+ * The closing auction prints just after the bell, so a day also takes the one of `minutes` that starts then. A longer
+ * bar from the bell is mostly after-hours trading.
  */
-export function resampleCandles(candles, interval) {
+export function resampleCandles(candles, interval, minutes = []) {
+  const minuteAt = new Map(minutes.map((candle) => [Date.parse(candle.time), candle]))
   const bars = []
   let bar
   let currentStart
   for (const day of splitByDay(candles)) {
     const week = interval === '1W' ? weekStart(day) : null
-    for (const { ms, candle } of countedEntries(day, interval)) {
+    for (const { ms, candle } of countedEntries(day, interval, minuteAt)) {
       const start = week ?? barStart(day, ms, interval)
       if (start === currentStart) {
         bar.high = Math.max(bar.high, candle.high)

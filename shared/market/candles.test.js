@@ -53,6 +53,20 @@ test("a day is New York's, and leaves out extended hours", () => {
   expect(resampleCandles(minutes, '1D')).toEqual([flat('2026-01-15T05:00Z', 10)])
 })
 
+test.each([
+  ['2026-01-15', 21],
+  ['2026-11-27', 18],
+])('%s takes its closing minute, but not the rest of the hour after the bell', (date, bell) => {
+  const minutes = [
+    bar(`${date}T${bell - 1}:59Z`, 10, 11, 9, 10, 100),
+    bar(`${date}T${bell}:00Z`, 10, 12, 10, 11, 900),
+    bar(`${date}T${bell}:01Z`, 11, 50, 1, 40, 7),
+  ]
+  const hours = resampleCandles(minutes, '1h')
+  expect(resampleCandles(hours, '1D', minutes)).toEqual([bar(`${date}T05:00Z`, 10, 12, 9, 11, 1000)])
+  expect(resampleCandles(hours, '1D')).toEqual([bar(`${date}T05:00Z`, 10, 11, 9, 10, 100)])
+})
+
 test('weeks start on Monday, across a holiday, a new year and a clock change', () => {
   const days = [
     '2025-12-31T05:00Z',

@@ -35,7 +35,9 @@ export function createCandleReader(market, openSymbol) {
       const smaller = INTERVALS[INTERVALS.indexOf(interval) - 1]
       const periods = await market.list(symbol, under(keyOf.candles(interval)), PERIODS_READ)
       const given = periods.flatMap(({ value }) => value.map(({ knownAt, ...candle }) => candle))
-      const built = smaller ? resampleCandles(await candlesAt(symbol, revision, smaller), interval) : []
+      const parts = smaller ? await candlesAt(symbol, revision, smaller) : []
+      const minutes = interval === '1D' ? await candlesAt(symbol, revision, '1m') : []
+      const built = resampleCandles(parts, interval, minutes)
       return overlay(interval === '1W' ? resampleCandles(given, interval) : given, built, interval)
     })
 
