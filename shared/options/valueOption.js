@@ -4,8 +4,8 @@ import { valueEuropean } from './european.js'
 export { optionPrice } from './european.js'
 
 export const PRICING_MODELS = new Map([
-  ['black-scholes', { name: 'Black-Scholes', value: (option) => valueEuropean(option, false) }],
-  ['black-76', { name: 'Black-76', value: (option) => valueEuropean(option, true) }],
+  ['black-scholes', { name: 'Black-Scholes', value: valueEuropean }],
+  ['black-76', { name: 'Black-76', value: valueEuropean, onForward: true }],
   ['american', { name: 'American', value: valueAmerican }],
 ])
 
@@ -19,5 +19,5 @@ export function valueOption(option) {
     const names = [...PRICING_MODELS.keys()].join(', ')
     throw new RangeError(`"${option.model}" is not a pricing model. The models are ${names}.`)
   }
-  return model.value(option)
+  return model.value(option, model.onForward)
 }
