@@ -1,6 +1,8 @@
+import { useWindowDimensions } from 'react-native'
+import { TIGHT } from '@/src/components/common/Text'
 import { MISSING } from '@/src/utils/format'
 import { ChartBox } from './ChartBox'
-import { extentOf, indexTicks, linearTicks, plotFrame, valueScale } from './frame'
+import { extentOf, linearTicks, plotFrame, valueScale } from './frame'
 import { Legend } from './Legend'
 import { Line } from './Line'
 import { linePath, px, verticalPath } from './paths'
@@ -9,10 +11,31 @@ import { Plot } from './Plot'
 const DOTS_UP_TO = 40
 const CHARACTER_WIDTH = 6.6
 const TOP = 8
+const INDEX_LABEL_SPACING = 76
+const TOOLTIP = { least: 150, padding: 28, character: 7.4 }
 
 function paddedWindow(xs) {
   const pad = (xs.at(-1) - xs[0]) * 0.03 || 1
   return { from: xs[0] - pad, to: xs.at(-1) + pad }
+}
+
+/** The first and last index, and as many evenly spaced ones between as fit. */
+function endToEndTicks(count, pixelsAnIndex, formatX) {
+  const every = Math.ceil(INDEX_LABEL_SPACING / pixelsAnIndex)
+  const indexes = new Set([0, count - 1])
+  for (let index = every; index <= count - 1 - every; index += every) indexes.add(index)
+  return [...indexes].map((value) => ({ value, label: formatX(value) }))
+}
+
+/** A label at either end moves in until it is whole. */
+function keptWhole({ value, label }, frame) {
+  const half = (label.length * CHARACTER_WIDTH) / 2
+  return { x: Math.max(half, Math.min(frame.x(value), frame.width - half)), label }
+}
+
+function tooltipWidthFor({ title, rows }, textScale) {
+  const longest = Math.max(title.length, ...rows.map(({ label, value }) => label.length + value.length))
+  return Math.max(TOOLTIP.least, TOOLTIP.padding + (longest + 1) * TOOLTIP.character * textScale)
 }
 
 function Lines({
@@ -21,11 +44,13 @@ function Lines({
   lines,
   marks = [],
   formatX,
+  ticksFor,
   titleAt,
   formatY,
   formatAxis = formatY,
   ...plot
 }) {
+  const textScale = Math.min(useWindowDimensions().fontScale, TIGHT.maxFontSizeMultiplier)
   const xs = given ?? lines[0].values.map((_, index) => index)
   const extent = extentOf(lines.map(({ values }) => values)) ?? { low: 0, high: 0 }
   const { height } = plotFrame({ ...size, window: paddedWindow(xs) })
@@ -42,14 +67,21 @@ function Lines({
       label,
       value: Number.isFinite(values[index]) ? formatY(values[index]) : MISSING,
     }))
+  const tooltipAt = (index) => ({ title: titleAt(index), rows: figuresAt(index) })
+  // A long line's tooltips are all much of a length.
+  const samples = xs.length <= DOTS_UP_TO * 2 ? [...xs.keys()] : [0, xs.length - 1]
+  const ownTicks = given
+    ? ticksFor?.(frame.pixelsPerUnit)
+    : endToEndTicks(xs.length, frame.pixelsPerUnit, formatX)
 
   return (
     <Plot
       frame={frame}
       snaps={xs}
-      xTicks={given ? linearTicks(frame, formatX) : indexTicks(frame, xs.length, formatX)}
+      xTicks={ownTicks?.map((tick) => keptWhole(tick, frame)) ?? linearTicks(frame, formatX)}
       yTicks={ticks}
-      tooltipAt={(index) => ({ title: titleAt(index), rows: figuresAt(index) })}
+      tooltipAt={tooltipAt}
+      tooltipWidth={Math.max(...samples.map((index) => tooltipWidthFor(tooltipAt(index), textScale)))}
       {...plot}
     >
       {marks.map(({ label, x, color }) => (
@@ -70,6 +102,7 @@ function Lines({
  * A still chart of `lines` (`[{ label, values, color, dashed? }]`, at least one point) with a crosshair.
  *
  * - With sorted `xs`, points sit by value and `formatX` gets a value; without, they are evenly spaced and it gets an index.
+ * - `ticksFor(pixelsPerUnit)` may give the labels of `xs` instead, as `[{ value, label }]`.
  * - `titleAt(index)` heads the tooltip; `formatY` writes its figures, and `formatAxis` the axis's if that differs.
  * - `marks` (`[{ label, x, color }]`) are upright lines. `label` names the chart to a screen reader.
  */

@@ -24,7 +24,7 @@ function IntradayIv({ symbol }) {
   }
 
   // Call and put IV nearly coincide, so one line of their mean is all that can be read.
-  const lines = [{ label: '30-day IV', values: points.map(({ both }) => both), color: colors.primary }]
+  const lines = [{ label: 'Current IV', values: points.map(({ both }) => both), color: colors.primary }]
   if (previousClose) {
     lines.push({
       label: 'Previous close',

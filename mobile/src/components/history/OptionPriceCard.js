@@ -16,7 +16,7 @@ const RANGES = [
   { value: 'daily', label: 'Daily' },
 ]
 
-function Prices({ history: { source, points }, range }) {
+function Prices({ history: { source, points }, datesOnly }) {
   const { colors } = useTheme()
   const values = points.map(({ price }) => price)
   if (values.every((price) => price === null)) {
@@ -33,7 +33,7 @@ function Prices({ history: { source, points }, range }) {
         testID="option-price-chart"
         label="Option price"
         points={points}
-        byDate={range !== '1D'}
+        datesOnly={datesOnly}
         lines={[{ label: 'Price', values, color: colors.primary }]}
         formatY={formatExactPrice}
       />
@@ -45,7 +45,7 @@ function Prices({ history: { source, points }, range }) {
   )
 }
 
-function PriceHistory({ contractSymbol }) {
+function PriceHistory({ contractSymbol, hasClockTime }) {
   const [chosen, setChosen] = useState(null)
   const range = chosen ?? '1D'
   const query = usePriceHistory(contractSymbol, range)
@@ -55,19 +55,23 @@ function PriceHistory({ contractSymbol }) {
     <>
       <Chips label="Range" options={RANGES} value={range} onChange={setChosen} />
       <View style={styles.body}>
-        {query.data ? <Prices history={query.data} range={range} /> : <PendingState query={query} />}
+        {query.data ? (
+          <Prices history={query.data} datesOnly={range === 'daily' || hasClockTime === false} />
+        ) : (
+          <PendingState query={query} />
+        )}
       </View>
     </>
   )
 }
 
-export const OptionPriceCard = memo(function OptionPriceCard({ contractSymbol }) {
+export const OptionPriceCard = memo(function OptionPriceCard(props) {
   return (
     <AdvancedCard
       title="Price chart"
       description="This contract's price by the minute for five days, and by the day before that."
     >
-      <PriceHistory key={contractSymbol} contractSymbol={contractSymbol} />
+      <PriceHistory key={props.contractSymbol} {...props} />
     </AdvancedCard>
   )
 })

@@ -1,15 +1,16 @@
+import { useMemo } from 'react'
 import { LineChart } from '@/src/components/charts/LineChart'
-import { formatMarketClock, formatMarketDate, formatMarketTime } from '@/src/utils/formatDates'
+import { formatMarketDate, formatMarketTime } from '@/src/utils/formatDates'
+import { placeInTime, timeTicks } from './timeAxis'
 
-/** A LineChart of `points` that have a `time`. They are evenly spaced, so nights and weekends take no room. */
-export function TimeChart({ points, byDate = false, ...chart }) {
-  const timeAt = (index) => points[index].time
+/** A LineChart of `points` that have a `time`. With `datesOnly` it gives no time of day. */
+export function TimeChart({ points, datesOnly = false, ...chart }) {
+  const placed = useMemo(() => placeInTime(points.map(({ time }) => time)), [points])
   return (
     <LineChart
-      formatX={(index) =>
-        byDate ? formatMarketDate(timeAt(index), 'MMM d') : formatMarketClock(timeAt(index))
-      }
-      titleAt={(index) => formatMarketTime(timeAt(index))}
+      xs={placed.map(({ x }) => x)}
+      ticksFor={(pixelsAMinute) => timeTicks(placed, pixelsAMinute, !datesOnly)}
+      titleAt={(index) => (datesOnly ? formatMarketDate : formatMarketTime)(points[index].time)}
       {...chart}
     />
   )

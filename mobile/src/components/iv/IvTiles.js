@@ -1,4 +1,4 @@
-import { currentIv } from '@ovc/shared'
+import { counted, currentIv, currentIvDays } from '@ovc/shared'
 import { StatGrid, StatTile } from '@/src/components/common/StatTile'
 import { Text } from '@/src/components/common/Text'
 import { useExpiry } from '@/src/context/ExpiryContext'
@@ -7,6 +7,7 @@ import { formatIv, formatPrice, formatSigned, formatSignedPercent } from '@/src/
 import { formatMarketDate } from '@/src/utils/formatDates'
 
 const VOLATILITY_INDEX = 'VIX'
+const USUAL_DAYS = 30
 
 function VolatilityIndexTile({ time }) {
   const { data, error } = useQuote(VOLATILITY_INDEX)
@@ -36,11 +37,13 @@ export function IvTiles() {
   const { list, time } = useExpiry()
   const termStructure = list.map(({ atTheMoney }) => atTheMoney)
   const iv = (type) => formatIv(currentIv(termStructure, type))
+  const days = currentIvDays(termStructure) ?? USUAL_DAYS
+  const term = days === 0 ? 'under a day' : counted(days, 'day')
   return (
     <>
       <StatGrid>
         <StatTile
-          label="Current IV"
+          label={days === USUAL_DAYS ? 'Current IV' : `Current IV, ${term}`}
           value={iv('both')}
           detail={`Calls ${iv('call')}\nPuts ${iv('put')}`}
           testID="current-iv"
@@ -48,7 +51,8 @@ export function IvTiles() {
         <VolatilityIndexTile time={time} />
       </StatGrid>
       <Text variant="caption" tone="muted">
-        Current IV is at the money and 30 days out. The VIX looks 30 days ahead for the S&P 500.
+        {`Current IV is at the money and ${term} out${days === USUAL_DAYS ? '' : ', the nearest to 30 on record'}.`}{' '}
+        The VIX looks 30 days ahead for the S&P 500.
       </Text>
     </>
   )

@@ -1,3 +1,4 @@
+import { counted } from '@ovc/shared'
 import { Card } from '@/src/components/common/Card'
 import { Text } from '@/src/components/common/Text'
 import { rootLabel } from '@/src/components/expiry/seriesLabel'
@@ -10,7 +11,8 @@ import { IvChart } from './IvChart'
 export function TermStructureCard() {
   const { colors } = useTheme()
   const { list, series } = useExpiry()
-  const points = list.filter(({ atTheMoney }) => atTheMoney)
+  const points = list.filter(({ atTheMoney, isOld }) => atTheMoney && !isOld)
+  const leftOut = list.filter(({ isOld }) => isOld).length
   const selected = points.findIndex((point) => isSameSeries(point, series))
   const aside = (
     <Text variant="caption" tone="muted">
@@ -39,6 +41,11 @@ export function TermStructureCard() {
           formatX={(index) => formatDate(points[index].expiry, 'M/d/yy')}
           titleAt={titleAt}
         />
+      )}
+      {leftOut > 0 && (
+        <Text variant="caption" tone="muted">
+          {`Leaves out ${counted(leftOut, 'expiry', 'expiries')} priced on an earlier day.`}
+        </Text>
       )}
     </Card>
   )
