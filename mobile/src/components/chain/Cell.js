@@ -4,43 +4,37 @@ import { Text, TIGHT } from '@/src/components/common/Text'
 import { useStyles } from '@/src/hooks/useStyles'
 import { CELL_PADDING, shrunkSize } from './tableLayout'
 
-/** One figure of the table. The props up to `flag` are those of a column's cell, in columns.js. */
-export const Cell = memo(function Cell({ text, faint, bar, flag, type, layout }) {
+/** One figure of the table, at its `column` of a Track. The props up to `flag` are a cell's, in columns.js. */
+export const Cell = memo(function Cell({ text, faint, loud, bar, flag, type, column, left, layout }) {
   const styles = useStyles(cellStyles)
-  const { columnWidth: width, textScale } = layout
+  const { columnWidth: width, columnCount, textScale } = layout
+  const right = (left ? column : columnCount - 1 - column) * width + CELL_PADDING
   const fontSize = shrunkSize(text, width, textScale)
-  const figure = (
-    <Text
-      variant={flag ? 'cellStrong' : 'cell'}
-      tone={flag ? 'warning' : faint ? 'muted' : 'text'}
-      style={[styles.figure, fontSize ? { width, fontSize } : { width }]}
-      {...TIGHT}
-    >
-      {text}
-    </Text>
-  )
-  // Most columns never have a bar or a flag, and one view a cell keeps scrolling cheap.
-  if (bar === undefined && flag === undefined) return figure
-
   return (
-    <View style={styles.marked}>
+    <>
       {flag && (
-        <Text variant="badge" tone="warning" allowFontScaling={false} style={styles.flag}>
+        <Text variant="badge" tone="warning" allowFontScaling={false} style={[styles.flag, { right }]}>
           {flag}
         </Text>
       )}
-      {figure}
-      {bar !== undefined && <View style={[styles[type], { width: bar * (width - 2 * CELL_PADDING) }]} />}
-    </View>
+      <Text
+        variant={loud ? 'cellStrong' : 'cell'}
+        tone={loud ? 'warning' : faint ? 'muted' : 'text'}
+        style={[styles.figure, fontSize ? { right, fontSize } : { right }]}
+        {...TIGHT}
+      >
+        {text}
+      </Text>
+      {bar > 0 && <View style={[styles[type], { right, width: bar * (width - 2 * CELL_PADDING) }]} />}
+    </>
   )
 })
 
-const barStyle = { position: 'absolute', right: CELL_PADDING, bottom: 8, height: 3, borderRadius: 1.5 }
+const barStyle = { position: 'absolute', bottom: 8, height: 3, borderRadius: 1.5 }
 
 const cellStyles = ({ colors }) => ({
-  figure: { paddingRight: CELL_PADDING, textAlign: 'right' },
-  marked: { alignSelf: 'stretch', justifyContent: 'center' },
-  flag: { position: 'absolute', top: 3, right: CELL_PADDING, fontSize: 9, lineHeight: 11 },
+  figure: { position: 'absolute' },
+  flag: { position: 'absolute', top: 3, fontSize: 9, lineHeight: 11 },
   call: { ...barStyle, backgroundColor: colors.call },
   put: { ...barStyle, backgroundColor: colors.put },
 })

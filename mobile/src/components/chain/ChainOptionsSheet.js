@@ -1,13 +1,28 @@
+import { isIndex } from '@ovc/shared'
 import { StyleSheet, View } from 'react-native'
 import { Chips } from '@/src/components/common/Chips'
 import { Icon } from '@/src/components/common/Icon'
+import { SwitchRow } from '@/src/components/common/Row'
 import { Sheet } from '@/src/components/common/Sheet'
 import { Text } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { TOUCH_TARGET } from '@/src/config/theme'
-import { SIDES, STRIKE_COUNTS, useColumnKeys, useSides, useStrikeCount } from './chainOptions'
+import { useExpiry } from '@/src/context/ExpiryContext'
+import { useColumnChoice, useEarlyExercise } from './chainOptions'
 import { COLUMNS } from './columns'
-import { PresetChips } from './PresetChips'
+
+const SIDES = [
+  { value: 'both', label: 'Both sides' },
+  { value: 'call', label: 'Calls' },
+  { value: 'put', label: 'Puts' },
+]
+
+const STRIKE_COUNTS = [
+  { value: 10, label: '10' },
+  { value: 20, label: '20' },
+  { value: 40, label: '40' },
+  { value: 'all', label: 'All strikes' },
+]
 
 function Section({ title, children }) {
   return (
@@ -20,55 +35,70 @@ function Section({ title, children }) {
   )
 }
 
+/** A tick edits the trader's own columns. Once there are some it shows those, so that a preset never replaces them. */
 function ColumnPicker() {
-  const [keys, setKeys] = useColumnKeys()
+  const { keys: shown, mine, preset, presets, setPreset, setMine } = useColumnChoice()
+  const keys = mine ?? shown
   return (
-    <View style={styles.picker}>
-      {COLUMNS.map(({ key, name }) => {
-        const checked = keys.includes(key)
-        return (
-          <Touchable
-            key={key}
-            role="checkbox"
-            aria-label={name}
-            aria-checked={checked}
-            disabled={checked && keys.length === 1}
-            onPress={() => setKeys(checked ? keys.filter((other) => other !== key) : [...keys, key])}
-            style={styles.column}
-          >
-            <Icon
-              name={checked ? 'checkbox' : 'square-outline'}
-              tone={checked ? 'primary' : 'muted'}
-              size={20}
-            />
-            <Text variant="cell" style={styles.name}>
-              {name}
-            </Text>
-          </Touchable>
-        )
-      })}
-    </View>
+    <>
+      <Section title="Columns">
+        <Chips label="Column preset" options={presets} value={preset} onChange={setPreset} />
+      </Section>
+      <Section title={mine ? 'Mine, in the order ticked' : 'Change these to make Mine'}>
+        <View style={styles.picker}>
+          {COLUMNS.map(({ key, name }) => {
+            const checked = keys.includes(key)
+            return (
+              <Touchable
+                key={key}
+                role="checkbox"
+                aria-label={name}
+                aria-checked={checked}
+                disabled={checked && keys.length === 1}
+                onPress={() => setMine(checked ? keys.filter((other) => other !== key) : [...keys, key])}
+                style={styles.column}
+              >
+                <Icon
+                  name={checked ? 'checkbox' : 'square-outline'}
+                  tone={checked ? 'primary' : 'muted'}
+                  size={20}
+                />
+                <Text variant="cell" style={styles.name}>
+                  {name}
+                </Text>
+              </Touchable>
+            )
+          })}
+        </View>
+      </Section>
+    </>
   )
 }
 
-export function ChainOptionsSheet({ onClose }) {
-  const [sides, setSides] = useSides()
-  const [count, setCount] = useStrikeCount()
+export function ChainOptionsSheet({ sides, onSides, count, onCount, onClose }) {
+  const { symbol } = useExpiry()
+  const [earlyExercise, setEarlyExercise] = useEarlyExercise()
   return (
     <Sheet title="Chain options" onClose={onClose}>
+      {!isIndex(symbol) && (
+        <SwitchRow
+          label="American model"
+          detail="IV and Greeks allow for early exercise, as brokers’ do. Off, they are Black-Scholes."
+          value={earlyExercise}
+          onChange={setEarlyExercise}
+        />
+      )}
       <Section title="Sides">
-        <Chips label="Sides" options={SIDES} value={sides} onChange={setSides} />
+        <Chips label="Sides" options={SIDES} value={sides} onChange={onSides} />
       </Section>
       <Section title="Strikes around the money">
-        <Chips label="Strikes around the money" options={STRIKE_COUNTS} value={count} onChange={setCount} />
+        <Chips label="Strikes around the money" options={STRIKE_COUNTS} value={count} onChange={onCount} />
       </Section>
-      <Section title="Columns">
-        <PresetChips />
-        <ColumnPicker />
-      </Section>
+      <ColumnPicker />
       <Text variant="caption" tone="muted">
-        Shaded contracts are in the money. “&gt; OI” marks volume above open interest, and “&gt; spread” a
-        parity gap that neither dividends nor the spreads explain.
+        Shaded contracts are in the money. “&gt; OI” marks volume above open interest, “&gt; spread” a parity
+        gap that neither the forward nor the spreads explain, and a time an old quote. A seller’s yield is the
+        time value at the bid, a year, over the strike for a put and the spot for a call.
       </Text>
     </Sheet>
   )

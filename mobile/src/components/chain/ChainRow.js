@@ -2,52 +2,65 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
+import { useStore } from '@/src/hooks/useStore'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatStrike } from '@/src/utils/format'
 import { Cell } from './Cell'
-import { looksTheSame, spokenSide } from './rowViews'
+import { looksTheSame } from './rowViews'
 import { ROW_HEIGHT, shrunkSize } from './tableLayout'
 import { Track } from './Track'
 
-function Side({ view, type, left, frame }) {
+// Long enough that the start of a scroll does not dim the row.
+const PRESS_DELAY = 60
+
+/** Only the columns in view, and one beyond each edge. */
+function Cells({ side: { cells, inTheMoney }, type, left, frame: { layout, scroll } }) {
+  const { from, to } = useStore(scroll.position)
+  const first = Math.max(0, from - 1)
+  return cells.slice(first, to + layout.visible + 1).map(({ text, faint, loud, bar, flag }, index) => (
+    <Cell
+      key={first + index}
+      column={first + index}
+      left={left}
+      text={text}
+      // Muted text has too little contrast on the shading.
+      faint={faint && !inTheMoney}
+      loud={loud}
+      bar={bar}
+      flag={flag}
+      type={type}
+      layout={layout}
+    />
+  ))
+}
+
+function Side({ view, type, left, mark, frame }) {
   const styles = useStyles(rowStyles)
-  const { columns, layout, onOpen } = frame
   const side = view[type]
   return (
     <Touchable
       disabled={!side.contractSymbol}
-      onPress={() => onOpen(side.contractSymbol)}
-      // Long enough that the start of a scroll does not dim the row.
-      unstable_pressDelay={60}
+      onPress={() => frame.onOpen(side.contractSymbol)}
+      unstable_pressDelay={PRESS_DELAY}
       style={side.inTheMoney ? styles.inTheMoney : styles.side}
     >
       {/* The button takes its name from this group, which puts each figure after its column's name. */}
-      <Track left={left} frame={frame} role="group" aria-label={spokenSide(view, type, columns)}>
-        {/* Muted text has too little contrast on the shading. */}
-        {side.cells.map(({ text, faint, bar, flag }, index) => (
-          <Cell
-            key={columns[index].key}
-            text={text}
-            faint={faint && !side.inTheMoney}
-            bar={bar}
-            flag={flag}
-            type={type}
-            layout={layout}
-          />
-        ))}
+      <Track left={left} frame={frame} role="group" aria-label={side.spoken}>
+        <Cells side={side} type={type} left={left} frame={frame} />
       </Track>
+      {mark === type && <View style={styles.outline} />}
     </Touchable>
   )
 }
 
-function Strike({ view: { strike, isMaxPain }, chosen, layout: { strikeWidth, textScale } }) {
+const Strike = memo(function Strike({ strike, isMaxPain, isMarked, frame: { layout, onChoose } }) {
   const styles = useStyles(rowStyles)
   const text = formatStrike(strike)
-  const fontSize = shrunkSize(text, strikeWidth, textScale)
+  const fontSize = shrunkSize(text, layout.strikeWidth, layout.textScale)
+  const Frame = onChoose ? Touchable : View
+  const button = onChoose && { onPress: () => onChoose(strike), unstable_pressDelay: PRESS_DELAY }
   return (
-    <View
-      style={[styles.strike, isMaxPain && styles.maxPain, chosen && styles.chosen, { width: strikeWidth }]}
-    >
+    <Frame style={[styles.strike, isMaxPain && styles.maxPain, { width: layout.strikeWidth }]} {...button}>
       <Text
         variant="cellStrong"
         tone={isMaxPain ? 'warning' : 'text'}
@@ -61,27 +74,30 @@ function Strike({ view: { strike, isMaxPain }, chosen, layout: { strikeWidth, te
           Max pain
         </Text>
       )}
-    </View>
+      {isMarked && <View testID="chain-mark" style={styles.outline} />}
+    </Frame>
   )
-}
+})
 
-function Row({ view, index, chosen, frame }) {
+function Row({ view, index, mark, frame }) {
   const styles = useStyles(rowStyles)
   const [left, right] = frame.sides
   return (
     <View testID={`chain-row-${view.strike}`} style={[styles.row, { top: index * ROW_HEIGHT }]}>
-      {left && <Side view={view} type={left} left frame={frame} />}
-      <Strike view={view} chosen={chosen} layout={frame.layout} />
-      <Side view={view} type={right} frame={frame} />
+      {left && <Side view={view} type={left} left mark={mark} frame={frame} />}
+      <Strike strike={view.strike} isMaxPain={view.isMaxPain} isMarked={mark !== null} frame={frame} />
+      <Side view={view} type={right} mark={mark} frame={frame} />
     </View>
   )
 }
 
-/** One strike. A refresh renders it only when something that it shows has changed. `frame` is from ChainTable. */
+/**
+ * One strike. A refresh renders it only when something that it shows has changed. `mark` outlines the 'strike', or
+ * that and the 'call' or 'put'. `frame` is from ChainTable.
+ */
 export const ChainRow = memo(
   Row,
-  (a, b) =>
-    a.index === b.index && a.chosen === b.chosen && a.frame === b.frame && looksTheSame(a.view, b.view),
+  (a, b) => a.index === b.index && a.mark === b.mark && a.frame === b.frame && looksTheSame(a.view, b.view),
 )
 
 const side = { flex: 1, overflow: 'hidden' }
@@ -107,6 +123,15 @@ const rowStyles = ({ colors }) => ({
     borderColor: colors.border,
   },
   maxPain: { backgroundColor: colors.warningSoft },
-  chosen: { borderWidth: 2, borderLeftWidth: 2, borderRightWidth: 2, borderColor: colors.primary },
+  outline: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    pointerEvents: 'none',
+  },
   tag: { marginTop: -2, fontSize: 10, lineHeight: 12 },
 })

@@ -1,11 +1,9 @@
-import { isAdjustedRoot } from '@ovc/shared'
+import { analyzeChain, atTheMoney, isAdjustedRoot, priceBreakdown, PRICING_MODELS } from '@ovc/shared'
 import { StyleSheet, View } from 'react-native'
-import { FeedLine } from '@/src/components/common/FeedLine'
 import { Text, TIGHT } from '@/src/components/common/Text'
-import { useSelectedChain } from '@/src/components/expiry/SelectedChain'
-import { formatIv } from '@/src/utils/format'
-import { chainModel } from './chainModel'
-import { formatExpectedMove } from './formatExpectedMove'
+import { formatIv, formatNumber, formatPrice, formatStrike, MISSING } from '@/src/utils/format'
+import { modelInputs } from './chainModel'
+import { formatDeltaName, formatShare } from './figures'
 
 function Figure({ label, value, testID }) {
   return (
@@ -18,26 +16,64 @@ function Figure({ label, value, testID }) {
   )
 }
 
-/** At-the-money IV and the expected move, with the chain's own feed and time: it can be older than the quote. */
-export function ChainSummary({ style }) {
-  const { data: chain } = useSelectedChain()
+/** ±4.20 (3.9%) */
+function formatExpectedMove(move, spot) {
+  if (!move) return MISSING
+  return `±${formatPrice(move)}${spot > 0 ? ` (${formatIv(move / spot)})` : ''}`
+}
+
+/** A series' at-the-money IV, under the model of `inputs`, and its expected move. */
+export function AtTheMoneyLine({ chain, inputs = analyzeChain(chain).inputs }) {
+  if (isAdjustedRoot(chain.root)) {
+    return (
+      <Text variant="cellStrong" tone="warning" {...TIGHT}>
+        Adjusted series: no IV or Greeks
+      </Text>
+    )
+  }
+  const analysis = analyzeChain(chain)
+  const move = formatExpectedMove(analysis.atTheMoney?.expectedMove, chain.underlyingPrice)
+  return (
+    <View style={styles.figures}>
+      <Figure label="ATM IV" value={formatIv(atTheMoney(analysis.rows, inputs)?.iv.both)} testID="atm-iv" />
+      <Figure label="Exp. move" value={move} testID="expected-move" />
+    </View>
+  )
+}
+
+function FollowedDelta({ chain, following: { found, ...wanted } }) {
+  const name = formatDeltaName(wanted)
+  if (!found) return <Figure label={name} value="None has a delta" />
+  const { contract } = found
+  const { sellerYield } = priceBreakdown(contract, analyzeChain(chain).inputs)
+  return (
+    <View style={styles.figures}>
+      <Figure label={name} value={formatStrike(contract.strike)} testID="delta-strike" />
+      <Figure label="Bid" value={formatPrice(contract.bid)} />
+      <Figure label="Yield" value={formatShare(sellerYield)} />
+    </View>
+  )
+}
+
+/** The series at the money or, while the trader is `following` a delta, what that pays. Then the model in use. */
+export function ChainSummary({ chain, earlyExercise, following, style }) {
   if (!chain) return <View style={style} />
-  const { atTheMoney, spot } = chainModel(chain)
+  const inputs = modelInputs(chain, earlyExercise)
+  const subject = following?.found
+    ? `Delta ${formatNumber(following.found.values.delta, 2)}`
+    : 'IV and Greeks'
   return (
     <View style={style} testID="chain-summary">
-      <View style={styles.figures}>
-        {isAdjustedRoot(chain.root) ? (
-          <Text variant="cellStrong" tone="warning" {...TIGHT}>
-            Adjusted series: no IV or Greeks
-          </Text>
-        ) : (
-          <>
-            <Figure label="ATM IV" value={formatIv(atTheMoney?.iv.both)} testID="atm-iv" />
-            <Figure label="Exp. move" value={formatExpectedMove(atTheMoney, spot)} testID="expected-move" />
-          </>
-        )}
-      </View>
-      <FeedLine source={chain.source} time={chain.time} />
+      {following ? (
+        <FollowedDelta chain={chain} following={following} />
+      ) : (
+        <AtTheMoneyLine chain={chain} inputs={inputs} />
+      )}
+      {inputs.forward !== null && (
+        <Text variant="caption" tone="muted" {...TIGHT}>
+          {`${subject}: ${PRICING_MODELS.get(inputs.model).name} model`}
+        </Text>
+      )}
     </View>
   )
 }

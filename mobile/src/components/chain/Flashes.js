@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { View } from 'react-native'
+import { AccessibilityInfo, View } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { Text } from '@/src/components/common/Text'
 import { useStyles } from '@/src/hooks/useStyles'
@@ -14,6 +14,22 @@ const FADE = {
   animationDuration: FLASH_MS,
 }
 const NONE = []
+
+// Reanimated's hook of this name reads the setting only at launch.
+function useReducedMotion() {
+  const [reduced, setReduced] = useState(false)
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setReduced)
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced)
+    return () => subscription?.remove()
+  }, [])
+  return reduced
+}
+
+function inView(moves, { scroll, layout }) {
+  const { first } = scroll.position.get()
+  return moves.filter(({ column }) => column >= first && column < first + layout.visible)
+}
 
 function Tints({ moves, type, left, frame }) {
   const styles = useStyles(flashStyles)
@@ -51,10 +67,12 @@ function Tints({ moves, type, left, frame }) {
  */
 export function Flashes({ viewOf, strikes, onScreen, frame }) {
   const styles = useStyles(flashStyles)
+  const reducedMotion = useReducedMotion()
   const [shown, setShown] = useState({ viewOf, frame, moves: NONE, count: 0 })
   if (shown.viewOf !== viewOf) {
     const comparable = shown.frame.columns === frame.columns && shown.frame.sides === frame.sides
-    const moves = comparable ? priceMoves(shown.viewOf, viewOf, strikes, onScreen) : NONE
+    const moves =
+      comparable && !reducedMotion ? inView(priceMoves(shown.viewOf, viewOf, strikes, onScreen), frame) : NONE
     setShown({ viewOf, frame, moves, count: shown.count + 1 })
   }
   const { moves, count } = shown

@@ -8,14 +8,14 @@ import { ROW_HEIGHT } from './tableLayout'
 const HEIGHT = 14
 
 /** Drawn over the line above row `index`. It takes no room, so that no row moves when the spot crosses a strike. */
-export const SpotDivider = memo(function SpotDivider({ spot, index, rowCount, mirrored }) {
+export const SpotDivider = memo(function SpotDivider({ name, price, index, rowCount, mirrored }) {
   const styles = useStyles(dividerStyles)
   const top = Math.max(0, Math.min(index * ROW_HEIGHT - HEIGHT / 2, rowCount * ROW_HEIGHT - HEIGHT))
   return (
     <View testID="spot-divider" style={[styles.divider, { top }]}>
       {mirrored && <View style={styles.line} />}
       <Text variant="badge" tone="onPrimary" allowFontScaling={false} style={styles.price}>
-        {`Spot ${formatPrice(spot)}`}
+        {`${name} ${formatPrice(price)}`}
       </Text>
       <View style={styles.line} />
     </View>

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import { usePullToRefresh } from '@/src/components/common/Screen'
 import { refreshMarket } from '@/src/hooks/feedStatus'
 import { mountedRows, placeList, rowAt, rowsOnScreen } from './placement'
+import { useKeep } from './useReading'
 import { KEEPS_POSITION, ScrollKeeper } from './ScrollKeeper'
 import { ROW_HEIGHT } from './tableLayout'
 
@@ -12,8 +13,8 @@ function useJumps(scroller, offset, placement) {
   const owed = useRef(null)
   const jump = useRef(null)
   useLayoutEffect(() => {
-    const resized = rowCount.current !== placement.list.strikes.length
-    rowCount.current = placement.list.strikes.length
+    const resized = rowCount.current !== placement.strikes.length
+    rowCount.current = placement.strikes.length
     offset.current = placement.offset
     if (resized) owed.current = null
     if (jump.current === placement.jump) return
@@ -32,13 +33,18 @@ function useJumps(scroller, offset, placement) {
 /**
  * A list of strikes that mounts only the rows near the screen, and reuses them as it scrolls. FlashList guesses the
  * height of rows that it has not drawn and corrects itself later, so it cannot open on or hold an exact position.
- * `list` is as in placement.js. `renderRow(index, key)` places its row, and
- * `renderOverlay({ first, end })` draws over the rows, given those on screen.
+ * `list` is as in placement.js. `renderRow(strike, index, key)` places its row, and
+ * `renderOverlay(strikes, { first, end })` draws over the rows, given those on screen. The `footer` follows a list
+ * that leaves strikes out.
  */
-export function StrikeList({ list, gesture, renderRow, renderOverlay, footer }) {
+export function StrikeList({ list, place, gesture, renderRow, renderOverlay, footer }) {
   const scroller = useRef(null)
   const offset = useRef(0)
-  const [held, setPlacement] = useState(() => placeList(list))
+  const [held, setPlacement] = useState(() => {
+    const left = place.get()?.list
+    return placeList(list, left?.placement, left?.offset)
+  })
+  useKeep(place, 'list', () => ({ placement: held, offset: offset.current }))
   const [top, setTop] = useState(rowAt(held.offset))
   const onContentSizeChange = useJumps(scroller, offset, held)
   const refreshControl = usePullToRefresh(refreshMarket)
@@ -58,7 +64,7 @@ export function StrikeList({ list, gesture, renderRow, renderOverlay, footer }) 
     setTop(rowAt(offset.current))
   }
 
-  const rows = mountedRows(held, top).map(({ index, slot }) => renderRow(index, slot))
+  const rows = mountedRows(held, top).map(({ index, slot }) => renderRow(held.strikes[index], index, slot))
 
   return (
     <ScrollView
@@ -73,12 +79,12 @@ export function StrikeList({ list, gesture, renderRow, renderOverlay, footer }) 
     >
       <ScrollKeeper scroller={scroller} drift={held.drift * ROW_HEIGHT} offset={held.offset} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={{ height: list.strikes.length * ROW_HEIGHT }}>
+        <View collapsable={false} style={{ height: held.strikes.length * ROW_HEIGHT }}>
           {rows}
-          {renderOverlay(rowsOnScreen(list, top))}
+          {renderOverlay(held.strikes, rowsOnScreen(held, top))}
         </View>
       </GestureDetector>
-      {footer}
+      {held.strikes.length < list.strikes.length && footer}
     </ScrollView>
   )
 }

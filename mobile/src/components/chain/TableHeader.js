@@ -17,7 +17,7 @@ const TITLES = { call: 'Calls', put: 'Puts' }
 function SideHeader({ type, left, frame }) {
   const styles = useStyles(headerStyles)
   const { columns, layout, scroll } = frame
-  const beyond = layout.columnCount - layout.visible - useStore(scroll.firstColumn)
+  const beyond = layout.columnCount - layout.visible - useStore(scroll.position, ({ first }) => first)
   const turns = layout.columnCount > layout.visible
   const hint = beyond > 0 ? `${beyond} more` : `Back to ${columns[0].label}`
   const Frame = turns ? Touchable : View
@@ -68,7 +68,7 @@ export const TableHeader = memo(function TableHeader({ frame, onFindStrike }) {
       <View collapsable={false} style={styles.header}>
         {left && <SideHeader type={left} left frame={frame} />}
         <Touchable
-          aria-label="Go to a strike"
+          aria-label="Go to a strike or delta"
           onPress={onFindStrike}
           style={[styles.strike, { width: frame.layout.strikeWidth }]}
         >

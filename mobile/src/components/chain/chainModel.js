@@ -1,30 +1,74 @@
-import { atTheMoney, maxPain, memoizeByObject, painReference, pairByStrike, pricingInputs } from '@ovc/shared'
+import {
+  americanInputs,
+  analyzeChain,
+  followsForward,
+  memoizeByObject,
+  moneyPrice,
+  nearestIndex,
+  valueContract,
+} from '@ovc/shared'
 
-function peaksOf(contracts) {
-  const peaks = { volume: 0, openInterest: 0 }
-  for (const { volume, openInterest } of contracts) {
-    if (volume > peaks.volume) peaks.volume = volume
-    if (openInterest > peaks.openInterest) peaks.openInterest = openInterest
-  }
-  return peaks
+function largest(contracts, count) {
+  let most = 0
+  for (const contract of contracts) if (contract[count] > most) most = contract[count]
+  return most
 }
 
-function build(chain) {
-  const rows = pairByStrike(chain.contracts)
+/** What the chain's underlying price is called. */
+export const spotName = (chain) => (chain.priceIsImplied ? 'Implied' : 'Spot')
+
+/** What the table needs of a whole chain, once a reply. IV and Greeks wait until a row is about to be seen. */
+export const chainModel = memoizeByObject((chain) => {
+  const { rows, inputs, maxPain } = analyzeChain(chain)
   const strikes = rows.map(({ strike }) => strike)
-  const inputs = pricingInputs(chain, rows)
+  const divider =
+    followsForward(inputs) && inputs.forward !== null
+      ? { name: 'Forward', price: inputs.forward }
+      : { name: spotName(chain), price: chain.underlyingPrice }
   return {
     rows,
     strikes,
     inputs,
-    spot: chain.underlyingPrice,
+    divider,
+    shadedAgainst: moneyPrice(inputs),
     // Where the table opens, even in a file without a price.
-    money: chain.underlyingPrice ?? inputs.forward ?? strikes[strikes.length >> 1],
-    atTheMoney: atTheMoney(rows, inputs),
-    maxPain: maxPain(chain.contracts, painReference(chain))?.strike ?? null,
-    peaks: peaksOf(chain.contracts),
+    money: divider.price ?? inputs.forward ?? strikes[strikes.length >> 1],
+    maxPain: maxPain?.strike ?? null,
+    peaks: {
+      volume: largest(chain.contracts, 'volume'),
+      openInterest: largest(chain.contracts, 'openInterest'),
+    },
   }
+})
+
+const withEarlyExercise = memoizeByObject(americanInputs)
+
+/** What a chain's contracts are valued with. An index has no early exercise, whatever is asked. */
+export const modelInputs = (chain, earlyExercise) =>
+  earlyExercise ? withEarlyExercise(analyzeChain(chain)) : analyzeChain(chain).inputs
+
+// Delta falls away as a contract goes out of the money, so the answer is where it first passes the one wanted.
+// Stopping there keeps a stray quote far from the money from being chosen.
+function walkToDelta(rows, { type, delta }, inputs, start) {
+  let best = null
+  for (const step of [1, -1]) {
+    const isFalling = step > 0 === (type === 'call')
+    for (let index = start; rows[index]; index += step) {
+      const values = valueContract(rows[index][type], inputs)
+      if (!values) continue
+      const miss = Math.abs(values.delta) - delta
+      if (!best || Math.abs(miss) < Math.abs(best.miss)) best = { index, miss, values }
+      if (isFalling ? miss <= 0 : miss >= 0) break
+    }
+  }
+  return best
 }
 
-/** What holds for a whole chain, worked out once a reply. IV and Greeks wait until a row is about to be seen. */
-export const chainModel = memoizeByObject(build)
+/** The `{ contract, values }` of a `type` whose delta is nearest `delta` in size; null when none has a delta. */
+export function contractAtDelta(chain, wanted, earlyExercise) {
+  const { rows, strikes, inputs, money } = chainModel(chain)
+  const european = walkToDelta(rows, wanted, inputs, nearestIndex(strikes, inputs.forward ?? money))
+  // The slower model starts from the quicker one's answer.
+  const found = european && walkToDelta(rows, wanted, modelInputs(chain, earlyExercise), european.index)
+  return found && { contract: rows[found.index][wanted.type], values: found.values }
+}

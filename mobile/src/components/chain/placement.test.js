@@ -2,7 +2,6 @@ import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { ladder } from '../../../../e2e/support/snapshots.js'
 import { mountedRows, placeList, rowAt, rowsOnScreen } from './placement'
-import { hasLeft, rangeAround, strikesWithin } from './strikeRange'
 import { ROW_HEIGHT } from './tableLayout'
 
 const HEIGHT = 440
@@ -11,11 +10,13 @@ const list = (fields) => ({
   strikes: ladder(1, 1, 200),
   money: 100.4,
   height: HEIGHT,
-  listKey: 'a',
+  count: 'all',
+  series: 'a',
   request: TO_SPOT,
+  target: fields?.request?.strike,
   ...fields,
 })
-const topOf = ({ list: { strikes }, offset }, strike) => strikes.indexOf(strike) * ROW_HEIGHT - offset
+const topOf = ({ strikes, offset }, strike) => strikes.indexOf(strike) * ROW_HEIGHT - offset
 const CENTRED = (HEIGHT - ROW_HEIGHT) / 2
 
 describe('placing the list', () => {
@@ -41,9 +42,8 @@ describe('placing the list', () => {
     const opened = placeList(list())
     const before = { ...opened, offset: 3007 }
     const slotOf = (placement) =>
-      mountedRows(placement, rowAt(placement.offset)).find(
-        ({ index }) => placement.list.strikes[index] === 73,
-      ).slot
+      mountedRows(placement, rowAt(placement.offset)).find(({ index }) => placement.strikes[index] === 73)
+        .slot
     for (const strikes of [[0.25, 0.5, ...ladder(1, 1, 200)], ladder(31, 1, 170)]) {
       const after = placeList(list({ strikes }), opened, before.offset)
       expect(topOf(after, 73)).toBe(topOf(before, 73))
@@ -63,10 +63,33 @@ describe('placing the list', () => {
   test('the centre strike comes back after a coarser series and one that is still loading', () => {
     const opened = placeList(list())
     const scrolledTo = 142 * ROW_HEIGHT - CENTRED
-    const coarse = placeList(list({ listKey: 'b', strikes: ladder(5, 5, 60) }), opened, scrolledTo)
+    const coarse = placeList(list({ series: 'b', strikes: ladder(5, 5, 60) }), opened, scrolledTo)
     expect(topOf(coarse, 145)).toBe(CENTRED)
-    const loading = placeList(list({ listKey: undefined, strikes: [] }), coarse, coarse.offset)
-    expect(topOf(placeList(list({ listKey: 'c' }), loading, 0), 143)).toBe(CENTRED)
+    const loading = placeList(list({ series: undefined, strikes: [] }), coarse, coarse.offset)
+    expect(topOf(placeList(list({ series: 'c' }), loading, 0), 143)).toBe(CENTRED)
+  })
+
+  test('another day holds the rows still, however far its spot is', () => {
+    const opened = placeList(list())
+    const loading = placeList(list({ series: undefined, strikes: [] }), opened, opened.offset)
+    const past = placeList(list({ day: '2026-03-02', money: 80 }), loading, 0)
+    expect(past.offset).toBe(opened.offset)
+    expect(past.jump).not.toBe(loading.jump)
+  })
+
+  test('a delta is centred again in each series, but not by a refresh', () => {
+    const request = { delta: 0.3, type: 'put' }
+    const opened = placeList(list({ request, target: 95 }))
+    const refreshed = placeList(list({ request, target: 96 }), opened, 1000)
+    expect(refreshed.offset).toBe(1000)
+    expect(topOf(placeList(list({ request, target: 88, series: 'b' }), refreshed, 1000), 88)).toBe(CENTRED)
+  })
+
+  test('a strike chosen beside the chain scrolls it only when out of view', () => {
+    const opened = placeList(list())
+    const chosen = (strike) => placeList(list({ request: { strike, mayStay: true } }), opened, opened.offset)
+    expect(chosen(104).offset).toBe(opened.offset)
+    expect(topOf(chosen(106), 106)).toBe(CENTRED)
   })
 
   test('turning the phone keeps the centre', () => {
@@ -82,8 +105,8 @@ describe('placing the list', () => {
         fc.integer({ min: -3, max: 703 }),
         fc.integer({ min: -50, max: 750 }),
         (count, top, origin) => {
-          const placed = list({ strikes: ladder(1, 1, count) })
-          const mounted = mountedRows({ list: placed, origin }, top).map(({ index }) => index)
+          const placed = placeList(list({ strikes: ladder(1, 1, count) }))
+          const mounted = mountedRows({ ...placed, origin }, top).map(({ index }) => index)
           const { first, end } = rowsOnScreen(placed, top)
           expect(mounted).toEqual(expect.arrayContaining(ladder(first, 1, Math.max(0, end - first))))
           expect(new Set(mounted).size).toBe(Math.min(count, 23))
@@ -94,25 +117,28 @@ describe('placing the list', () => {
   })
 })
 
-describe('the strikes around the money', () => {
-  const strikes = ladder(1, 1, 100)
-  const shown = (...choice) => strikesWithin(strikes, rangeAround(strikes, ...choice))
+describe('a limited number of strikes', () => {
+  const twenty = (fields) => list({ count: 20, ...fields })
 
-  test('are half below and half above, and the full count at an end', () => {
-    expect(shown(50.5, 10)).toEqual(ladder(46, 1, 10))
-    expect(shown(2, 10)).toEqual(ladder(1, 1, 10))
-    expect(shown(500, 20)).toEqual(ladder(81, 1, 20))
-    expect(shown(50.5, 'all')).toEqual(strikes)
+  test('is half below and half above the money, and the full count at an end', () => {
+    const shown = (money) => placeList(twenty({ money })).strikes
+    expect([100.4, 2, 500].map(shown)).toEqual([ladder(91, 1, 20), ladder(1, 1, 20), ladder(181, 1, 20)])
   })
 
-  test('stretch to a strike that was asked for', () => {
-    expect(shown(50.5, 10, 70)).toEqual(ladder(46, 1, 27))
-    expect(shown(50.5, 10, 1)).toEqual(ladder(1, 1, 55))
+  test('stays that number at a far strike, in later series too', () => {
+    const request = { strike: 180 }
+    const far = placeList(twenty({ request }), placeList(twenty()), 0)
+    const later = placeList(twenty({ request, series: 'b' }), far, far.offset)
+    expect([far.strikes, later.strikes]).toEqual([ladder(170, 1, 20), ladder(170, 1, 20)])
+    expect(placeList({ ...later.list, money: 120 }, later, later.offset).strikes).toEqual(later.strikes)
   })
 
-  test('are left only for strikes that exist', () => {
-    expect(hasLeft({ low: 46, high: 55 }, strikes, 54)).toBe(false)
-    expect(hasLeft({ low: 46, high: 55 }, strikes, 55.5)).toBe(true)
-    expect(hasLeft({ low: 81, high: 100 }, strikes, 500)).toBe(false)
+  test.each([
+    [111.2, ladder(91, 1, 31)],
+    [90.5, ladder(81, 1, 30)],
+  ])('grows when the spot leaves it for %d, and no row moves', (money, strikes) => {
+    const grown = placeList(twenty({ money }), placeList(twenty()), 0)
+    expect(grown.strikes).toEqual(strikes)
+    expect(topOf(grown, 91)).toBe(0)
   })
 })

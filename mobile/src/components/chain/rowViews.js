@@ -1,43 +1,78 @@
-import { intrinsicValue, lowerBound, parityAt, valueContract } from '@ovc/shared'
+import { intrinsicValue, lowerBound, parityAt, priceBreakdown, valueContract } from '@ovc/shared'
 import { MISSING } from '@/src/utils/format'
+import { chainModel, modelInputs } from './chainModel'
+import { oldQuoteLabel, quotedPrices } from './figures'
 
 const NO_CELL = { text: MISSING, faint: true }
 
-function rowView({ rows, inputs, spot, maxPain, peaks }, index, columns, types) {
-  const row = rows[index]
-  const parity = parityAt(row, inputs)
-  // Without a forward the series is adjusted, and the share price does not say what is in the money.
-  const shaded = spot > 0 && inputs.forward !== null
+const spokenCell = ({ text, said }, { name }) =>
+  `${name} ${text === MISSING ? 'none' : text}${said ? ` ${said}` : ''}`
+
+function rowView(chain, row, { columns, types, earlyExercise }) {
+  const model = chainModel(chain)
+  const inputs = modelInputs(chain, earlyExercise)
+  const { strike } = row
+  const parity = parityAt(row, model.inputs)
 
   function sideView(type) {
     const contract = row[type]
-    const figures = { contract, values: valueContract(contract, inputs), parity, peaks }
+    const inTheMoney =
+      model.shadedAgainst !== null && intrinsicValue({ type, strike }, model.shadedAgainst) > 0
+    if (!contract) {
+      const cells = columns.map(() => NO_CELL)
+      return { contractSymbol: null, inTheMoney, cells, spoken: `${strike} ${type}, not listed` }
+    }
+    const figures = {
+      contract,
+      quote: quotedPrices(contract),
+      quotedAt: oldQuoteLabel(contract, chain),
+      parts: priceBreakdown(contract, model.inputs),
+      values: valueContract(contract, inputs),
+      inputs,
+      parity,
+      peaks: model.peaks,
+    }
+    const cells = columns.map((column) => column.cell(figures))
+    const words = cells.map((cell, index) => spokenCell(cell, columns[index])).join(', ')
     return {
-      contractSymbol: contract?.contractSymbol ?? null,
-      inTheMoney: shaded && intrinsicValue({ type, strike: row.strike }, spot) > 0,
-      cells: columns.map((column) => (contract ? column.cell(figures) : NO_CELL)),
+      contractSymbol: contract.contractSymbol,
+      inTheMoney,
+      cells,
+      spoken: `${strike} ${type}, ${inTheMoney ? 'in the money, ' : ''}${words}`,
     }
   }
 
-  const view = { strike: row.strike, isMaxPain: row.strike === maxPain }
+  const view = { strike, isMaxPain: strike === model.maxPain }
   for (const type of types) view[type] = sideView(type)
   return view
 }
 
-/** A function from a strike to all that its row shows, as plain data, or null. Each is valued on first use. */
-export function rowViews(model, columns, types) {
+/**
+ * A function from a strike to all that its row shows, as plain data, or null. Each is valued on first use.
+ * `shown` is `{ columns, types, earlyExercise }`.
+ */
+export function rowViews(chain, shown) {
   const views = new Map()
   return (strike) => {
-    if (model && !views.has(strike)) {
-      const index = lowerBound(model.strikes, strike)
-      views.set(strike, model.strikes[index] === strike ? rowView(model, index, columns, types) : null)
+    if (chain && !views.has(strike)) {
+      const { rows, strikes } = chainModel(chain)
+      const row = rows[lowerBound(strikes, strike)]
+      views.set(strike, row?.strike === strike ? rowView(chain, row, shown) : null)
     }
     return views.get(strike) ?? null
   }
 }
 
+// What is spoken holds every text and flag, and the shading.
+const sideLooksTheSame = (a, b) =>
+  a === b ||
+  (a.spoken === b.spoken &&
+    a.contractSymbol === b.contractSymbol &&
+    a.cells.every(({ bar }, index) => bar === b.cells[index].bar))
+
+/** For two views with the same columns and sides. */
 export const looksTheSame = (a, b) =>
-  a === b || (a.strike === b.strike && JSON.stringify(a) === JSON.stringify(b))
+  a.isMaxPain === b.isMaxPain && sideLooksTheSame(a.call, b.call) && sideLooksTheSame(a.put, b.put)
 
 /** The prices that moved between two `rowViews` in the rows `[first, end)`, as `[{ index, type, column, up }]`. */
 export function priceMoves(viewBefore, viewAfter, strikes, { first, end }) {
@@ -56,16 +91,4 @@ export function priceMoves(viewBefore, viewAfter, strikes, { first, end }) {
     }
   }
   return moves
-}
-
-/** One side of a row, for a screen reader. */
-export function spokenSide(view, type, columns) {
-  const { contractSymbol, inTheMoney, cells } = view[type]
-  const name = `${view.strike} ${type}`
-  if (!contractSymbol) return `${name}, not listed`
-  const figures = cells.map(
-    ({ text, flag }, index) =>
-      `${columns[index].name} ${text === MISSING ? 'none' : text}${flag ? flag.replace('>', ' above') : ''}`,
-  )
-  return `${name}, ${inTheMoney ? 'in the money, ' : ''}${figures.join(', ')}`
 }

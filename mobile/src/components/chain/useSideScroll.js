@@ -3,18 +3,26 @@ import { Gesture } from 'react-native-gesture-handler'
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { createStore } from '@/src/utils/createStore'
+import { useKeep } from './useReading'
 
 const SETTLE = { duration: 220, easing: Easing.out(Easing.cubic) }
 // How long a fling is taken to go on at the finger's speed.
 const FLING_SECONDS = 0.15
 
+const restingAt = (first) => ({ first, from: first, to: first })
+
 function sideMotion(
-  { shift, firstColumn, dragging },
+  { shift, position, dragging },
   { sideWidth, columnWidth, visible, columnCount },
   mirrored,
 ) {
   const lastStop = columnCount - visible
-  const mirror = firstColumn.set
+  const rest = (first) => position.set(restingAt(first))
+  // Rows draw from `from` to `to`: every column that the move passes, and one more for a finger that outruns React.
+  function pass(first) {
+    const before = position.get()
+    position.set({ first, from: Math.min(before.first, first - 1), to: Math.max(before.first, first + 1) })
+  }
   const setDragging = (now) =>
     now ? (dragging.current = true) : setTimeout(() => (dragging.current = false))
 
@@ -25,13 +33,17 @@ function sideMotion(
   }
   function drag(x, pixels) {
     'worklet'
-    shift.set(Math.max(0, Math.min(shift.get() + outwards(x) * pixels, lastStop * columnWidth)))
+    const before = Math.round(shift.get() / columnWidth)
+    const moved = Math.max(0, Math.min(shift.get() + outwards(x) * pixels, lastStop * columnWidth))
+    shift.set(moved)
+    const first = Math.round(moved / columnWidth)
+    if (first !== before) scheduleOnRN(pass, first)
   }
   function show(column) {
     'worklet'
     const stop = Math.max(0, Math.min(column, lastStop))
-    shift.set(withTiming(stop * columnWidth, SETTLE))
-    scheduleOnRN(mirror, stop)
+    scheduleOnRN(pass, stop)
+    shift.set(withTiming(stop * columnWidth, SETTLE, (arrived) => arrived && scheduleOnRN(rest, stop)))
   }
   function settle(velocity) {
     'worklet'
@@ -59,33 +71,40 @@ function sideMotion(
     rowsGesture: pan('chain-rows-drag'),
     headerGesture: pan('chain-header-drag'),
     turnPage() {
-      if (!dragging.current) show(firstColumn.get() < lastStop ? firstColumn.get() + visible : 0)
+      const { first } = position.get()
+      if (!dragging.current) show(first < lastStop ? first + visible : 0)
     },
   }
 }
 
 /**
  * The sideways scroll of every row and the header: one shared value, applied on the UI thread, so that they cannot
- * fall out of step and a drag renders nothing. It comes to rest on a whole column, which `firstColumn` holds.
+ * fall out of step. It comes to rest on a whole column, the `first` of the store `position`.
  * `dragging` tells a press from the end of a drag with a mouse.
  */
-export function useSideScroll(layout, columns, mirrored) {
-  const shift = useSharedValue(0)
+export function useSideScroll(layout, keys, mirrored, place) {
+  const shownKeys = useRef(keys)
   const dragging = useRef(false)
-  const [firstColumn] = useState(() => createStore(0))
+  const [position] = useState(() => {
+    const left = place.get()?.columns
+    return createStore(restingAt(left?.keys.join() === keys.join() ? left.first : 0))
+  })
+  const shift = useSharedValue(position.get().first * layout.columnWidth)
+  useKeep(place, 'columns', () => ({ keys, first: position.get().first }))
 
-  useEffect(() => firstColumn.set(0), [firstColumn, columns])
   useEffect(() => {
-    firstColumn.set(Math.min(firstColumn.get(), layout.columnCount - layout.visible))
-    shift.set(firstColumn.get() * layout.columnWidth)
-  }, [shift, firstColumn, layout, columns])
+    const lastStop = shownKeys.current === keys ? layout.columnCount - layout.visible : 0
+    shownKeys.current = keys
+    if (position.get().first > lastStop) position.set(restingAt(lastStop))
+    shift.set(position.get().first * layout.columnWidth)
+  }, [shift, position, layout, keys])
 
   // These close over nothing that changes: a row that mounts later starts from the style's first function.
   const leftSide = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }))
   const rightSide = useAnimatedStyle(() => ({ transform: [{ translateX: -shift.get() }] }))
 
   return useMemo(() => {
-    const state = { shift, firstColumn, dragging }
-    return { ...sideMotion(state, layout, mirrored), firstColumn, dragging, leftSide, rightSide }
-  }, [shift, firstColumn, layout, mirrored, leftSide, rightSide])
+    const state = { shift, position, dragging }
+    return { ...sideMotion(state, layout, mirrored), position, dragging, leftSide, rightSide }
+  }, [shift, position, layout, mirrored, leftSide, rightSide])
 }

@@ -1,7 +1,10 @@
-import { alertPrice, formatContractSymbol, parseContractSymbol, underlyingOfRoot } from '@ovc/shared'
+import { alertPrice, formatContractSymbol, isDate, parseContractSymbol, underlyingOfRoot } from '@ovc/shared'
 import { router, useLocalSearchParams } from 'expo-router'
 import { useMemo } from 'react'
+import { StyleSheet } from 'react-native'
 import { SetAlertButton } from '@/src/components/alerts/SetAlertButton'
+import { Button } from '@/src/components/common/Button'
+import { Notice } from '@/src/components/common/Notice'
 import { Page, Screen } from '@/src/components/common/Screen'
 import { EmptyState, PendingState } from '@/src/components/common/StateViews'
 import { NotFoundScreen } from '@/src/components/frame/NotFoundScreen'
@@ -14,15 +17,19 @@ import { symbolLink } from '@/src/utils/links'
 import { contractFacts } from './contractFacts'
 import { GreeksCard, InputsCard, ParityCard, ValueCard } from './FactCards'
 import { QuoteCard } from './QuoteCard'
+import { TwoLegsCard } from './TwoLegsCard'
 
-function Details({ chain, facts }) {
+const openDay = (date) => router.setParams({ date: date ?? undefined })
+
+function Details({ chain, facts, date }) {
   const { contractSymbol } = facts.contract
   return (
     <Page onRefresh={refreshMarket}>
       <QuoteCard chain={chain} facts={facts} />
-      <SetAlertButton contractSymbol={contractSymbol} price={alertPrice(facts.contract)} />
+      <TwoLegsCard chain={chain} contract={facts.contract} />
+      {!date && <SetAlertButton contractSymbol={contractSymbol} price={alertPrice(facts.contract)} />}
       <GreeksCard facts={facts} />
-      <OptionPriceCard contractSymbol={contractSymbol} />
+      <OptionPriceCard contractSymbol={contractSymbol} hasClockTime={chain.hasClockTime} />
       <ValueCard facts={facts} />
       <ParityCard facts={facts} />
       <InputsCard chain={chain} facts={facts} />
@@ -30,9 +37,9 @@ function Details({ chain, facts }) {
   )
 }
 
-function LiveContract({ root, expiry, strike, type }) {
+function LiveContract({ root, expiry, strike, type, date }) {
   const symbol = underlyingOfRoot(root)
-  const query = useChain(symbol, { root, expiry })
+  const query = useChain(symbol, { root, expiry, date })
   const { data: chain, error } = query
   const facts = useMemo(() => chain && contractFacts(chain, { strike, type }), [chain, strike, type])
   const openChain = (place) => router.dismissTo(symbolLink(symbol, { tab: 'chain', ...place }))
@@ -44,14 +51,16 @@ function LiveContract({ root, expiry, strike, type }) {
           <EmptyState
             icon="time-outline"
             title="No quote for this contract"
-            message="It has expired, or the feed does not list it."
+            message={
+              date ? 'It is not on record for that day.' : 'It has expired, or the feed does not list it.'
+            }
             action={{ label: `Open the ${symbol} chain`, onPress: () => openChain() }}
           />
           <OptionPriceCard contractSymbol={formatContractSymbol({ root, expiry, strike, type })} />
         </Page>
       )
     }
-    return facts ? <Details chain={chain} facts={facts} /> : <PendingState query={query} />
+    return facts ? <Details chain={chain} facts={facts} date={date} /> : <PendingState query={query} />
   }
 
   return (
@@ -63,17 +72,29 @@ function LiveContract({ root, expiry, strike, type }) {
         {
           icon: 'list-outline',
           label: 'Show in the chain',
-          onPress: () => openChain({ root, expiry, strike }),
+          onPress: () => openChain({ root, expiry, strike, side: type, ...(date && { date }) }),
         },
       ]}
     >
+      {date && (
+        <Notice
+          icon="time-outline"
+          message={`Past day: as it stood on ${formatDate(date, 'EEE, MMM d, yyyy')}.`}
+          style={styles.pastDay}
+        >
+          <Button kind="plain" label="Back to now" onPress={() => openDay(null)} />
+        </Notice>
+      )}
       {body()}
     </Screen>
   )
 }
 
 export function ContractScreen() {
-  const { contract } = useLocalSearchParams()
+  const { contract, date } = useLocalSearchParams()
   const parts = parseContractSymbol(String(contract))
-  return parts ? <LiveContract {...parts} /> : <NotFoundScreen message={`"${contract}" is not a contract.`} />
+  if (!parts) return <NotFoundScreen message={`"${contract}" is not a contract.`} />
+  return <LiveContract key={contract} {...parts} date={isDate(String(date)) ? date : null} />
 }
+
+const styles = StyleSheet.create({ pastDay: { paddingVertical: 0, paddingRight: 0 } })

@@ -1,19 +1,32 @@
+import { midPrice } from '@ovc/shared'
 import { View } from 'react-native'
+import { spotName } from '@/src/components/chain/chainModel'
+import { useEarlyExercise } from '@/src/components/chain/chainOptions'
+import { formatShare, isVolumeAboveOi, oldQuoteLabel, quotedPrices } from '@/src/components/chain/figures'
 import { Badge } from '@/src/components/common/Badge'
 import { Card } from '@/src/components/common/Card'
 import { FeedLine } from '@/src/components/common/FeedLine'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { useStyles } from '@/src/hooks/useStyles'
-import { formatIv, formatNumber } from '@/src/utils/format'
+import { formatIv, formatNumber, formatPrice, formatSigned } from '@/src/utils/format'
 import { formatExactPrice } from '@/src/utils/formatContract'
+import { formatDate } from '@/src/utils/formatDates'
+import { modelName } from './FactCards'
 
-function Figure({ label, value, variant = 'strong', style }) {
+export function Figure({
+  label,
+  value,
+  variant = 'strong',
+  tone,
+  style,
+  testID = `contract-${label.toLowerCase()}`,
+}) {
   return (
-    <View style={style} accessible testID={`contract-${label.toLowerCase()}`}>
+    <View style={style} accessible testID={testID}>
       <Text variant="label" tone="muted" {...TIGHT}>
         {label}
       </Text>
-      <Text variant={variant} {...TIGHT}>
+      <Text variant={variant} tone={tone} {...TIGHT}>
         {value}
       </Text>
     </View>
@@ -22,31 +35,55 @@ function Figure({ label, value, variant = 'strong', style }) {
 
 export function QuoteCard({ chain, facts }) {
   const styles = useStyles(quoteStyles)
-  const { contract, mid, spread, values, intrinsic } = facts
+  const [earlyExercise] = useEarlyExercise()
+  const { contract, spread, spreadShare, valuations, inTheMoney } = facts
+  const { inputs, values } = valuations.at(earlyExercise ? -1 : 0)
+  const quote = quotedPrices(contract)
+  const quotedAt = oldQuoteLabel(contract, chain)
+  const priceTone = quotedAt ? 'muted' : 'text'
   const figures = [
-    ['Bid', formatExactPrice(contract.bid)],
-    ['Ask', formatExactPrice(contract.ask)],
-    ['Spread', formatExactPrice(spread)],
-    ['Last', formatExactPrice(contract.last || null)],
+    ['Bid', formatExactPrice(quote.bid), priceTone],
+    ['Ask', formatExactPrice(quote.ask), priceTone],
+    ['Last', formatExactPrice(quote.last), priceTone],
     ['Volume', formatNumber(contract.volume)],
     ['OI', formatNumber(contract.openInterest)],
+    [
+      chain.previousOiDate ? `OI vs ${formatDate(chain.previousOiDate, 'MMM d')}` : 'OI change',
+      formatSigned(contract.oiChange, 0),
+    ],
+    ['Spread', formatExactPrice(spread)],
+    ['Spread %', formatShare(spreadShare)],
+    [spotName(chain), formatPrice(chain.underlyingPrice)],
   ]
   return (
     <Card>
       <View style={styles.figures}>
-        <Figure label="Mid" value={formatExactPrice(mid)} variant="display" style={styles.lead} />
-        <Figure label="IV" value={formatIv(values?.iv, 2)} variant="display" style={styles.leadEnd} />
+        <Figure
+          label="Mid"
+          value={formatExactPrice(midPrice(quote))}
+          tone={priceTone}
+          variant="display"
+          style={styles.lead}
+        />
+        <Figure
+          label={`IV, ${modelName(inputs)}`}
+          testID="contract-iv"
+          value={formatIv(values?.iv, 2)}
+          variant="display"
+          style={styles.leadEnd}
+        />
       </View>
       <View style={styles.badges}>
-        {intrinsic !== null && <Badge label={intrinsic > 0 ? 'In the money' : 'Out of the money'} />}
-        {contract.volume > contract.openInterest && <Badge label="Volume above OI" tone="warning" />}
+        {quotedAt && <Badge label={`Old quote, from ${quotedAt}`} tone="warning" />}
+        {inTheMoney !== null && <Badge label={inTheMoney ? 'In the money' : 'Out of the money'} />}
+        {isVolumeAboveOi(contract) && <Badge label="Volume above OI" tone="warning" />}
       </View>
       <View style={[styles.figures, styles.ruled]}>
-        {figures.map(([label, value]) => (
-          <Figure key={label} label={label} value={value} style={styles.third} />
+        {figures.map(([label, value, tone]) => (
+          <Figure key={label} label={label} value={value} tone={tone} style={styles.third} />
         ))}
       </View>
-      <FeedLine source={chain.source} time={chain.time} />
+      <FeedLine reply={chain} />
     </Card>
   )
 }

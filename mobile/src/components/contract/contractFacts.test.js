@@ -18,10 +18,19 @@ test.each([
   [{ ask: null }, {}, /no ask/],
   [{ bid: 12, ask: 11 }, {}, /crossed/],
   [{ bid: 9, ask: 9.5 }, {}, /no-arbitrage/],
+  [{ oldQuoteTime: '2026-03-10T14:00:00Z' }, {}, /older/],
   [{}, { root: 'ACME1' }, /adjusted/],
   [{}, { expiry: '2026-03-09' }, /expired/],
 ])('a contract without IV says why: %j %j', (quote, fields, reason) => {
-  expect(factsWith(quote, fields)).toMatchObject({ values: null, unvalued: expect.stringMatching(reason) })
+  expect(factsWith(quote, fields)).toMatchObject({
+    valuations: [{ values: null }, { values: null }],
+    unvalued: expect.stringMatching(reason),
+  })
+})
+
+test('a stock has both models, and an index one', () => {
+  const models = (symbol) => factsWith({}, { symbol }).valuations.map(({ inputs }) => inputs.model)
+  expect([models('ACME'), models('SPX')]).toEqual([['black-scholes', 'american'], ['black-76']])
 })
 
 test('a strike that is not listed has no facts', () => {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { chainModel } from '@/src/components/chain/chainModel'
-import { ChainSummary } from '@/src/components/chain/ChainSummary'
+import { AtTheMoneyLine } from '@/src/components/chain/ChainSummary'
 import { Card } from '@/src/components/common/Card'
 import { PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
@@ -46,9 +46,12 @@ function Smile({ model }) {
 function SelectedSmile() {
   const query = useSelectedChain()
   return (
-    <View style={styles.body}>
-      {query.data ? <Smile model={chainModel(query.data)} /> : <PendingState query={query} />}
-    </View>
+    <>
+      <View style={styles.body}>
+        {query.data ? <Smile model={chainModel(query.data)} /> : <PendingState query={query} />}
+      </View>
+      <View style={styles.summary}>{query.data && <AtTheMoneyLine chain={query.data} />}</View>
+    </>
   )
 }
 
@@ -65,7 +68,6 @@ export function SmileCard() {
           <ExpiryControl />
         </View>
         <SelectedSmile />
-        <ChainSummary style={styles.summary} />
       </Card>
     </SelectedChain>
   )
@@ -75,6 +77,6 @@ export function SmileCard() {
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -8 },
   body: { minHeight: CHART_HEIGHT + 24, gap: 8, justifyContent: 'center' },
-  summary: { minHeight: 35 },
+  summary: { minHeight: 18 },
   none: { textAlign: 'center' },
 })

@@ -6,3 +6,11 @@ export function parseStrike(text) {
     : typed.replace(',', '.')
   return (/^(\d+\.?\d*|\.\d+)$/.test(plain) && Number(plain)) || null
 }
+
+/** The size of a typed delta, or null. Traders write the same put's as 30, 30%, 0.3 or −0.30. */
+export function parseDelta(text) {
+  const [, digits, percent] = /^[-−+]?([^%]*)(%?)$/.exec(text.trim()) ?? []
+  const size = digits && parseStrike(digits)
+  if (!size || size >= 100) return null
+  return size >= 1 || percent ? size / 100 : size
+}
