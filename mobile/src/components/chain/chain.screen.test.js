@@ -208,6 +208,30 @@ test('a contract opens live with both models and a second leg, and says when it 
   expect(screen.getByText('No quote for this contract')).toBeOnTheScreen()
 })
 
+test('a past day shows in the chain and in Contract detail, unpolled, and is one tap from now', async () => {
+  const date = '2026-03-09'
+  const routes = marketRoutes([chain()])
+  const past = { ...chain({ figures: () => ({ openInterest: 777 }) }), date }
+  const server = await renderApp(`${LINK}&date=${date}`, {
+    ...routes,
+    'GET /options/days': () => ({ days: [date, NOW.slice(0, 10)] }),
+    'GET /options/chain': (asked) => (asked.date ? past : chain()),
+  })
+  await layOutTable()
+  fireEvent.press(row(100).getByLabelText(/^100 put.* Open interest 777/))
+  await pass(100)
+  expect(screen.getByText('Past day: as it stood on Mon, Mar 9, 2026.')).toBeOnTheScreen()
+  expect(screen.getByTestId('contract-oi')).toHaveTextContent('OI777')
+  expect(screen.getByText('OI and volume by day')).toBeOnTheScreen()
+  server.requests.length = 0
+  await pass(20_000)
+  expect(server.requests.filter(({ name }) => name.includes('/options/'))).toEqual([])
+
+  press('Back to now')
+  await pass(100)
+  expect(screen.getByTestId('contract-oi')).toHaveTextContent('OI5,000')
+})
+
 test('a VIX contract has one model, explains its rho, and speaks of no dividends', async () => {
   const vix = { ...testChain({ symbol: 'VIX', expiry: EXPIRY }), underlyingPrice: 92 }
   await renderApp('/contract/VIX260417C00095000', marketRoutes([vix]))

@@ -7,6 +7,7 @@ import { Button } from '@/src/components/common/Button'
 import { Notice } from '@/src/components/common/Notice'
 import { Page, Screen } from '@/src/components/common/Screen'
 import { EmptyState, PendingState } from '@/src/components/common/StateViews'
+import { ContractDaysCard } from '@/src/components/days/ContractDaysCard'
 import { NotFoundScreen } from '@/src/components/frame/NotFoundScreen'
 import { OptionPriceCard } from '@/src/components/history/OptionPriceCard'
 import { refreshMarket } from '@/src/hooks/feedStatus'
@@ -21,15 +22,27 @@ import { TwoLegsCard } from './TwoLegsCard'
 
 const openDay = (date) => router.setParams({ date: date ?? undefined })
 
+// The price chart runs up to now, so a past day leaves it out.
+function History({ contractSymbol, date, hasClockTime }) {
+  return (
+    <>
+      <ContractDaysCard contractSymbol={contractSymbol} date={date} onOpenDay={openDay} />
+      {!date && <OptionPriceCard contractSymbol={contractSymbol} hasClockTime={hasClockTime} />}
+    </>
+  )
+}
+
 function Details({ chain, facts, date }) {
   const { contractSymbol } = facts.contract
   return (
     <Page onRefresh={refreshMarket}>
       <QuoteCard chain={chain} facts={facts} />
       <TwoLegsCard chain={chain} contract={facts.contract} />
-      {!date && <SetAlertButton contractSymbol={contractSymbol} price={alertPrice(facts.contract)} />}
+      {!date && (
+        <SetAlertButton contractSymbol={contractSymbol} price={alertPrice(facts.contract)} chain={chain} />
+      )}
       <GreeksCard facts={facts} />
-      <OptionPriceCard contractSymbol={contractSymbol} hasClockTime={chain.hasClockTime} />
+      <History contractSymbol={contractSymbol} date={date} hasClockTime={chain.hasClockTime} />
       <ValueCard facts={facts} />
       <ParityCard facts={facts} />
       <InputsCard chain={chain} facts={facts} />
@@ -42,7 +55,8 @@ function LiveContract({ root, expiry, strike, type, date }) {
   const query = useChain(symbol, { root, expiry, date })
   const { data: chain, error } = query
   const facts = useMemo(() => chain && contractFacts(chain, { strike, type }), [chain, strike, type])
-  const openChain = (place) => router.dismissTo(symbolLink(symbol, { tab: 'chain', ...place }))
+  const openChain = (place) =>
+    router.dismissTo(symbolLink(symbol, { tab: 'chain', ...place, ...(date && { date }) }))
 
   function body() {
     if (error?.status === 404 || facts === null) {
@@ -56,7 +70,7 @@ function LiveContract({ root, expiry, strike, type, date }) {
             }
             action={{ label: `Open the ${symbol} chain`, onPress: () => openChain() }}
           />
-          <OptionPriceCard contractSymbol={formatContractSymbol({ root, expiry, strike, type })} />
+          <History contractSymbol={formatContractSymbol({ root, expiry, strike, type })} date={date} />
         </Page>
       )
     }
@@ -72,7 +86,7 @@ function LiveContract({ root, expiry, strike, type, date }) {
         {
           icon: 'list-outline',
           label: 'Show in the chain',
-          onPress: () => openChain({ root, expiry, strike, side: type, ...(date && { date }) }),
+          onPress: () => openChain({ root, expiry, strike, side: type }),
         },
       ]}
     >
