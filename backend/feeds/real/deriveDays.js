@@ -10,7 +10,8 @@ import { emptyDay, emptyEntry, keyOf, withDate } from './layout.js'
 import {
   deriveInterest,
   isPriceJump,
-  judgeOfReports,
+  judgeReports,
+  showsNoUpdate,
   strikesWereReplaced,
   unknownInterest,
 } from './openInterest.js'
@@ -70,7 +71,7 @@ async function updateInterest(draft, day, earlier) {
   const dayBefore = previousTradingDay(date)
   const inputsOf = (entry) => {
     const { oiRevision, volumeRevision } = earlier[seriesKey(entry)] ?? {}
-    return [entry.reportRevision, oiRevision, volumeRevision, day.isSplit].join()
+    return [entry.reportRevision, oiRevision, volumeRevision, day.isSplit, day.awaitsUpdate].join()
   }
   const stale = listedOn(day).filter((entry) => entry.oiInputs !== inputsOf(entry))
   if (stale.length === 0) return
@@ -90,11 +91,12 @@ async function updateInterest(draft, day, earlier) {
     const key = seriesKey(entry)
     const given = givens.get(key)
     const previous = previousRecords.get(key) ?? unknownInterest()
-    const isVoid = judgeOfReports(given, previous, givensBefore.get(key) ?? NOTHING_GIVEN)
+    const givenBefore = givensBefore.get(key) ?? NOTHING_GIVEN
+    const { isVoid, evidence } = judgeReports(given, previous, givenBefore, day.awaitsUpdate)
     const interest = deriveInterest({ date, given, previous, isVoid, priceAfterSplit })
     const openInterest = compact(given.openInterest, isVoid)
     if (openInterest !== given.openInterest) draft.set(keyOf.given(entry, date), { ...given, openInterest })
-    entry.oiInputs = inputsOf(entry)
+    Object.assign(entry, { oiInputs: inputsOf(entry), evidence })
     if (isSameInterest(interest, stored.get(key))) continue
     draft.set(keyOf.oi(entry, date), interest)
     Object.assign(entry, {
@@ -123,6 +125,9 @@ async function deriveDay(draft, oldHead, before, stored) {
   const day = { ...stored, priceOnRecord, isSplit, series: carryEntries(stored, earlier) }
   const head = { ...oldHead, splits: withDate(oldHead.splits, date, isSplit) }
 
+  await updateInterest(draft, day, earlier)
+  // A change of this verdict makes every series stale, so the second pass usually has nothing to do.
+  day.awaitsUpdate = showsNoUpdate(listedOn(day).map(({ evidence }) => evidence))
   await updateInterest(draft, day, earlier)
   const changes = [await updateStats(draft, head, day), await updateVolumes(draft, head, day)]
   linkMaxPains(day, earlier)

@@ -77,6 +77,8 @@ export const emptyDay = (date) => ({
   /** `lastPrice`'s value, from this day or the last that had one. */
   priceOnRecord: null,
   isSplit: false,
+  /** Whether its snapshots still have the OI of the day before. */
+  awaitsUpdate: false,
   series: {},
 })
 
@@ -94,6 +96,8 @@ export const emptyEntry = ({ root, expiry }) => ({
   oiRevision: null,
   contracts: 0,
   hasOwnOi: false,
+  /** Whether any OI `differs` from the record, and how many contracts `traded` and kept theirs. */
+  evidence: null,
   /** The date of its last split or special dividend. */
   adjustedOn: null,
   maxPain: null,

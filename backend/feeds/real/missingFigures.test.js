@@ -136,6 +136,27 @@ describe('blanked columns', () => {
     expect([await statDates(), (await row()).carriedShare]).toEqual([[MONDAY, TUESDAY], 400 / 5200])
   })
 
+  test('a quiet series waits for the update with the busy ones, and is updated with them', async () => {
+    const quiet = contract({ expiry: JULY.expiry })
+    const { feed, push } = await feedOf(
+      [at(TUESDAY, '07:00'), [...wholeChain(), quiet]],
+      [at(MONDAY, '14:00'), [...wholeChain(), quiet]],
+    )
+    const state = async () => [await feed.days('ACME'), (await feed.chain('ACME', JULY)).carriedShare]
+    expect(await state()).toEqual([[MONDAY], 1])
+    await push(at(TUESDAY, '08:00'), [...wholeChain(grown), quiet])
+    expect(await state()).toEqual([[MONDAY, TUESDAY], 0])
+  })
+
+  test('a series that is new to the record keeps its OI while others wait for the update', async () => {
+    const { feed } = await feedOf(
+      [at(MONDAY, '14:00'), wholeChain()],
+      [at(TUESDAY, '07:00'), wholeChain()],
+      [at(TUESDAY, '08:00'), [contract({ expiry: JULY.expiry })]],
+    )
+    expect((await feed.chain('ACME', JULY)).contracts).toMatchObject([{ openInterest: 50 }])
+  })
+
   test('after a whole day of a live feed, zeros are still judged by what came before', async () => {
     const { push, row } = await feedOf()
     const quiet = Array.from({ length: 12 }, (_, index) => contract({ strike: 200 + index, volume: 0 }))

@@ -66,25 +66,40 @@ function strikesWereShifted(earlier, today) {
   return shifted.size > 1 && interestAt(today, (strike) => shifted.has(strike)) > interestAt(today) / 2
 }
 
-/** Gives `isVoid` for a day's reports of OI. `dayBefore` is the `given` record of the previous trading day. */
-export function judgeOfReports({ ids }, earlier, dayBefore) {
+/**
+ * Weighs a day's reports of one series' OI. `dayBefore` is the `given` record of the previous trading day. Gives
+ * `isVoid`, and the series' `evidence` for `showsNoUpdate`, whose answer for the whole day is `awaitsUpdate`.
+ */
+export function judgeReports({ ids, openInterest }, earlier, dayBefore, awaitsUpdate) {
   const onRecord = aligned(earlier.values, earlier.ids, ids)
   const traded = standing(dayBefore, 'volume', ids)
+  const differs = ({ values, note }) =>
+    note === NOTES.isUpdated || values.some((value, row) => Math.abs(value - onRecord[row]) > 0)
+  const isRepeated = ({ values }, row) => values[row] === onRecord[row]
 
-  function isNotYetUpdated(values) {
-    const differs = (row) => Math.abs(values[row] - onRecord[row]) > 0
-    const tradedToNoEffect = (row) => traded[row] > 0 && values[row] === onRecord[row]
-    return countRows(ids, differs) === 0 && countRows(ids, tradedToNoEffect) >= ENOUGH_CONTRACTS
+  function isNotYetUpdated(report) {
+    if (differs(report)) return false
+    if (awaitsUpdate) return onRecord.some((_, row) => isRepeated(report, row))
+    return countRows(ids, (row) => traded[row] > 0 && isRepeated(report, row)) >= ENOUGH_CONTRACTS
   }
 
-  return (report, hadToday) => {
+  function isVoid(report, hadToday) {
     const hadInterest = (row) => onRecord[row] > 0 || hadToday(row)
     if (report.note === NOTES.looksBlanked && countRows(ids, hadInterest) === 0) return true
-    return (
-      isBlanked(report, hadInterest) || (report.note !== NOTES.isUpdated && isNotYetUpdated(report.values))
-    )
+    return isBlanked(report, hadInterest) || isNotYetUpdated(report)
   }
+
+  const reports = [openInterest, ...openInterest.doubted].filter(
+    (report) => report.values && !isBlanked(report, (row) => onRecord[row] > 0),
+  )
+  const tradedToNoEffect = (row) => traded[row] > 0 && reports.some((report) => isRepeated(report, row))
+  return { isVoid, evidence: { differs: reports.some(differs), traded: countRows(ids, tradedToNoEffect) } }
 }
+
+/** A vendor updates all series at once, so the busy ones speak for those too quiet to tell. */
+export const showsNoUpdate = (evidence) =>
+  !evidence.some(({ differs }) => differs) &&
+  evidence.reduce((sum, { traded }) => sum + traded, 0) >= ENOUGH_CONTRACTS
 
 /** What each contract's change counts from: its OI on the earlier record's own day, or 0 where it is surely new. */
 function startingInterest(earlier, ids) {
