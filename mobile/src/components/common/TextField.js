@@ -4,6 +4,9 @@ import { FONTS, LARGEST_TEXT, RADIUS, TOUCH_TARGET } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useStyles } from '@/src/hooks/useStyles'
 import { Text } from './Text'
+import { withTextScale } from './textScale'
+
+const ScaledInput = withTextScale(TextInput)
 
 // Android's own autoFocus asks for the keyboard as the field is attached. A sheet's window has no focus yet then,
 // so the system ignores the request, and React Native reports no event for the moment when it would not.
@@ -23,7 +26,7 @@ export function Input({ style, autoFocus, ref, ...props }) {
   }, [autoFocus])
 
   return (
-    <TextInput
+    <ScaledInput
       ref={input}
       autoFocus={autoFocus && !FOCUSES_LATE}
       placeholderTextColor={colors.muted}
