@@ -25,9 +25,11 @@ function optionFigures(symbol) {
     const { rows, inputs, maxPain, nextMaxPain, painMove, walls, atTheMoney, gammaFlip } =
       shared.analyzeChain(chain)
     const greeks = chain.contracts.map((contract) => shared.valueContract(contract, inputs))
+    const early = shared.americanInputs({ rows, inputs })
+    const american = chain.contracts.map((contract) => shared.valueContract(contract, early))
     const parity = rows.map((row) => shared.parityAt(row, inputs))
     const summary = shared.summarizeChain(chain)
-    return { summary, maxPain, nextMaxPain, painMove, walls, atTheMoney, gammaFlip, greeks, parity }
+    return { summary, maxPain, nextMaxPain, painMove, walls, atTheMoney, gammaFlip, greeks, american, parity }
   })
   return { series, together: shared.sumByStrike(chains, 100) }
 }
