@@ -10,6 +10,11 @@ const PAST_DAY_FRESH_MS = 60_000
 // Saved figures appear only when the server is this slow, so that old numbers do not flash by on a good link.
 const SHOW_SAVED_AFTER_MS = 800
 
+/** Asks once, and again only until the server answers. */
+export const UNPOLLED = {
+  refetchInterval: ({ state: { error } }) => Boolean(error) && error.status !== 404 && POLL_MS,
+}
+
 // The copy is a convenience: a storage fault, which the screen reports by itself, must not fail a poll.
 const ignoreFault = () => undefined
 
@@ -50,7 +55,7 @@ export function marketQuery(path, { date, ...params }, { offlineCopy, refetchInt
     queryKey: [MARKET_KEY, path, asked],
     queryFn: (context) =>
       offlineCopy ? fetchOrRestore(context, offlineCopy) : getMarket(path, asked, context.signal),
-    ...(date ? { staleTime: PAST_DAY_FRESH_MS } : { refetchInterval }),
+    ...(date ? { staleTime: PAST_DAY_FRESH_MS, ...UNPOLLED } : { refetchInterval }),
   }
 }
 
@@ -103,11 +108,7 @@ export function oiStatsQuery(symbol, { root, expiry }) {
   const copy = wholeReply('oiStats', seriesKey({ root, expiry }))
   // The first release saved all of a symbol's series as one reply.
   const load = async (source) => (await copy.load(source)) ?? wholeReply('oiStats', symbol).load(source)
-  return marketQuery(
-    '/oi-stats',
-    { symbol, root, expiry },
-    { offlineCopy: { ...copy, load }, refetchInterval: false },
-  )
+  return marketQuery('/oi-stats', { symbol, root, expiry }, { offlineCopy: { ...copy, load }, ...UNPOLLED })
 }
 
 export const candlesQuery = (symbol, interval) =>

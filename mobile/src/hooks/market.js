@@ -13,6 +13,7 @@ import {
   quotesQuery,
   recordQuery,
   searchQuery,
+  UNPOLLED,
 } from '@/src/api/market'
 import { useFeedSource } from './feedStatus'
 
@@ -53,8 +54,8 @@ export const useExpiries = (symbol, date, options) =>
 export const useChain = (symbol, series, options) => usePolling({ ...chainQuery(symbol, series), ...options })
 
 export const useDays = (symbol) => usePolling(daysQuery(symbol))
-export const useExpired = (symbol) => usePolling(expiredQuery(symbol))
-export const useRecord = (symbol, options) => usePolling({ ...recordQuery(symbol), ...options })
+export const useExpired = (symbol, options) => usePolling({ ...expiredQuery(symbol), ...options })
+export const useRecord = (symbol, isPast) => usePolling({ ...recordQuery(symbol), ...(isPast && UNPOLLED) })
 export const useOiStats = (symbol, series) => usePolling(oiStatsQuery(symbol, series))
-export const useContractDays = (contract, options) =>
-  usePolling({ ...contractDaysQuery(contract), ...options })
+export const useContractDays = (contract, isPast) =>
+  usePolling({ ...contractDaysQuery(contract), ...(isPast && UNPOLLED) })

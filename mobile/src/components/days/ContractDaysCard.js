@@ -43,7 +43,7 @@ function Days({ days, date, onOpenDay }) {
 
 /** A contract's OI and volume by day, with `date` marked. A tap calls `onOpenDay` with a day, or null for now. */
 export function ContractDaysCard({ contractSymbol, date, onOpenDay }) {
-  const query = useContractDays(contractSymbol, date ? { refetchInterval: false } : null)
+  const query = useContractDays(contractSymbol, Boolean(date))
   const open = (day) => onOpenDay(day === query.data.liveDate ? null : day)
   return (
     <Card title="OI and volume by day">

@@ -173,7 +173,7 @@ const Record = memo(function Record({ record, onOpen }) {
 })
 
 const Contents = memo(function Contents({ symbol, isPast, onOpen }) {
-  const query = useRecord(symbol, isPast ? { refetchInterval: false } : null)
+  const query = useRecord(symbol, isPast)
   return (
     <Card title="Max pain’s record" testID="record-card">
       {query.data ? <Record record={query.data} onOpen={onOpen} /> : <PendingState query={query} />}

@@ -97,14 +97,14 @@ export function SumRow({ name, detail, current, ...props }) {
   )
 }
 
-export function ExpiredRow({ series, root, current, onPress }) {
+export function ExpiredRow({ series, root, detail, current, onPress }) {
   const styles = useStyles(rowStyles)
   const { expiry, lastDate, maxPain, close } = series
   const warning = lastDate < expiry && `As of ${formatDate(lastDate, 'MMM d')}`
   return (
     <Choice testID={`expired-row-${series.root}-${expiry}`} current={current} onPress={() => onPress(series)}>
       <View style={[styles.line, styles.name, styles.apart]}>
-        <SeriesName series={series} root={root} current={current} warning={warning} />
+        <SeriesName series={series} root={root} current={current} detail={detail} warning={warning} />
         <Detail current={current}>{`Max pain ${formatStrike(maxPain)} · Close ${formatPrice(close)}`}</Detail>
       </View>
     </Choice>

@@ -15,10 +15,22 @@ import { rootLabel, timeLeftLabel } from './seriesLabel'
 import { EXPIRY_FILTERS, filterSeries, resolveSeries, stopsOf } from './seriesList'
 import { SumChoices } from './SumChoices'
 
+// These head the live list, since whether the day's 0DTE pinned is what an evening's download is opened for.
+function useExpiredToday() {
+  const { symbol, date, listing } = useExpiry()
+  const expiredToday = (!date && listing.data.expiredToday) || []
+  const outcomes = useExpired(symbol, { enabled: expiredToday.length > 0 }).data?.series
+  return expiredToday.map(
+    (series) =>
+      outcomes?.find((outcome) => isSameSeries(outcome, series)) ?? { ...series, lastDate: series.expiry },
+  )
+}
+
 function OneSeries({ onDone }) {
   const styles = useStyles(sheetStyles)
   const { list, series: current, through, time, filter, setFilter, select } = useExpiry()
   const shown = filterSeries(list, filter, time)
+  const expiredToday = filterSeries(useExpiredToday(), filter, time)
   const largestOI = Math.max(1, ...shown.flatMap(({ totalCallOI, totalPutOI }) => [totalCallOI, totalPutOI]))
   const filters = EXPIRY_FILTERS.map((option) => ({
     ...option,
@@ -26,28 +38,32 @@ function OneSeries({ onDone }) {
   }))
 
   function choose(series) {
-    select(series)
+    select(series, series.lastDate)
     onDone()
   }
+  const renderRow = (series) =>
+    series.lastDate ? (
+      <ExpiredRow series={series} root={rootLabel(series, expiredToday)} detail="Expired" onPress={choose} />
+    ) : (
+      <ExpiryRow
+        series={series}
+        root={rootLabel(series, list)}
+        timeLeft={timeLeftLabel(series, time)}
+        largestOI={largestOI}
+        current={!through && isSameSeries(series, current)}
+        onPress={choose}
+      />
+    )
   return (
     <>
       <Chips label="Show" options={filters} value={filter} onChange={setFilter} style={styles.inset} />
       <ExpiryColumns />
       <ListByMonth
         key={filter}
-        items={shown}
+        items={[...expiredToday, ...shown]}
         keyOf={seriesKey}
         opensAt={resolveSeries(shown, current).series}
-        renderRow={(series) => (
-          <ExpiryRow
-            series={series}
-            root={rootLabel(series, list)}
-            timeLeft={timeLeftLabel(series, time)}
-            largestOI={largestOI}
-            current={!through && isSameSeries(series, current)}
-            onPress={choose}
-          />
-        )}
+        renderRow={renderRow}
       />
     </>
   )

@@ -1,7 +1,7 @@
 import { describe, expect, test, vi } from 'vitest'
 import { openTestConnection } from '@/testing/sqlite'
 import { createDatabase } from './createDatabase'
-import { CACHE_LIMITS, createMarketCacheStore } from './marketCache'
+import { CACHE_BYTES, CACHE_LIMITS, createMarketCacheStore } from './marketCache'
 
 const open = (connection = openTestConnection()) => createDatabase(async () => connection)
 
@@ -50,6 +50,19 @@ describe('the market cache', () => {
     await cache.save('chain', 'real', { 0: 'seen again' })
     await cache.save('chain', 'real', { new: 'new' })
     expect(await cache.load('chain', 'real', ['0', '1', '2'])).toEqual(['seen again', 2])
+    expect(await cache.load('quote', 'real', ['AAPL'])).toEqual(['quote'])
+  })
+
+  test("keeps to its bytes across kinds, and never at the cost of a watchlist's rows", async () => {
+    const cache = createMarketCacheStore(open())
+    const tenth = 'x'.repeat(CACHE_BYTES / 10)
+    const keys = Array.from({ length: 12 }, (_, key) => String(key))
+    await cache.save('quote', 'real', { AAPL: 'quote' })
+    await cache.save('strikes', 'simulated', { SPX: tenth })
+    for (const key of keys) await cache.save('chain', 'real', { [key]: { key, tenth } })
+    const kept = await cache.load('chain', 'real', keys)
+    expect(kept.map(({ key }) => Number(key)).sort((a, b) => a - b)).toEqual([3, 4, 5, 6, 7, 8, 9, 10, 11])
+    expect(await cache.load('strikes', 'simulated', ['SPX'])).toEqual([])
     expect(await cache.load('quote', 'real', ['AAPL'])).toEqual(['quote'])
   })
 
