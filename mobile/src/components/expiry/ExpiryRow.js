@@ -3,6 +3,7 @@ import { Fragment } from 'react'
 import { View } from 'react-native'
 import { Badge } from '@/src/components/common/Badge'
 import { Text, TIGHT } from '@/src/components/common/Text'
+import { useFontScale } from '@/src/components/common/textScale'
 import { Touchable } from '@/src/components/common/Touchable'
 import { Unseen } from '@/src/components/common/Unseen'
 import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
@@ -12,16 +13,30 @@ import { formatDate } from '@/src/utils/formatDates'
 import { oldSeriesLabel } from './seriesLabel'
 
 const COLUMNS = { volume: 'Volume', ratio: 'P/C OI', maxPain: 'Max pain' }
+const WIDTHS = { count: 48, volume: 52, ratio: 50, maxPain: 62 }
+
+// Columns widen with their text, so that they stay in line.
+function useWidthOf() {
+  const scale = Math.min(useFontScale(), TIGHT.maxFontSizeMultiplier)
+  return (column) => ({ minWidth: WIDTHS[column] * scale })
+}
 
 export function ExpiryColumns() {
   const styles = useStyles(rowStyles)
+  const widthOf = useWidthOf()
   return (
     <View style={[styles.line, styles.heading]} aria-hidden>
       <Text variant="columnHead" tone="muted" style={styles.bars} {...TIGHT}>
         Call, put OI
       </Text>
       {Object.entries(COLUMNS).map(([column, label]) => (
-        <Text key={column} variant="columnHead" tone="muted" style={styles[column]} {...TIGHT}>
+        <Text
+          key={column}
+          variant="columnHead"
+          tone="muted"
+          style={[styles.figure, widthOf(column)]}
+          {...TIGHT}
+        >
           {label}
         </Text>
       ))}
@@ -31,10 +46,11 @@ export function ExpiryColumns() {
 
 function OpenInterestBar({ type, count, largest }) {
   const styles = useStyles(rowStyles)
+  const widthOf = useWidthOf()
   return (
     <View style={styles.line}>
       <Unseen>{`${type} OI`}</Unseen>
-      <Text variant="badge" tone={type} style={styles.count} {...TIGHT}>
+      <Text variant="badge" tone={type} style={[styles.count, widthOf('count')]} {...TIGHT}>
         {`${type[0].toUpperCase()} ${formatCompact(count)}`}
       </Text>
       <View style={styles.bars}>
@@ -113,6 +129,7 @@ export function ExpiredRow({ series, root, detail, current, onPress }) {
 
 export function ExpiryRow({ series, root, timeLeft, largestOI, current, onPress }) {
   const styles = useStyles(rowStyles)
+  const widthOf = useWidthOf()
   const { expiry, totalCallOI, totalPutOI } = series
   const figures = {
     volume: formatCompact(sumKnown([series.callVolume, series.putVolume])),
@@ -137,7 +154,11 @@ export function ExpiryRow({ series, root, timeLeft, largestOI, current, onPress 
         {Object.entries(COLUMNS).map(([column, label]) => (
           <Fragment key={column}>
             <Unseen>{label}</Unseen>
-            <Text variant={column === 'maxPain' ? 'cellStrong' : 'cell'} style={styles[column]} {...TIGHT}>
+            <Text
+              variant={column === 'maxPain' ? 'cellStrong' : 'cell'}
+              style={[styles.figure, widthOf(column)]}
+              {...TIGHT}
+            >
               {figures[column]}
             </Text>
           </Fragment>
@@ -147,7 +168,6 @@ export function ExpiryRow({ series, root, timeLeft, largestOI, current, onPress 
   )
 }
 
-const column = (minWidth) => ({ minWidth, textAlign: 'right' })
 const bar = (backgroundColor) => ({ height: 7, borderRadius: 2, backgroundColor })
 
 const rowStyles = ({ colors }) => ({
@@ -174,10 +194,8 @@ const rowStyles = ({ colors }) => ({
   name: { flexWrap: 'wrap', columnGap: 6 },
   apart: { justifyContent: 'space-between' },
   bars: { flex: 1 },
-  count: { minWidth: 48, paddingRight: 4 },
+  count: { paddingRight: 4 },
   call: bar(colors.call),
   put: bar(colors.put),
-  volume: column(52),
-  ratio: column(50),
-  maxPain: column(62),
+  figure: { textAlign: 'right' },
 })
