@@ -30,6 +30,11 @@ export function nearestIndex(sorted, target) {
   return above > 0 && target - sorted[above - 1] <= sorted[above] - target ? above - 1 : above
 }
 
+export const TICKS_PER_DOLLAR = 10_000
+
+/** A price in whole hundredths of a cent. Thresholds compare these, since (0.1 + 0.7) / 2 is less than 0.4 in floating point. */
+export const toTicks = (price) => Math.round(price * TICKS_PER_DOLLAR)
+
 /** Null without a current, two-sided, uncrossed quote. */
 export const midPrice = (contract) =>
   contract && contract.bid > 0 && contract.bid <= contract.ask && !contract.oldQuoteTime

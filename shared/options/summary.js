@@ -2,11 +2,7 @@ import { settlementOf } from '../market/symbols.js'
 import { analyzeChain } from './analyzeChain.js'
 import { isExpired } from './series.js'
 
-export * from '../median.js'
 export * from './analyzeChain.js'
-export * from './sumByStrike.js'
-export * from './totals.js'
-export * from './trackRecord.js'
 
 /** One row of `inspect`. */
 export function summarizeChain(chain) {

@@ -1,6 +1,6 @@
 import { nextTradingDay } from '../market/calendar.js'
 import { median } from '../median.js'
-import { toTicks } from './ticks.js'
+import { toTicks } from './strikes.js'
 
 /** Under this many expiries or estimates, a record is too short to judge by. */
 export const SHORTEST_RECORD = 10

@@ -20,7 +20,13 @@ const formatLevel = (value) => formatStrike(Number(value.toFixed(2)))
 
 // From the expiry list's row rather than the days' own figures, since it compares nothing across a split.
 function Move({ series: { maxPain, previousMaxPain, oiDate, previousOiDate } }) {
-  if (!maxPain || !previousMaxPain) return null
+  // The line keeps its room, so that the chart holds still from day to day.
+  if (!maxPain || !previousMaxPain)
+    return (
+      <Text variant="cell" aria-hidden>
+        {'\u00a0'}
+      </Text>
+    )
   const amount = maxPain - previousMaxPain
   const gap = previousOiDate === previousTradingDay(oiDate) ? '' : ', the last day on record'
   return (
