@@ -1,8 +1,10 @@
 import {
   analyzeChain,
   IV_TYPES,
+  marketOpen,
   nearestThirtyDaysFirst,
   scanChain,
+  scanDateField,
   selectHits,
   topIvHit,
 } from '../../shared/index.js'
@@ -20,14 +22,16 @@ const mergeTallies = (tallies) => ({
   shortHistory: sum(tallies, 'shortHistory'),
 })
 
+const latest = (values) => values.reduce((last, value) => (value && !(last > value) ? value : last), null)
+
 /** Scans on demand. A symbol is scanned once per version, whatever the filters and however many ask. */
 export function createScanService({ feed }) {
   const recall = createCache(SCANS_IN_MEMORY)
 
   async function scanContracts(symbol, listing) {
-    const scans = await mapInSlices(listing.series, async (series) => {
+    const scans = await mapInSlices([...listing.expiredToday, ...listing.series], async (series) => {
       const chain = await feed.chain(symbol, series)
-      return chain && scanChain(chain, await feed.baselines(symbol, series))
+      return chain && !chain.isOld && scanChain(chain, await feed.baselines(symbol, series))
     })
     return scans.filter(Boolean)
   }
@@ -35,7 +39,7 @@ export function createScanService({ feed }) {
   async function moneyStrike(symbol, { series, pricedAt }) {
     for (const candidate of nearestThirtyDaysFirst(series, Date.parse(pricedAt))) {
       const chain = await feed.chain(symbol, candidate)
-      const strike = chain && analyzeChain(chain).atTheMoney?.strike
+      const strike = chain && !chain.isOld && analyzeChain(chain).atTheMoney?.strike
       if (strike)
         return { chain, contracts: chain.contracts.filter((contract) => contract.strike === strike) }
     }
@@ -52,24 +56,32 @@ export function createScanService({ feed }) {
       return topIvHit(money.chain, contract, {
         ivType,
         ivNow: now[ivType],
+        ivDays: now.days,
         ivBefore: previousClose?.[ivType],
       })
     })
     return [{ topIV: { hits, scanned: 1, shortHistory: previousClose ? 0 : 1 } }]
   }
 
+  // A night's prices belong to a day that has not opened yet.
+  async function lastRegularDay(symbol, { pricedAt, volumeDate }) {
+    if (Date.parse(pricedAt) >= marketOpen(volumeDate)) return volumeDate
+    return (await feed.days(symbol)).findLast((date) => date < volumeDate)
+  }
+
+  async function openSymbol(symbol) {
+    const version = await feed.version(symbol)
+    return recall(`listing ${symbol}`, version, async () => {
+      const listing = await feed.listing(symbol)
+      return listing ? [{ symbol, version, listing, regularDay: await lastRegularDay(symbol, listing) }] : []
+    })
+  }
+
   // The three scans of contracts share one pass. Top IV needs a single chain, so it does not wait for that pass.
-  async function scanSymbol(symbol, kind) {
+  async function scanSymbol({ symbol, version, listing }, kind) {
     const scanner = kind === 'topIV' ? scanIv : scanContracts
-    const { time, scans } = await recall(
-      `${scanner.name} ${symbol}`,
-      await feed.version(symbol),
-      async () => {
-        const listing = await feed.listing(symbol)
-        return { time: listing?.time, scans: listing ? await scanner(symbol, listing) : [] }
-      },
-    )
-    return { time, ...mergeTallies(scans.map((scan) => scan[kind])) }
+    const scans = await recall(`${scanner.name} ${symbol}`, version, () => scanner(symbol, listing))
+    return mergeTallies(scans.map((scan) => scan[kind]))
   }
 
   /** Changes whenever any symbol with chains does. */
@@ -78,13 +90,27 @@ export function createScanService({ feed }) {
     return (await mapInSlices(symbols, (symbol) => feed.version(symbol))).join()
   }
 
+  /** Covers the feed's newest day with regular-hours data, and anything later. Older symbols are `leftOut`. */
   async function run(query) {
     const { kind } = query
-    const bySymbol = await mapInSlices(await feed.optionSymbols(), (symbol) => scanSymbol(symbol, kind))
-    const { hits, ...counts } = mergeTallies(bySymbol)
+    const symbols = (await mapInSlices(await feed.optionSymbols(), openSymbol)).flat()
+    const firstDay = latest(symbols.map(({ regularDay }) => regularDay)) ?? ''
+    const dateOf = ({ listing }) => listing[scanDateField(kind)]
+    const covered = symbols.filter((opened) => dateOf(opened) >= firstDay)
+
+    const { hits, ...counts } = mergeTallies(await mapInSlices(covered, (opened) => scanSymbol(opened, kind)))
     const matches = selectHits(hits, query)
-    const time = bySymbol.reduce((newest, scan) => (!newest || scan.time > newest ? scan.time : newest), null)
-    return { kind, time: time ?? null, ...counts, total: matches.length, hits: matches.slice(0, MAX_HITS) }
+    const time = latest(covered.map(({ listing }) => listing.time))
+    return {
+      kind,
+      time,
+      hasClockTime: covered.find(({ listing }) => listing.time === time)?.listing.hasClockTime,
+      [scanDateField(kind)]: latest(covered.map(dateOf)),
+      ...counts,
+      leftOut: symbols.length - covered.length,
+      total: matches.length,
+      hits: matches.slice(0, MAX_HITS),
+    }
   }
 
   return { version, run }

@@ -21,9 +21,12 @@ export const SCAN_SORTS = {
 }
 export const SCAN_KINDS = Object.keys(SCAN_SORTS)
 
+/** The field of a listing, a chain or a hit that says which day a scan's figure belongs to. */
+export const scanDateField = (kind) => (kind === 'unusualOI' ? 'oiDate' : 'volumeDate')
+
 // One division of whole numbers, so that exactly 2× is exactly 2 even when the average is 333⅓.
 const volumeMultiplier = (volume, { days, totalVolume }) =>
-  days < MIN_HISTORY_DAYS ? null : (volume * days) / Math.max(days, totalVolume)
+  days < MIN_HISTORY_DAYS || volume === null ? null : (volume * days) / Math.max(days, totalVolume)
 
 // ScanHit's `avgVolume` is whole, which on a quiet contract would not divide into its multiplier.
 function averagesOf({ days, totalVolume }) {
@@ -32,14 +35,14 @@ function averagesOf({ days, totalVolume }) {
 }
 
 const premiumOf = ({ volume, last }) =>
-  last > 0 ? (volume * toTicks(last)) / (TICKS_PER_DOLLAR / SHARES_PER_CONTRACT) : null
+  last > 0 && volume !== null ? (volume * toTicks(last)) / (TICKS_PER_DOLLAR / SHARES_PER_CONTRACT) : null
 
 /** The highest level that a multiplier reaches, or null. */
 export const abnormalityOf = (multiplier) =>
   ABNORMALITY_LEVELS.findLast((level) => multiplier >= level) ?? null
 
 function hitOf(kind, chain, contract, { multiplier = null, ...figures }) {
-  const { symbol, root, expiry, time } = chain
+  const { symbol, root, expiry, time, volumeDate, oiDate } = chain
   const { contractSymbol, type, strike, last, volume, openInterest } = contract
   return {
     kind,
@@ -61,6 +64,8 @@ function hitOf(kind, chain, contract, { multiplier = null, ...figures }) {
     ivChange: null,
     ivChangePct: null,
     time,
+    volumeDate,
+    oiDate,
     ...figures,
   }
 }
@@ -81,7 +86,7 @@ export function scanChain(chain, baselines) {
     const { volume, openInterest } = contract
     const baseline = baselines.get(contract.contractSymbol) ?? NO_BASELINE
     const multiplier = volumeMultiplier(volume, baseline)
-    if (multiplier === null) scans.unusualVolume.shortHistory++
+    if (baseline.days < MIN_HISTORY_DAYS) scans.unusualVolume.shortHistory++
     else if (volume >= MIN_CONTRACTS && abnormalityOf(multiplier)) {
       report('unusualVolume', contract, baseline, { multiplier })
     }
@@ -110,9 +115,9 @@ export function nearestThirtyDaysFirst(seriesList, pricedAt) {
 }
 
 /** A symbol's Top IV row. `ivNow` and `ivChange` are fractions; without `ivBefore` there is no change. */
-export function topIvHit(chain, contract, { ivType, ivNow, ivBefore }) {
+export function topIvHit(chain, contract, { ivType, ivNow, ivBefore, ivDays = null }) {
   const change = ivBefore > 0 && { ivChange: ivNow - ivBefore, ivChangePct: (ivNow / ivBefore - 1) * 100 }
-  return hitOf('topIV', chain, contract, { ivType, ivNow, ...change })
+  return hitOf('topIV', chain, contract, { ivType, ivNow, ivDays, ...change })
 }
 
 function filterFor({ kind, type = 'all', minMultiplier, ivType, direction = 'all' }) {

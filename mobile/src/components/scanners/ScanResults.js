@@ -1,4 +1,4 @@
-import { counted } from '@ovc/shared'
+import { counted, scanDateField } from '@ovc/shared'
 import { StyleSheet, View } from 'react-native'
 import { FeedLine } from '@/src/components/common/FeedLine'
 import { LongList } from '@/src/components/common/LongList'
@@ -8,7 +8,7 @@ import { Text, TIGHT } from '@/src/components/common/Text'
 import { SPACE } from '@/src/config/theme'
 import { useScan } from '@/src/hooks/advanced'
 import { formatNumber } from '@/src/utils/format'
-import { formatMarketDate } from '@/src/utils/formatDates'
+import { formatDate, formatMarketDate } from '@/src/utils/formatDates'
 import { SCANNERS } from './scanners'
 import { HitRow } from './ScanTable'
 
@@ -16,6 +16,18 @@ function shortHistoryNote({ bySymbol, needs }, { scanned, shortHistory }) {
   if (shortHistory === 0) return null
   const count = `${formatNumber(shortHistory)} of ${counted(scanned, bySymbol ? 'symbol' : 'contract')}`
   return `History is short for ${count}: this scan needs ${needs} on record.`
+}
+
+/** Says what the scan left out, and the day of its figures where that is not the day of the snapshot. */
+function coverageOf({ kind, time, leftOut, ...scan }) {
+  const day = scan[scanDateField(kind)]
+  const notes = [
+    day &&
+      day !== formatMarketDate(time, 'yyyy-MM-dd') &&
+      `${SCANNERS[kind].figure} of ${formatDate(day, 'MMM d')}`,
+    leftOut > 0 && `${counted(leftOut, 'symbol')} with older data left out`,
+  ]
+  return notes.filter(Boolean).join(' · ')
 }
 
 function countOf({ hits, total }) {
@@ -31,7 +43,8 @@ export function ScanResults({ filters }) {
   if (!data) return <PendingState query={query} />
 
   const scanner = SCANNERS[filters.kind]
-  const day = data.time && formatMarketDate(data.time)
+  const dateField = scanDateField(filters.kind)
+  const coverage = coverageOf(data)
   const shortNote = shortHistoryNote(scanner, data)
   // Newly listed series always lack history. It is a warning only when it hides most of the market.
   const mostlyShort = data.shortHistory > data.scanned / 2
@@ -45,7 +58,13 @@ export function ScanResults({ filters }) {
         key={JSON.stringify(filters)}
         data={data.hits}
         keyExtractor={({ contractSymbol, symbol }) => (scanner.bySymbol ? symbol : contractSymbol)}
-        renderItem={({ item }) => <HitRow hit={item} scanner={scanner} day={day} />}
+        renderItem={({ item }) => (
+          <HitRow
+            hit={item}
+            scanner={scanner}
+            olderDay={item[dateField] < data[dateField] && item[dateField]}
+          />
+        )}
         onRefresh={query.refetch}
         ListHeaderComponent={mostlyShort ? <Notice icon="time-outline" message={shortNote} /> : null}
         ListEmptyComponent={
@@ -58,10 +77,15 @@ export function ScanResults({ filters }) {
         }
       />
       <View style={styles.status}>
-        <FeedLine source={data.source} time={data.time} />
+        <FeedLine reply={data} />
         <Text variant="caption" tone="muted" {...TIGHT}>
           {countOf(data)}
         </Text>
+        {coverage !== '' && (
+          <Text variant="caption" tone="muted" style={styles.coverage} {...TIGHT}>
+            {coverage}
+          </Text>
+        )}
       </View>
     </>
   )
@@ -69,6 +93,7 @@ export function ScanResults({ filters }) {
 
 const styles = StyleSheet.create({
   rule: { padding: SPACE.page },
+  coverage: { width: '100%' },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

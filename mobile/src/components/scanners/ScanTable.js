@@ -9,7 +9,7 @@ import { Unseen } from '@/src/components/common/Unseen'
 import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatStrike } from '@/src/utils/format'
-import { formatDate, formatMarketDate } from '@/src/utils/formatDates'
+import { formatDate } from '@/src/utils/formatDates'
 import { symbolLink } from '@/src/utils/links'
 
 const ORDERS = {
@@ -49,18 +49,17 @@ export function ScanHeadings({ scanner: { columns, bySymbol }, sort, order, onSo
   )
 }
 
-/** `day` is the date of the scan's newest data. A hit from an older snapshot says so. */
-export const HitRow = memo(function HitRow({ hit, scanner: { columns, bySymbol }, day }) {
+/** `olderDay` is the date of the hit's figures, if the scan has newer ones. */
+export const HitRow = memo(function HitRow({ hit, scanner: { columns, bySymbol }, olderDay }) {
   const styles = useStyles(tableStyles)
   const { symbol, root, expiry, type } = hit
   const strike = formatStrike(hit.strike)
   const expires = formatDate(expiry, bySymbol ? 'MMM d' : "MMM d ''yy")
-  const seen = formatMarketDate(hit.time)
   const cells = columns.map((column) => ({ label: column.label, ...column.cell(hit) }))
   return (
     <Touchable
       testID="scan-row"
-      onPress={() => router.push(symbolLink(symbol, { tab: 'volume', expiry, root }))}
+      onPress={() => router.push(symbolLink(symbol, { tab: 'volume', expiry, root, strike: hit.strike }))}
       style={[styles.ruled, styles.hit]}
     >
       <View style={styles.row}>
@@ -96,7 +95,7 @@ export const HitRow = memo(function HitRow({ hit, scanner: { columns, bySymbol }
           </View>
         ))}
       </View>
-      {seen !== day && <Text variant="caption" tone="warning" {...TIGHT}>{`As of ${seen}`}</Text>}
+      {olderDay && <Text variant="caption" tone="warning" {...TIGHT}>{`As of ${formatDate(olderDay)}`}</Text>}
     </Touchable>
   )
 })

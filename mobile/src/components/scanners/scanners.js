@@ -67,13 +67,15 @@ const multiplier = {
 export const SCANNERS = {
   unusualVolume: {
     label: 'Unusual Volume',
+    figure: 'Volume',
     filters: ['type', 'minMultiplier'],
     columns: [figure('Volume', 'volume'), average, multiplier],
-    rule: "Today's volume against the contract's 20-day average, from 500 contracts and 2×.",
+    rule: "The day's volume against the contract's 20-day average, from 500 contracts and 2×.",
     needs: `${MIN_HISTORY_DAYS} earlier trading days`,
   },
   unusualOI: {
     label: 'Unusual OI',
+    figure: 'OI',
     filters: ['type', 'minMultiplier'],
     columns: [
       figure('OI', 'openInterest'),
@@ -85,6 +87,7 @@ export const SCANNERS = {
   },
   bigMoney: {
     label: 'Big Money',
+    figure: 'Volume',
     filters: ['type'],
     columns: [
       figure('Volume', 'volume'),
@@ -95,10 +98,18 @@ export const SCANNERS = {
   },
   topIV: {
     label: 'Top IV',
+    figure: 'IV',
     bySymbol: true,
     filters: ['ivType', 'direction'],
     columns: [
-      figure('IV', 'ivNow', formatIv),
+      {
+        label: 'IV',
+        sort: 'ivNow',
+        cell: ({ ivNow, ivDays }) => ({
+          text: formatIv(ivNow),
+          badge: ivDays && ivDays !== 30 ? { label: `${ivDays} d`, tone: 'warning' } : undefined,
+        }),
+      },
       {
         label: 'Change',
         sort: 'ivChange',
@@ -110,7 +121,7 @@ export const SCANNERS = {
         cell: ({ ivChangePct }) => ({ text: formatSignedPercent(ivChangePct, 1), change: ivChangePct }),
       },
     ],
-    rule: '30-day at-the-money IV against the previous close, in points and percent. Change % sorts by size.',
+    rule: '30-day at-the-money IV against the previous close, in points and percent. Another term is named beside its IV. Change % sorts by size.',
     needs: 'the previous close',
   },
 }
