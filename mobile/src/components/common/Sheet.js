@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { IconButton } from './Button'
 import { Text } from './Text'
+import { SheetToastHost } from './ToastHost'
 import { oncePerTap } from './Touchable'
 
 const ORIENTATIONS = ['portrait', 'landscape']
@@ -43,6 +44,7 @@ export function Sheet({ title, onClose, tall = false, children, testID }) {
           )}
         </View>
       </KeyboardAvoidingView>
+      <SheetToastHost onClose={onClose} />
     </Modal>
   )
 }
