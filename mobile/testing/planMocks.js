@@ -17,3 +17,6 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(async () => {}),
   unregisterTaskAsync: jest.fn(async () => {}),
 }))
+
+// The receipt outlives a reinstall, which is how the other secrets are cleared between tests.
+afterEach(() => require('expo-secure-store').deleteItemAsync('sandboxReceipt'))

@@ -6,9 +6,9 @@ const markerOf = (name) => `secret:${name}`
 // Readable by the background task while the phone is locked, and never copied to another phone.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
 
-/** The stored JSON value, or null. */
-export async function readSecret(name) {
-  if (await AsyncStorage.getItem(markerOf(name)))
+/** The stored JSON value, or null. One that `outlivesInstall` is taken from an earlier install too. */
+export async function readSecret(name, { outlivesInstall = false } = {}) {
+  if (outlivesInstall || (await AsyncStorage.getItem(markerOf(name))))
     return JSON.parse(await SecureStore.getItemAsync(name, OPTIONS))
   await SecureStore.deleteItemAsync(name, OPTIONS)
   return null
