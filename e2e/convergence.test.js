@@ -118,7 +118,7 @@ async function createWorld(server, run, skews) {
       alerts: {
         contractSymbol: `${symbol}260717C00200000`,
         condition: 'above',
-        price: 2,
+        price: target?.price ?? serial,
         state: target ? 'triggered' : 'active',
       },
     }[kind]
@@ -173,7 +173,9 @@ async function createWorld(server, run, skews) {
 }
 
 async function holdings(phone) {
-  const lists = await Promise.all(RECORD_KINDS.map((kind) => phone.list(kind)))
+  // An alert's `notice` is the device's own.
+  const synced = async (kind) => (await phone.list(kind)).map(({ notice, ...record }) => record)
+  const lists = await Promise.all(RECORD_KINDS.map(synced))
   return Object.fromEntries(
     RECORD_KINDS.map((kind, n) => [kind, lists[n].sort((a, b) => a.id.localeCompare(b.id))]),
   )

@@ -1,6 +1,6 @@
 // Version 2 of the device's database filed records under an email, and kept no base for a queued edit.
 import { expect, test } from 'vitest'
-import { PASSWORD } from '../backend/testing/users.js'
+import { alert, PASSWORD } from '../backend/testing/users.js'
 import { createMarketCache } from '../mobile/src/services/storage/migrations/001-marketCache.js'
 import { createRecordTables } from '../mobile/src/services/storage/migrations/002-records.js'
 import { openTestConnection } from '../mobile/testing/sqlite.js'
@@ -28,6 +28,10 @@ async function start() {
     ANN,
     queued,
   ])
+  await connection.runAsync("INSERT INTO records VALUES (?, 'alerts', 'a', ?, 0, 'synced', NULL)", [
+    ANN,
+    JSON.stringify(alert('a', { state: 'triggered', deleted: false })),
+  ])
   await connection.runAsync('INSERT INTO sync_cursors VALUES (?, ?, 0)', [ANN, cursor])
   return { server, tablet, phone: createPhone(server, { connection }) }
 }
@@ -39,6 +43,7 @@ test.each(['is still signed in', 'signs in again'])(
     phone.offline = how === 'is still signed in'
     await (phone.offline ? plantSession(server, phone, ANN) : phone.signIn(ANN))
     expect(await phone.list('watchlists')).toMatchObject([{ symbols: ['A', 'B'] }])
+    expect(await phone.list('alerts')).toMatchObject([{ state: 'triggered', notice: 'seen' }])
     phone.offline = false
     await syncInTurn(phone, tablet)
     expect(await tablet.list('watchlists')).toMatchObject([{ symbols: ['A', 'C', 'B'] }])

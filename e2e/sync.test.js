@@ -182,7 +182,7 @@ describe('the queue', () => {
 
   test.each([
     ['watchlists', 20, (n) => ({ name: `List ${n}` }), { deleted: true }],
-    ['alerts', 50, () => ALERT, { state: 'cancelled' }],
+    ['alerts', 50, (n) => ({ ...ALERT, price: n + 1 }), { state: 'cancelled' }],
   ])('%s past %i are held back, and sync when there is room', async (kind, limit, make, ending) => {
     const { a, b } = await twoPhonesWithNote()
     const [first] = await a.saveMany(

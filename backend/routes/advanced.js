@@ -36,7 +36,9 @@ const ALERT_CHECK = Joi.object({
       price: Joi.number().positive().unsafe().required(),
       source: Joi.string(),
       createdAt: Joi.string().isoDate().required(),
+      pricesAfter: Joi.string().isoDate().allow(null),
       checkedTo: Joi.string().isoDate().allow(null).default(null),
+      backfillMark: Joi.string().max(100).allow(null),
     })
     .required(),
 })

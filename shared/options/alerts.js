@@ -1,5 +1,10 @@
+import { MINUTE } from '../market/dates.js'
+import { isExpired } from './series.js'
 import { midPrice } from './strikes.js'
 import { TICKS_PER_DOLLAR, toTicks } from './ticks.js'
+
+// A delayed feed is still bringing a contract's last prices for a while after it settles.
+const LONGEST_DELAY = 30 * MINUTE
 
 const inTicks = (price) => price && toTicks(price) / TICKS_PER_DOLLAR
 
@@ -19,9 +24,15 @@ export function meetsAlert(alert, price) {
   return alert.condition === 'above' ? excess >= 0 : excess <= 0
 }
 
-/** `{ time, price }` of the first point that meets the alert, or null. Only points later than the alert count. */
+/** Only prices after this time count: that of the snapshot on screen when the alert was set, else its own. */
+export const countsAfter = ({ pricesAfter, createdAt }) => Date.parse(pricesAfter ?? createdAt)
+
+/** Whether no price can still come for a contract, at this time on its feed. */
+export const isLongExpired = (contract, now) => isExpired(contract, now - LONGEST_DELAY)
+
+/** `{ time, price }` of the first point that counts and meets the alert, or null. */
 export function firstCrossing(alert, points) {
-  const setAt = Date.parse(alert.createdAt)
+  const setAt = countsAfter(alert)
   const priceOf = alert.condition === 'below' ? lowAlertPrice : alertPrice
   const point = points.find((quote) => meetsAlert(alert, priceOf(quote)) && Date.parse(quote.time) > setAt)
   return point ? { time: point.time, price: priceOf(point) } : null

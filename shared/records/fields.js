@@ -9,6 +9,7 @@ const RECORD_ID = new RegExp(`^[ -~]{1,${LIMITS.recordId}}$`)
 const isText = (value) => typeof value === 'string'
 const isTime = (value) =>
   isText(value) && ISO_TIME.test(value) && isDate(value.slice(0, 10)) && !Number.isNaN(Date.parse(value))
+const isPrice = (value) => Number.isFinite(value) && value > 0
 const isSymbolText = (value) => isText(value) && isSymbol(value)
 const tidySymbol = (value) => (isText(value) ? normalizeSymbol(value) : value)
 
@@ -94,11 +95,15 @@ const FIELDS = {
       tidy: (value) => (parseContract(value) ? formatContractSymbol(parseContract(value)) : value),
     }),
     condition: oneOf('condition', ALERT_CONDITIONS, { blank: null }),
-    price: rule((value) => Number.isFinite(value) && value > 0, 'Enter a price above 0.', { blank: null }),
+    price: rule(isPrice, 'Enter a price above 0.', { blank: null }),
     state: oneOf('state', ALERT_STATES, { blank: 'active' }),
     triggeredAt: time('triggeredAt', { blank: null }),
     source: oneOf('source', ['simulated', 'real'], { optional: true }),
     createdAt: time('createdAt', { optional: true }),
+    pricesAfter: time('pricesAfter', { optional: true }),
+    reachedPrice: rule(isPrice, 'reachedPrice must be above 0.', { optional: true }),
+    // With the state 'cancelled', which frees the alert's place.
+    expiredAt: time('expiredAt', { optional: true }),
   },
 }
 

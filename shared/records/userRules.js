@@ -45,6 +45,9 @@ export function freeName(name, lists) {
   return candidate
 }
 
+const isSameAlert = (a, b) =>
+  ['contractSymbol', 'condition', 'price', 'source', 'state'].every((field) => a[field] === b[field])
+
 /**
  * Why `record` cannot be saved among the user's live `records`, as `{ field, message }`, or null. Only what the
  * edit changes is judged, so lists that a merge left over the limit stay editable.
@@ -56,6 +59,10 @@ export function userRuleProblem(kind, record, records) {
 
   if (kind === 'alerts' && previous && previous.state !== 'active') {
     return { field: 'state', message: `This alert is already ${previous.state}.` }
+  }
+  const isNewAlert = kind === 'alerts' && !previous && record.state === 'active'
+  if (isNewAlert && others.some((other) => isSameAlert(other, record))) {
+    return { field: 'price', message: 'You already have this alert.' }
   }
   const renamed = kind === 'watchlists' && !(previous && isSameName(previous.name, record.name))
   if (renamed && isNameTaken(record.name, others)) {

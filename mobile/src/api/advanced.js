@@ -19,6 +19,6 @@ export const scanQuery = (filters) => subscriberQuery('/scans', filters)
 export const priceHistoryQuery = (contract, range) => subscriberQuery('/options/history', { contract, range })
 export const intradayIvQuery = (symbol) => subscriberQuery('/iv/intraday', { symbol })
 
-/** `[{ id, crossing, checkedTo }]` for those of the alerts that belong to the server's feed. */
+/** `[{ id, status, crossing, checkedTo, backfillMark }]`, each from its alert's own feed, whichever is on show. */
 export const findCrossings = (alerts) =>
   client.http.post('/options/crossings', { alerts }).then(({ data }) => data.results, noteRefusal)

@@ -24,16 +24,18 @@ async function showChanges(kinds) {
   await queryClient.invalidateQueries(filter)
 }
 
-export const { session, accountStore, recordStore, syncQueue, schedule, sync, syncFailure } = createDevice({
-  client,
-  secrets,
-  database,
-  drafts: draftStore,
-  newId: randomUUID,
-  onChange: showChanges,
-})
+export const { session, accountStore, recordStore, alertMarks, syncQueue, schedule, sync, syncFailure } =
+  createDevice({
+    client,
+    secrets,
+    database,
+    drafts: draftStore,
+    newId: randomUUID,
+    onChange: showChanges,
+  })
 
-const forCurrentAccount =
+/** `action`, with the current account as its first argument. */
+export const forCurrentAccount =
   (action) =>
   async (...args) => {
     await session.load()

@@ -27,13 +27,12 @@ function hintFor(draft, priceNow) {
 }
 
 async function confirm(alert) {
-  const title = `Alert set: ${formatCondition(alert).toLowerCase()}`
-  showToast({ tone: 'success', title })
+  showToast({ tone: 'success', title: `Alert set: ${formatCondition(alert).toLowerCase()}`, seconds: 3 })
   if (await AlertNotifier.requestPermission()) return
-  showToast({ title, message: 'Notifications are off, so it will show only inside the app.', seconds: 8 })
+  showToast({ title: 'Notifications are off', message: 'Alerts will show only inside the app.', seconds: 8 })
 }
 
-export function AlertEditor({ contractSymbol, priceNow = null, onClose }) {
+export function AlertEditor({ contractSymbol, priceNow = null, chain, onClose }) {
   const [condition, setCondition] = useState('above')
   const [text, setText] = useState('')
   const { attempt, busy, error, clearError } = useAttempt()
@@ -47,7 +46,7 @@ export function AlertEditor({ contractSymbol, priceNow = null, onClose }) {
 
   async function save() {
     if (draft.price === null) throw new Error('Enter a price above 0, such as 2.05.')
-    confirm(await setAlert(draft))
+    confirm(await setAlert(draft, chain))
     onClose()
   }
   const submit = () => busy || attempt(save)

@@ -1,6 +1,7 @@
 import { parseContractSymbol } from '@ovc/shared'
 import { router } from 'expo-router'
 import { View } from 'react-native'
+import { chooseFeed, feedSource } from '@/src/api/feed'
 import { Badge } from '@/src/components/common/Badge'
 import { Button } from '@/src/components/common/Button'
 import { FEED_NAMES } from '@/src/components/common/FeedLine'
@@ -8,32 +9,45 @@ import { Text } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { SPACE } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
-import { cancelAlert } from '@/src/services/alerts/alerts'
-import { formatCondition } from '@/src/services/alerts/alertWords'
+import { cancelAlert, clearAlerts } from '@/src/services/alerts/alerts'
+import { formatCondition, isWaiting } from '@/src/services/alerts/alertWords'
 import { showToast } from '@/src/services/toast'
 import { formatContract, formatDatedContract } from '@/src/utils/formatContract'
-import { formatDate, formatMarketTime } from '@/src/utils/formatDates'
+import { formatDate } from '@/src/utils/formatDates'
 import { contractLink } from '@/src/utils/links'
 
-function statusOf({ state, triggeredAt, paused }) {
-  if (state === 'triggered')
-    return { label: 'Triggered', tone: 'call', note: triggeredAt && formatMarketTime(triggeredAt) }
-  if (state === 'cancelled') return { label: 'Cancelled', tone: 'put' }
-  return paused ? { label: 'Paused', tone: 'warning' } : { label: 'Active', tone: 'primary' }
+const BADGES = {
+  active: { label: 'Active', tone: 'primary' },
+  paused: { label: 'Paused', tone: 'warning' },
+  unchecked: { label: 'Not being checked', tone: 'warning' },
+  triggered: { label: 'Triggered', tone: 'call' },
+  cancelled: { label: 'Cancelled', tone: 'put' },
+  expired: { label: 'Expired', tone: 'put' },
 }
 
-const cancel = (id) =>
-  cancelAlert(id).catch(({ message }) =>
-    showToast({ tone: 'error', title: 'The alert was not cancelled', message }),
-  )
+const CANCEL = { kind: 'secondary', label: 'Cancel', failed: 'cancelled', run: ({ id }) => cancelAlert(id) }
+const CLEAR = { kind: 'plain', label: 'Clear', failed: 'cleared', run: (alert) => clearAlerts([alert]) }
 
-export function AlertRow({ alert }) {
+/** On the alert's own feed: the other one's prices have nothing to do with it. */
+export function openAlertContract({ contractSymbol, source }) {
+  if (source && source !== feedSource()) {
+    chooseFeed(source)
+    showToast({
+      title: `Now on the ${FEED_NAMES[source].toLowerCase()}`,
+      message: 'The alert was set there.',
+    })
+  }
+  router.push(contractLink(contractSymbol))
+}
+
+export function AlertRow({ alert, isNew }) {
   const styles = useStyles(rowStyles)
-  const { label, tone, note } = statusOf(alert)
   const contract = parseContractSymbol(alert.contractSymbol)
+  const { kind, label, failed, run } = isWaiting(alert) ? CANCEL : CLEAR
+  const report = ({ message }) => showToast({ tone: 'error', title: `The alert was not ${failed}`, message })
   return (
     <View style={styles.row} testID="alert-row">
-      <Touchable style={styles.words} onPress={() => router.push(contractLink(alert.contractSymbol))}>
+      <Touchable style={styles.words} onPress={() => openAlertContract(alert)}>
         <View style={styles.line}>
           <Text variant="strong">{formatContract(contract)}</Text>
           <Text variant="cell" tone="muted">
@@ -42,20 +56,22 @@ export function AlertRow({ alert }) {
         </View>
         <View style={styles.line}>
           <Text>{formatCondition(alert)}</Text>
-          <Badge label={label} tone={tone} />
+          <Badge {...BADGES[alert.status.name]} />
+          {isNew && <Badge label="New" />}
         </View>
-        <Text variant="caption" tone="muted">
-          {[FEED_NAMES[alert.source], note].filter(Boolean).join(' · ')}
-        </Text>
+        {alert.status.why && <Text variant="caption">{alert.status.why}</Text>}
+        {alert.source && (
+          <Text variant="caption" tone="muted">
+            {FEED_NAMES[alert.source]}
+          </Text>
+        )}
       </Touchable>
-      {alert.state === 'active' && (
-        <Button
-          kind="secondary"
-          label="Cancel"
-          aria-label={`Cancel ${formatDatedContract(contract)}, ${formatCondition(alert).toLowerCase()}`}
-          onPress={() => cancel(alert.id)}
-        />
-      )}
+      <Button
+        kind={kind}
+        label={label}
+        aria-label={`${label} ${formatDatedContract(contract)}, ${formatCondition(alert).toLowerCase()}`}
+        onPress={() => run(alert).catch(report)}
+      />
     </View>
   )
 }

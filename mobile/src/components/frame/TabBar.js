@@ -1,8 +1,10 @@
+import { counted } from '@ovc/shared'
 import { Tabs } from 'expo-router'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/src/components/common/Icon'
 import { TYPE } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
+import { useAlerts } from '@/src/hooks/useAlerts'
 import { useLandscape } from '@/src/hooks/useLandscape'
 
 const TABS = [
@@ -15,6 +17,13 @@ const TABS = [
 export function TabBar() {
   const { colors } = useTheme()
   const height = (useLandscape() ? 46 : 56) + useSafeAreaInsets().bottom
+  const triggered = useAlerts().unseen.length
+  // The list of alerts is in Settings.
+  const news = triggered > 0 && {
+    tabBarBadge: triggered,
+    tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onPrimary },
+    tabBarAccessibilityLabel: `Settings, ${counted(triggered, 'alert')} triggered`,
+  }
   const screenOptions = {
     headerShown: false,
     tabBarActiveTintColor: colors.primary,
@@ -32,6 +41,7 @@ export function TabBar() {
           name={name}
           options={{
             title,
+            ...(name === 'settings' && news),
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'primary' : 'muted'} />
             ),

@@ -29,13 +29,15 @@ function PlanRow() {
 }
 
 export function PlanSettings() {
-  const { active } = useAlerts()
+  const { waiting, unseen } = useAlerts()
   return (
     <Card title="Plan">
       <PlanRow />
       <Row
         label="Alerts"
-        detail={active.length > 0 ? formatAlertCount(active) : 'None active'}
+        detail={waiting.length > 0 ? formatAlertCount(waiting) : 'None active'}
+        value={unseen.length > 0 ? `${unseen.length} triggered` : undefined}
+        tone="call"
         onPress={() => router.push('/alerts')}
       />
     </Card>

@@ -11,11 +11,12 @@ export const AlertNotifier = {
 
   /** Announces a triggered alert at once. `onTrigger` hears of it even when no notification can be shown. */
   async schedule(alert) {
+    const { id, contractSymbol, source } = alert
     lastTriggered.set(alert)
-    await present({ ...alert, ...triggerNotice(alert) }).catch(() => {})
+    await present({ ...triggerNotice(alert), data: { id, contractSymbol, source } }).catch(() => {})
   },
 
-  /** Both give a function that stops the listening. `onOpen` is called with the contract of a tapped notification. */
+  /** Both give a function that stops the listening. `onOpen` is called with a tapped one's `{ id, contractSymbol, source }`. */
   onTrigger: lastTriggered.subscribe,
   onOpen: onTap,
 }

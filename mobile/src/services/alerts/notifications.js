@@ -25,21 +25,21 @@ export async function askPermission() {
   return (await Notifications.requestPermissionsAsync()).granted
 }
 
-export async function present({ id, title, body, contractSymbol }) {
+export async function present({ title, body, data }) {
   await openChannel()
   await Notifications.scheduleNotificationAsync({
-    identifier: id,
-    content: { title, body, sound: true, data: { contractSymbol } },
+    identifier: data.id,
+    content: { title, body, sound: true, data },
     trigger: { channelId },
   })
 }
 
-/** Calls `listener(contractSymbol)` for each tap, starting with the one that launched the app. */
+/** Calls `listener(data)` for each tap, starting with the one that launched the app. */
 export function onTap(listener) {
   function take(response) {
     if (!response) return
     Notifications.clearLastNotificationResponse()
-    listener(response.notification.request.content.data.contractSymbol)
+    listener(response.notification.request.content.data)
   }
   take(Notifications.getLastNotificationResponse())
   const subscription = Notifications.addNotificationResponseReceivedListener(take)

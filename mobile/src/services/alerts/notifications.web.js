@@ -4,13 +4,13 @@ const lastTap = createStore(null)
 
 export const askPermission = async () => (await Notification.requestPermission()) === 'granted'
 
-export async function present({ id, title, body, contractSymbol }) {
-  const notification = new Notification(title, { body, tag: id })
+export async function present({ title, body, data }) {
+  const notification = new Notification(title, { body, tag: data.id })
   notification.onclick = () => {
     window.focus()
     notification.close()
-    lastTap.set({ contractSymbol })
+    lastTap.set({ ...data })
   }
 }
 
-export const onTap = (listener) => lastTap.subscribe(({ contractSymbol }) => listener(contractSymbol))
+export const onTap = lastTap.subscribe

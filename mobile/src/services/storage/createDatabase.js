@@ -3,8 +3,9 @@ import { createMarketCache } from './migrations/001-marketCache'
 import { createRecordTables } from './migrations/002-records'
 import { addMergeBases } from './migrations/003-mergeBases'
 import { addAccounts } from './migrations/004-accounts'
+import { addAlertMarks } from './migrations/005-alertMarks'
 
-const MIGRATIONS = [createMarketCache, createRecordTables, addMergeBases, addAccounts]
+const MIGRATIONS = [createMarketCache, createRecordTables, addMergeBases, addAccounts, addAlertMarks]
 
 async function inTransaction(connection, task) {
   await connection.execAsync('BEGIN IMMEDIATE')

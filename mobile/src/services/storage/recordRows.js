@@ -1,5 +1,6 @@
 // The SQL that the record store and the sync queue share. A row is `{ kind, record, state, message, base, sent }`.
 // Until it is synced, `base` is the server's version that it was edited from, and `sent` the last one pushed.
+// A row that is read also has an alert's `notice`, which only alertMarks.js writes.
 
 /** Whose records they are while nobody is signed in. Any other account is named by its user's id. */
 export const GUEST_ACCOUNT = ''
@@ -7,7 +8,7 @@ export const GUEST_ACCOUNT = ''
 /** The rows that match `where`, an SQL condition that may end in an order and a limit. */
 export async function selectRows(db, where, params) {
   const rows = await db.getAllAsync(
-    `SELECT kind, body, state, message, base, sent FROM records WHERE ${where}`,
+    `SELECT kind, body, state, message, base, sent, notice FROM records WHERE ${where}`,
     params,
   )
   return rows.map(({ body, base, sent, ...row }) => ({
@@ -44,7 +45,7 @@ export function writeRows(db, account, rows) {
     sent ? JSON.stringify(sent) : null,
   ])
   return db.runAsync(
-    `INSERT INTO records
+    `INSERT INTO records (account, kind, id, body, deleted, state, message, base, sent)
        SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
          value ->> 6, value ->> 7
        FROM json_each(?) WHERE true

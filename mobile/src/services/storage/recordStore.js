@@ -75,10 +75,17 @@ export function createRecordStore({ database, newId, now = Date.now, onChange = 
     save,
     remove: (account, kind, id) => save(account, kind, [{ id, deleted: true }]),
 
-    /** The live records, oldest first. One that the server did not take has `unsynced`: 'held' or 'refused'. */
+    /**
+     * The live records, oldest first. One that the server did not take has `unsynced`: 'held' or 'refused'.
+     * A triggered alert has its `notice`.
+     */
     async list(account, kind) {
       const rows = await database.read((db) => liveRows(db, account, kind))
-      return rows.map(({ record, state, message }) => (message ? { ...record, unsynced: state } : record))
+      return rows.map(({ record, state, message, notice }) => ({
+        ...record,
+        ...(message && { unsynced: state }),
+        ...(notice && { notice }),
+      }))
     },
   }
 }

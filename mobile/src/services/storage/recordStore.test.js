@@ -84,9 +84,23 @@ test('a broken rule names its field, and saves none of the batch', async () => {
   expect(await names()).toEqual([])
 })
 
+test('the same alert is not saved twice, unless the first has ended', async () => {
+  const { save } = setUp()
+  const { id } = await save('alerts', ALERT)
+  await expect(save('alerts', ALERT)).rejects.toThrow('already have this alert')
+  for (const other of [{ price: 2.05 }, { condition: 'below' }, { source: 'real' }])
+    await save('alerts', { ...ALERT, ...other })
+  await save('alerts', { id, state: 'triggered' })
+  expect(await save('alerts', ALERT)).toMatchObject({ state: 'active' })
+})
+
 test('the 51st active alert is refused, and a cancelled one is never re-armed', async () => {
   const { store, save } = setUp()
-  const [{ id }] = await store.save(ANN, 'alerts', Array(50).fill(ALERT))
+  const [{ id }] = await store.save(
+    ANN,
+    'alerts',
+    Array.from({ length: 50 }, (_, n) => ({ ...ALERT, price: n + 10 })),
+  )
   await expect(save('alerts', ALERT)).rejects.toThrow('at most 50 active alerts')
   await save('alerts', { id, state: 'cancelled' })
   await expect(save('alerts', { id, state: 'active' })).rejects.toThrow('already cancelled')

@@ -1,5 +1,6 @@
 import { createSession } from '@/src/services/createSession'
 import { createAccountStore } from '@/src/services/storage/accountStore'
+import { createAlertMarks } from '@/src/services/storage/alertMarks'
 import { createRecordStore } from '@/src/services/storage/recordStore'
 import { createSyncEngine } from './syncEngine'
 import { createSyncQueue } from './syncQueue'
@@ -24,6 +25,7 @@ export function createDevice({ client, secrets, database, drafts, newId, now, on
     session,
     accountStore,
     recordStore,
+    alertMarks: createAlertMarks({ database, onChange }),
     syncQueue,
     schedule,
     sync: engine.sync,

@@ -1,4 +1,5 @@
 import { cleanRecord, RECORD_KINDS, takesSlot } from '@ovc/shared'
+import { passOverOldTriggers } from '@/src/services/storage/alertMarks'
 import { findRows, requeue, selectRows, writeDeviceValue, writeRows } from '@/src/services/storage/recordRows'
 import { CLOCK_OFFSET, openAuthor } from './edits'
 import { isSameVersion, reconcile } from './reconcile'
@@ -96,7 +97,10 @@ export function createSyncQueue({ database, newId, now = Date.now, onChange = ()
         if (page.replaced)
           await db.runAsync("DELETE FROM records WHERE account = ? AND state = 'synced'", [account])
         if (page.reset) await requeue(db, account, "state != 'queued'")
-        return apply(db, account, news, rowsForPulled)
+        const kinds = await apply(db, account, news, rowsForPulled)
+        if (page.alerts.length > 0 && !(await readPosition(db, account)).syncedAt)
+          await passOverOldTriggers(db, account)
+        return kinds
       })
       await onChange(page.reset ? RECORD_KINDS : changed)
     },
