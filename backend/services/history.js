@@ -23,10 +23,10 @@ function lastOfEachDay(points) {
 }
 
 export const HISTORY_RANGES = {
-  '1D': (points) => lastSessions(points, 1),
-  '5D': (points) => lastSessions(points, 5),
-  daily: lastOfEachDay,
-  all: (points) => points,
+  '1D': { days: 1 },
+  '5D': { days: 5 },
+  daily: { thin: lastOfEachDay },
+  all: {},
 }
 
 /** A root whose symbol the feed spells in another way has no version, and is never served from the cache. */
@@ -37,7 +37,9 @@ export const contractVersionOn =
 
 export function createHistoryService({ feed }) {
   async function contract({ contract: contractSymbol, range }) {
-    const points = HISTORY_RANGES[range](await feed.contractHistory(contractSymbol))
+    const { days, thin } = HISTORY_RANGES[range]
+    const read = await feed.contractHistory(contractSymbol, 0, { days })
+    const points = days ? lastSessions(read, days) : (thin?.(read) ?? read)
     return { contractSymbol, points: points.map((point) => ({ ...point, price: alertPrice(point) })) }
   }
 

@@ -1,15 +1,38 @@
-// Rows of numbers as bytes that deflate well. Prices are decimals on a tick, so they are counted in whole ticks, and
-// each is written as its distance from a guess: the number above it, moved as those to its left have moved.
-// A number that is no short decimal is written as it is.
+// Tables of numbers as bits. Prices are decimals on a tick, so they are counted in whole ticks. A table lists the
+// cells that differ from the one above, and writes each of those as its distance from a guess. Null, and a number
+// that is no short decimal, are odd cells and are written as they are.
+import { BitReader, BitWriter } from './codecBits.js'
+
 const MAX_SCALE = 1e8
-// Leaves a distance, with its sign and token, room in a double's 53 bits.
+// Leaves a distance, with its sign, room in a double's 53 bits.
 const MAX_UNITS = 2 ** 48
-const NULL = 0
-const VERBATIM = 1
-const UNCHANGED = 2
-const FIRST_DISTANCE = 3
-const HEADER_BYTES = 32
-const MAX_VALUE_BYTES = 9
+const SAME = 0
+const COUNTED = 1
+// The low bit says that a cell has changed.
+const ODD = 3
+// What a table's changed cells are given as exceptions to. Its twin is the table before it.
+const NO_CELL = SAME
+const EVERY_CELL = COUNTED
+const TWINS_CELLS = 2
+
+const writer = new BitWriter()
+
+// Allocating a short array costs as much as packing it, so all tables share these.
+const createSpace = (cells) => ({
+  kinds: new Uint8Array(cells),
+  twinKinds: new Uint8Array(cells),
+  units: new Float64Array(cells),
+  misses: new Float64Array(cells),
+  numbers: new Float64Array(cells),
+  ticks: new Float64Array(cells),
+  above: new Float64Array(cells),
+})
+let space = createSpace(1)
+
+function startTable(length, index) {
+  if (space.kinds.length < length) space = createSpace(length)
+  if (index > 0) [space.kinds, space.twinKinds] = [space.twinKinds, space.kinds]
+}
 
 /** `value` as a whole number of 1 / `scale`, or NaN unless dividing that gives the very same number back. */
 function toUnits(value, scale) {
@@ -18,94 +41,206 @@ function toUnits(value, scale) {
 }
 
 const commonDivisor = (a, b) => (b === 0 ? a : commonDivisor(b, a % b))
+const withMultiple = (tick, units) =>
+  tick === 1 || Math.floor(units / tick) * tick === units ? tick : commonDivisor(Math.abs(units), tick)
 
-/** The values are all, but for the odd ones, multiples of `tick` / `scale`. */
-function measure(values) {
+// The first row has nothing above it, and looks left.
+const cellBefore = (cell, width) => (cell < width ? Math.max(0, cell - 1) : cell - width)
+
+/** Sorts the cells into kinds, and finds the `scale` and `tick` of the counted ones. */
+function survey(values, width) {
+  const { kinds } = space
   let scale = 1
   let tick = 0
-  for (let index = 0; index < values.length; index++) {
-    const value = Math.abs(values[index])
-    if (!(value > 0) || (index > 0 && value === values[index - 1])) continue
+  let largest = 0
+  let changed = 0
+  for (let cell = 0; cell < values.length; cell++) {
+    const value = values[cell]
+    const before = values[cellBefore(cell, width)]
+    kinds[cell] = SAME
+    if (cell > 0 && (value === before || (Number.isNaN(value) && Number.isNaN(before)))) continue
+    changed++
     let needed = scale
     let units = toUnits(value, needed)
-    while (Number.isNaN(units) && needed < MAX_SCALE) units = toUnits(value, (needed *= 10))
-    if (Number.isNaN(units)) continue
+    while (Number.isNaN(units) && !Number.isNaN(value) && needed < MAX_SCALE)
+      units = toUnits(value, (needed *= 10))
+    // A finer scale must still hold the numbers before this one.
+    kinds[cell] = Number.isNaN(units) || largest * needed >= MAX_UNITS ? ODD : COUNTED
+    if (kinds[cell] === ODD) continue
+    if (Math.abs(value) > largest) largest = Math.abs(value)
     if (needed > scale) tick *= needed / scale
     scale = needed
-    if (tick !== 1 && !Number.isInteger(units / tick)) tick = commonDivisor(units, tick)
+    tick = withMultiple(tick, units)
   }
-  return { scale, tick: tick || 1 }
+  return { scale, tick: tick || 1, changed }
 }
 
-const guessFrom = (above, drift, left) => (Number.isNaN(above) ? left : above + Math.floor(drift + 0.5))
-const nextDrift = (drift, move) => (Number.isNaN(move) ? drift : drift + (move - drift) * 0.25)
+/**
+ * Turns the counted cells' `units` into `numbers`, their distances from a guess, or back. The guess is the number
+ * above, moved as those to its left have moved, and off by as much as the twin's was, as far as that has held so far.
+ */
+function guessCells(length, width, hasTwin, isPacking) {
+  const { kinds, twinKinds, units, misses, numbers, ticks, above } = space
+  above.fill(NaN, 0, width)
+  let left = 0
+  let drift = 0
+  let weight = 0
+  let together = 0
+  let alone = 0
+  let count = 0
+  for (let cell = 0, column = 0, inRow = 0; cell < length; cell++, column++) {
+    if (column === width) {
+      column = 0
+      if (width > 1) drift = inRow = 0
+    }
+    if (kinds[cell] !== COUNTED) continue
+    const twinMiss = hasTwin && twinKinds[cell] === COUNTED ? misses[cell] : 0
+    const tick = ticks[column]
+    const expected = (Number.isNaN(above[column]) ? left : above[column]) + drift
+    const guess = expected + weight * twinMiss
+    const guessedTicks = Math.abs(guess) < MAX_UNITS ? Math.floor(guess / tick + 0.5) : 0
+    // Distances of 0, -1, 1, -2 and so on are the numbers 0, 1, 2, 3.
+    if (isPacking) numbers[count] = Math.abs(2 * (units[cell] / tick - guessedTicks) + 0.5) - 0.5
+    else
+      units[cell] =
+        (guessedTicks + ((numbers[count] + 0.5) * (1 - 2 * (numbers[count] & 1)) - 0.5) / 2) * tick
+    left = above[column] = units[cell]
 
-function writeVarint(bytes, offset, number) {
-  while (number > 127) {
-    const rest = Math.floor(number / 128)
-    bytes[offset++] = number - rest * 128 + 128
-    number = rest
+    const miss = (misses[cell] = count++ === 0 ? 0 : left - expected)
+    drift += miss * (inRow < 3 ? 1 / ++inRow : 0.25)
+    together = together * 0.99 + miss * twinMiss
+    alone = alone * 0.99 + twinMiss * twinMiss
+    if (count % 16 === 0 && alone > 0) weight = together / alone
   }
-  bytes[offset] = number
-  return offset + 1
+  return count
 }
 
-/** `values` are rows of `width` numbers. */
-export function packNumbers(values, width) {
-  const { scale, tick } = measure(values)
-  const bytes = Buffer.allocUnsafe(HEADER_BYTES + values.length * MAX_VALUE_BYTES)
-  let offset = 0
-  for (const number of [values.length, width, scale, tick]) offset = writeVarint(bytes, offset, number)
-
-  const rowAbove = new Float64Array(width).fill(NaN)
-  for (let index = 0, column = 0, drift = 0, left = 0; index < values.length; index++, column++) {
-    if (column === width) column = drift = 0
-    const value = values[index]
-    const above = rowAbove[column]
-    const ticks = toUnits(value, scale) / tick
-    if (ticks === above) bytes[offset++] = UNCHANGED
-    else if (Number.isNaN(value)) bytes[offset++] = NULL
-    else if (Number.isNaN(ticks)) offset = bytes.writeDoubleLE(value, writeVarint(bytes, offset, VERBATIM))
-    else {
-      const distance = ticks - guessFrom(above, drift, left)
-      // 0, -1, 1, -2 and so on become 0, 1, 2, 3.
-      offset = writeVarint(bytes, offset, FIRST_DISTANCE + Math.abs(2 * distance + 0.5) - 0.5)
-      drift = nextDrift(drift, ticks - above)
-      left = rowAbove[column] = ticks
-    }
+// These two put the gaps between the cells that they look for in `numbers`, and give their count.
+function findExceptions(length, rule) {
+  const { kinds, twinKinds, numbers } = space
+  let count = 0
+  for (let cell = 0, from = 0; cell < length; cell++) {
+    if (((kinds[cell] ^ (rule === TWINS_CELLS ? twinKinds[cell] : rule)) & 1) === 0) continue
+    numbers[count++] = cell - from
+    from = cell + 1
   }
-  return bytes.subarray(0, offset)
+  return count
 }
 
-/** Gives `{ values, width }`. */
-export function unpackNumbers(bytes) {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length)
-  let offset = 0
-  function readVarint() {
-    let number = 0
-    let weight = 1
-    for (; bytes[offset] > 127; weight *= 128) number += (bytes[offset++] - 128) * weight
-    return number + bytes[offset++] * weight
+function findOddCells(length) {
+  const { kinds, numbers } = space
+  let count = 0
+  for (let cell = 0, from = 0; cell < length; cell++) {
+    if (kinds[cell] !== ODD) continue
+    numbers[count++] = cell - from
+    from = cell + 1
   }
+  return count
+}
 
-  const [length, width, scale, tick] = [readVarint(), readVarint(), readVarint(), readVarint()]
-  const values = new Float64Array(length)
-  const rowAbove = new Float64Array(width).fill(NaN)
-  for (let index = 0, column = 0, drift = 0, left = 0; index < length; index++, column++) {
-    if (column === width) column = drift = 0
-    const token = readVarint()
-    if (token >= FIRST_DISTANCE) {
-      const above = rowAbove[column]
-      const half = (token - FIRST_DISTANCE) / 2
-      left = rowAbove[column] = guessFrom(above, drift, left) + (Number.isInteger(half) ? half : -half - 0.5)
-      drift = nextDrift(drift, left - above)
-    }
-    if (token >= UNCHANGED) values[index] = (rowAbove[column] * tick) / scale
-    else if (token === NULL) values[index] = NaN
-    else {
-      values[index] = view.getFloat64(offset, true)
-      offset += Float64Array.BYTES_PER_ELEMENT
-    }
+function writeNumbers(count) {
+  writer.whole(count)
+  writer.list(space.numbers, count)
+}
+
+function readNumbers(reader) {
+  const count = reader.whole()
+  reader.list(space.numbers, count)
+  return count
+}
+
+function writeKinds(values, changed, hasTwin) {
+  const { length } = values
+  const followsTwin = hasTwin && findExceptions(length, TWINS_CELLS) < Math.min(changed, length - changed)
+  const rule = followsTwin ? TWINS_CELLS : changed * 2 > length ? EVERY_CELL : NO_CELL
+  writer.whole(rule)
+  writeNumbers(findExceptions(length, rule))
+  const odd = findOddCells(length)
+  writeNumbers(odd)
+  for (let index = 0, cell = -1; index < odd; index++) {
+    const value = values[(cell += space.numbers[index] + 1)]
+    writer.bits(Number.isNaN(value) ? 1 : 0, 1)
+    if (!Number.isNaN(value)) writer.double(value)
   }
-  return { values, width }
+}
+
+function readKinds(reader, values) {
+  const { kinds, twinKinds, numbers } = space
+  const rule = reader.whole()
+  if (rule !== TWINS_CELLS) kinds.fill(rule, 0, values.length)
+  else for (let cell = 0; cell < values.length; cell++) kinds[cell] = twinKinds[cell] & 1
+  const exceptions = readNumbers(reader)
+  for (let index = 0, cell = -1; index < exceptions; index++)
+    kinds[(cell += (numbers[index] | 0) + 1)] ^= COUNTED
+  const odd = readNumbers(reader)
+  for (let index = 0, cell = -1; index < odd; index++) {
+    kinds[(cell += (numbers[index] | 0) + 1)] = ODD
+    values[cell] = reader.bits(1) ? NaN : reader.double()
+  }
+}
+
+// A dear contract moves in larger ticks than a cheap one, which is worth saying in a table that moves a lot.
+function writeTicks(length, width, { tick, changed }) {
+  const { kinds, units, numbers, ticks } = space
+  const columns = width > 1 && changed > 8 * width ? width : 0
+  ticks.fill(tick, 0, width)
+  for (let column = 0; column < columns; column++) {
+    let own = 0
+    for (let cell = column; cell < length && own !== tick; cell += width)
+      if (kinds[cell] === COUNTED) own = withMultiple(own, units[cell])
+    ticks[column] = own || tick
+    numbers[column] = ticks[column] / tick - 1
+  }
+  writer.whole(tick)
+  writeNumbers(columns)
+}
+
+function readTicks(reader, width) {
+  space.ticks.fill(reader.whole(), 0, width)
+  const columns = readNumbers(reader)
+  for (let column = 0; column < columns; column++) space.ticks[column] *= space.numbers[column] + 1
+}
+
+function writeTable(values, width, index) {
+  const { length } = values
+  startTable(length, index)
+  const { kinds, units } = space
+  const surveyed = survey(values, width)
+  const { scale } = surveyed
+  for (let cell = 0; cell < length; cell++)
+    if (kinds[cell] === COUNTED) units[cell] = Math.floor(values[cell] * scale + 0.5)
+  writer.whole(scale)
+  writeKinds(values, surveyed.changed, index > 0)
+  writeTicks(length, width, surveyed)
+  writeNumbers(guessCells(length, width, index > 0, true))
+}
+
+function readTable(reader, values, width, index) {
+  startTable(values.length, index)
+  const { kinds, units } = space
+  const scale = reader.whole()
+  readKinds(reader, values)
+  readTicks(reader, width)
+  readNumbers(reader)
+  guessCells(values.length, width, index > 0, false)
+  for (let cell = 0; cell < values.length; cell++) {
+    if (kinds[cell] === COUNTED) values[cell] = units[cell] / scale
+    else if (kinds[cell] === SAME) values[cell] = values[cellBefore(cell, width)]
+  }
+  return values
+}
+
+/** `tables` are Float64Arrays of one length, each rows of `width` numbers. Each helps to guess the next. */
+export function packTables(tables, width) {
+  for (const number of [tables.length, tables[0].length, width]) writer.whole(number)
+  tables.forEach((values, index) => writeTable(values, width, index))
+  return writer.take()
+}
+
+export function unpackTables(bytes, allocate = (length) => new Float64Array(length)) {
+  const reader = new BitReader(bytes)
+  const [count, length, width] = [reader.whole(), reader.whole(), reader.whole()]
+  const tables = []
+  while (tables.length < count) tables.push(readTable(reader, allocate(length), width, tables.length))
+  return tables
 }

@@ -1,7 +1,7 @@
 import { RATE } from '../../config/market.js'
 import { watchFiles } from '../../sources/watch.js'
 import { decoding } from './codec.js'
-import { createContractHistory } from './intraday/contractHistory.js'
+import { createContractHistory, minutesHeadOf } from './intraday/contractHistory.js'
 import { fingerprintOf, isOnDisk, listReceipts, recallFile } from './ledger.js'
 import { createReader } from './reader.js'
 import { createWriter } from './writer/index.js'
@@ -50,6 +50,8 @@ export async function openRealFeed({ store, files = [], fileOptions = {}, log = 
     ready: async () => watcher?.isReady() ?? true,
     ...reader,
     contractHistory: createContractHistory(market, reader),
+    backfillMark: async (symbol) => (await minutesHeadOf(market, symbol)).backfillMark,
+    checkRoom: writer.checkRoom,
     take,
     push: async (body) =>
       (await take({ bytes: Buffer.from(JSON.stringify(body)), origin: 'push' })).imported[0],

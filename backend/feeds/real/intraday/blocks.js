@@ -1,12 +1,11 @@
 // Between points, `{ time, bid, ask, last, volume }` with NaN for null, and the records that hold them.
 // A push is `{ time, ids, bid, ask, last, volume }`, a column each. A block is `{ newestTime, ids, strips }`:
-// a strip is a grid of each field for a run of contracts, encoded apart so that one contract is cheap to read.
+// a strip holds a run of contracts, a column each, and is packed apart so that one contract is cheap to read.
 import { alertPrice, lowAlertPrice, MINUTE } from '../../../../shared/index.js'
-import { decode, encode, Grid } from '../codec.js'
+import { Grid } from '../codec.js'
 import { typeOf, unknowns } from '../columns.js'
 
 const STRIP_CONTRACTS = 64
-const FIELDS = ['time', 'bid', 'ask', 'last', 'volume']
 
 export const minuteOf = (time) => Math.floor(time / MINUTE)
 
@@ -16,28 +15,34 @@ export function pointOfPush({ time, bid, ask, last, volume }, row) {
   return isKnown ? { time, bid: bid[row], ask: ask[row], last: last[row], volume: volume[row] } : null
 }
 
-function pointsOfStrip(strip, column) {
-  const [time, bid, ask, last, volume] = FIELDS.map((field) => strip[field].values)
-  const points = []
-  for (let cell = column; cell < time.length; cell += strip.time.width) {
-    if (Number.isNaN(time[cell])) continue
-    points.push({ time: time[cell], bid: bid[cell], ask: ask[cell], last: last[cell], volume: volume[cell] })
+/** Gives a function from a column to its points. */
+function openStrip([rowTimes, cells]) {
+  const [times] = rowTimes.unpack()
+  const [lag, bid, ask, last, volume] = cells.unpack()
+  const width = lag.length / times.length
+  return (column) => {
+    const points = []
+    for (let row = 0, cell = column; row < times.length; row++, cell += width) {
+      const time = times[row] - lag[cell]
+      if (time > 0)
+        points.push({ time, bid: bid[cell], ask: ask[cell], last: last[cell], volume: volume[cell] })
+    }
+    return points
   }
-  return points
 }
 
 export function pointsOfBlock({ ids, strips }, id) {
   const index = ids.indexOf(id)
   if (index < 0) return []
-  return pointsOfStrip(decode(strips[Math.floor(index / STRIP_CONTRACTS)]), index % STRIP_CONTRACTS)
+  return openStrip(strips[Math.floor(index / STRIP_CONTRACTS)])(index % STRIP_CONTRACTS)
 }
 
 /** A Map from each contract's id to its points: those of the block, if there is one, and then of the pushes. */
 export function gatherPoints(block, pushes) {
-  const strips = block?.strips.map(decode)
+  const strips = block?.strips.map(openStrip)
   const byId = new Map()
   block?.ids.forEach((id, index) =>
-    byId.set(id, pointsOfStrip(strips[Math.floor(index / STRIP_CONTRACTS)], index % STRIP_CONTRACTS)),
+    byId.set(id, strips[Math.floor(index / STRIP_CONTRACTS)](index % STRIP_CONTRACTS)),
   )
   for (const push of pushes) {
     push.ids.forEach((id, row) => {
@@ -98,28 +103,38 @@ function lastRows(pointLists, start) {
 function toStrip(pointLists, start) {
   const width = pointLists.length
   const rows = lastRows(pointLists, start)
-  const columns = FIELDS.map(() => unknowns((rows.at(-1) + 1) * width))
-  const [time, bid, ask, last, volume] = columns
+  // A row's points nearly always share a time, so each keeps only its lag behind the row's first.
+  const times = unknowns(rows.at(-1) + 1)
+  const tables = Array.from({ length: 5 }, () => unknowns(times.length * width))
+  const [lag, bid, ask, last, volume] = tables
   pointLists.forEach((points, column) => {
     for (let index = points.length - 1, row = Infinity; index >= 0; index--) {
       const point = points[index]
       row = Math.min(row - 1, rows[minuteOf(point.time - start)])
       const cell = row * width + column
-      time[cell] = point.time
+      times[row] ||= point.time
+      lag[cell] = times[row] - point.time
       bid[cell] = point.bid
       ask[cell] = point.ask
       last[cell] = point.last
       volume[cell] = point.volume
     }
   })
-  return encode(
-    Object.fromEntries(FIELDS.map((field, n) => [field, new Grid({ values: columns[n], width })])),
-  )
+  return [Grid.of([times], 1), Grid.of(tables, width)]
 }
 
-const extremeOf = (points, pick, priceOf) =>
-  points.reduce((best, point) => pick(best, priceOf(point) ?? best), pick())
-const finiteOrNaN = (value) => (Number.isFinite(value) ? value : NaN)
+function rangeOf(pointLists) {
+  const [high, low] = [unknowns(pointLists.length), unknowns(pointLists.length)]
+  pointLists.forEach((points, row) => {
+    for (const point of points) {
+      const price = alertPrice(point)
+      const lowPrice = price ?? lowAlertPrice(point)
+      if (price !== null && !(high[row] >= price)) high[row] = price
+      if (lowPrice !== null && !(low[row] <= lowPrice)) low[row] = lowPrice
+    }
+  })
+  return { high, low }
+}
 
 /** The block that begins at `start`, and its range: `{ ids, high, low }` by the prices that alerts watch. */
 export function toBlock(byId, start) {
@@ -132,11 +147,6 @@ export function toBlock(byId, start) {
   for (let first = 0; first < ids.length; first += STRIP_CONTRACTS) {
     strips.push(toStrip(pointLists.slice(first, first + STRIP_CONTRACTS), start))
   }
-  const extremes = (pick, priceOf) =>
-    Float64Array.from(pointLists, (points) => finiteOrNaN(extremeOf(points, pick, priceOf)))
   const newestTime = pointLists.reduce((newest, points) => Math.max(newest, points.at(-1).time), 0)
-  return {
-    block: { newestTime, ids, strips },
-    range: { ids, high: extremes(Math.max, alertPrice), low: extremes(Math.min, lowAlertPrice) },
-  }
+  return { block: { newestTime, ids, strips }, range: { ids, ...rangeOf(pointLists) } }
 }

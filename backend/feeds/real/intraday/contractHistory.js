@@ -1,9 +1,17 @@
-import { alertPrice, lowAlertPrice, meetsAlert, parseContractSymbol } from '../../../../shared/index.js'
+import {
+  alertPrice,
+  lowAlertPrice,
+  meetsAlert,
+  newYorkDate,
+  parseContractSymbol,
+  pricedAtOf,
+} from '../../../../shared/index.js'
 import { toIso } from '../../../times.js'
 import { idOf, orNull } from '../columns.js'
 import { under } from '../layout.js'
 import { minuteOf, pointOfPush, pointsOfBlock, thinned } from './blocks.js'
 import { BLOCK_MS, blockKey, MINUTES_HEAD, NO_MINUTES, prefixOf, rangeKey, timeInKey } from './layout.js'
+import { rangeOfContract } from './ranges.js'
 
 const reaches = ({ above, below }, high, low) =>
   meetsAlert({ condition: 'above', price: above }, high) ||
@@ -34,41 +42,55 @@ function openContract(market, symbol, { root, expiry, ...contract }, since) {
     return [...blocks.flatMap(({ value }) => pointsOfBlock(value, id)), ...unsealed]
   }
 
-  async function blockRanges(dates) {
-    const days = await market.get(
-      symbol,
-      dates.map((date) => rangeKey(laneOn(date))),
-    )
-    return days.flatMap((ranges, day) =>
-      (ranges ?? []).flatMap(({ start, ids, high, low }) => {
-        const row = ids.indexOf(id)
-        if (row < 0 || start + BLOCK_MS <= since) return []
-        return { key: blockKey(laneOn(dates[day]), start), high: high[row], low: low[row] }
-      }),
-    )
-  }
-
-  async function sealedPoints({ key }) {
-    const [block] = await market.get(symbol, [key])
+  async function sealedPoints(date, { start }) {
+    const [block] = await market.get(symbol, [blockKey(laneOn(date), start)])
     return block ? pointsOfBlock(block, id) : []
   }
 
-  /** Of the blocks, reads only those up to the first crossing that can hold it, and the newest. */
-  async function pointsReaching(dates, threshold) {
+  async function blockWithFirstCrossing(days, threshold) {
+    const mayCross = (range) => {
+      const own = rangeOfContract(range, id)
+      return own && reaches(threshold, own.high, own.low)
+    }
     const isCrossing = (point) =>
       point.time > since && reaches(threshold, alertPrice(point), lowAlertPrice(point))
-    const unsealed = (await Promise.all(dates.map(unsealedPoints))).flat()
-    const ranges = await blockRanges(dates)
-    const sealed = []
-    for (const range of ranges) {
-      const isNeeded = reaches(threshold, range.high, range.low) && !sealed.some(isCrossing)
-      if (isNeeded || range === ranges.at(-1)) sealed.push(...(await sealedPoints(range)))
+    for (const { date, whole, blocks } of days) {
+      if (blocks.length === 0 || !mayCross(whole)) continue
+      for (const block of blocks) {
+        const points = mayCross(block.range) ? await sealedPoints(date, block) : []
+        if (points.some(isCrossing)) return points
+      }
     }
-    return [...sealed, ...unsealed]
+    return []
+  }
+
+  async function newestBlock(days) {
+    for (const { date, blocks } of days.toReversed()) {
+      const block = blocks.findLast(({ range }) => rangeOfContract(range, id))
+      if (block) return sealedPoints(date, block)
+    }
+    return []
+  }
+
+  /** Holds the first crossing and the newest point. Of the blocks, it opens only those that can hold either. */
+  async function pointsReaching(dates, threshold) {
+    const unsealed = (await Promise.all(dates.map(unsealedPoints))).flat()
+    const ranges = await market.get(symbol, dates.map(laneOn).map(rangeKey))
+    const days = dates.map((date, day) => ({
+      date,
+      whole: ranges[day]?.whole,
+      blocks: ranges[day]?.blocks.filter(({ start }) => start + BLOCK_MS > since) ?? [],
+    }))
+    const sealedTo = days.flatMap(({ blocks }) => blocks).at(-1)?.start + BLOCK_MS
+    const newest = unsealed.at(-1)?.time >= sealedTo ? [] : await newestBlock(days)
+    return [...(await blockWithFirstCrossing(days, threshold)), ...newest, ...unsealed]
   }
 
   return { pointsOn, pointsReaching }
 }
+
+export const minutesHeadOf = async (market, symbol) =>
+  (await market.get(symbol, [MINUTES_HEAD]))[0] ?? NO_MINUTES
 
 /** Gives the feed's `contractHistory`. Days from before the minutes come from the reader's `contractCloses`. */
 export function createContractHistory(market, { ownerOf, contractCloses }) {
@@ -76,7 +98,7 @@ export function createContractHistory(market, { ownerOf, contractCloses }) {
     const contract = parseContractSymbol(contractSymbol)
     const symbol = contract && (await ownerOf(contract))
     if (!symbol) return []
-    const head = (await market.get(symbol, [MINUTES_HEAD]))[0] ?? NO_MINUTES
+    const head = await minutesHeadOf(market, symbol)
     const dates = Object.keys(head.days)
     const minutes = openContract(market, symbol, contract, since)
 
@@ -89,7 +111,8 @@ export function createContractHistory(market, { ownerOf, contractCloses }) {
       }
     }
     const firstMinute = Math.min(...Object.values(head.days))
-    if (since < firstMinute && parts.length < days) {
+    const isWithinMinutes = since > 0 && newYorkDate(pricedAtOf(since)) >= Object.keys(head.days)[0]
+    if (!isWithinMinutes && parts.length < days) {
       parts.unshift((await contractCloses(symbol, contract, since)).filter(({ time }) => time < firstMinute))
     }
 

@@ -1,7 +1,8 @@
 // Writing the minutes. A snapshot only adds a small record for each series; sealing and deleting follow in short steps.
+import { randomUUID } from 'node:crypto'
 import { groupBy, newYorkDate } from '../../../../shared/index.js'
 import { startOfTradingDays } from '../../../times.js'
-import { columnsOf } from '../columns.js'
+import { aligned, columnsOf, unionOfIds } from '../columns.js'
 import { transact } from '../draft.js'
 import { quotesLookBlank } from '../givenFigures.js'
 import { under } from '../layout.js'
@@ -17,8 +18,10 @@ import {
   pushKey,
   rangeKey,
 } from './layout.js'
+import { withRange } from './ranges.js'
 
 const DAYS_KEPT = 5
+const FIGURES = ['bid', 'ask', 'last', 'volume']
 // These keep one step's commit to a few milliseconds.
 const BLOCKS_A_STEP = 4
 const DELETES_A_STEP = 50
@@ -53,12 +56,8 @@ export async function setBlock(draft, lane, time, pointsById) {
   const start = blockStart(lane, time)
   const { block, range } = toBlock(pointsById, start)
   const [ranges] = await draft.get([rangeKey(lane)])
-  const others = (ranges ?? []).filter((other) => other.start !== start)
   draft.set(blockKey(lane, time), block)
-  draft.set(
-    rangeKey(lane),
-    [...others, { start, ...range }].sort((a, b) => a.start - b.start),
-  )
+  draft.set(rangeKey(lane), withRange(ranges, start, range))
 }
 
 const pushesOf = (snapshot) =>
@@ -70,21 +69,42 @@ const pushesOf = (snapshot) =>
     return { date, time, lane: { date, root: chain.root, expiry: chain.expiry }, push }
   })
 
-/** Adds one symbol's snapshots to its draft. Gives a time to call `tidyMinutes` with, once a minute, or null. */
+// Two parts of one snapshot, such as its calls and its puts, share a time. Only a contract in both is corrected.
+function corrected(earlier, push) {
+  const ids = unionOfIds(earlier.ids, push.ids)
+  const [before, now] = [earlier, push].map((one) => ({
+    time: push.time,
+    ids,
+    ...Object.fromEntries(FIGURES.map((name) => [name, aligned(one[name], one.ids, ids)])),
+  }))
+  const merged = (name) => now[name].map((value, row) => (pointOfPush(now, row) ? value : before[name][row]))
+  return { ...now, ...Object.fromEntries(FIGURES.map((name) => [name, merged(name)])) }
+}
+
+// Only what is stored can tell whether a push is new, a correction or a repeat.
+async function addInAnyOrder(draft, lane, push) {
+  const key = pushKey(lane, push.time)
+  const [block, earlier] = await draft.get([blockKey(lane, push.time), key])
+  if (earlier) draft.set(key, corrected(earlier, push))
+  else if (block?.newestTime >= push.time) await setBlock(draft, lane, push.time, gatherPoints(block, [push]))
+  else draft.set(key, push)
+}
+
+/** Adds one symbol's snapshots to its draft, after every other edit. Gives a time to call `tidyMinutes` with, once a minute, or null. */
 export async function recordMinutes(draft, snapshots) {
   const given = snapshots.flatMap(pushesOf)
   if (given.length === 0) return null
   const { newestTime } = await headOf(draft)
   const kept = await admit(draft, given)
   const late = kept.filter(({ time }) => time <= newestTime)
-  await draft.get(late.map(({ lane, time }) => blockKey(lane, time)))
+  await draft.get(late.flatMap(({ lane, time }) => [blockKey(lane, time), pushKey(lane, time)]))
 
   for (const { lane, time, push } of kept) {
-    // Only its block can tell whether a push from a sealed time is new, a correction or a repeat.
-    const [block] = time <= newestTime ? await draft.get([blockKey(lane, time)]) : []
-    if (block?.newestTime >= time) await setBlock(draft, lane, time, gatherPoints(block, [push]))
-    else draft.set(pushKey(lane, time), push)
+    if (time > newestTime && snapshots.length === 1) draft.add(pushKey(lane, time), push)
+    else await addInAnyOrder(draft, lane, push)
   }
+  if (given.some(({ time }) => time <= newestTime) && (await draft.finish()).length > 0)
+    draft.set(MINUTES_HEAD, { ...(await headOf(draft)), backfillMark: randomUUID() })
   return kept.findLast(({ time }) => minuteOf(time) !== minuteOf(newestTime))?.time ?? null
 }
 
@@ -93,7 +113,7 @@ export async function forgetMinutes(draft, date) {
   const [head] = await draft.get([MINUTES_HEAD])
   if (!head) return
   const others = Object.entries(head.days).filter(([other]) => date && other !== date)
-  setDays(draft, head, Object.fromEntries(others))
+  setDays(draft, { ...head, backfillMark: randomUUID() }, Object.fromEntries(others))
 }
 
 async function deleteSomeDropped(draft, head) {

@@ -10,8 +10,8 @@ export const BLOCK_MINUTES = 30
 export const BLOCK_MS = BLOCK_MINUTES * MINUTE
 
 export const MINUTES_HEAD = 'minutes/head'
-/** `days` has the first time of each date. */
-export const NO_MINUTES = { newestTime: 0, days: {}, dropped: [] }
+/** `days` has the first time of each date. `backfillMark` changes whenever the past does. */
+export const NO_MINUTES = { newestTime: 0, days: {}, dropped: [], backfillMark: null }
 
 // A lane is one series on one date: `{ date, root, expiry }`. Times in keys are ms, padded so that they sort.
 export const timeInKey = (ms) => String(Math.max(0, Math.ceil(ms))).padStart(14, '0')

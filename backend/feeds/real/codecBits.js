@@ -1,0 +1,119 @@
+// Streams of bits. Lists of whole numbers take an adaptive Rice code: the smaller the last few, the shorter the next.
+const WORD_BITS = 24
+const WORD = 2 ** WORD_BITS
+// From this quotient on, the code grows with the number's digits and no longer with its size.
+const LONG_QUOTIENT = 4
+const MOST_LOW_BITS = WORD_BITS - LONG_QUOTIENT
+const double = new DataView(new ArrayBuffer(8))
+
+const bitLength = (number) =>
+  number < WORD ? 32 - Math.clz32(number) : WORD_BITS + 32 - Math.clz32(number / WORD)
+
+// The code follows an average of the numbers' lengths, in 256ths of a bit, which one huge number hardly moves.
+const nextAverage = (average, length, index) =>
+  average + (((length << 8) - average) >> (index < 6 ? index >> 1 : 3))
+const lowBitsFor = (average) => Math.min(MOST_LOW_BITS, (average + 40) >> 8)
+
+export class BitWriter {
+  bytes = Buffer.allocUnsafeSlow(2 ** 16)
+  length = 0
+  pending = 0
+  pendingBits = 0
+
+  word(value, count) {
+    if (this.length + 4 > this.bytes.length) this.bytes = Buffer.concat([this.bytes], 2 * this.length)
+    const pending = (this.pending << count) | value
+    let left = this.pendingBits + count
+    while (left >= 8) this.bytes[this.length++] = pending >> (left -= 8)
+    this.pending = pending & 127
+    this.pendingBits = left
+  }
+
+  bits(value, count) {
+    if (count > WORD_BITS) this.bits(Math.floor(value / WORD), count - WORD_BITS)
+    this.word(value & (WORD - 1), Math.min(count, WORD_BITS))
+  }
+
+  /** Any whole number from 0, in twice its own length. */
+  whole(number) {
+    const length = bitLength(number + 1)
+    this.bits(0, length - 1)
+    this.bits(number + 1, length)
+  }
+
+  list(numbers, count) {
+    for (let index = 0, average = 0; index < count; index++) {
+      const number = numbers[index]
+      const lowBits = lowBitsFor(average)
+      const low = number & ((1 << lowBits) - 1)
+      if (number < LONG_QUOTIENT << lowBits)
+        this.word((1 << lowBits) | low, (number >> lowBits) + 1 + lowBits)
+      else {
+        this.word(low, LONG_QUOTIENT + lowBits)
+        this.whole((number - low) / (1 << lowBits) - LONG_QUOTIENT)
+      }
+      average = nextAverage(average, bitLength(number), index)
+    }
+  }
+
+  double(value) {
+    double.setFloat64(0, value)
+    for (let offset = 0; offset < 8; offset += 2) this.word(double.getUint16(offset), 16)
+  }
+
+  /** Gives what was written, and starts afresh. */
+  take() {
+    this.word(0, 7)
+    const written = Buffer.from(this.bytes.subarray(0, this.length))
+    this.length = this.pending = this.pendingBits = 0
+    return written
+  }
+}
+
+export class BitReader {
+  position = 0
+
+  constructor(bytes) {
+    // Spare bytes let every look ahead take a whole word.
+    this.bytes = Buffer.concat([bytes], bytes.length + 4)
+  }
+
+  peek() {
+    const { bytes, position } = this
+    const at = position >> 3
+    const word = (bytes[at] << 24) | (bytes[at + 1] << 16) | (bytes[at + 2] << 8) | bytes[at + 3]
+    return word << (position & 7)
+  }
+
+  bits(count) {
+    if (count > WORD_BITS) return this.bits(count - WORD_BITS) * WORD + this.bits(WORD_BITS)
+    const value = (this.peek() >>> 1) >> (31 - count)
+    this.position += count
+    return value
+  }
+
+  whole() {
+    let length = 0
+    while (this.bits(1) === 0) if (++length > 53) throw new Error('A market record is damaged.')
+    return (length < WORD_BITS ? 1 << length : 2 ** length) + this.bits(length) - 1
+  }
+
+  list(numbers, count) {
+    for (let index = 0, average = 0; index < count; index++) {
+      const lowBits = lowBitsFor(average)
+      const word = this.peek()
+      const quotient = Math.min(Math.clz32(word), LONG_QUOTIENT)
+      const used = Math.min(quotient + 1, LONG_QUOTIENT) + lowBits
+      this.position += used
+      let number = (quotient << lowBits) | ((word >> (32 - used)) & ((1 << lowBits) - 1))
+      if (quotient === LONG_QUOTIENT) number += this.whole() * (1 << lowBits)
+      numbers[index] = number
+      average = nextAverage(average, bitLength(number), index)
+    }
+  }
+
+  double() {
+    for (let offset = 0; offset < 8; offset += 2) double.setUint16(offset, this.bits(16))
+    return double.getFloat64(0)
+  }
+}
