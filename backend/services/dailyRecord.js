@@ -13,7 +13,7 @@ const settlesAtTheClose = ({ root }) => settlementOf(root) === 'pm' && !isAdjust
 
 /** What a feed has kept across days. */
 export function createDailyRecordService({ feed }) {
-  const expiredOf = async (symbol) => [...(await feed.expired(symbol))].sort(compareSeries)
+  const expiredOf = async (symbol, options) => [...(await feed.expired(symbol, options))].sort(compareSeries)
 
   async function oiStats({ symbol, expiry, root }) {
     const stats = await feed.dailyStats(symbol, root && expiry ? { root, expiry } : undefined)
@@ -22,7 +22,8 @@ export function createDailyRecordService({ feed }) {
   }
 
   async function record({ symbol }) {
-    const settled = (await expiredOf(symbol)).filter(settlesAtTheClose)
+    // A day's candle can come while the newest chain is still that morning's.
+    const settled = (await expiredOf(symbol, { orClosed: true })).filter(settlesAtTheClose)
     const withMaxPain = settled.filter(({ maxPain }) => maxPain !== null)
     const expiries = withMaxPain
       .filter(({ close }) => close !== null)
