@@ -9,6 +9,7 @@ import { serveMarket } from './marketPort.js'
 const MAX_WAITING = 256
 const MAX_WAITING_BYTES = 64 * 2 ** 20
 const RETRY_AFTER_SECONDS = 2
+const TOO_FAST = 'Market data is arriving faster than it can be stored. Send this again shortly.'
 const IDLE_MS = 5 * 60_000
 
 // A job brings its own way to the store, so the feeds of one process share the thread.
@@ -19,11 +20,14 @@ const thread = new Piscina({
   idleTimeout: IDLE_MS,
   atomics: 'disabled',
 })
+// A thread that dies between jobs has lost nothing, and the next job starts another.
+thread.on('error', () => {})
 
 /** `run(job, input)` runs one of jobs.js on `market`. If the thread dies, only that job fails. */
 export function createWriter(market, log) {
   const inTurn = pLimit(1)
-  const tidying = new Set()
+  // By symbol, `{ input, steps }`. A newer push only replaces the input, so these never crowd the queue.
+  const tidying = new Map()
   let waitingBytes = 0
 
   async function runOnThread(job, input) {
@@ -40,13 +44,18 @@ export function createWriter(market, log) {
     }
   }
 
-  async function tidyInSteps(input) {
+  async function tidyInSteps(symbol, due) {
+    async function step() {
+      const { input } = due
+      return (await runOnThread('tidy', input)) || input !== due.input
+    }
     try {
-      while (await inTurn(runOnThread, 'tidy', input));
+      while (await inTurn(step));
     } catch (error) {
       // Nothing is lost: the symbol's next push starts this again.
-      if (!(error instanceof Refusal)) log(`Could not pack the minutes of ${input.symbol}: ${error.message}`)
+      if (!(error instanceof Refusal)) log(`Could not pack the minutes of ${symbol}: ${error.message}`)
     }
+    tidying.delete(symbol)
   }
 
   return {
@@ -57,27 +66,20 @@ export function createWriter(market, log) {
     },
 
     /** Seals and prunes a symbol's minutes. Other jobs go between its steps. */
-    async tidy(input) {
-      const steps = tidyInSteps(input)
-      tidying.add(steps)
-      await steps
-      tidying.delete(steps)
+    tidy(input) {
+      const due = Object.assign(tidying.get(input.symbol) ?? {}, { input })
+      tidying.set(input.symbol, due)
+      return (due.steps ??= tidyInSteps(input.symbol, due))
     },
 
     checkRoom() {
-      if (inTurn.pendingCount < MAX_WAITING && waitingBytes < MAX_WAITING_BYTES) return
-      throw new Refusal(
-        429,
-        'Market data is arriving faster than it can be stored. Send this again shortly.',
-        {
-          retryAfter: RETRY_AFTER_SECONDS,
-        },
-      )
+      if (inTurn.pendingCount - tidying.size < MAX_WAITING && waitingBytes < MAX_WAITING_BYTES) return
+      throw new Refusal(429, TOO_FAST, { retryAfter: RETRY_AFTER_SECONDS })
     },
 
     async idle() {
       await inTurn(() => setImmediate())
-      await Promise.all(tidying)
+      await Promise.all([...tidying.values()].map(({ steps }) => steps))
     },
   }
 }
