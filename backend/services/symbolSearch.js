@@ -54,11 +54,11 @@ function buildIndex(directory) {
   const tails = new Map()
   for (const entry of entries) {
     const ofEachName = [entry.name, COMPANY_NAMES.get(entry.symbol)].filter(Boolean).map(tailsOf)
-    tails.set(entry, ofEachName.flat())
+    tails.set(entry, ofEachName)
     symbols.add(entry.symbol, entry)
     for (const [whole] of ofEachName) if (whole) names.add(whole, entry)
     for (const brand of BRANDS[entry.symbol] ?? []) brands.add(tailsOf(brand)[0], entry)
-    for (const tail of tails.get(entry)) words.add(tail, entry)
+    for (const tail of new Set(ofEachName.flat())) words.add(tail, entry)
   }
   const bySymbol = new Map(entries.map((entry) => [entry.symbol, entry]))
   return { entries, bySymbol, symbols, names, brands, words, tails }
@@ -71,6 +71,15 @@ const toMatch = ({ symbol, name, type, sector }) => ({ symbol, name, type, secto
 // Also a filler word that is cut short or half typed: "inc", "corp", "an".
 const isFiller = (word) => word.length > 1 && FILLER.some((filler) => filler.startsWith(word))
 
+// Each needs a word of its own: the "b" of "berkshire b" is the share class.
+function hasEachWord(tails, words) {
+  const unused = [...tails]
+  return words.every((word) => {
+    const place = unused.findIndex((tail) => tail.startsWith(word))
+    return place >= 0 && unused.splice(place, 1)
+  })
+}
+
 /**
  * The exact symbol, then the symbols, names, brands and later words of names that start with the query, then names
  * that have all its words in any order. Spaces and punctuation in a name count for nothing.
@@ -82,13 +91,13 @@ export function searchSymbols(directory, query) {
   const typed = unjoined.length > 0 ? unjoined : wordsOf(query)
   if (typed.length === 0) return []
 
-  const matches = new Set(bySymbol.has(symbol) ? [bySymbol.get(symbol)] : [])
+  const matches = new Set([symbol, typed.join('')].flatMap((exact) => bySymbol.get(exact) ?? []))
   symbols.collect(symbol, matches)
   for (const table of [names, brands, words]) table.collect(typed.join(''), matches)
 
   const needed = typed.filter((word, place) => place === 0 || !isFiller(word))
   if (matches.size === 0) for (const table of [names, brands]) table.collect(needed.join(''), matches)
-  const hasAll = (entry) => needed.every((word) => tails.get(entry).some((tail) => tail.startsWith(word)))
+  const hasAll = (entry) => tails.get(entry).some((name) => hasEachWord(name, needed))
   if (matches.size === 0 || needed.length > 1) words.collect(needed[0], matches, hasAll)
   return [...matches].map(toMatch)
 }
