@@ -9,7 +9,7 @@ import { useStyles } from '@/src/hooks/useStyles'
 const TYPE_NAMES = { stock: 'Stock', index: 'Index' }
 
 /** Given `checked`, the row is a checkbox. Children sit beside it, as controls of their own. */
-export function MatchRow({ match: { symbol, name, type }, checked, onPress, children }) {
+export function MatchRow({ match: { symbol, name, type }, checked, disabled, onPress, children }) {
   const styles = useStyles(rowStyles)
   const checkable = checked !== undefined
   return (
@@ -17,6 +17,7 @@ export function MatchRow({ match: { symbol, name, type }, checked, onPress, chil
       <Touchable
         aria-label={[symbol, name, TYPE_NAMES[type]].filter(Boolean).join(', ')}
         {...(checkable && { role: 'checkbox', 'aria-checked': checked })}
+        disabled={disabled}
         onPress={onPress}
         style={[styles.match, !children && styles.alone]}
       >

@@ -16,6 +16,7 @@ export function SearchScreen() {
     <Screen title="Search">
       <SymbolSearch
         key={account}
+        inSheet={false}
         onPick={(symbol) => router.push(symbolLink(symbol))}
         renderAction={(symbol) => (
           <IconButton

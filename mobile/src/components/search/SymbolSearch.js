@@ -2,17 +2,23 @@ import { isSymbol, normalizeSymbol, symbolType } from '@ovc/shared'
 import { useState } from 'react'
 import { Keyboard, ScrollView, View } from 'react-native'
 import { ADD_DATA, FeedLine } from '@/src/components/common/FeedLine'
-import { EmptyState, PendingState } from '@/src/components/common/StateViews'
+import { EmptyState, LoadingState, PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
 import { SPACE } from '@/src/config/theme'
 import { useSourceStatus } from '@/src/hooks/feedStatus'
 import { useSymbolSearch } from '@/src/hooks/market'
+import { useLatest } from '@/src/hooks/useLatest'
 import { useStyles } from '@/src/hooks/useStyles'
 import { MatchRow } from './MatchRow'
 import { SearchField } from './SearchField'
 
+const fits = ({ symbol, name }, typed) => symbol.startsWith(typed) || name?.toUpperCase().startsWith(typed)
+
 // The typed symbol is offered too where the server can fetch it, and offline, so that lists stay editable.
-function matchesOf({ data, error }, query, fetchesAny) {
+function matchesOf({ data, error, isPlaceholderData }, query, fetchesAny) {
+  // Until the answer comes, only those of the last query's rows stay that fit this one too.
+  if (isPlaceholderData)
+    return data?.symbols.filter((match) => query && fits(match, query.toUpperCase())) ?? []
   const found = data?.symbols ?? []
   const symbol = normalizeSymbol(query)
   const name = data
@@ -33,6 +39,7 @@ function NoMatches({ search, query, inSheet }) {
       />
     )
   }
+  if (search.isPlaceholderData) return <LoadingState />
   if (!search.data) return <PendingState query={search} />
   const isReal = search.data.source === 'real'
   const words = isReal
@@ -67,12 +74,12 @@ export function SymbolSearch({ onPick, isChecked, renderAction, autoFocus, inShe
     onPick(symbol)
   }
 
-  // The rows on screen may still answer an earlier keystroke, so the best match is asked for.
-  async function pickBest() {
-    if (!query) return
-    const [best] = matchesOf(await search.refetch(), query, fetchesAny)
+  const pickFirst = useLatest((answer, asked) => {
+    const [best] = asked === query ? matchesOf(answer, query, fetchesAny) : []
     if (best && !isChecked?.(best.symbol)) pick(best.symbol)
-  }
+  })
+  // The rows on screen may still answer an earlier keystroke, so the best match is asked for.
+  const pickBest = async () => query && pickFirst(await search.refetch(), query)
 
   return (
     <>
@@ -89,6 +96,7 @@ export function SymbolSearch({ onPick, isChecked, renderAction, autoFocus, inShe
             key={match.symbol}
             match={match}
             checked={isChecked?.(match.symbol)}
+            disabled={search.isPlaceholderData && isChecked?.(match.symbol)}
             onPress={() => pick(match.symbol)}
           >
             {renderAction?.(match.symbol)}
