@@ -1,7 +1,8 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Rect } from 'react-native-svg'
-import { Text, TIGHT } from '@/src/components/common/Text'
+import { describeChange, shownChangePct } from '@/src/components/common/Change'
+import { Text } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { useTheme } from '@/src/context/ThemeContext'
 import { formatSignedPercent } from '@/src/utils/format'
@@ -14,25 +15,25 @@ const LABEL_SIZES = [
   { symbol: 'columnHead', change: 'columnHead', letter: 7.5, line: 14 },
 ]
 const CHANGE_LETTERS = 5
+// The map does not grow with the system's text size; the list under it does.
+const FIXED = { numberOfLines: 1, maxFontSizeMultiplier: 1 }
 
 const frameOf = ({ x, y, width, height }) => ({ position: 'absolute', left: x, top: y, width, height })
 
-function TileLabel({ symbol, changePct, box }) {
+function TileLabel({ symbol, quote, box }) {
   const fits = ({ letter, line }, letters, lines) =>
     box.width >= letter * letters && box.height >= line * lines
   const whole = LABEL_SIZES.find((size) => fits(size, Math.max(symbol.length, CHANGE_LETTERS), 2))
   const size = whole ?? LABEL_SIZES.slice(1).find((smaller) => fits(smaller, symbol.length, 1))
   if (!size) return null
-  // The tile does not grow with the system's text size; the list under the map does.
-  const fixed = { numberOfLines: 1, maxFontSizeMultiplier: 1 }
   return (
     <>
-      <Text variant={size.symbol} {...fixed}>
+      <Text variant={size.symbol} {...FIXED}>
         {symbol}
       </Text>
       {whole && (
-        <Text variant={size.change} {...fixed}>
-          {formatSignedPercent(changePct)}
+        <Text variant={size.change} {...FIXED}>
+          {formatSignedPercent(shownChangePct(quote))}
         </Text>
       )}
     </>
@@ -45,27 +46,27 @@ function Tiles({ sectors, size, onOpen }) {
   return (
     <>
       <Svg {...size} aria-hidden>
-        {tiles.map(({ symbol, changePct, box }) => {
-          const { color, opacity } = tintOf(changePct)
+        {tiles.map(({ symbol, quote, box }) => {
+          const { color, opacity } = tintOf(shownChangePct(quote))
           return <Rect key={symbol} {...box} rx={4} fill={colors[color]} fillOpacity={opacity} />
         })}
       </Svg>
-      {headings.map(({ name, box }) => (
+      {headings.map(({ name, label, box }) => (
         <Text
           key={name}
           variant="columnHead"
           tone="muted"
           style={frameOf({ ...box, height: HEADING_HEIGHT })}
-          {...TIGHT}
+          {...FIXED}
         >
-          {name}
+          {label}
         </Text>
       ))}
       {tiles.map((tile) => (
         <Touchable
           key={tile.symbol}
           testID={`sector-tile-${tile.symbol}`}
-          aria-label={`${tile.symbol}, ${formatSignedPercent(tile.changePct)}`}
+          aria-label={`${tile.symbol}, ${describeChange(tile.quote)}`}
           onPress={() => onOpen(tile.symbol)}
           style={[styles.tile, frameOf(tile.box)]}
         >

@@ -2,7 +2,24 @@ import { groupBy } from '@ovc/shared'
 import { hierarchy, treemap, treemapSquarify } from 'd3-hierarchy'
 
 export const HEADING_HEIGHT = 18
-const SMALLEST_HEADED = { width: 56, height: 54 }
+const SMALLEST_HEIGHT = HEADING_HEIGHT + 20
+const HEADING_LETTER = 7.5
+// A sector that is too small for its name grows by this much a round.
+const GROWTH = 1.2
+const MOST_ROUNDS = 60
+
+const SHORT_NAMES = {
+  'Information Technology': 'Tech',
+  Technology: 'Tech',
+  'Communication Services': 'Comms',
+  'Consumer Discretionary': 'Discret.',
+  'Consumer Staples': 'Staples',
+  Financials: 'Finance',
+  'Health Care': 'Health',
+  Industrials: 'Industry',
+}
+// A longer name that has no short one ends in an ellipsis.
+const MOST_LETTERS = 11
 
 // A tile's tint deepens at each of these moves, in percent. The deepest keeps its label readable in both themes.
 export const TINTS = [
@@ -27,7 +44,7 @@ function sectorOf(quote) {
 }
 
 /**
- * `[{ name, share, members: [{ symbol, share, changePct }] }]`, largest first; shares add up to 1.
+ * `[{ name, share, members: [{ symbol, share, quote }] }]`, largest first; shares add up to 1.
  * A symbol without a market value weighs the mean of the others, which is an equal share of the list.
  */
 export function groupBySector(symbols, quotes) {
@@ -39,9 +56,9 @@ export function groupBySector(symbols, quotes) {
   const members = symbols.map((symbol, index) => ({
     symbol,
     share: (values[index] > 0 ? values[index] : mean) / (mean * symbols.length),
-    changePct: quoteOf.get(symbol)?.changePct ?? null,
+    quote: quoteOf.get(symbol),
   }))
-  return [...groupBy(members, ({ symbol }) => sectorOf(quoteOf.get(symbol)))]
+  return [...groupBy(members, ({ quote }) => sectorOf(quote))]
     .map(([name, members]) => ({
       name,
       share: sum(members.map(({ share }) => share)),
@@ -52,32 +69,53 @@ export function groupBySector(symbols, quotes) {
 
 const boxOf = ({ x0, x1, y0, y1 }) => ({ x: x0, y: y0, width: x1 - x0, height: y1 - y0 })
 
-function fitsHeading(node) {
+const shortNameOf = (name) => SHORT_NAMES[name] ?? name
+const widthFor = (letters) => letters * HEADING_LETTER
+
+function isCramped(node) {
   const { width, height } = boxOf(node)
-  return node.depth === 1 && width >= SMALLEST_HEADED.width && height >= SMALLEST_HEADED.height
+  const letters = Math.min(shortNameOf(node.data.name).length, MOST_LETTERS)
+  return width < widthFor(letters) || height < SMALLEST_HEIGHT
 }
 
-/** The treemap's `tiles` and sector `headings`, each with its `box`. Those that have no room are left out. */
-export function layOutSectors(sectors, { width, height }) {
-  const root = hierarchy({ members: sectors }, ({ members }) => members).sum((item) =>
-    item.symbol ? item.share : 0,
-  )
-  // Noted during the layout, since rounding afterwards can carry a box over the threshold.
-  const headed = new Set()
-  function headingRoom(node) {
-    if (fitsHeading(node)) headed.add(node)
-    return headed.has(node) ? HEADING_HEIGHT : 0
-  }
-  treemap()
+function layOut(sectors, scales, { width, height }) {
+  const scaled = sectors.map((sector, place) => ({
+    ...sector,
+    place,
+    members: sector.members.map((member) => ({ ...member, weight: member.share * scales[place] })),
+  }))
+  const root = hierarchy({ members: scaled }, ({ members }) => members)
+    .sum(({ weight }) => weight ?? 0)
+    .sort((a, b) => b.value - a.value)
+  return treemap()
     .tile(treemapSquarify.ratio(1))
     .size([width, height])
     .paddingInner(({ depth }) => (depth === 0 ? 6 : 2))
-    .paddingTop(headingRoom)
+    .paddingTop(({ depth }) => (depth === 1 ? HEADING_HEIGHT : 0))
     .round(true)(root)
+}
+
+/**
+ * The treemap's `tiles` and sector `headings`, each with its `box`. Every sector has room for its `label`, for which
+ * a small one is drawn larger than its share. A tile that has no room is left out.
+ */
+export function layOutSectors(sectors, size) {
+  // Half the area that a name needs is where the smallest start from.
+  const least = (widthFor(4) * SMALLEST_HEIGHT) / (size.width * size.height) / 2
+  const scales = sectors.map(({ share }) => Math.max(1, least / share))
+  let root = layOut(sectors, scales, size)
+  for (let round = 0; round < MOST_ROUNDS && root.children.some(isCramped); round++) {
+    for (const { data } of root.children.filter(isCramped)) scales[data.place] *= GROWTH
+    root = layOut(sectors, scales, size)
+  }
+
   const placed = (node) => ({ ...node.data, box: boxOf(node) })
-  const tiles = root.leaves().map(placed)
+  const labelOf = ({ name, box }) => (box.width >= widthFor(name.length) ? name : shortNameOf(name))
   return {
-    headings: [...headed].map(placed),
-    tiles: tiles.filter(({ box }) => box.width > 0 && box.height > 0),
+    headings: root.children.map(placed).map((sector) => ({ ...sector, label: labelOf(sector) })),
+    tiles: root
+      .leaves()
+      .map(placed)
+      .filter(({ box }) => box.width > 0 && box.height > 0),
   }
 }

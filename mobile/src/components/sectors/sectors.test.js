@@ -61,6 +61,30 @@ test('no tile lies under a heading, at any size', () => {
 })
 
 test.each([
+  [262, 318],
+  [334, 473],
+  [510, 179],
+  [786, 218],
+])('at %i by %i, every sector has room for its name, however small it is', (width, height) => {
+  const names = ['Information Technology', 'Communication Services', 'Consumer Discretionary', 'Real Estate']
+  names.push(
+    'Financials',
+    'Health Care',
+    'Industrials',
+    'Energy',
+    'Materials',
+    'Utilities',
+    'Consumer Staples',
+  )
+  for (const steepness of [1, 1.5, 3, 10]) {
+    const sectors = group(names.map((name, n) => quote(`S${n}`, name, steepness ** -n)))
+    const { headings, tiles } = layOutSectors(sectors, { width, height })
+    expect([headings.length, tiles.length]).toEqual([11, 11])
+    expect(headings.filter(({ label, box }) => box.width < 7 * label.length || box.height < 38)).toEqual([])
+  }
+})
+
+test.each([
   [0.4, 'call', 0.2],
   [-1, 'put', 0.4],
   [12, 'call', 0.6],
