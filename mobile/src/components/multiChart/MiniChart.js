@@ -2,19 +2,19 @@ import { View } from 'react-native'
 import { ChartBox } from '@/src/components/charts/ChartBox'
 import { Button } from '@/src/components/common/Button'
 import { cardSurface } from '@/src/components/common/Card'
-import { Change } from '@/src/components/common/Change'
+import { describeChange, extendedPriceOf, QuoteChange } from '@/src/components/common/Change'
 import { Icon } from '@/src/components/common/Icon'
 import { LoadingState } from '@/src/components/common/StateViews'
-import { Text, TIGHT } from '@/src/components/common/Text'
+import { PINNED, Text, TIGHT } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
-import { candlesAsOf } from '@/src/components/stockChart/candleAge'
+import { candlesAsOf } from '@/src/components/stockChart/candleCoverage'
 import { CandleChart } from '@/src/components/stockChart/CandleChart'
 import { briefCandleTime } from '@/src/components/stockChart/candleTooltip'
-import { useCandleColumns } from '@/src/components/stockChart/useCandleColumns'
+import { useCandleColumns } from '@/src/components/stockChart/chartHooks'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { useDelayed } from '@/src/hooks/feedStatus'
+import { useLandscape } from '@/src/hooks/useLandscape'
 import { useStyles } from '@/src/hooks/useStyles'
-import { formatSignedPercent } from '@/src/utils/format'
 
 function Picker({ label, value, variant, tone, style, children, onPress }) {
   const styles = useStyles(cellStyles)
@@ -50,27 +50,37 @@ export function MiniChart({ number, symbol, interval, quotes, onPickSymbol, onPi
   const { query, columns } = useCandleColumns(symbol, interval)
   const quote = quotes?.find((each) => each.symbol === symbol)
   const delayed = useDelayed(columns && quotes && candlesAsOf(columns, quote))
+  const extended = extendedPriceOf(quote)
+  // Sideways a cell is short and wide, so its controls stand beside the chart.
+  const sideways = useLandscape()
+  const words = sideways ? { ...PINNED, numberOfLines: 2 } : TIGHT
+  const footnote = (delayed || extended) && (
+    <Text variant="caption" tone={delayed ? 'warning' : 'muted'} {...words}>
+      {delayed ? `To ${briefCandleTime(columns.times.at(-1), interval)}` : extended}
+    </Text>
+  )
 
   return (
-    <View style={styles.cell}>
-      <View style={styles.row}>
+    <View style={[styles.cell, sideways && styles.sideways]}>
+      <View style={sideways ? styles.side : styles.row}>
         <Picker
-          label={`Chart ${number} symbol: ${symbol}, ${formatSignedPercent(quote?.changePct)}`}
+          label={`Chart ${number} symbol: ${symbol}, ${describeChange(quote)}`}
           value={symbol}
           variant="strong"
-          style={styles.fill}
+          style={!sideways && styles.fill}
           onPress={onPickSymbol}
         >
-          <Change percent={quote?.changePct} variant="caption" {...TIGHT} />
+          <QuoteChange quote={quote} variant="caption" {...PINNED} numberOfLines={2} />
         </Picker>
         <Picker
           label={`Chart ${number} interval: ${interval}`}
           value={interval}
           variant="cellStrong"
           tone="primary"
-          style={styles.interval}
+          style={!sideways && styles.interval}
           onPress={onPickInterval}
         />
+        {sideways && footnote}
       </View>
       <ChartBox style={styles.fill} testID={`mini-chart-${number}-box`}>
         {(size) =>
@@ -87,11 +97,7 @@ export function MiniChart({ number, symbol, interval, quotes, onPickSymbol, onPi
           )
         }
       </ChartBox>
-      {delayed && (
-        <Text variant="caption" tone="warning" {...TIGHT}>
-          {`To ${briefCandleTime(columns.times.at(-1), interval)}`}
-        </Text>
-      )}
+      {!sideways && footnote}
     </View>
   )
 }
@@ -115,6 +121,8 @@ export function EmptyCell({ number, onPickSymbol }) {
 const cellStyles = ({ colors }) => ({
   fill: { flex: 1 },
   cell: { ...cardSurface(colors), flex: 1, padding: 8, paddingTop: 2, paddingBottom: 4 },
+  sideways: { flexDirection: 'row', gap: 4 },
+  side: { width: 76, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   picker: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   interval: { alignItems: 'flex-end' },

@@ -4,7 +4,7 @@ import { Line } from '@/src/components/charts/Line'
 import { horizontalPath } from '@/src/components/charts/paths'
 import { Plot } from '@/src/components/charts/Plot'
 import { useTheme } from '@/src/context/ThemeContext'
-import { Candles, LevelLabels, PriceTag, StudyMarks } from './CandleMarks'
+import { Candles, PlotLabels, PriceTag, StudyMarks } from './CandleMarks'
 import { candleScene } from './candleScene'
 import { candleTooltip } from './candleTooltip'
 import { openingView, refreshedView, viewLimits } from './candleView'
@@ -62,11 +62,12 @@ export const CandleChart = memo(function CandleChart({ columns, studies = NO_STU
         {lastPrice && (
           <Line d={horizontalPath(frame, lastPrice.y)} color={colors.control} width={0.75} dashed />
         )}
+        {scene.gaps ? <Line d={scene.gaps} color={colors.warning} width={1.25} dashed /> : null}
         <Candles paths={scene.paths} />
         {scene.marks.map((paths, place) => (
           <StudyMarks key={place} {...paths} color={colors.lines[place]} />
         ))}
-        {scene.labels.length > 0 && <LevelLabels labels={scene.labels} />}
+        {scene.labels.length > 0 && <PlotLabels labels={scene.labels} />}
       </G>
     </Plot>
   )

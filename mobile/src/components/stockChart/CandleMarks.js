@@ -32,7 +32,7 @@ export function StudyMarks({ area, line, dashed, dots, level, color }) {
 }
 
 /** On a patch of the ground's colour, so that they read over candles. */
-export function LevelLabels({ labels }) {
+export function PlotLabels({ labels }) {
   const { colors } = useTheme()
   const patches = labels.map(({ x, y, width }) => `M${px(x)} ${px(y + 2)}h${width}v-11h${-width}z`)
   return (

@@ -5,7 +5,7 @@ import { Screen } from '@/src/components/common/Screen'
 import { NotFoundScreen } from '@/src/components/frame/NotFoundScreen'
 import { CompactTitle } from '@/src/components/symbol/CompactTitle'
 import { holdLandscape } from '@/src/services/orientation'
-import { ChartPanel } from './ChartPanel'
+import { ChartPanel } from './ChartTab'
 
 const EXIT = { icon: 'contract-outline', label: 'Exit full screen', onPress: goBack }
 

@@ -1,12 +1,17 @@
-import { describeRange, INDICATORS } from '@ovc/shared'
+import { describeRange, INDICATORS, parameterProblems } from '@ovc/shared'
 import { useState } from 'react'
 import { Button } from '@/src/components/common/Button'
 import { ChoiceField } from '@/src/components/common/ChoiceField'
 import { Text } from '@/src/components/common/Text'
 import { TextField } from '@/src/components/common/TextField'
-import { readDraft } from './indicatorDraft'
 
 const PERIOD_HINT = 'Auto is a day on intraday candles, a month on 1D and a year on 1W.'
+
+// Some regions' keypads have only a comma for the decimal point. In a whole number it is refused.
+function readNumber(text, whole) {
+  const plain = whole ? text.trim() : text.trim().replace(',', '.')
+  return /^(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN
+}
 
 function PeriodField({ parameter: { label, choices }, text, onChange }) {
   const options = choices.map((choice, place) => ({
@@ -35,7 +40,12 @@ function NumberField({ parameter, text, problem, onChange, onSubmit }) {
 export function IndicatorForm({ indicator: { name, params }, others, action, onSave, onCancel }) {
   const [texts, setTexts] = useState(() => params.map(String))
   const [tried, setTried] = useState(false)
-  const { indicator, problems, repeats } = readDraft(name, texts, others)
+  const { parameters } = INDICATORS[name]
+  const indicator = { name, params: texts.map((text, place) => readNumber(text, parameters[place].whole)) }
+  const problems = parameterProblems(indicator)
+  const repeats = others.some(
+    (other) => other.name === name && String(other.params) === String(indicator.params),
+  )
 
   function submit() {
     setTried(true)
@@ -44,7 +54,7 @@ export function IndicatorForm({ indicator: { name, params }, others, action, onS
 
   return (
     <>
-      {INDICATORS[name].parameters.map((parameter, place) => {
+      {parameters.map((parameter, place) => {
         const Field = parameter.choices ? PeriodField : NumberField
         return (
           <Field

@@ -1,8 +1,10 @@
 import { extentOf, plotFrame, valueScale } from '@/src/components/charts/frame'
+import { verticalPath } from '@/src/components/charts/paths'
 import { barPaths, mergeIntoBars } from './candleBars'
+import { gapsOf } from './candleCoverage'
 import { candlesIn } from './candleView'
 import { priceFormat } from './studies'
-import { CHARACTER_WIDTH, studyPaths } from './studyPaths'
+import { CHARACTER_WIDTH, placeLabel, studyPaths } from './studyPaths'
 import { timeTicks } from './timeTicks'
 
 export const TAG_HEIGHT = 16
@@ -30,6 +32,19 @@ function priceScale({ columns }, studies, range, bottom, format) {
   return valueScale({ low: extent.low - pad, high: extent.high + pad, top: TOP, bottom, format, nice: false })
 }
 
+// Candles stand side by side however far apart they are in time, so a line marks where some are missing.
+function gapPath({ columns, origin }, [first, end], frame, labels) {
+  const lines = new Set()
+  for (const [index, length] of gapsOf(columns)) {
+    if (index < first || index >= end) continue
+    const x = Math.round(frame.x(origin + index - 0.5))
+    lines.add(verticalPath(x, 0, frame.height))
+    if (x >= 0 && x <= frame.width)
+      placeLabel(labels, frame, { text: `Gap: ${length}`, x: x + 2, y: TOP - 5 })
+  }
+  return [...lines].join('')
+}
+
 /** All the geometry of a candle chart. Its cost follows the candles in view, not those loaded. */
 export function candleScene({ view, studies, size }) {
   const { columns, origin, window } = view
@@ -47,6 +62,7 @@ export function candleScene({ view, studies, size }) {
   const { y, ticks } = priceScale(view, studies, candlesIn(view, window), floor - GAP, format)
 
   const tagged = y(price) >= TAG_HEIGHT / 2 && y(price) <= frame.height
+  const labels = []
   return {
     frame,
     xTicks: timeTicks(columns, drawn, (index) => frame.x(origin + index), frame),
@@ -54,7 +70,9 @@ export function candleScene({ view, studies, size }) {
       tagged && Math.abs(tick.y - y(price)) < TAG_HEIGHT - 2 ? { ...tick, label: '' } : tick,
     ),
     paths: barPaths(bars, y, volume.y),
-    ...studyPaths(studies, { bars, y, floor, frame, format }),
+    gaps: gapPath(view, drawn, frame, labels),
+    marks: studyPaths(studies, { bars, y, floor, frame, format, labels }),
+    labels,
     lastPrice: tagged ? { y: y(price), label: format(price), rising: price >= columns.open[newest] } : null,
   }
 }

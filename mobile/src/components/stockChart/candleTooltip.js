@@ -1,6 +1,7 @@
 import { isIntraday } from '@ovc/shared'
 import { formatCompact, MISSING } from '@/src/utils/format'
 import { formatMarketClock, formatMarketDate, formatMarketTime } from '@/src/utils/formatDates'
+import { gapsOf } from './candleCoverage'
 import { nearestLevel, priceFormat } from './studies'
 
 const ROW_HEIGHT = 18
@@ -38,10 +39,11 @@ function priceRows(columns, index, format, folded) {
   ]
 }
 
-function studyRows({ short, label, shape, lines }, columns, index, format, folded) {
+function studyRows({ short, label, shape, lines }, { columns, studies, format, folded }, index) {
   if (shape === 'levels') {
     const level = nearestLevel(lines, index, columns.close[index])
-    return level ? [{ label: `${short} ${level.name}`, value: format(level.value) }] : []
+    const hasTwin = studies.filter((other) => other.short === short).length > 1
+    return level ? [{ label: `${hasTwin ? label : short} ${level.name}`, value: format(level.value) }] : []
   }
   const figures = lines.map(({ values }) => format(values[index]))
   if (folded || lines.length === 1) return [{ label, value: figures.join(' / ') }]
@@ -56,13 +58,15 @@ export function candleTooltip(columns, studies, { width, height }) {
   const spareRows = height / ROW_HEIGHT - FIXED_ROWS - listed.length
   const foldBands = bands > 0 && spareRows < 2 * bands
   const foldPrices = spareRows < 0 && width >= WIDTHS.foldedPrices
+  const gaps = gapsOf(columns)
   const narrow = width < WIDTHS.plain
 
   const tooltipAt = (index) => ({
     title: (narrow ? briefCandleTime : candleTime)(columns.times[index], columns.interval),
     rows: [
       ...priceRows(columns, index, format, foldPrices),
-      ...listed.flatMap((study) => studyRows(study, columns, index, format, foldBands)),
+      ...listed.flatMap((study) => studyRows(study, { columns, studies, format, folded: foldBands }, index)),
+      ...(gaps.has(index) ? [{ label: 'Gap before', value: gaps.get(index), tone: 'warning' }] : []),
     ],
   })
   return {

@@ -30,10 +30,11 @@ export function nearestLevel(lines, index, price) {
   return nearest
 }
 
-/** Its name with its newest value, or with the reason why it draws nothing. */
+/** Its name with its newest values, or with the reason why it draws nothing. */
 export function legendLabel({ label, shape, lines, lack }, columns) {
   if (lack) return `${label}: ${lack}`
-  if (shape === 'band') return label
+  const format = priceFormat(columns)
+  if (shape === 'band') return `${label}: ${lines.map(({ values }) => format(values.at(-1))).join(' / ')}`
   const level = nearestLevel(lines, columns.count - 1, columns.close.at(-1))
-  return [`${label}:`, level?.name, priceFormat(columns)(level?.value)].filter(Boolean).join(' ')
+  return [`${label}:`, level?.name, format(level?.value)].filter(Boolean).join(' ')
 }

@@ -50,7 +50,14 @@ function stretchesOf({ values }, bars) {
 
 const overlap = (a, b) => Math.abs(a.y - b.y) < LABEL_HEIGHT && a.x < b.x + b.width && b.x < a.x + a.width
 
-// Each level is labelled on its last stretch in view, unless one of the `labels` is there already.
+/** Adds a label that starts near `x` and stays in the frame, unless one of the `labels` is there already. */
+export function placeLabel(labels, frame, { text, x, y }) {
+  const width = text.length * CHARACTER_WIDTH
+  const label = { text, width, x: Math.max(Math.min(x, frame.width - width), 0), y }
+  if (!labels.some((other) => overlap(label, other))) labels.push(label)
+}
+
+// Each level is labelled on its last stretch in view.
 function levels(lines, { bars, y, floor, frame, format, labels }) {
   let line = ''
   for (const level of lines) {
@@ -61,15 +68,11 @@ function levels(lines, { bars, y, floor, frame, format, labels }) {
 
     const last = stretches.filter(({ left, right }) => left < frame.width && right > 0).at(-1)
     if (!last || !shows(last)) continue
-    const text = `${level.name} ${format(last.value)}`
-    const width = text.length * CHARACTER_WIDTH
-    const label = {
-      text,
-      width,
-      x: Math.min(Math.max(last.left, 0), frame.width - width),
+    placeLabel(labels, frame, {
+      text: `${level.name} ${format(last.value)}`,
+      x: last.left,
       y: y(last.value) + (y(last.value) < LABEL_HEIGHT ? LABEL_HEIGHT - 1 : -3),
-    }
-    if (!labels.some((other) => overlap(label, other))) labels.push(label)
+    })
   }
   return { level: line }
 }
@@ -85,8 +88,5 @@ const SHAPES = {
   levels,
 }
 
-/** `marks` has, for each study, some of the paths `line`, `dashed`, `area`, `dots` and `level`. */
-export function studyPaths(studies, canvas) {
-  const labels = []
-  return { marks: studies.map(({ shape, lines }) => SHAPES[shape](lines, { ...canvas, labels })), labels }
-}
+/** For each study, some of the paths `line`, `dashed`, `area`, `dots` and `level`. Levels add to `canvas.labels`. */
+export const studyPaths = (studies, canvas) => studies.map(({ shape, lines }) => SHAPES[shape](lines, canvas))

@@ -1,4 +1,6 @@
-import { INTERVALS } from '@ovc/shared'
+import { candleColumns, INTERVALS } from '@ovc/shared'
+import { useMemo } from 'react'
+import { useCandles } from '@/src/hooks/market'
 import { usePreference } from '@/src/hooks/usePreference'
 
 export const DEFAULT_INTERVAL = '1D'
@@ -10,4 +12,15 @@ const DEFAULTS = { interval: DEFAULT_INTERVAL, indicators: [] }
 export function useChartPrefs(symbol) {
   const [prefs, setPrefs] = usePreference(`chartPrefs:${symbol}`, DEFAULTS)
   return [prefs, (changes) => setPrefs({ ...prefs, symbol, ...changes })]
+}
+
+/** The polled query, and its candles as `columns`, which is null until there are some. */
+export function useCandleColumns(symbol, interval) {
+  const query = useCandles(symbol, interval)
+  const candles = query.data?.candles
+  const columns = useMemo(
+    () => (candles?.length ? candleColumns(candles, interval) : null),
+    [candles, interval],
+  )
+  return { query, columns }
 }
