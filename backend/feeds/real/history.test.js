@@ -150,6 +150,16 @@ describeEachStore('history', (openStore) => {
     expect((await feed.quotes(['ACME']))[0]).toMatchObject({ last: 14, volume: 900 })
   })
 
+  test("the closing minute is in the day's candle and in its quote", async () => {
+    const feed = await openFeed()
+    const minutes = ['19:59', '20:00', '20:01'].map((time, place) =>
+      candle(`2025-06-10T${time}:00Z`, 11 + place),
+    )
+    await pushCandles(feed, minutes, '1m')
+    expect(await feed.candles('ACME', '1D')).toMatchObject([{ close: 12, volume: 20 }])
+    expect(await feed.quotes(['ACME'])).toMatchObject([{ last: 12, volume: 20, extPrice: 13 }])
+  })
+
   test('candles alone give a quote, whose last price is that of regular hours', async () => {
     const feed = await openFeed()
     const bars = [

@@ -27,6 +27,9 @@ function dayQuote(date, candles, interval) {
       ? [Date.parse(time), Date.parse(time) + INTERVAL_MINUTES[interval] * MINUTE]
       : [open, close]
   const regular = candles.filter((candle) => spanOf(candle)[0] < close && spanOf(candle)[1] > open)
+  // As in the day's built candle, the closing auction's minute counts.
+  if (interval === '1m' && regular.length > 0)
+    regular.push(...candles.filter((candle) => spanOf(candle)[0] === close))
   const latest = candles.at(-1)
   const [start, end] = spanOf(latest)
   return {
