@@ -2,7 +2,7 @@ import { View } from 'react-native'
 import { ChartBox } from '@/src/components/charts/ChartBox'
 import { Button } from '@/src/components/common/Button'
 import { cardSurface } from '@/src/components/common/Card'
-import { describeChange, extendedPriceOf, QuoteChange } from '@/src/components/common/Change'
+import { QuoteChange } from '@/src/components/common/Change'
 import { Icon } from '@/src/components/common/Icon'
 import { LoadingState } from '@/src/components/common/StateViews'
 import { PINNED, Text, TIGHT } from '@/src/components/common/Text'
@@ -15,6 +15,7 @@ import { TOUCH_TARGET } from '@/src/config/theme'
 import { useDelayed } from '@/src/hooks/feedStatus'
 import { useLandscape } from '@/src/hooks/useLandscape'
 import { useStyles } from '@/src/hooks/useStyles'
+import { describeChange, extendedPriceOf } from '@/src/utils/formatQuote'
 
 function Picker({ label, value, variant, tone, style, children, onPress }) {
   const styles = useStyles(cellStyles)

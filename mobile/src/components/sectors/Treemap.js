@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Rect } from 'react-native-svg'
-import { describeChange, shownChangePct } from '@/src/components/common/Change'
 import { Text } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { useTheme } from '@/src/context/ThemeContext'
 import { formatSignedPercent } from '@/src/utils/format'
+import { describeChange, shownChangePct } from '@/src/utils/formatQuote'
 import { HEADING_HEIGHT, layOutSectors, tintOf } from './sectors'
 
 // The largest label that fits its tile is used. `letter` is about one capital's width, `line` one line's height.

@@ -2,11 +2,12 @@ import { useLocalSearchParams } from 'expo-router'
 import { memo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { IconButton } from '@/src/components/common/Button'
-import { extendedPriceOf, QuoteChange } from '@/src/components/common/Change'
+import { QuoteChange } from '@/src/components/common/Change'
 import { goBack } from '@/src/components/common/Header'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { useQuote } from '@/src/hooks/market'
 import { formatPrice } from '@/src/utils/format'
+import { extendedPriceOf } from '@/src/utils/formatQuote'
 
 // Any narrower, the price would cut the expiry's label short.
 const WIDTH_FOR_PRICE = 640

@@ -5,7 +5,6 @@ import { Badge } from '@/src/components/common/Badge'
 import { Change } from '@/src/components/common/Change'
 import { Text, TIGHT, toneOfChange } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
-import { SESSION_NAMES } from '@/src/components/symbol/QuoteHeader'
 import { SPACE } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatPrice } from '@/src/utils/format'
@@ -80,7 +79,6 @@ export function SymbolRow({
 
 export const QuoteRow = memo(function QuoteRow({ row, listId }) {
   const { symbol, name, last, changePct, extended, priceIsImplied, staleTime, missing } = row
-  const extendedPrice = extended && `${SESSION_NAMES[extended.session]} ${formatPrice(extended.price)}`
   return (
     <SymbolRow
       testID={`quote-${symbol}`}
@@ -89,7 +87,7 @@ export const QuoteRow = memo(function QuoteRow({ row, listId }) {
       name={name}
       missing={missing}
       figure={formatPrice(last)}
-      detail={[priceIsImplied && 'Implied', extendedPrice].filter(Boolean).join(' · ') || null}
+      detail={[priceIsImplied && 'Implied', extended].filter(Boolean).join(' · ') || null}
       move={changePct}
       footnote={staleTime && (row.hasClockTime === false ? formatMarketDate : formatMarketTime)(staleTime)}
       isDelayed

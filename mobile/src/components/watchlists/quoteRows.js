@@ -1,4 +1,5 @@
 import { DELAYED_AFTER_MS } from '@/src/config/freshness'
+import { extendedPriceOf, shownChangePct } from '@/src/utils/formatQuote'
 
 export const newestTime = (quotes) =>
   quotes.reduce(
@@ -15,16 +16,16 @@ export function quoteRows(symbols, quotes, missing) {
   const newest = Date.parse(newestTime(quotes))
   return symbols.map((symbol) => {
     if (!quoteOf.has(symbol)) return { symbol, missing }
-    const { name, last, changePct, session, extPrice, priceIsImplied, time, hasClockTime } =
-      quoteOf.get(symbol)
+    const quote = quoteOf.get(symbol)
+    const { name, last, priceIsImplied, time, hasClockTime } = quote
     return {
       symbol,
       name: name === symbol ? null : name,
       last,
-      changePct,
+      changePct: shownChangePct(quote),
       priceIsImplied,
       hasClockTime,
-      extended: session === 'regular' || extPrice == null ? null : { session, price: extPrice },
+      extended: extendedPriceOf(quote),
       staleTime: newest - Date.parse(time) > DELAYED_AFTER_MS ? time : null,
     }
   })

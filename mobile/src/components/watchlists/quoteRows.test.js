@@ -20,7 +20,12 @@ test('rows follow the list, and a symbol without a quote says so', () => {
 test('the extended price shows only outside regular hours', () => {
   expect(rowOf({ extPrice: 11 }).extended).toBeNull()
   expect(rowOf({ session: 'post' }).extended).toBeNull()
-  expect(rowOf({ session: 'pre', extPrice: 11 }).extended).toEqual({ session: 'pre', price: 11 })
+  expect(rowOf({ session: 'pre', extPrice: 11 }).extended).toBe('Pre-market 11.00')
+})
+
+test('a change that rounds to nothing has no direction, and an implied price has no change', () => {
+  expect(Math.abs(rowOf({ changePct: -0.0021 }).changePct)).toBe(0)
+  expect(rowOf({ changePct: 1.5, priceIsImplied: true }).changePct).toBeNull()
 })
 
 test('a later quote with the same prices gives the same row', () => {
