@@ -1,15 +1,19 @@
-import { addDays, formatContractSymbol, utcToDate } from '../shared/index.js'
+import { addDays, formatContractSymbol, MINUTE, utcToDate } from '../shared/index.js'
+import { enterAccount } from './support/accounts.js'
 import { press } from './support/lists.js'
 import { snapshot } from './support/snapshots.js'
 import { expect, test } from './support/test.js'
 
-// The real feed's clock is the wall's, and only prices later than an alert count.
+// The real feed's clock is the wall's, and an alert needs a contract that has not expired by it. This feed is 15
+// minutes behind.
 const SERIES = { root: 'ACME', expiry: addDays(utcToDate(Date.now()), 30), strikes: [105] }
 const CALL = formatContractSymbol({ ...SERIES, type: 'call', strike: 105 })
 
 function pushMid(server, mid) {
   const figures = ({ type }) => (type === 'call' ? { bid: mid - 0.05, ask: mid + 0.05 } : {})
-  return server.push(snapshot({ time: new Date().toISOString(), series: [{ ...SERIES, figures }] }))
+  return server.push(
+    snapshot({ time: new Date(Date.now() - 15 * MINUTE).toISOString(), series: [{ ...SERIES, figures }] }),
+  )
 }
 
 // Headless Chromium shows no notifications, so the page's are noted instead.
@@ -97,6 +101,27 @@ test('2.05 and then 1.90 while the app is closed still fires', async ({ page, re
   await page.goto(`${real.url}/alerts`)
   await expect(page.getByTestId('alert-row')).toContainText('Triggered')
   await expect.poll(() => notifications(page)).toEqual([expect.stringContaining('reached 2.05')])
+})
+
+test('with notifications refused, two devices are each told, one of them over a sheet', async ({
+  page,
+  browser,
+  real,
+}) => {
+  await page.goto(`${real.url}/settings`)
+  await enterAccount(page, 'Create account')
+  await setAlertAboveTwo(page, real)
+  const tablet = await browser.newPage()
+  await tablet.goto(`${real.url}/settings`)
+  await enterAccount(tablet, 'Sign in')
+  await press(tablet, 'Sign out')
+
+  await pushMid(real, 2.05)
+  const bannerIn = (place) => place.getByRole('button', { name: /Above 2.00: reached 2.05/ })
+  await Promise.all([expect(bannerIn(page)).toBeVisible(), bannerIn(tablet.getByRole('dialog')).click()])
+  await expect(tablet).toHaveURL(`${real.url}/contract/${CALL}`)
+  await expect(tablet.getByRole('dialog')).toBeHidden()
+  await tablet.close()
 })
 
 test('an alert fires behind the lock, and its notification waits for the passcode', async ({

@@ -94,6 +94,12 @@ describe('scans of the real feed', () => {
     expect(hit).toMatchObject({ type: 'put', ivChange: hit.ivNow - previousClose.put })
   })
 
+  test('a contract whose volume is unknown has no premium', async () => {
+    const { get, push } = await real()
+    await push(at(0), () => ({ volume: null }))
+    expect((await get('/scans', { kind: 'topIV' })).hits).toMatchObject([{ volume: null, premium: null }])
+  })
+
   test('an empty feed has no hits', async () => {
     const { get } = await real()
     expect(await get('/scans', { kind: 'topIV' })).toMatchObject({

@@ -1,7 +1,6 @@
 import { MINUTE } from '../market/dates.js'
 import { isExpired } from './series.js'
-import { midPrice } from './strikes.js'
-import { TICKS_PER_DOLLAR, toTicks } from './ticks.js'
+import { midPrice, TICKS_PER_DOLLAR, toTicks } from './strikes.js'
 
 // A delayed feed is still bringing a contract's last prices for a while after it settles.
 const LONGEST_DELAY = 30 * MINUTE

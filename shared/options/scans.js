@@ -2,7 +2,7 @@
 import { DAY } from '../market/dates.js'
 import { isAdjustedRoot } from '../market/symbols.js'
 import { settlementTime } from './series.js'
-import { TICKS_PER_DOLLAR, toTicks } from './ticks.js'
+import { TICKS_PER_DOLLAR, toTicks } from './strikes.js'
 
 export const ABNORMALITY_LEVELS = [2, 3, 5, 10]
 export const IV_TYPES = ['both', 'call', 'put']

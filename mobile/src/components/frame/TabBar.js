@@ -2,7 +2,7 @@ import { counted } from '@ovc/shared'
 import { Tabs } from 'expo-router'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/src/components/common/Icon'
-import { TYPE } from '@/src/config/theme'
+import { FONTS, TYPE } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useAlerts } from '@/src/hooks/useAlerts'
 import { useLandscape } from '@/src/hooks/useLandscape'
@@ -21,7 +21,12 @@ export function TabBar() {
   // The list of alerts is in Settings.
   const news = triggered > 0 && {
     tabBarBadge: triggered,
-    tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onPrimary },
+    tabBarBadgeStyle: {
+      fontFamily: FONTS.bold,
+      fontSize: 11,
+      backgroundColor: colors.put,
+      color: colors.onPrimary,
+    },
     tabBarAccessibilityLabel: `Settings, ${counted(triggered, 'alert')} triggered`,
   }
   const screenOptions = {

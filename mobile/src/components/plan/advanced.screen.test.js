@@ -56,7 +56,7 @@ describe('scanners', () => {
       leftOut: 2,
     })
     await pass(5050)
-    expect(screen.getByText('Volume of Mar 10 · 2 symbols with older data left out')).toBeOnTheScreen()
+    expect(screen.getByText('3 matches · Volume of Mar 10 · 2 older symbols left out')).toBeOnTheScreen()
   })
 
   test('short history is named, grace outlasts an outage, and a 403 brings the paywall back', async () => {

@@ -4,7 +4,7 @@ import { FeedLine } from '@/src/components/common/FeedLine'
 import { LongList } from '@/src/components/common/LongList'
 import { Notice } from '@/src/components/common/Notice'
 import { EmptyState, PendingState } from '@/src/components/common/StateViews'
-import { Text, TIGHT } from '@/src/components/common/Text'
+import { PINNED, Text } from '@/src/components/common/Text'
 import { SPACE } from '@/src/config/theme'
 import { useScan } from '@/src/hooks/advanced'
 import { formatNumber } from '@/src/utils/format'
@@ -18,23 +18,24 @@ function shortHistoryNote({ bySymbol, needs }, { scanned, shortHistory }) {
   return `History is short for ${count}: this scan needs ${needs} on record.`
 }
 
-/** Says what the scan left out, and the day of its figures where that is not the day of the snapshot. */
-function coverageOf({ kind, time, leftOut, ...scan }) {
-  const day = scan[scanDateField(kind)]
-  const notes = [
-    day &&
-      day !== formatMarketDate(time, 'yyyy-MM-dd') &&
-      `${SCANNERS[kind].figure} of ${formatDate(day, 'MMM d')}`,
-    leftOut > 0 && `${counted(leftOut, 'symbol')} with older data left out`,
-  ]
-  return notes.filter(Boolean).join(' · ')
-}
-
 function countOf({ hits, total }) {
   if (total === null) return null
   return total > hits.length
     ? `First ${hits.length} of ${formatNumber(total)}`
     : counted(total, 'match', 'matches')
+}
+
+/** The count, the day of the figures where that is not the day of the snapshot, and what was left out. */
+function summaryOf(scan) {
+  const { kind, time, leftOut } = scan
+  const day = scan[scanDateField(kind)]
+  const isOtherDay = day && day !== formatMarketDate(time, 'yyyy-MM-dd')
+  const parts = [
+    countOf(scan),
+    isOtherDay && `${SCANNERS[kind].figure} of ${formatDate(day, 'MMM d')}`,
+    leftOut > 0 && `${counted(leftOut, 'older symbol')} left out`,
+  ]
+  return parts.filter(Boolean).join(' · ')
 }
 
 export function ScanResults({ filters }) {
@@ -44,7 +45,6 @@ export function ScanResults({ filters }) {
 
   const scanner = SCANNERS[filters.kind]
   const dateField = scanDateField(filters.kind)
-  const coverage = coverageOf(data)
   const shortNote = shortHistoryNote(scanner, data)
   // Newly listed series always lack history. It is a warning only when it hides most of the market.
   const mostlyShort = data.shortHistory > data.scanned / 2
@@ -78,14 +78,9 @@ export function ScanResults({ filters }) {
       />
       <View style={styles.status}>
         <FeedLine reply={data} />
-        <Text variant="caption" tone="muted" {...TIGHT}>
-          {countOf(data)}
+        <Text variant="caption" tone="muted" {...PINNED}>
+          {summaryOf(data)}
         </Text>
-        {coverage !== '' && (
-          <Text variant="caption" tone="muted" style={styles.coverage} {...TIGHT}>
-            {coverage}
-          </Text>
-        )}
       </View>
     </>
   )
@@ -93,7 +88,6 @@ export function ScanResults({ filters }) {
 
 const styles = StyleSheet.create({
   rule: { padding: SPACE.page },
-  coverage: { width: '100%' },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
