@@ -22,8 +22,11 @@ const light = {
   warning: '#D97706',
   warningText: '#A14A08',
   warningSoft: '#FEF3DC',
+  flip: '#6D28D9',
+  flipSoft: '#F1EAFE',
   inTheMoney: '#E7F1FB',
-  painZone: 'rgba(217, 119, 6, 0.16)',
+  cursor: 'rgba(17, 24, 39, 0.07)',
+  painZone: 'rgba(245, 158, 11, 0.14)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   lines: ['#005B96', '#D97706', '#7C3AED', '#0E7490', '#BE185D', '#4D7C0F'],
 }
@@ -51,8 +54,11 @@ const dark = {
   warning: '#F59E0B',
   warningText: '#FBBF24',
   warningSoft: '#3A2E17',
+  flip: '#C4B0FC',
+  flipSoft: '#2D2552',
   inTheMoney: '#18263D',
-  painZone: 'rgba(245, 158, 11, 0.18)',
+  cursor: 'rgba(241, 245, 249, 0.1)',
+  painZone: 'rgba(245, 158, 11, 0.17)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   lines: ['#5CB8F5', '#FBBF24', '#B79CFB', '#22D3EE', '#F472B6', '#A3E635'],
 }
@@ -84,6 +90,7 @@ export const TYPE = {
     textTransform: 'uppercase',
   },
   badge: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 15 },
+  footnote: { fontFamily: FONTS.regular, fontSize: 11, lineHeight: 15 },
   columnHead: { fontFamily: FONTS.bold, fontSize: 10, lineHeight: 14, textTransform: 'uppercase' },
 }
 

@@ -16,6 +16,7 @@ const PAIRS = [
   ...['call', 'put', 'warning'].map((tone) => [`${tone}Text`, `${tone}Soft`]),
   ...WORDS.filter((words) => words !== 'muted').map((words) => [words, 'inTheMoney']),
   ['primary', 'primarySoft'],
+  ['flip', 'flipSoft'],
   ['onPrimary', 'primary'],
   ['onHeader', 'header'],
 ]

@@ -10,7 +10,7 @@ const AXIS_FONT = { fontFamily: FONTS.regular, fontSize: 11 }
 const HALF_CHARACTER = 3.2
 
 // Scenes are built afresh for each drawing, and their axes often come out the same.
-const memoByValue = (Component) =>
+export const memoByValue = (Component) =>
   memo(Component, (before, after) => JSON.stringify(before) === JSON.stringify(after))
 
 function Labels({ labels, anchor }) {
@@ -47,13 +47,14 @@ export function MovingAxes({ frame, xTicks, yTicks }) {
   )
 }
 
-export const ValueAxis = memoByValue(function ValueAxis({ width, height, ticks }) {
+export const ValueLabels = ({ x, ticks }) => (
+  <Labels labels={ticks.map(({ y, label }) => ({ x, y: Math.max(y + 4, 9), label }))} anchor="end" />
+)
+
+export const ValueAxis = memoByValue(function ValueAxis({ width, height, inset = 1, ticks }) {
   return (
     <Svg width={width} height={height + 8} style={styles.axis} aria-hidden>
-      <Labels
-        labels={ticks.map(({ y, label }) => ({ x: width - 1, y: Math.max(y + 4, 9), label }))}
-        anchor="end"
-      />
+      <ValueLabels x={width - inset} ticks={ticks} />
     </Svg>
   )
 })

@@ -1,19 +1,22 @@
 import { Path } from 'react-native-svg'
 import { useTheme } from '@/src/context/ThemeContext'
 
+// Mixed, the calls are wide and outlined and the puts narrow and solid, so that colour is not the only difference.
+const OUTLINED = { fillOpacity: 0.3, strokeWidth: 0.7 }
+
 /** Draws the result of `pairedBarPaths`. */
-export function CallPutBars({ paths: { calls, puts, frontCalls }, testID }) {
+export function CallPutBars({ paths: { calls, puts }, mixed, testID }) {
   const { colors } = useTheme()
+  const outline = mixed && { ...OUTLINED, stroke: colors.call }
   return (
     <>
-      <Path d={calls} fill={colors.call} testID={`${testID}-calls`} />
+      <Path d={calls} fill={colors.call} {...outline} testID={`${testID}-calls`} />
       <Path d={puts} fill={colors.put} testID={`${testID}-puts`} />
-      {frontCalls ? <Path d={frontCalls} fill={colors.call} testID={`${testID}-front-calls`} /> : null}
     </>
   )
 }
 
-export const callPutLegend = (colors) => [
+export const callPutLegend = (colors, mixed) => [
   { label: 'Calls', color: colors.call, mark: 'bar' },
-  { label: 'Puts', color: colors.put, mark: 'bar' },
+  { label: 'Puts', color: colors.put, mark: mixed ? 'thinBar' : 'bar' },
 ]

@@ -1,40 +1,69 @@
 import { useImperativeHandle, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
+import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnUI } from 'react-native-worklets'
 import { useLatest } from '@/src/hooks/useLatest'
+import { createStore } from '@/src/utils/createStore'
 import { MovingAxes, ValueAxis } from './Axes'
-import { Crosshair } from './Crosshair'
+import { CursorLine, Tooltip } from './Crosshair'
 import { Layer } from './Layer'
 import { plotActions, plotGestures } from './plotGestures'
 import { PlotSurface } from './PlotSurface'
-import { useCursor } from './useCursor'
 import { useMouse } from './useMouse'
 import { useViewport } from './useViewport'
 import { centredOn, contains, keepInside, spanOf } from './viewport'
 
 const SCROLL_MS = 450
+const EDGE_SHARE = 0.04
+
+/**
+ * The x value under the crosshair, or null. The crosshair follows `held` on the UI thread; `store` mirrors it for
+ * the tooltip, and changes only when the snapped value does.
+ */
+function useCursor() {
+  const held = useSharedValue(null)
+  return useMemo(() => {
+    const store = createStore(null)
+    function set(value) {
+      held.set(value)
+      store.set(value)
+    }
+    return { held, store, set }
+  }, [held])
+}
 
 /**
  * Axes, gestures and a crosshair around SVG `children` drawn for a `plotFrame`.
  *
  * - `snaps` are the sorted x values that the crosshair stops at; `onTap` gets an index of them.
- * - `tooltipAt(index)` gives `{ title, rows: [{ label, value, tone? }], footer? }`, which a screen reader hears too.
+ * - `tooltipAt(index)` gives `{ title, rows: [{ label, value, tone? }] }`, which a screen reader hears too.
  * - With `limits` (`{ from, to, minSpan }`) it pans and zooms: `onWindowChange` gets the window to draw next,
  *   or null on a double tap.
- * - `overlay` is laid over the plot and does not move. `ref.scrollTo(value)` glides there.
+ *   `live` is a shared value for following the window during a gesture.
+ * - With `bars` (see `barAtPoint`) the crosshair goes to the bar under the finger rather than the nearest value.
+ * - With `onChoose` a tap opens the tooltip too. It gets the value tapped or held, or null once that is closed.
+ * - `renderTooltip(index)` replaces the tooltip, and `band` is the width of a tint behind the crosshair.
+ * - `overlay` is laid over the plot and does not move.
+ * - `ref.scrollTo(value)` glides there, `ref.show(value)` opens its tooltip in view, and `ref.hide()` closes it.
  */
 export function Plot({
   frame,
   xTicks,
   yTicks,
+  axisInset,
   snaps,
   limits,
   onWindowChange,
+  live,
+  bars,
   onTap,
+  onChoose,
   label,
   tooltipAt,
   tooltipWidth = 150,
+  renderTooltip,
+  band,
   overlay,
   children,
   testID = 'plot',
@@ -43,29 +72,53 @@ export function Plot({
   const movable = Boolean(limits)
   const surface = useRef(null)
   const cursor = useCursor()
-  const { motion, redrawCount } = useViewport({ frame, limits, snaps, onWindowChange })
+  const { motion, redrawCount } = useViewport({
+    frame,
+    limits,
+    snaps,
+    bars,
+    sharedLive: live,
+    onWindowChange,
+  })
   const actions = useMemo(() => plotActions(motion, cursor), [motion, cursor])
   useMouse(surface, { motion, actions, movable })
 
   const tapped = useLatest((value) => value !== null && onTap?.(snaps.indexOf(value)))
-  const recentre = useLatest(() => onWindowChange(null))
-  const gesture = useMemo(
-    () => plotGestures({ motion, actions, movable, onTap: tapped, onDoubleTap: recentre, testID }),
-    [motion, actions, movable, tapped, recentre, testID],
-  )
+  const chooses = Boolean(onChoose)
+  const chosen = useLatest(onChoose)
+  function hide() {
+    cursor.set(null)
+    onChoose?.(null)
+  }
+  const recentre = useLatest(() => {
+    hide()
+    onWindowChange(null)
+  })
+  const gesture = useMemo(() => {
+    const handlers = { onTap: tapped, onChoose: chosen, onDoubleTap: recentre }
+    return plotGestures({ motion, actions, movable, chooses, testID, ...handlers })
+  }, [motion, actions, movable, chooses, tapped, chosen, recentre, testID])
 
   const around = (value) => keepInside(centredOn(value, spanOf(frame.window)), limits, frame.window)
-  useImperativeHandle(ref, () => ({
-    scrollTo: (value) => scheduleOnUI(motion.glide, around(value), SCROLL_MS),
-  }))
+  const scrollTo = (value) => scheduleOnUI(motion.glide, around(value), SCROLL_MS)
+  function show(value, { glides = true } = {}) {
+    const share = frame.x(value) / frame.width
+    const isClear = share > EDGE_SHARE && share < 1 - EDGE_SHARE
+    if (!isClear && glides) scrollTo(value)
+    else if (!isClear) onWindowChange(around(value))
+    cursor.set(value)
+  }
+  useImperativeHandle(ref, () => ({ scrollTo, show, hide }))
 
   function stepTo(value) {
     if (movable && !contains(frame.window, value)) onWindowChange(around(value))
     cursor.set(value)
+    onChoose?.(value)
   }
 
   return (
     <View style={styles.box}>
+      <CursorLine cursor={cursor} snaps={snaps} live={motion.live} band={band} frame={frame} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <PlotSurface
           ref={surface}
@@ -76,6 +129,7 @@ export function Plot({
           label={label}
           tooltipAt={tooltipAt}
           onStep={stepTo}
+          onTap={onTap}
           style={[styles.surface, { marginRight: frame.axisWidth }]}
         >
           {/* A new layer for each redraw of a gesture, so that its drawing and its transform change in one frame. */}
@@ -85,14 +139,15 @@ export function Plot({
           </Layer>
         </PlotSurface>
       </GestureDetector>
-      <ValueAxis width={frame.axisWidth} height={frame.height} ticks={yTicks} />
+      <ValueAxis width={frame.axisWidth} inset={axisInset} height={frame.height} ticks={yTicks} />
       {overlay}
-      <Crosshair
+      <Tooltip
         cursor={cursor}
         snaps={snaps}
         frame={frame}
         tooltipWidth={tooltipWidth}
         tooltipAt={tooltipAt}
+        render={renderTooltip}
       />
     </View>
   )

@@ -45,16 +45,17 @@ export function indexTicks(frame, count, labelAt, spacing = 64) {
 }
 
 /** A value axis over the pixels `top` to `bottom`: `y(value)`, and round `ticks` as `[{ y, label }]`. */
-export function valueScale({ low, high, top, bottom, format, nice = true, whole = false }) {
+export function valueScale({ low, high, top, bottom, format, nice = true, whole = false, sparse = false }) {
   const pad = low === high ? Math.abs(low) * 0.02 || 1 : 0
-  const count = Math.max(3, Math.round((bottom - top) / 48))
+  const count = Math.max(sparse ? 2 : 3, Math.round((bottom - top) / (sparse ? 56 : 48)))
   const scale = scaleLinear([low - pad, high + pad], [bottom, top])
   if (nice) scale.nice(count)
   const [least, most] = scale.domain()
   const pixelsPerUnit = (bottom - top) / (most - least)
   const y = (value) => bottom - (value - least) * pixelsPerUnit
   const values = scale.ticks(count).filter((value) => !whole || Number.isInteger(value))
-  return { y, top, bottom, high: most, ticks: values.map((value) => ({ y: y(value), label: format(value) })) }
+  const ticks = values.map((value) => ({ y: y(value), label: format(value) }))
+  return { y, top, bottom, low: least, high: most, ticks }
 }
 
 /** The least and greatest of the known values in `[first, end)` of some columns; null when there are none. */

@@ -1,9 +1,11 @@
 import { Platform } from 'react-native'
 import { Gesture, PointerType } from 'react-native-gesture-handler'
 import { scheduleOnRN } from 'react-native-worklets'
-import { panned, snapAtPixel, zoomed } from './viewport'
+import { barAtPoint } from './pairedBars'
+import { contains, panned, snapAtPixel, spanOf, valueAtPixel, zoomed } from './viewport'
 
 const HOLD_MS = 280
+const DOUBLE_TAP_MS = 250
 const FLING_MS = 900
 const SLOWEST_FLING = 120
 const { MOUSE } = PointerType
@@ -19,9 +21,13 @@ export function plotActions({ geometry, current, move }, { held, store }) {
     scheduleOnRN(mirror, value)
     return true
   }
-  function snapAt(x) {
+  function snapAt(x, y) {
     'worklet'
-    return snapAtPixel(geometry.get().snaps, current(), geometry.get().width, x)
+    const { snaps, bars, window: drawn, width } = geometry.get()
+    const window = current()
+    const drawnX = ((valueAtPixel(window, width, x) - drawn.from) / spanOf(drawn)) * width
+    const onBar = bars ? snaps[barAtPoint(bars, drawnX, y)] : undefined
+    return contains(window, onBar) ? onBar : snapAtPixel(snaps, window, width, x)
   }
   function pan(pixels) {
     'worklet'
@@ -67,23 +73,35 @@ function movingGestures({ geometry, current, rest, halt, glide }, { pan, zoom },
   return Gesture.Simultaneous(drag, pinch)
 }
 
-/** Hold for the crosshair, which stays until a tap. A movable plot also drags, pinches and double-taps. */
-export function plotGestures({ motion, actions, movable, onTap, onDoubleTap, testID }) {
+/**
+ * Hold for the crosshair, which stays until a tap. Where a tap `chooses`, it moves the crosshair too, and closes it
+ * only on its own value. A movable plot also drags, pinches and double-taps.
+ */
+export function plotGestures({ motion, actions, movable, chooses, onTap, onChoose, onDoubleTap, testID }) {
   const { hold, snapAt } = actions
   const crosshair = Gesture.Pan()
     .withTestId(`${testID}-hold`)
     .maxPointers(1)
     .activateAfterLongPress(HOLD_MS)
-    .onStart(({ x }) => hold(snapAt(x)))
-    .onUpdate(({ x }) => hold(snapAt(x)))
+    .onStart(({ x, y }) => {
+      hold(snapAt(x, y))
+      scheduleOnRN(onChoose, snapAt(x, y))
+    })
+    .onUpdate(({ x, y }) => hold(snapAt(x, y)))
+    .onEnd(({ x, y }) => scheduleOnRN(onChoose, snapAt(x, y)))
   const tap = Gesture.Tap()
     .withTestId(`${testID}-tap`)
     .maxDistance(8)
     .maxDuration(HOLD_MS)
-    .onEnd(({ x, pointerType }) => {
-      // A finger's tap on an open tooltip only closes it. A mouse has one open wherever it hovers.
-      const dismissing = hold(null) && pointerType !== MOUSE
-      if (!dismissing) scheduleOnRN(onTap, snapAt(x))
+    .onEnd(({ x, y, pointerType }) => {
+      const value = snapAt(x, y)
+      // A mouse has a tooltip open wherever it hovers, so only a finger closes one.
+      const isFinger = pointerType !== MOUSE
+      if (chooses) {
+        const isDismissing = !hold(value) && isFinger
+        if (isDismissing) hold(null)
+        scheduleOnRN(onChoose, isDismissing ? null : value)
+      } else if (!(hold(null) && isFinger)) scheduleOnRN(onTap, value)
     })
   if (!movable) return Gesture.Race(crosshair, tap)
 
@@ -91,6 +109,7 @@ export function plotGestures({ motion, actions, movable, onTap, onDoubleTap, tes
     .withTestId(`${testID}-double-tap`)
     .numberOfTaps(2)
     .maxDistance(24)
+    .maxDelay(DOUBLE_TAP_MS)
     .onEnd(() => scheduleOnRN(onDoubleTap))
   return Gesture.Race(
     crosshair,

@@ -21,7 +21,7 @@ export function useMouse(plotRef, { motion, actions, movable }) {
     }
     function hover(event) {
       hovering = event.pointerType === 'mouse' && event.buttons === 0
-      if (hovering) actions.hold(actions.snapAt(xOf(event)))
+      if (hovering) actions.hold(actions.snapAt(xOf(event), event.clientY - plot.getBoundingClientRect().top))
     }
 
     const listening = new AbortController()

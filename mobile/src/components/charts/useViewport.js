@@ -14,10 +14,11 @@ import { needsRedraw } from './viewport'
  * Moves a plot without rendering. While it moves, `live` is the window in view and the drawn layer is only
  * transformed; React is asked for a new window when the layer's margin runs low, and once more at rest.
  */
-export function useViewport({ frame, limits, snaps, onWindowChange }) {
+export function useViewport({ frame, limits, snaps, bars, sharedLive, onWindowChange }) {
   const { window, width, margin } = frame
   const geometry = useSharedValue(null)
-  const live = useSharedValue(null)
+  const ownLive = useSharedValue(null)
+  const live = sharedLive ?? ownLive
   const requested = useSharedValue(null)
   const flight = useSharedValue(null)
   const progress = useSharedValue(0)
@@ -90,8 +91,8 @@ export function useViewport({ frame, limits, snaps, onWindowChange }) {
   )
 
   useLayoutEffect(
-    () => geometry.set({ window, width, margin, limits, snaps }),
-    [geometry, window, width, margin, limits, snaps],
+    () => geometry.set({ window, width, margin, limits, snaps, bars }),
+    [geometry, window, width, margin, limits, snaps, bars],
   )
 
   useLayoutEffect(() => {

@@ -4,11 +4,13 @@ import { SPACE } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { cardSurface } from './Card'
 import { Text } from './Text'
+import { Touchable } from './Touchable'
 
-export const StatTile = memo(function StatTile({ label, value, detail, tone, testID }) {
+export const StatTile = memo(function StatTile({ label, value, detail, tone, testID, onPress }) {
   const styles = useStyles(tileStyles)
+  const Frame = onPress ? Touchable : View
   return (
-    <View style={styles.tile} accessible>
+    <Frame style={styles.tile} accessible {...(onPress && { onPress })}>
       <Text variant="label" tone="muted">
         {label}
       </Text>
@@ -20,7 +22,7 @@ export const StatTile = memo(function StatTile({ label, value, detail, tone, tes
           {detail}
         </Text>
       )}
-    </View>
+    </Frame>
   )
 })
 

@@ -1,26 +1,25 @@
 import { isSymbol, normalizeSymbol } from '@ovc/shared'
 import { useLocalSearchParams } from 'expo-router'
-import { memo, useState } from 'react'
+import { memo, useEffect, useState } from 'react'
 import { View } from 'react-native'
-import { ChainTab } from '@/src/components/chain/ChainTab'
-import { FeedLine } from '@/src/components/common/FeedLine'
 import { Screen } from '@/src/components/common/Screen'
 import { TextTabs } from '@/src/components/common/TextTabs'
 import { OptionsGate } from '@/src/components/expiry/OptionsGate'
 import { NotFoundScreen } from '@/src/components/frame/NotFoundScreen'
-import { IvTab } from '@/src/components/iv/IvTab'
-import { NotesTab } from '@/src/components/notes/NotesTab'
-import { ChartTab } from '@/src/components/stockChart/ChartTab'
+import { createPlace } from '@/src/components/volume/ChartContext'
 import { VolumeTab } from '@/src/components/volume/VolumeTab'
 import { AddToListSheet } from '@/src/components/watchlists/AddToListSheet'
+import { useListSteps } from '@/src/components/watchlists/useListSteps'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { ExpiryProvider, useExpiry } from '@/src/context/ExpiryContext'
 import { useQuote } from '@/src/hooks/market'
 import { useLandscape } from '@/src/hooks/useLandscape'
+import { useStore } from '@/src/hooks/useStore'
 import { useStyles } from '@/src/hooks/useStyles'
-import { createStore } from '@/src/utils/createStore'
+import { useWatchlists } from '@/src/hooks/useWatchlists'
 import { CompactTitle } from './CompactTitle'
-import { QuoteHeader } from './QuoteHeader'
+import { ChainTab, ChartTab, IvTab, NotesTab } from './laterParts'
+import { QuoteFeedLine, QuoteHeader } from './QuoteHeader'
 import { useOpenTab, VIEWS } from './views'
 
 const BODIES = { volume: VolumeTab, chain: ChainTab, chart: ChartTab, notes: NotesTab, iv: IvTab }
@@ -28,7 +27,6 @@ const BODIES = { volume: VolumeTab, chain: ChainTab, chart: ChartTab, notes: Not
 function SidewaysBar({ symbol, tab, children }) {
   const styles = useStyles(symbolStyles)
   const { series } = useExpiry()
-  const { data } = useQuote(symbol)
   if (tab.ownBar && series) return null
   return (
     <>
@@ -36,7 +34,7 @@ function SidewaysBar({ symbol, tab, children }) {
         <CompactTitle symbol={symbol} />
         <View style={styles.fill}>{children}</View>
       </View>
-      {data?.quotes[0] && <FeedLine source={data.source} time={data.quotes[0].time} style={styles.feed} />}
+      <QuoteFeedLine symbol={symbol} style={styles.feed} />
     </>
   )
 }
@@ -45,14 +43,24 @@ const SymbolDetail = memo(function SymbolDetail({ symbol, tab, strike }) {
   const styles = useStyles(symbolStyles)
   const landscape = useLandscape()
   const name = useQuote(symbol).data?.quotes[0]?.name
+  const isListed = useWatchlists().lists?.some(({ symbols }) => symbols.includes(symbol))
   const [adding, setAdding] = useState(false)
-  // Kept here, so that a look at another tab does not lose the trader's place in the chart.
-  const [strikeWindow] = useState(() => createStore(null))
+  const [place] = useState(createPlace)
+  const isChart = tab.value === 'volume'
+  useEffect(() => {
+    if (isChart && strike) place.chosen.set({ strike, show: 'jump' })
+  }, [place, isChart, strike])
 
+  const star = {
+    icon: isListed ? 'star' : 'star-outline',
+    label: isListed ? 'Add to a watchlist, already on one' : 'Add to a watchlist',
+    onPress: () => setAdding(true),
+  }
+  const actions = [...useListSteps(symbol), ...useStore(place.actions), star]
   const openTab = useOpenTab()
   const Body = BODIES[tab.value]
   const tabs = <TextTabs label="Views" options={VIEWS} value={tab.value} onChange={openTab} />
-  const body = <Body symbol={symbol} strike={strike} strikeWindow={strikeWindow} />
+  const body = <Body symbol={symbol} strike={strike} place={isChart ? place : place.chain} />
 
   return (
     <Screen
@@ -60,7 +68,7 @@ const SymbolDetail = memo(function SymbolDetail({ symbol, tab, strike }) {
       bare={landscape}
       title={symbol}
       subtitle={name === symbol ? undefined : name}
-      actions={[{ icon: 'star-outline', label: 'Add to a watchlist', onPress: () => setAdding(true) }]}
+      actions={actions}
     >
       {landscape ? (
         <SidewaysBar symbol={symbol} tab={tab}>
@@ -68,7 +76,7 @@ const SymbolDetail = memo(function SymbolDetail({ symbol, tab, strike }) {
         </SidewaysBar>
       ) : (
         <>
-          <QuoteHeader symbol={symbol} />
+          <QuoteHeader symbol={symbol} tab={tab} />
           {tabs}
         </>
       )}
@@ -84,14 +92,10 @@ export function SymbolScreen() {
   if (!isSymbol(symbol)) return <NotFoundScreen message={`"${params.symbol}" is not a symbol.`} />
 
   const tab = VIEWS.find(({ value }) => value === params.tab) ?? VIEWS[0]
+  const strike = Number(params.strike)
   return (
-    <ExpiryProvider
-      key={symbol}
-      symbol={symbol}
-      expiry={params.expiry?.toString()}
-      root={params.root?.toString().toUpperCase()}
-    >
-      <SymbolDetail symbol={symbol} tab={tab} strike={Number(params.strike) || undefined} />
+    <ExpiryProvider key={symbol} symbol={symbol}>
+      <SymbolDetail symbol={symbol} tab={tab} strike={strike > 0 && strike < Infinity ? strike : undefined} />
     </ExpiryProvider>
   )
 }

@@ -1,81 +1,157 @@
-import { useMemo, useRef } from 'react'
-import { CallPutBars } from '@/src/components/charts/CallPutBars'
-import { Line } from '@/src/components/charts/Line'
-import { PaneTitle } from '@/src/components/charts/PaneTitle'
+import { nearestIndex } from '@ovc/shared'
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react'
+import { Path } from 'react-native-svg'
+import { ChartBox } from '@/src/components/charts/ChartBox'
+import { barPath, px } from '@/src/components/charts/paths'
 import { Plot } from '@/src/components/charts/Plot'
+import { EmptyState, PendingState } from '@/src/components/common/StateViews'
+import { useExpiry } from '@/src/context/ExpiryContext'
 import { useTheme } from '@/src/context/ThemeContext'
-import { useChartStyle, useMetric, usePainCurve } from './chartOptions'
-import { EdgeMarker, PainZone, StrikeMark } from './StrikeMarks'
-import { strikeScene, tallestInView } from './strikeScene'
-import { strikeTooltip } from './strikeTooltip'
-import { strikeLimits } from './strikeWindow'
-import { useStrikeWindow } from './useStrikeWindow'
+import { useLatest } from '@/src/hooks/useLatest'
+import { useStore } from '@/src/hooks/useStore'
+import { useChart, useShown } from './ChartContext'
+import { StrikeDrawing } from './StrikeDrawing'
+import { StrikeOverlay } from './StrikeOverlay'
+import { spokenReadout, strikeReadout } from './strikeReadout'
+import { AXIS_INSET, FLAG_HEIGHT, strikeScene } from './strikeScene'
+import { StrikeTooltip } from './StrikeTooltip'
+import { createAxisMemory, createWindowMemory, strikeLimits } from './strikeWindow'
 
-// A lock is a Map that remembers where the value axes first stood, for stacked bars and for the others.
-function lockedHeights(lock, style, columns, window) {
-  if (!lock) return null
-  const shape = style === 'stacked' ? 'stacked' : 'apart'
-  if (!lock.has(shape)) lock.set(shape, tallestInView(columns, window, style))
-  return lock.get(shape)
-}
-
-export function StrikeChart({ columns, seriesKey, size, strikeWindow, lock, onOpenChain }) {
+/** The strike that is marked in the chain beside the chart. */
+function ChosenMark({ strikes, scene: { frame, slotWidth } }) {
   const { colors } = useTheme()
-  const [metric] = useMetric()
-  const [style] = useChartStyle()
-  const [painCurve] = usePainCurve()
-  const plot = useRef(null)
-  const [window, setWindow] = useStrikeWindow({ columns, seriesKey, width: size.width, kept: strikeWindow })
-  const limits = useMemo(() => strikeLimits(columns), [columns])
-
-  const locked = lockedHeights(lock, style, columns, window)
-  const { frame, panes, top, xTicks, yTicks, marks, zone, curve } = strikeScene({
-    columns,
-    size,
-    window,
-    metric,
-    style,
-    locked,
-    painCurve,
-  })
-
-  const overlay = (
+  const strike = useStore(useChart().place.chosen, (chosen) => chosen?.strike)
+  if (!strikes.includes(strike)) return null
+  const x = frame.x(strike)
+  const top = FLAG_HEIGHT + 4
+  return (
     <>
-      {panes.map(({ measure, ceiling, title }) => (
-        <PaneTitle key={measure} top={ceiling} title={title} />
-      ))}
-      {marks.map(
-        (mark) =>
-          mark.side && (
-            <EdgeMarker key={mark.kind} mark={mark} onPress={(value) => plot.current.scrollTo(value)} />
-          ),
-      )}
+      <Path
+        testID="chart-mark"
+        d={barPath(x - slotWidth / 2, slotWidth, frame.height, top)}
+        fill={colors.accent}
+        fillOpacity={0.2}
+      />
+      <Path d={`M${px(x - 5)} ${top}h10l-5 7z`} fill={colors.primary} />
     </>
   )
+}
+
+/** Opens the strike that a link, a tile or the chain asked for, or the nearest that is listed. */
+function useShowChosen(plot, strikes, onOpen) {
+  const { chosen } = useChart().place
+  const showAsked = useLatest(() => {
+    const asked = chosen.get()
+    if (!asked?.show) return
+    const strike = strikes[nearestIndex(strikes, asked.strike)]
+    chosen.set({ strike })
+    plot.current.show(strike, { glides: asked.show === 'glide' })
+    onOpen?.()
+  })
+  useEffect(() => {
+    // A turn later, so that a link's own range is in place first.
+    const timer = setTimeout(showAsked)
+    const stop = chosen.subscribe(showAsked)
+    return () => {
+      clearTimeout(timer)
+      stop()
+    }
+  }, [chosen, showAsked])
+}
+
+function Drawn({ scene, docksTooltip, marksChosen, onWindowChange, onFit, onOpen }) {
+  const { metric, style, place, live, showStrike, ...stores } = useChart()
+  const { view } = scene
+  const plot = useRef(null)
+  const limits = useMemo(() => strikeLimits(view), [view])
+  useShowChosen(plot, view.strikes, onOpen)
+  useLayoutEffect(() => {
+    stores.scene.set(scene)
+    stores.window.set(scene.frame.window)
+    return () => stores.scene.set(null)
+  }, [stores.scene, stores.window, scene])
+
+  const scrollTo = useLatest((value) => plot.current.scrollTo(value))
+  function choose(strike) {
+    place.chosen.set(strike === null ? null : { strike })
+    if (strike !== null) onOpen?.()
+  }
+  const readoutAt = (index) => strikeReadout(view, metric, index)
 
   return (
     <Plot
       ref={plot}
       testID="strike-chart"
       label="Calls and puts by strike"
-      frame={frame}
-      xTicks={xTicks}
-      yTicks={yTicks}
-      snaps={columns.strikes}
+      frame={scene.frame}
+      xTicks={scene.xTicks}
+      yTicks={scene.yTicks}
+      axisInset={AXIS_INSET}
+      snaps={view.strikes}
+      bars={scene.bars}
+      band={scene.slotWidth}
       limits={limits}
-      onWindowChange={setWindow}
-      tooltipAt={strikeTooltip(columns, onOpenChain)}
-      tooltipWidth={156}
-      overlay={overlay}
+      live={live}
+      onWindowChange={onWindowChange}
+      onChoose={choose}
+      tooltipAt={(index) => spokenReadout(readoutAt(index))}
+      renderTooltip={(index) => (
+        <StrikeTooltip
+          readout={readoutAt(index)}
+          scene={scene}
+          mayDock={docksTooltip}
+          opensChain={!marksChosen && !view.isSum}
+          onClose={() => plot.current.hide()}
+        />
+      )}
+      overlay={<StrikeOverlay scene={scene} onScrollTo={scrollTo} onShow={showStrike} onFit={onFit} />}
     >
-      {zone && <PainZone zone={zone} top={top} bottom={frame.height} />}
-      {marks.map((mark) => (
-        <StrikeMark key={mark.kind} {...mark} bottom={frame.height} />
-      ))}
-      {panes.map(({ measure, paths }) => (
-        <CallPutBars key={measure} paths={paths} testID={`${measure}-bars`} />
-      ))}
-      {curve && <Line d={curve} color={colors.text} width={1.5} testID="pain-curve" />}
+      {marksChosen && <ChosenMark strikes={view.strikes} scene={scene} />}
+      <StrikeDrawing scene={scene} style={style} />
     </Plot>
+  )
+}
+
+// It stays mounted while a series or a day loads, and so remembers the window and the value axes.
+function Sized({ size, ...props }) {
+  const { view, query } = useShown()
+  const { metric, style, painCurve, isLocked, place } = useChart()
+  const { isBrowsingDays } = useExpiry()
+  const chosen = useStore(place.window)
+  const [windowFor, setWindowMemory] = useState(createWindowMemory)
+  const [fits, setFits] = useState(0)
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- a new lock and a fit both start from the bars in view
+  const extentFor = useMemo(() => createAxisMemory(), [isLocked, fits])
+  const fit = useLatest(() => setFits(fits + 1))
+  function changeWindow(window) {
+    place.window.set(window && { window, key: view.key })
+    if (!window) setWindowMemory(createWindowMemory)
+  }
+
+  if (!view) return <PendingState query={query} />
+  if (view.strikes.length === 0) return <EmptyState icon="bar-chart-outline" title="No strikes on record" />
+  const window = windowFor(view, size.width, chosen)
+  const holding = {
+    isLocked,
+    place: `${view.key} ${window.from} ${window.to}`,
+    date: view.reply.date ?? null,
+    holdsDays: isBrowsingDays,
+  }
+  const scene = strikeScene({
+    ...{ view, size, window, metric, style, painCurve },
+    extentFor: (axis, fitting) => extentFor(axis, fitting, holding),
+  })
+  return <Drawn scene={scene} onWindowChange={changeWindow} onFit={fit} {...props} />
+}
+
+/**
+ * The selected series or sum, by strike. Where it `docksTooltip`, a narrow chart puts that over what is above it, and
+ * `onOpen` should bring that into view. It `marksChosen` beside a chain.
+ */
+export function StrikeChart({ style, ...props }) {
+  return (
+    <ChartBox style={style} testID="strike-chart-box">
+      {(size) => <Sized size={size} {...props} />}
+    </ChartBox>
   )
 }

@@ -1,120 +1,231 @@
-import { seriesKey } from '@ovc/shared'
-import { memo, useCallback, useState } from 'react'
+import { memo, useCallback, useEffect, useRef, useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
-import { ChartBox } from '@/src/components/charts/ChartBox'
-import { Card } from '@/src/components/common/Card'
-import { FeedLine } from '@/src/components/common/FeedLine'
+import { callPutLegend } from '@/src/components/charts/CallPutBars'
+import { Legend } from '@/src/components/charts/Legend'
 import { Page } from '@/src/components/common/Screen'
-import { PendingState } from '@/src/components/common/StateViews'
 import { Text, TIGHT } from '@/src/components/common/Text'
+import { Touchable } from '@/src/components/common/Touchable'
+import { RecordCard } from '@/src/components/days/RecordCard'
 import { ByExpiryCard } from '@/src/components/expiry/ByExpiryCard'
 import { ExpiryBar } from '@/src/components/expiry/ExpiryBar'
 import { MaxPainByDayCard } from '@/src/components/expiry/MaxPainByDayCard'
-import { SelectedChain, useSelectedChain } from '@/src/components/expiry/SelectedChain'
-import { useOpenTab } from '@/src/components/symbol/views'
-import { SPACE } from '@/src/config/theme'
+import { SelectedChain } from '@/src/components/expiry/SelectedChain'
+import { ChainBeside } from '@/src/components/symbol/laterParts'
+import { SelectedFeedLine } from '@/src/components/symbol/QuoteHeader'
+import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
+import { useExpiry } from '@/src/context/ExpiryContext'
+import { useTheme } from '@/src/context/ThemeContext'
 import { refreshMarket } from '@/src/hooks/feedStatus'
 import { useLandscape } from '@/src/hooks/useLandscape'
+import { useSettled } from '@/src/hooks/useSettled'
 import { useStyles } from '@/src/hooks/useStyles'
-import { ChartToggles, MetricChips, StrikeLegend, StyleChips } from './ChartControls'
+import { ChartProvider, ShownProvider, useChart, useShown } from './ChartContext'
+import { ChartControls, CONTROLS_WIDTH, OptionsButton } from './ChartControls'
+import { ChartSheets } from './ChartSheets'
+import { FigureCards } from './FigureCards'
+import { CompactMaxPain, Headline, Wall } from './Headline'
+import { measuresOf } from './measures'
+import { Overview } from './Overview'
 import { seriesFigures } from './seriesFigures'
-import { Figure, SeriesTiles } from './SeriesTiles'
 import { StrikeChart } from './StrikeChart'
-import { strikeColumns } from './strikeColumns'
+import { strikeView } from './strikeView'
 
-// What stands above and below the chart on the first screen, so that max pain shows without scrolling.
-const AROUND_CHART = 490
-const SHORTEST_CHART = 260
+const WIDTH_FOR_CHAIN = 900
+const WIDTH_FOR_NEXT = 350
+const WIDTH_FOR_SIDEWAYS_WALLS = 780
+const SHORTEST_CHART = 200
+// A pane taller than this shows the legend too, and any taller than the second shows the cards begin.
+const HEIGHT_FOR_LEGEND = 620
+const TALLEST_STAGE = 780
 
-function SelectedChart(props) {
-  const query = useSelectedChain()
-  if (!query.data) return <PendingState query={query} />
-  return <StrikeChart columns={strikeColumns(query.data)} seriesKey={seriesKey(query.data)} {...props} />
-}
-
-function SelectedFeedLine({ style }) {
-  const { data: chain } = useSelectedChain()
-  return chain ? <FeedLine source={chain.source} time={chain.time} style={style} /> : <View style={style} />
-}
-
-function SelectedMaxPain() {
+const StrikeLegend = memo(function StrikeLegend({ isSum }) {
   const styles = useStyles(tabStyles)
+  const { colors } = useTheme()
+  const { style, painCurve, sheet } = useChart()
+  const ofOneSeries = [
+    { label: 'Pain zone', color: colors.painZone, mark: 'bar' },
+    { label: 'Exp. move', color: colors.primary },
+    ...(painCurve ? [{ label: 'Pain curve', color: colors.text }] : []),
+  ]
   return (
-    <View style={styles.maxPain}>
-      <Text variant="columnHead" tone="muted" {...TIGHT}>
-        Max pain
-      </Text>
-      <Text variant="figure" tone="warning" testID="max-pain-value" {...TIGHT}>
-        <Figure name="maxPain" />
-      </Text>
+    <View style={styles.legend}>
+      <Legend
+        items={[...callPutLegend(colors, style === 'mixed'), ...(isSum ? [] : ofOneSeries)]}
+        style={styles.fill}
+      />
+      <Touchable aria-label="How to read this" style={styles.guide} onPress={() => sheet.set('guide')}>
+        <Text variant="caption" tone="primary" {...TIGHT}>
+          How to read
+        </Text>
+      </Touchable>
     </View>
   )
+})
+
+/** Out of sight, the cards follow a step a frame late, and are hidden until then. While one loads they keep its room. */
+function LaterCards({ isInSight }) {
+  const styles = useStyles(tabStyles)
+  const { view } = useShown()
+  const settled = useSettled(view)
+  const [drawn, setDrawn] = useState(view)
+  const due = isInSight || settled === view ? view : null
+  if (due && due !== drawn) setDrawn(due)
+  const isCurrent = view?.key === drawn?.key && view?.reply.date === drawn?.reply.date
+  return (
+    drawn && (
+      <View style={isCurrent ? styles.cards : styles.staleCards} aria-hidden={!isCurrent}>
+        <FigureCards view={drawn} />
+      </View>
+    )
+  )
 }
 
-export const VolumeTab = memo(function VolumeTab({ symbol, strikeWindow }) {
+const Upright = memo(function Upright({ isSum, isBesideChain }) {
   const styles = useStyles(tabStyles)
-  const landscape = useLandscape()
-  const openTab = useOpenTab()
-  const { height } = useWindowDimensions()
-  const [lock, setLock] = useState(null)
-  const toggleLock = useCallback(() => setLock((held) => (held ? null : new Map())), [])
-
-  const toggles = <ChartToggles locked={Boolean(lock)} onToggleLock={toggleLock} />
-  const chart = (style) => (
-    <ChartBox style={style} testID="strike-chart-box">
-      {(size) => (
-        <SelectedChart
-          size={size}
-          strikeWindow={strikeWindow}
-          lock={lock}
-          onOpenChain={(strike) => openTab('chain', strike)}
-        />
-      )}
-    </ChartBox>
-  )
+  const page = useRef(null)
+  const [pane, setPane] = useState({ width: CONTROLS_WIDTH, height: 0 })
+  const [isScrolled, setScrolled] = useState(false)
+  const toTop = useCallback(() => page.current?.scrollTo({ y: 0 }), [])
+  const room = Math.min(pane.height, TALLEST_STAGE)
+  const isNarrow = pane.width < CONTROLS_WIDTH
+  const stageHeight = isBesideChain || room >= HEIGHT_FOR_LEGEND ? room - TOUCH_TARGET : room
 
   return (
-    <SelectedChain prepare={seriesFigures}>
-      <ExpiryBar symbol={symbol}>{landscape && <SelectedMaxPain />}</ExpiryBar>
-      {landscape ? (
-        <View style={styles.sideways}>
-          {chart(styles.fill)}
-          <View style={styles.sidewaysControls}>
-            <MetricChips />
-            <StyleChips />
-            {toggles}
-            <SelectedFeedLine style={styles.sidewaysFeed} />
-          </View>
+    <Page
+      ref={page}
+      testID="volume-page"
+      onRefresh={refreshMarket}
+      contentStyle={styles.page}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setPane(layout)}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+      scrollEventThrottle={50}
+    >
+      <View style={[styles.stage, { minHeight: stageHeight }]}>
+        <Headline isSum={isSum} isNarrow={isNarrow} showsNext={pane.width >= WIDTH_FOR_NEXT} />
+        <StrikeChart
+          style={pane.height > 0 ? styles.chart : undefined}
+          docksTooltip
+          marksChosen={isBesideChain}
+          onOpen={toTop}
+        />
+        <View style={styles.row}>
+          <Wall side="put" />
+          <Overview />
+          <Wall side="call" alignsEnd />
         </View>
-      ) : (
-        <Page onRefresh={refreshMarket} contentStyle={styles.page}>
-          <Card style={styles.card}>
-            <View style={styles.controls}>
-              <MetricChips />
-              {toggles}
-            </View>
-            {chart({ height: Math.max(SHORTEST_CHART, height - AROUND_CHART) })}
-            <StrikeLegend locked={Boolean(lock)} />
-            <StyleChips />
-            <SelectedFeedLine style={styles.feed} />
-          </Card>
-          <SeriesTiles />
-          <ByExpiryCard />
-          <MaxPainByDayCard />
-        </Page>
-      )}
+        <ChartControls isNarrow={isNarrow} />
+      </View>
+      <StrikeLegend isSum={isSum} />
+      <View style={styles.under}>
+        <LaterCards isInSight={isScrolled || pane.height > TALLEST_STAGE} />
+        <ByExpiryCard />
+        {!isSum && <MaxPainByDayCard />}
+        <RecordCard />
+      </View>
+    </Page>
+  )
+})
+
+const Sideways = memo(function Sideways({ symbol }) {
+  const styles = useStyles(tabStyles)
+  const isRoomy = useWindowDimensions().width >= WIDTH_FOR_SIDEWAYS_WALLS
+  return (
+    <>
+      <ExpiryBar symbol={symbol}>
+        <CompactMaxPain />
+      </ExpiryBar>
+      <View style={styles.sideways}>
+        <StrikeChart style={styles.fill} />
+        <View style={styles.row}>
+          <ChartControls isNarrow={!isRoomy} frame={isRoomy ? styles.roomyControls : styles.narrowControls} />
+          {isRoomy && <Wall side="put" />}
+          <Overview />
+          {isRoomy && <Wall side="call" alignsEnd />}
+          <OptionsButton />
+        </View>
+        <SelectedFeedLine style={styles.feed} />
+      </View>
+    </>
+  )
+})
+
+const Layout = memo(function Layout({ symbol, isSum }) {
+  const styles = useStyles(tabStyles)
+  const { place, sheet } = useChart()
+  const isWide = useWindowDimensions().width >= WIDTH_FOR_CHAIN
+  useEffect(() => {
+    place.actions.set([{ icon: 'share-outline', label: 'Share', onPress: () => sheet.set('share') }])
+    return () => place.actions.set([])
+  }, [place, sheet])
+
+  if (useLandscape()) return <Sideways symbol={symbol} />
+  return (
+    <>
+      <ExpiryBar symbol={symbol} />
+      <View style={styles.panes}>
+        <View style={styles.chartPane}>
+          <Upright isSum={isSum} isBesideChain={isWide} />
+        </View>
+        {isWide && (
+          <View style={styles.chainPane} testID="chain-beside">
+            <ChainBeside />
+          </View>
+        )}
+      </View>
+    </>
+  )
+})
+
+const SelectedLayout = ({ symbol }) => <Layout symbol={symbol} isSum={Boolean(useExpiry().through)} />
+
+function Selection({ symbol }) {
+  const { metric } = useChart()
+  function prepare(reply) {
+    const view = strikeView(reply)
+    seriesFigures(view)
+    for (const measure of ['volume', 'oi', ...measuresOf(metric)]) view.totals(measure)
+  }
+  return (
+    <SelectedChain prepare={prepare} prepareSum={prepare}>
+      <ShownProvider>
+        <SelectedLayout symbol={symbol} />
+        <ChartSheets />
+      </ShownProvider>
     </SelectedChain>
+  )
+}
+
+export const VolumeTab = memo(function VolumeTab({ symbol, place }) {
+  return (
+    <ChartProvider place={place}>
+      <Selection symbol={symbol} />
+    </ChartProvider>
   )
 })
 
 const tabStyles = ({ colors }) => ({
   fill: { flex: 1 },
-  page: { paddingTop: SPACE.gap },
-  card: { paddingTop: 4, paddingBottom: 8, gap: 2 },
-  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginRight: -8 },
-  feed: { minHeight: 17 },
-  maxPain: { alignItems: 'flex-end', marginLeft: 'auto', paddingHorizontal: SPACE.card, minWidth: 90 },
-  sideways: { flex: 1, paddingTop: 6, paddingHorizontal: SPACE.card, backgroundColor: colors.card },
-  sidewaysControls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16 },
-  sidewaysFeed: { flexGrow: 1, flexBasis: 150, justifyContent: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  panes: { flex: 1, flexDirection: 'row' },
+  chartPane: { flex: 3 },
+  chainPane: { flex: 2, minWidth: 420, borderLeftWidth: 1, borderColor: colors.border },
+  page: { padding: 0, gap: 0 },
+  stage: { backgroundColor: colors.card },
+  chart: { flexGrow: 1, minHeight: SHORTEST_CHART },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.card,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  guide: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACE.card },
+  under: { padding: SPACE.page, paddingTop: SPACE.gap, gap: SPACE.gap },
+  cards: { gap: SPACE.gap },
+  staleCards: { gap: SPACE.gap, opacity: 0, pointerEvents: 'none' },
+  sideways: { flex: 1, paddingTop: 4, backgroundColor: colors.card },
+  roomyControls: { width: CONTROLS_WIDTH + 10 },
+  narrowControls: { width: 300, marginRight: SPACE.card },
+  feed: { marginLeft: 8, marginTop: -2 },
 })

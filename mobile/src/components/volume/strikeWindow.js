@@ -1,8 +1,10 @@
 import { nearestIndex } from '@ovc/shared'
-import { rangeIn } from '@/src/components/charts/viewport'
+import { rangeIn, spanOf } from '@/src/components/charts/viewport'
 
 const PIXELS_PER_STRIKE = 7
 const STRIKES_EACH_SIDE = 6
+// The walls open in view too, if strikes then stay this far apart.
+const PIXELS_PER_STRIKE_WITH_WALLS = 4.5
 const QUIET_TAIL = 0.02
 // Bars are sized for the close strikes, so that sparse wings do not look heavier than they are.
 const CLOSE_GAP_SHARE = 0.12
@@ -50,7 +52,7 @@ function busyStrikes(strikes, { calls, puts }) {
 }
 
 /** The busy strikes around the spot, as many as stay readable at this width, widened to take in max pain. */
-export function openingWindow({ strikes, volume, oi, spot, pain }, width) {
+export function openingWindow({ strikes, sides, spot, pain, analysis }, width) {
   const centre = spot ?? pain?.strike ?? strikes[strikes.length >> 1]
   const nearest = nearestIndex(strikes, centre)
   const near = [
@@ -60,15 +62,56 @@ export function openingWindow({ strikes, volume, oi, spot, pain }, width) {
   const gap = closeGap(strikes, near)
   const reach = (gap * width) / PIXELS_PER_STRIKE / 2
   const readable = [
-    ...busyStrikes(strikes, volume),
-    ...busyStrikes(strikes, oi),
+    ...busyStrikes(strikes, sides('volume')),
+    ...busyStrikes(strikes, sides('oi')),
     strikes[near[0]],
     strikes[near[1] - 1],
   ].map((strike) => Math.min(Math.max(strike, centre - reach), centre + reach))
-  return padded(known(...readable, centre, strikes[nearest], pain?.strike), gap)
+  const shown = known(...readable, centre, strikes[nearest], pain?.strike)
+  for (const wall of known(analysis.walls.call?.strike, analysis.walls.put?.strike)) {
+    const span = spanOf(padded([...shown, wall], gap))
+    if ((gap * width) / span >= PIXELS_PER_STRIKE_WITH_WALLS) shown.push(wall)
+  }
+  return padded(shown, gap)
 }
 
-export function hasStrikesIn(strikes, window) {
+function hasStrikesIn(strikes, window) {
   const [first, end] = rangeIn(strikes, window)
   return first < end
+}
+
+/**
+ * Gives `windowFor(view, width, chosen)`. A window that the trader chose stays from one series to the next, unless
+ * that has nothing in it. Otherwise one is fitted for each series and width, but never for a refresh or another day.
+ */
+export function createWindowMemory() {
+  let fitted = null
+  return function windowFor(view, width, chosen) {
+    const isOwn = chosen?.key === view.key
+    if (chosen && (isOwn || hasStrikesIn(view.strikes, chosen.window))) return chosen.window
+    if (fitted?.key !== view.key || fitted.width !== width)
+      fitted = { key: view.key, width, window: openingWindow(view, width) }
+    return fitted.window
+  }
+}
+
+/**
+ * Gives `extentFor(axis, fitting, { isLocked, holdsDays, place, date })`: the `{ low, high }` that a value axis shows,
+ * where `fitting` would just fit the bars. It holds still while locked, and from day to day at one `place`.
+ */
+export function createAxisMemory() {
+  const axes = new Map()
+  return function extentFor(axis, fitting, { isLocked, holdsDays, place, date }) {
+    const last = axes.get(axis)
+    const holds = last && (isLocked || (holdsDays && last.place === place && last.date !== date))
+    if (holds && last.extent.high > last.extent.low) return last.extent
+    axes.set(axis, { extent: fitting, place, date })
+    return fitting
+  }
+}
+
+/** The window of a link's `range`, or null. */
+export function windowOfRange(range) {
+  const [from, to] = (/^(-?[\d.]+)-([\d.]+)$/.exec(range) ?? []).slice(1).map(Number)
+  return to - from >= 0.01 && to - from < 1e7 ? { from, to } : null
 }

@@ -1,0 +1,76 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router'
+import { useEffect, useMemo, useState } from 'react'
+import { useSharedValue } from 'react-native-reanimated'
+import { useSelectedChain, useSelectedStrikes } from '@/src/components/expiry/SelectedChain'
+import { useExpiry } from '@/src/context/ExpiryContext'
+import { createRequiredContext } from '@/src/utils/createRequiredContext'
+import { createStore } from '@/src/utils/createStore'
+import { useChartChoices } from './chartOptions'
+import { strikeView } from './strikeView'
+import { windowOfRange } from './strikeWindow'
+
+const [ChartContext, useChart] = createRequiredContext('Chart')
+const [ShownContext, useShown] = createRequiredContext('Shown')
+
+/**
+ * `useChart` gives the trader's choices and the stores that the chart's parts share; a step renders no user of it.
+ * `useShown` gives `{ view, query }`: the selection's `strikeView`, null until it has loaded.
+ */
+export { useChart, useShown }
+
+/**
+ * The trader's place in a symbol, which outlives its tabs.
+ * - `window` is `{ window, key }` once they have panned or zoomed.
+ * - `chosen` is `{ strike }`, marked in chart and chain. With `show`, the chart has yet to bring it into view.
+ * - `actions` are the open tab's buttons for the header, and `chain` is the chain's own.
+ */
+export const createPlace = () => ({
+  window: createStore(null),
+  chosen: createStore(null),
+  actions: createStore([]),
+  chain: createStore(null),
+})
+
+/** A link's `range=4300-4500` is cleared once it is shown, since it would soon be out of date. */
+function useLinkedRange(place) {
+  const { range } = useLocalSearchParams()
+  const navigation = useNavigation()
+  useEffect(() => {
+    if (!range) return
+    const window = windowOfRange(range)
+    if (window) place.window.set({ window })
+    navigation.setParams({ range: undefined })
+  }, [navigation, place, range])
+}
+
+export function ChartProvider({ place, children }) {
+  const { metric, setMetric, style, setStyle, painCurve, setPainCurve } = useChartChoices()
+  const [isLocked, setLocked] = useState(false)
+  useLinkedRange(place)
+
+  // `live` is the window during a gesture, `window` the one drawn, and `scene` holds the rest of that drawing.
+  const live = useSharedValue(null)
+  const [stores] = useState(() => ({
+    window: createStore(null),
+    scene: createStore(null),
+    sheet: createStore(null),
+  }))
+  const value = useMemo(
+    () => ({
+      ...{ metric, setMetric, style, setStyle, painCurve, setPainCurve, isLocked, setLocked },
+      ...{ place, live, ...stores },
+      showStrike: (strike) => place.chosen.set({ strike, show: 'glide' }),
+    }),
+    [metric, setMetric, style, setStyle, painCurve, setPainCurve, isLocked, place, live, stores],
+  )
+  return <ChartContext value={value}>{children}</ChartContext>
+}
+
+/** Use it under `SelectedChain`. */
+export function ShownProvider({ children }) {
+  const chain = useSelectedChain()
+  const sum = useSelectedStrikes()
+  const query = useExpiry().through ? sum : chain
+  const value = useMemo(() => ({ view: query.data ? strikeView(query.data) : null, query }), [query])
+  return <ShownContext value={value}>{children}</ShownContext>
+}

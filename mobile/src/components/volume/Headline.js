@@ -1,0 +1,186 @@
+// The figures around the chart. Each is a bare word inside a fixed frame, so that a step renders only the words.
+import { counted } from '@ovc/shared'
+import { memo } from 'react'
+import { View } from 'react-native'
+import { Text, TIGHT } from '@/src/components/common/Text'
+import { Touchable } from '@/src/components/common/Touchable'
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/src/config/theme'
+import { useStyles } from '@/src/hooks/useStyles'
+import { useChart, useShown } from './ChartContext'
+import { OptionsButton } from './ChartControls'
+import { MEASURES, measuresOf } from './measures'
+import { seriesFigures } from './seriesFigures'
+
+// "—" would say that the series has no such figure.
+const WAITING = '…'
+// The docked tooltip covers the headline, and a sum's has more lines of notes.
+const HEIGHT = 74
+const NOTE_HEIGHT = 14
+
+function Figure({ name, waiting = '' }) {
+  const { view } = useShown()
+  return view ? (seriesFigures(view)[name] ?? '') : waiting
+}
+
+const Label = ({ tone = 'muted', ...props }) => (
+  <Text variant="columnHead" tone={tone} {...TIGHT} {...props} />
+)
+
+const MaxPainValue = ({ variant }) => (
+  <Text variant={variant} tone="warning" testID="max-pain-value" {...TIGHT}>
+    <Figure name="maxPain" waiting={WAITING} />
+  </Text>
+)
+
+const SeriesHeadline = memo(function SeriesHeadline({ showsNext }) {
+  const styles = useStyles(headlineStyles)
+  return (
+    <View style={styles.headline}>
+      <View style={styles.fill} accessible>
+        <View style={styles.line}>
+          <Label style={styles.whole}>Max pain</Label>
+          <Text variant="footnote" tone="muted" testID="max-pain-basis" style={styles.gives} {...TIGHT}>
+            <Figure name="basis" />
+            <Text variant="badge" tone="warning" {...TIGHT}>
+              <Figure name="carried" />
+            </Text>
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <MaxPainValue variant="display" />
+          <Text variant="caption" tone="muted" testID="max-pain-move" style={styles.gives} {...TIGHT}>
+            <Text variant="cellStrong" {...TIGHT}>
+              <Figure name="move" />
+            </Text>
+            <Figure name="moveSince" />
+          </Text>
+        </View>
+        <Text variant="caption" testID="max-pain-distance" style={styles.distance} {...TIGHT}>
+          <Figure name="distance" />
+        </Text>
+      </View>
+      {showsNext && (
+        <View style={styles.next} accessible testID="next-max-pain">
+          <Label>Next, est.</Label>
+          <Text variant="strong" {...TIGHT}>
+            <Figure name="next" waiting={WAITING} />
+          </Text>
+          <Text variant="footnote" tone="muted" style={styles.range} {...TIGHT}>
+            <Figure name="nextRange" />
+          </Text>
+        </View>
+      )}
+      <OptionsButton />
+    </View>
+  )
+})
+
+function SumHeadline({ isNarrow }) {
+  const styles = useStyles(headlineStyles)
+  const { view } = useShown()
+  const measures = measuresOf(useChart().metric)
+  const key = measures.at(-1)
+  const { noun, total } = MEASURES[key]
+  return (
+    <View
+      style={[
+        styles.headline,
+        { minHeight: HEIGHT + NOTE_HEIGHT * (isNarrow && measures.length > 1 ? 3 : 1) },
+      ]}
+    >
+      <View style={styles.fill} accessible>
+        <View style={styles.totals}>
+          {['call', 'put'].map((side) => (
+            <View key={side}>
+              <Label>{`${side} ${noun}`}</Label>
+              <Text variant="display" tone={side} testID={`sum-${side}s`} {...TIGHT}>
+                {view ? total(view.totals(key)[`${side}s`]) : WAITING}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <Text variant="caption" tone="muted" {...TIGHT}>
+          {'Max pain '}
+          <MaxPainValue variant="caption" />
+          {view && ` (none for ${counted(view.reply.series.length, 'series', 'series')} added up)`}
+        </Text>
+      </View>
+      <OptionsButton />
+    </View>
+  )
+}
+
+/** Max pain, its move and the estimate of the next; for a sum, the totals of the measure on show. */
+export const Headline = ({ isSum, isNarrow, showsNext }) =>
+  isSum ? <SumHeadline isNarrow={isNarrow} /> : <SeriesHeadline showsNext={showsNext} />
+
+/** For the bar of a sideways phone. */
+export const CompactMaxPain = memo(function CompactMaxPain() {
+  const styles = useStyles(headlineStyles)
+  return (
+    <View style={styles.compact} accessible>
+      <Label>Max pain</Label>
+      <View style={styles.line}>
+        <MaxPainValue variant="figure" />
+        <Text variant="badge" {...TIGHT}>
+          <Figure name="shortMove" />
+        </Text>
+      </View>
+    </View>
+  )
+})
+
+/** A tap brings the wall into view and opens its tooltip. */
+export const Wall = memo(function Wall({ side, alignsEnd }) {
+  const styles = useStyles(headlineStyles)
+  const { showStrike, scene } = useChart()
+  function show() {
+    const wall = scene.get()?.view.analysis.walls[side]
+    if (wall) showStrike(wall.strike)
+  }
+  return (
+    <Touchable
+      accessibilityHint="Shows this strike in the chart"
+      style={[styles.wall, alignsEnd && styles.end]}
+      onPress={show}
+    >
+      <Label tone={side}>{`${side === 'call' ? 'Call' : 'Put'} wall`}</Label>
+      <View style={styles.wallLine}>
+        <Text variant="title" testID={`${side}-wall`} style={styles.whole} {...TIGHT}>
+          <Figure name={`${side}Wall`} waiting={WAITING} />
+        </Text>
+        <Text variant="footnote" tone="muted" {...TIGHT}>
+          <Figure name={`${side}WallSize`} />
+        </Text>
+      </View>
+    </Touchable>
+  )
+})
+
+const headlineStyles = ({ colors }) => ({
+  headline: { flexDirection: 'row', alignItems: 'center', minHeight: HEIGHT, paddingLeft: SPACE.card },
+
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  whole: { flexShrink: 0 },
+  gives: { flexShrink: 1 },
+  distance: { minHeight: 16 },
+  // Dashed and in plain ink, so that it never passes for the figure itself.
+  next: {
+    minWidth: 80,
+    marginLeft: 4,
+    paddingHorizontal: 6,
+    paddingVertical: 4,
+    alignItems: 'center',
+    borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.control,
+  },
+  range: { minHeight: 15 },
+  totals: { flexDirection: 'row', gap: 24 },
+  compact: { minWidth: 92, paddingLeft: SPACE.card },
+  wall: { minWidth: 100, height: TOUCH_TARGET, paddingHorizontal: SPACE.card, justifyContent: 'center' },
+  wallLine: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
+  end: { alignItems: 'flex-end' },
+})

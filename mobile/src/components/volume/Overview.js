@@ -1,0 +1,148 @@
+import { lowerBound } from '@ovc/shared'
+import { memo, useMemo, useRef } from 'react'
+import { View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import Svg from 'react-native-svg'
+import { CallPutBars } from '@/src/components/charts/CallPutBars'
+import { ChartBox } from '@/src/components/charts/ChartBox'
+import { barSlots, pairedBarPaths, tallestBar } from '@/src/components/charts/pairedBars'
+import { sliderProps } from '@/src/components/charts/PlotSurface'
+import { centredOn, keepInside, middleOf, spanOf } from '@/src/components/charts/viewport'
+import { TOUCH_TARGET } from '@/src/config/theme'
+import { useLatest } from '@/src/hooks/useLatest'
+import { useStore } from '@/src/hooks/useStore'
+import { useStyles } from '@/src/hooks/useStyles'
+import { useChart, useShown } from './ChartContext'
+import { measuresOf } from './measures'
+import { formatLevel } from './strikeScene'
+import { strikeLimits } from './strikeWindow'
+
+const HEIGHT = 24
+const NARROWEST_BRUSH = 10
+
+// Strikes stand evenly here, so that a few far ones cannot squeeze the rest into a corner.
+function shareOfLadder(strikes, value) {
+  'worklet'
+  const above = lowerBound(strikes, value)
+  if (above === 0 || above === strikes.length) return above / strikes.length
+  const between = (value - strikes[above - 1]) / (strikes[above] - strikes[above - 1])
+  return (above - 0.5 + between) / strikes.length
+}
+
+function valueAtShare(strikes, share) {
+  const place = Math.min(Math.max(share * strikes.length - 0.5, 0), strikes.length - 1)
+  const below = strikes[Math.floor(place)]
+  return below + (strikes[Math.ceil(place)] - below) * (place % 1)
+}
+
+const Bars = memo(function Bars({ view, measure, width }) {
+  const sides = view.sides(measure)
+  const all = [0, view.strikes.length]
+  const pixelsPerUnit = width / view.strikes.length
+  const frame = { pixelsPerUnit, x: (place) => (place + 0.5) * pixelsPerUnit }
+  const [high, depth] = [1, -1].map((direction) => tallestBar(sides, all, 'stacked', direction))
+  const scale = { y: (value) => ((high - value) / (high + depth || 1)) * HEIGHT, bottom: HEIGHT }
+  const slots = barSlots(frame, [...view.strikes.keys()], all, 1)
+  return (
+    <View aria-hidden>
+      <Svg width={width} height={HEIGHT}>
+        <CallPutBars paths={pairedBarPaths(slots, sides, 'stacked', scale, 0)} testID="overview-bars" />
+      </Svg>
+    </View>
+  )
+})
+
+const Brush = memo(function Brush({ strikes, window, width }) {
+  const styles = useStyles(overviewStyles)
+  const { live } = useChart()
+  const position = useAnimatedStyle(() => {
+    const { from, to } = live.get() ?? window
+    const left = shareOfLadder(strikes, from) * width
+    const span = shareOfLadder(strikes, to) * width - left
+    const shown = Math.max(span, NARROWEST_BRUSH)
+    return { left: left + (span - shown) / 2, width: shown }
+  })
+  return <Animated.View testID="overview-window" style={[styles.brush, position]} />
+})
+
+function Ladder({ view, window, width }) {
+  const styles = useStyles(overviewStyles)
+  const { metric, place } = useChart()
+  const { strikes } = view
+  const grip = useRef(0)
+  const xOf = (value) => shareOfLadder(strikes, value) * width
+
+  function centreOn(value) {
+    const next = keepInside(centredOn(value, spanOf(window)), strikeLimits(view), window)
+    place.window.set({ window: next, key: view.key })
+  }
+  // Taken by the brush, it moves from where it is; taken anywhere else, it comes to the finger.
+  const take = useLatest((x) => {
+    const isOnBrush = x >= xOf(window.from) && x <= xOf(window.to)
+    grip.current = isOnBrush ? x - xOf(middleOf(window)) : 0
+  })
+  const moveTo = useLatest((x) => centreOn(valueAtShare(strikes, (x - grip.current) / width)))
+  const gesture = useMemo(() => {
+    const drag = Gesture.Pan()
+      .withTestId('overview-drag')
+      .runOnJS(true)
+      .activeOffsetX([-4, 4])
+      .failOffsetY([-14, 14])
+      .onBegin(({ x }) => take(x))
+      .onUpdate(({ x }) => moveTo(x))
+    const tap = Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(8)
+      .onEnd(({ x }) => moveTo(x))
+    return Gesture.Race(drag, tap)
+  }, [take, moveTo])
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        testID="strike-overview"
+        {...sliderProps((direction) => centreOn(middleOf(window) + (direction * spanOf(window)) / 2))}
+        aria-label="Strikes in view"
+        aria-valuemax={100}
+        aria-valuenow={Math.round(shareOfLadder(strikes, middleOf(window)) * 100)}
+        aria-valuetext={`${formatLevel(Math.max(0, window.from))} to ${formatLevel(window.to)}`}
+        style={styles.ladder}
+      >
+        <Brush strikes={strikes} window={window} width={width} />
+        <Bars view={view} measure={measuresOf(metric).at(-1)} width={width} />
+      </View>
+    </GestureDetector>
+  )
+}
+
+function ShownLadder({ width }) {
+  const { view } = useShown()
+  const window = useStore(useChart().window)
+  return view?.strikes.length > 0 && window && <Ladder view={view} window={window} width={width} />
+}
+
+/** Every strike at a glance, with the part in view marked. Dragging that moves the chart. */
+export const Overview = memo(function Overview() {
+  const styles = useStyles(overviewStyles)
+  return (
+    <ChartBox style={styles.box} testID="overview-box">
+      {({ width }) => <ShownLadder width={width} />}
+    </ChartBox>
+  )
+})
+
+const overviewStyles = ({ colors }) => ({
+  box: { flex: 1, height: TOUCH_TARGET },
+  ladder: { height: TOUCH_TARGET, justifyContent: 'center' },
+  brush: {
+    position: 'absolute',
+    top: (TOUCH_TARGET - HEIGHT) / 2 - 4,
+    height: HEIGHT + 8,
+    borderRadius: 5,
+    borderWidth: 1.25,
+    borderColor: colors.primary,
+    backgroundColor: colors.primarySoft,
+    pointerEvents: 'none',
+  },
+})
