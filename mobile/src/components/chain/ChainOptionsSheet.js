@@ -96,9 +96,9 @@ export function ChainOptionsSheet({ sides, onSides, count, onCount, onClose }) {
       </Section>
       <ColumnPicker />
       <Text variant="caption" tone="muted">
-        Shaded contracts are in the money. “&gt; OI” marks volume above open interest, “&gt; spread” a parity
-        gap that neither the forward nor the spreads explain, and a time an old quote. A seller’s yield is the
-        time value at the bid, a year, over the strike for a put and the spot for a call.
+        Shaded contracts are in the money. “&gt; OI” marks volume above open interest, and “&gt; spread” a
+        parity gap that neither the forward nor the spreads explain. A price with a time over it is an old
+        quote. A seller’s yield is annualised: time value at the bid, over a put’s strike or a call’s spot.
       </Text>
     </Sheet>
   )

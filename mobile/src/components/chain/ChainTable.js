@@ -1,8 +1,9 @@
 import { lowerBound, seriesKey } from '@ovc/shared'
 import { useMemo, useRef } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '@/src/components/common/Button'
 import { TIGHT } from '@/src/components/common/Text'
+import { useFontScale } from '@/src/components/common/textScale'
 import { chainModel } from './chainModel'
 import { ChainRow } from './ChainRow'
 import { columnsOf } from './columns'
@@ -23,7 +24,7 @@ const NO_STRIKES = []
 function useFrame(width, { keys, sides: shownSides, place, onOpen, onChoose }) {
   const sides = SIDES[shownSides]
   const mirrored = sides[0] !== null
-  const textScale = Math.max(1, Math.min(useWindowDimensions().fontScale, TIGHT.maxFontSizeMultiplier))
+  const textScale = Math.max(1, Math.min(useFontScale(), TIGHT.maxFontSizeMultiplier))
   const columns = useMemo(() => columnsOf(keys), [keys])
   const layout = useMemo(
     () => tableLayout({ width, textScale, sideCount: mirrored ? 2 : 1, columnCount: keys.length }),

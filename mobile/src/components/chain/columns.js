@@ -108,13 +108,19 @@ export const COLUMNS = [
 ].map((column) => ({ name: column.label, ...column }))
 
 const KEYS = COLUMNS.map(({ key }) => key)
+const PRICES = ['bid', 'ask', 'last']
+const GREEKS = ['iv', 'delta', 'gamma', 'theta', 'vega', 'rho']
 
 /** Keys run from the strike outwards. Three columns a side fit on a phone. */
 export const PRESETS = [
-  { value: 'all', label: 'All', keys: [...new Set(['mid', 'volume', 'openInterest', ...KEYS])] },
-  { value: 'prices', label: 'Prices', keys: ['bid', 'ask', 'last'] },
+  {
+    value: 'all',
+    label: 'All',
+    keys: [...new Set(['mid', 'volume', 'openInterest', ...PRICES, ...GREEKS, ...KEYS])],
+  },
+  { value: 'prices', label: 'Prices', keys: PRICES },
   { value: 'activity', label: 'Activity', keys: ['volume', 'openInterest', 'oiChange', 'volumeToOi'] },
-  { value: 'greeks', label: 'Greeks', keys: ['iv', 'delta', 'gamma', 'theta', 'vega', 'rho'] },
+  { value: 'greeks', label: 'Greeks', keys: GREEKS },
   {
     value: 'sell',
     label: 'Sell',

@@ -1,5 +1,5 @@
-import { useWindowDimensions } from 'react-native'
 import { TIGHT } from '@/src/components/common/Text'
+import { useFontScale } from '@/src/components/common/textScale'
 import { MISSING } from '@/src/utils/format'
 import { ChartBox } from './ChartBox'
 import { extentOf, linearTicks, plotFrame, valueScale } from './frame'
@@ -50,7 +50,7 @@ function Lines({
   formatAxis = formatY,
   ...plot
 }) {
-  const textScale = Math.min(useWindowDimensions().fontScale, TIGHT.maxFontSizeMultiplier)
+  const textScale = Math.min(useFontScale(), TIGHT.maxFontSizeMultiplier)
   const xs = given ?? lines[0].values.map((_, index) => index)
   const extent = extentOf(lines.map(({ values }) => values)) ?? { low: 0, high: 0 }
   const { height } = plotFrame({ ...size, window: paddedWindow(xs) })

@@ -93,7 +93,7 @@ export function ValueCard({
         { label: 'Breakeven', detail: `At expiry${distance}`, value: formatPrice(breakEven) },
         {
           label: 'Seller’s yield',
-          detail: `Time value at the bid over the ${contract.type === 'put' ? 'strike' : 'spot'}, a year`,
+          detail: `Time value at the bid over the ${contract.type === 'put' ? 'strike' : 'spot'}, annualised`,
           value: formatShare(sellerYield),
         },
       ]}
@@ -102,10 +102,13 @@ export function ValueCard({
 }
 
 export function ParityCard({ facts: { parity, inputs } }) {
+  const cause = inputs.model === 'black-76' ? '' : ' Early exercise can cause this on fair prices.'
   return (
     <FactCard
       title="Put-call parity"
-      warning={parity?.beyondSpread && 'The gap against the forward is wider than the spreads explain.'}
+      warning={
+        parity?.beyondSpread && `The gap against the forward is wider than the spreads explain.${cause}`
+      }
       facts={[
         {
           label: 'Gap against spot',

@@ -1,11 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Row } from '@/src/components/common/Row'
 import { PINNED, Text } from '@/src/components/common/Text'
+import { useFontScale } from '@/src/components/common/textScale'
 
 const COLUMN_WIDTH = 80
 
 function Columns({ texts, ...props }) {
-  const width = COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, PINNED.maxFontSizeMultiplier)
+  const width = COLUMN_WIDTH * Math.min(useFontScale(), PINNED.maxFontSizeMultiplier)
   return (
     <View style={styles.columns}>
       {texts.map((text, index) => (
