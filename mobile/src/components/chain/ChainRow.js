@@ -1,7 +1,8 @@
-import { memo } from 'react'
+import { createContext, memo, use } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
+import { useLatest } from '@/src/hooks/useLatest'
 import { useStore } from '@/src/hooks/useStore'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatStrike } from '@/src/utils/format'
@@ -12,6 +13,8 @@ import { Track } from './Track'
 
 // Long enough that the start of a scroll does not dim the row.
 const PRESS_DELAY = 60
+// Figures come by context, so that new ones leave the buttons and animated views around them alone.
+const ViewContext = createContext(null)
 
 /** Only the columns in view, and one beyond each edge. */
 function Cells({ side: { cells, inTheMoney }, type, left, frame: { layout, scroll } }) {
@@ -34,24 +37,33 @@ function Cells({ side: { cells, inTheMoney }, type, left, frame: { layout, scrol
   ))
 }
 
-function Side({ view, type, left, mark, frame }) {
+/** The button around it takes its name from this group, which puts each figure after its column's name. */
+function Figures({ type, left, frame }) {
   const styles = useStyles(rowStyles)
-  const side = view[type]
+  const side = use(ViewContext)[type]
   return (
-    <Touchable
-      disabled={!side.contractSymbol}
-      onPress={() => frame.onOpen(side.contractSymbol)}
-      unstable_pressDelay={PRESS_DELAY}
-      style={side.inTheMoney ? styles.inTheMoney : styles.side}
-    >
-      {/* The button takes its name from this group, which puts each figure after its column's name. */}
-      <Track left={left} frame={frame} role="group" aria-label={side.spoken}>
-        <Cells side={side} type={type} left={left} frame={frame} />
-      </Track>
-      {mark === type && <View style={styles.outline} />}
-    </Touchable>
+    <View role="group" aria-label={side.spoken} style={styles.figures}>
+      <Cells side={side} type={type} left={left} frame={frame} />
+    </View>
   )
 }
+
+const Side = memo(function Side({ type, left, isListed, inTheMoney, isMarked, onOpen, frame }) {
+  const styles = useStyles(rowStyles)
+  return (
+    <Touchable
+      disabled={!isListed}
+      onPress={() => onOpen(type)}
+      unstable_pressDelay={PRESS_DELAY}
+      style={inTheMoney ? styles.inTheMoney : styles.side}
+    >
+      <Track left={left} frame={frame}>
+        <Figures type={type} left={left} frame={frame} />
+      </Track>
+      {isMarked && <View style={styles.outline} />}
+    </Touchable>
+  )
+})
 
 const Strike = memo(function Strike({ strike, isMaxPain, isMarked, frame: { layout, onChoose } }) {
   const styles = useStyles(rowStyles)
@@ -79,25 +91,48 @@ const Strike = memo(function Strike({ strike, isMaxPain, isMarked, frame: { layo
   )
 })
 
-function Row({ view, index, mark, frame }) {
+function Row({ viewOf, strike, index, mark, frame }) {
   const styles = useStyles(rowStyles)
-  const [left, right] = frame.sides
+  const view = viewOf(strike)
+  const open = useLatest((type) => frame.onOpen(view[type].contractSymbol))
+  const [left, right] = frame.sides.map(
+    (type, place) =>
+      type && (
+        <Side
+          key={type}
+          type={type}
+          left={place === 0}
+          isListed={Boolean(view[type].contractSymbol)}
+          inTheMoney={view[type].inTheMoney}
+          isMarked={mark === type}
+          onOpen={open}
+          frame={frame}
+        />
+      ),
+  )
   return (
-    <View testID={`chain-row-${view.strike}`} style={[styles.row, { top: index * ROW_HEIGHT }]}>
-      {left && <Side view={view} type={left} left mark={mark} frame={frame} />}
-      <Strike strike={view.strike} isMaxPain={view.isMaxPain} isMarked={mark !== null} frame={frame} />
-      <Side view={view} type={right} mark={mark} frame={frame} />
-    </View>
+    <ViewContext value={view}>
+      <View testID={`chain-row-${strike}`} style={[styles.row, { top: index * ROW_HEIGHT }]}>
+        {left}
+        <Strike strike={strike} isMaxPain={view.isMaxPain} isMarked={mark !== null} frame={frame} />
+        {right}
+      </View>
+    </ViewContext>
   )
 }
 
+const PLACE = ['strike', 'index', 'mark', 'frame', 'subject']
+
 /**
- * One strike. A refresh renders it only when something that it shows has changed. `mark` outlines the 'strike', or
- * that and the 'call' or 'put'. `frame` is from ChainTable.
+ * One strike. A refresh renders it only when something that it shows has changed, and not while it `isAside`, off
+ * screen, unless the `subject` changes: the series, day and model. `mark` outlines the 'strike', or that and the
+ * 'call' or 'put'. `frame` is from ChainTable.
  */
 export const ChainRow = memo(
   Row,
-  (a, b) => a.index === b.index && a.mark === b.mark && a.frame === b.frame && looksTheSame(a.view, b.view),
+  (a, b) =>
+    PLACE.every((name) => a[name] === b[name]) &&
+    (b.isAside || looksTheSame(a.viewOf(a.strike), b.viewOf(b.strike))),
 )
 
 const side = { flex: 1, overflow: 'hidden' }
@@ -113,6 +148,7 @@ const rowStyles = ({ colors }) => ({
     borderColor: colors.border,
   },
   side,
+  figures: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
   inTheMoney: { ...side, backgroundColor: colors.inTheMoney },
   strike: {
     alignItems: 'center',

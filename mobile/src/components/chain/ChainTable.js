@@ -69,10 +69,13 @@ export function ChainTable(props) {
     [chain, columns, sides, earlyExercise],
   )
 
-  const renderRow = (strike, index, slot) => (
+  const renderRow = (strike, { index, slot, isAside }) => (
     <ChainRow
       key={slot}
-      view={viewOf(strike)}
+      viewOf={viewOf}
+      strike={strike}
+      subject={`${series} ${day} ${earlyExercise}`}
+      isAside={isAside}
       index={index}
       mark={strike === target ? mark : null}
       frame={frame}

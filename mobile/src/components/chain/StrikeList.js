@@ -33,7 +33,7 @@ function useJumps(scroller, offset, placement) {
 /**
  * A list of strikes that mounts only the rows near the screen, and reuses them as it scrolls. FlashList guesses the
  * height of rows that it has not drawn and corrects itself later, so it cannot open on or hold an exact position.
- * `list` is as in placement.js. `renderRow(strike, index, key)` places its row, and
+ * `list` is as in placement.js. `renderRow(strike, row)` places one of `mountedRows`, and
  * `renderOverlay(strikes, { first, end })` draws over the rows, given those on screen. The `footer` follows a list
  * that leaves strikes out.
  */
@@ -64,7 +64,7 @@ export function StrikeList({ list, place, gesture, renderRow, renderOverlay, foo
     setTop(rowAt(offset.current))
   }
 
-  const rows = mountedRows(held, top).map(({ index, slot }) => renderRow(held.strikes[index], index, slot))
+  const rows = mountedRows(held, top).map((row) => renderRow(held.strikes[row.index], row))
 
   return (
     <ScrollView

@@ -140,16 +140,18 @@ export const rowsOnScreen = ({ strikes, list }, top) => ({
 })
 
 /**
- * The rows to mount, as `[{ index, slot }]`. A row that leaves at one end gives its slot to the one that enters at
+ * The rows to mount, as `[{ index, slot, isAside }]`; those aside are over a row off screen. A row that leaves at one end gives its slot to the one that enters at
  * the other. They come in the order of their slots, since reordering views costs far more than refilling one.
  */
 export function mountedRows(placement, top) {
   const slots = slotCount(placement.list.height)
   const first = firstMounted(placement, top)
+  const onScreen = rowsOnScreen(placement, top)
   const rows = []
   for (let slot = 0; slot < slots; slot++) {
     const index = first + ((((placement.origin + slot - first) % slots) + slots) % slots)
-    if (index < placement.strikes.length) rows.push({ index, slot })
+    const isAside = index < onScreen.first - 1 || index > onScreen.end
+    if (index < placement.strikes.length) rows.push({ index, slot, isAside })
   }
   return rows
 }

@@ -9,7 +9,7 @@ export const useFontScale = () => fontScale
 export function withTextScale(Component) {
   if (fontScale === 1) return Component
   return function Scaled({ maxFontSizeMultiplier, style, ...props }) {
-    const scale = Math.min(fontScale, maxFontSizeMultiplier)
+    const scale = props.allowFontScaling === false ? 1 : Math.min(fontScale, maxFontSizeMultiplier)
     const { fontSize, lineHeight } = StyleSheet.flatten(style)
     const sizes = { fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale }
     return <Component {...props} style={[style, sizes]} />
