@@ -37,7 +37,7 @@ test('a pushed snapshot changes a cell and its Greeks, and the rows stay where t
   const figures = ({ strike, type }) => strike === 105 && type === 'call' && { bid: 2.5, ask: 2.6 }
   await real.push(pushed(5, { strikes: [40, 45, 50, ...STRIKES], figures }))
   await expect(side(page, 105, 'call')).toHaveAccessibleName(/Bid 2\.50, .* IV 33\.8%, Delta 0\.362/)
-  await expect(row(page, 105)).toContainText('33.8%')
+  await expect(row(page, 105)).toContainText('2.55')
   expect(await topOf(row(page, 105))).toBe(top)
 
   // A tap just as a scroll ends: the list is hidden when the web reports that end.
@@ -50,12 +50,16 @@ test('a pushed snapshot changes a cell and its Greeks, and the rows stay where t
   await real.push(pushed(10, { strikes: [30, 35, 105] }))
   await expect(page.getByTestId('contract-mid')).toContainText('1.51')
   await page.getByRole('button', { name: 'Back' }).click()
-  await expect(row(page, 105)).toContainText('1.46')
+  await expect(row(page, 105)).toContainText('1.51')
   await expect.poll(() => topOf(row(page, 105))).toBe(top)
 
+  // The same link works twice.
   await side(page, 107, 'put').click()
   await page.getByRole('button', { name: 'Show in the chain' }).click()
-  await expect(row(page, 107)).toBeVisible()
+  await expect.poll(() => offCentre(page, row(page, 107))).toBeLessThan(2)
+  await page.getByTestId('chain-list').evaluate((list) => list.scrollBy(0, 130))
+  await side(page, 107, 'put').click()
+  await page.getByRole('button', { name: 'Show in the chain' }).click()
   await expect.poll(() => offCentre(page, row(page, 107))).toBeLessThan(2)
 })
 
@@ -65,26 +69,23 @@ test('both sides and the header move together, mirrored, under a finger', async 
   const touch = await fingers(page)
   const from = await pointIn(row(page, 100), 0.9)
   await touch.drag(from, { ...from, x: from.x - 175 })
-  await expect(page.getByText('6 more')).toHaveCount(2)
+  await expect(page.getByText('14 more')).toHaveCount(2)
 
-  const middle = async (locator) => (await pointIn(locator)).x
-  const volume = (type) => side(page, 100, type).getByText('10', { exact: true })
-  const strike = await middle(row(page, 100).getByText('Max pain'))
+  const { x: strike } = await pointIn(row(page, 100).getByText('Max pain'))
   expect(strike).toBeCloseTo(195, 0)
-  await expect.poll(async () => Math.round((await middle(volume('put'))) - strike)).toBe(56)
-  expect(strike - (await middle(volume('call')))).toBeCloseTo(56, 0)
-  expect(await middle(page.getByTestId('chain-header-put').getByText('Vol'))).toBeCloseTo(
-    await middle(volume('put')),
-    0,
-  )
+  // The bid is now next to the strike on both sides. Figures end 5 pt short of their column's right edge.
+  const endOf = async (locator) => Math.round((await pointIn(locator, 1)).x - strike)
+  await expect.poll(() => endOf(side(page, 100, 'put').getByText('2.96'))).toBe(79)
+  expect(await endOf(side(page, 100, 'call').getByText('3.38'))).toBe(-33)
+  expect(await endOf(page.getByTestId('chain-header-put').getByText('Bid'))).toBe(84)
 
   await touch.drag(from, { ...from, y: from.y - 220 })
-  await expect(row(page, 104.5)).toBeInViewport()
-  expect(await middle(side(page, 104.5, 'put').getByText('10', { exact: true }))).toBeCloseTo(strike + 56, 0)
+  await expect(row(page, 105)).toBeInViewport()
+  expect(await endOf(side(page, 105, 'call').getByText('1.46'))).toBe(-33)
   await expect(page).toHaveURL(/tab=chain/)
 })
 
-test('a step and a turn of the phone keep the centre strike, and choices outlive a restart', async ({
+test('a step and a turn of the phone keep the centre strike, choices outlive a restart, and a hidden side can be shown', async ({
   page,
   real,
 }) => {
@@ -101,7 +102,7 @@ test('a step and a turn of the phone keep the centre strike, and choices outlive
   await page.getByTestId('expiry-prev').click()
   await centred(111)
   await page.setViewportSize({ width: 844, height: 390 })
-  await expect(page.getByText('5 more')).toHaveCount(2)
+  await expect(page.getByText('13 more')).toHaveCount(2)
   await centred(111)
 
   await page.getByRole('button', { name: 'Chain options' }).click()
@@ -111,6 +112,10 @@ test('a step and a turn of the phone keep the centre strike, and choices outlive
   await expect(row(page, 100).getByRole('button')).toHaveAccessibleName(
     /^100 call, Bid \S+ Ask \S+ Last \S+$/,
   )
+
+  await page.goto(`${real.url}/contract/ACME260417P00120000`)
+  await page.getByRole('button', { name: 'Show in the chain' }).click()
+  await expect(side(page, 120, 'put')).toBeInViewport()
 })
 
 test('it rests while hidden, catches up on return, and keeps its chain and its time offline', async ({
@@ -131,16 +136,16 @@ test('it rests while hidden, catches up on return, and keeps its chain and its t
   page.on('request', (request) => (requests += request.url().includes('/options/chain')))
   await setVisibility('hidden')
   await page.evaluate(() => window.poll())
-  await real.push(pushed(120, { figures: () => ({ last: 7.77 }) }))
+  await real.push(pushed(120, { figures: () => ({ volume: 777 }) }))
   expect(requests).toBe(0)
   await setVisibility('visible')
-  await expect(row(page, 100)).toContainText('7.77')
+  await expect(row(page, 100)).toContainText('777')
 
   await page.route(/\/(options|quotes)/, (route) => route.abort())
   await page.evaluate(() => window.poll())
   await expect(page.getByText(/^Offline/)).toBeVisible()
-  await expect(row(page, 100)).toContainText('7.77')
-  await expect(page.getByTestId('chain-summary')).toContainText(/Mar 10, 2026 11:02 ET\s*Delayed/)
+  await expect(row(page, 100)).toContainText('777')
+  await expect(page.getByTestId('feed-line')).toContainText(/Mar 10, 2026 11:02 ET\s*Delayed/)
 })
 
 test('no figure is cut off, from five-digit prices to pennies, at any width', async ({ page, real }) => {

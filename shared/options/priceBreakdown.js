@@ -1,6 +1,5 @@
 import { normalCdf } from './normal.js'
-import { midPrice } from './strikes.js'
-import { toTicks } from './ticks.js'
+import { midPrice, toTicks } from './strikes.js'
 
 /** How far a contract is in the money at `price`, or 0. */
 export const intrinsicValue = ({ type, strike }, price) =>

@@ -1,8 +1,7 @@
 // Contracts of one series held together. A leg is `{ contract, sign }`: 1 bought, −1 sold.
 import { valueContract } from './chainValues.js'
 import { intrinsicValue } from './priceBreakdown.js'
-import { midPrice } from './strikes.js'
-import { TICKS_PER_DOLLAR, toTicks } from './ticks.js'
+import { midPrice, TICKS_PER_DOLLAR, toTicks } from './strikes.js'
 
 const SHARES = 100
 const GREEKS = ['delta', 'gamma', 'theta', 'vega', 'rho']

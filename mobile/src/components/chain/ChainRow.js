@@ -16,11 +16,11 @@ const PRESS_DELAY = 60
 // Figures come by context, so that new ones leave the buttons and animated views around them alone.
 const ViewContext = createContext(null)
 
-/** Only the columns in view, and one beyond each edge. */
+/** Only the columns in view, or that a sideways move may bring into view. */
 function Cells({ side: { cells, inTheMoney }, type, left, frame: { layout, scroll } }) {
   const { from, to } = useStore(scroll.position)
-  const first = Math.max(0, from - 1)
-  return cells.slice(first, to + layout.visible + 1).map(({ text, faint, loud, bar, flag }, index) => (
+  const first = Math.max(0, from)
+  return cells.slice(first, to + layout.visible).map(({ text, faint, loud, bar, flag }, index) => (
     <Cell
       key={first + index}
       column={first + index}

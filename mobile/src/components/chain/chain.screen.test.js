@@ -148,6 +148,15 @@ test('a 500, a 429 or a 404 says that prices have stopped', async () => {
   }
 })
 
+test('a row that a refresh passed over off screen is current once it nears the screen', async () => {
+  const server = await openChain()
+  server.routes['GET /options/chain'] = () => later({ figures: () => ({ volume: 42 }) })
+  await pass(5000)
+  expect(row(102.5).getAllByText('42')).toHaveLength(2)
+  scrollTo(lastScroll() + 4 * ROW)
+  for (const strike of ladder(103, 0.5, 5)) expect(row(strike).getAllByText('42')).toHaveLength(2)
+})
+
 test('nothing flashes under reduced motion', async () => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true)
   const server = await openChain()
@@ -228,7 +237,9 @@ test('a past day shows in the chain and in Contract detail, unpolled, and is one
   expect(server.requests.filter(({ name }) => name.includes('/options/'))).toEqual([])
 
   press('Back to now')
+  expect(screen.getByText(/^Past day: /)).toBeOnTheScreen()
   await pass(100)
+  expect(screen.queryByText(/^Past day/)).toBeNull()
   expect(screen.getByTestId('contract-oi')).toHaveTextContent('OI5,000')
 })
 

@@ -18,10 +18,10 @@ function sideMotion(
 ) {
   const lastStop = columnCount - visible
   const rest = (first) => position.set(restingAt(first))
-  // Rows draw from `from` to `to`: every column that the move passes, and one more for a finger that outruns React.
+  // Rows draw from `from` to `to`: every column that the move passes, and more for a finger that outruns React.
   function pass(first) {
     const before = position.get()
-    position.set({ first, from: Math.min(before.first, first - 1), to: Math.max(before.first, first + 1) })
+    position.set({ first, from: Math.min(before.first, first - 2), to: Math.max(before.first, first + 2) })
   }
   const setDragging = (now) =>
     now ? (dragging.current = true) : setTimeout(() => (dragging.current = false))
@@ -33,11 +33,13 @@ function sideMotion(
   }
   function drag(x, pixels) {
     'worklet'
-    const before = Math.round(shift.get() / columnWidth)
-    const moved = Math.max(0, Math.min(shift.get() + outwards(x) * pixels, lastStop * columnWidth))
+    const from = shift.get()
+    const moved = Math.max(0, Math.min(from + outwards(x) * pixels, lastStop * columnWidth))
     shift.set(moved)
+    const before = Math.round(from / columnWidth)
     const first = Math.round(moved / columnWidth)
-    if (first !== before) scheduleOnRN(pass, first)
+    const leavesRest = moved !== from && Math.abs(from - before * columnWidth) < 0.01
+    if (leavesRest || first !== before) scheduleOnRN(pass, first)
   }
   function show(column) {
     'worklet'

@@ -1,4 +1,5 @@
 import { alertPrice, formatContractSymbol, isDate, parseContractSymbol, underlyingOfRoot } from '@ovc/shared'
+import { keepPreviousData } from '@tanstack/react-query'
 import { router, useLocalSearchParams } from 'expo-router'
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
@@ -50,10 +51,13 @@ function Details({ chain, facts, date }) {
   )
 }
 
-function LiveContract({ root, expiry, strike, type, date }) {
+function LiveContract({ root, expiry, strike, type, askedDate }) {
   const symbol = underlyingOfRoot(root)
-  const query = useChain(symbol, { root, expiry, date })
-  const { data: chain, error } = query
+  // Until another day has come the whole page stays on the last, and so keeps its scroll and its second leg.
+  const query = useChain(symbol, { root, expiry, date: askedDate }, { placeholderData: keepPreviousData })
+  const { error, isPlaceholderData } = query
+  const chain = isPlaceholderData && error ? undefined : query.data
+  const date = chain && isPlaceholderData ? chain.date : askedDate
   const facts = useMemo(() => chain && contractFacts(chain, { strike, type }), [chain, strike, type])
   const openChain = (place) =>
     router.dismissTo(symbolLink(symbol, { tab: 'chain', ...place, ...(date && { date }) }))
@@ -108,7 +112,7 @@ export function ContractScreen() {
   const { contract, date } = useLocalSearchParams()
   const parts = parseContractSymbol(String(contract))
   if (!parts) return <NotFoundScreen message={`"${contract}" is not a contract.`} />
-  return <LiveContract key={contract} {...parts} date={isDate(String(date)) ? date : null} />
+  return <LiveContract key={contract} {...parts} askedDate={isDate(String(date)) ? date : null} />
 }
 
 const styles = StyleSheet.create({ pastDay: { paddingVertical: 0, paddingRight: 0 } })
