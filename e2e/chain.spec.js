@@ -15,6 +15,12 @@ const side = (page, strike, type) => page.getByRole('button', { name: `${strike}
 const topOf = async (locator) => (await locator.boundingBox()).y
 const offCentre = async (page, locator) =>
   Math.abs((await pointIn(locator)).y - (await pointIn(page.getByTestId('chain-list'))).y)
+const cutOff = (locator) =>
+  locator
+    .locator('[dir=auto]')
+    .evaluateAll((texts) =>
+      texts.filter((text) => text.scrollWidth > text.clientWidth).map((text) => text.textContent),
+    )
 const poll = (page) =>
   Promise.all([page.waitForResponse(/options\/chain/), page.evaluate(() => window.poll())])
 
@@ -156,13 +162,26 @@ test('no figure is cut off, from five-digit prices to pennies, at any width', as
   for (const width of [320, 360, 390, 844]) {
     await page.setViewportSize({ width, height: 640 })
     await expect.poll(async () => (await row(page, 2000).boundingBox()).width).toBe(width)
-    const cutOff = () =>
-      page
-        .getByTestId('chain-table')
-        .locator('[dir=auto]')
-        .evaluateAll((texts) =>
-          texts.filter((text) => text.scrollWidth > text.clientWidth).map((text) => text.textContent),
-        )
-    await expect.poll(cutOff).toEqual([])
+    await expect.poll(() => cutOff(page.getByTestId('chain-table'))).toEqual([])
+  }
+})
+
+test('the tooltips of the price and IV charts are whole on a narrow phone', async ({ page, simulated }) => {
+  await page.setViewportSize({ width: 320, height: 640 })
+  await page.goto(`${simulated.url}/paywall`)
+  await page.getByRole('button', { name: 'Subscribe' }).click()
+  await expect(page.getByText('Advanced is on')).toBeVisible()
+  const charts = {
+    'intraday-iv-chart': '/symbol/NDX?tab=iv',
+    'option-price-chart': '/contract/NDX261218C21000000',
+  }
+  for (const [chart, link] of Object.entries(charts)) {
+    await page.goto(simulated.url + link)
+    await page.getByTestId(chart).evaluate((plot) => plot.scrollIntoView({ block: 'center' }))
+    await page.getByTestId(chart).hover()
+    const tooltip = page.getByTestId('chart-tooltip')
+    await expect(tooltip).toContainText(/2026 \d\d:\d\d ET/)
+    await expect(tooltip).toBeInViewport({ ratio: 1 })
+    expect(await cutOff(tooltip)).toEqual([])
   }
 })

@@ -1,4 +1,4 @@
-import { nearestIndex, seriesKey } from '@ovc/shared'
+import { MINUTE, nearestIndex, seriesKey } from '@ovc/shared'
 import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router'
 import { useCallback, useEffect, useMemo, useState } from 'react'
 import { ScrollView, View } from 'react-native'
@@ -21,6 +21,9 @@ import { ChainSummary } from './ChainSummary'
 import { ChainTable } from './ChainTable'
 import { GoToSheet } from './GoToSheet'
 import { useReading } from './useReading'
+
+// Files of single expiries can be hours or days apart.
+const BEHIND_AFTER = 5 * MINUTE
 
 /** A link's `side` is cleared once it is shown, so that the same link works again. */
 function LinkedContract({ onShow }) {
@@ -64,7 +67,7 @@ export function ChainPane({ strike, onChoose, place, renderBar }) {
   const sideways = useLandscape() && Boolean(renderBar)
   const query = useSelectedChain()
   const chain = useWhileInFront(query.data)
-  const { series, date } = useExpiry()
+  const { series, date, time } = useExpiry()
   const columns = useColumnChoice()
   const [sides, setSides] = useSides()
   const [count, setCount] = useStrikeCount()
@@ -111,7 +114,8 @@ export function ChainPane({ strike, onChoose, place, renderBar }) {
       chain={chain}
       earlyExercise={earlyExercise}
       following={request.delta ? { ...request, found } : null}
-      style={sideways ? styles.summaryLine : styles.fill}
+      isBehind={!sideways && !date && time - Date.parse(series.time) > BEHIND_AFTER}
+      style={sideways ? styles.summaryLine : styles.summary}
     />
   )
 
@@ -190,7 +194,7 @@ const paneStyles = ({ colors }) => {
   const strip = { backgroundColor: colors.card, borderColor: colors.border }
   const row = { flexDirection: 'row', alignItems: 'center' }
   return {
-    fill: { flex: 1 },
+    summary: { flex: 1, paddingVertical: 3 },
     table: { flex: 1, backgroundColor: colors.card },
     buttons: { flexDirection: 'row', marginLeft: 'auto' },
     above: { ...strip, ...row, minHeight: TOUCH_TARGET, paddingLeft: SPACE.card, borderBottomWidth: 1 },

@@ -1,9 +1,17 @@
-import { analyzeChain, atTheMoney, isAdjustedRoot, priceBreakdown, PRICING_MODELS } from '@ovc/shared'
+import {
+  analyzeChain,
+  atTheMoney,
+  isAdjustedRoot,
+  moneyPrice,
+  priceBreakdown,
+  PRICING_MODELS,
+} from '@ovc/shared'
 import { StyleSheet, View } from 'react-native'
+import { formatAsOf } from '@/src/components/common/feedWords'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { formatIv, formatNumber, formatPrice, formatStrike, MISSING } from '@/src/utils/format'
 import { modelInputs } from './chainModel'
-import { formatDeltaName, formatShare } from './figures'
+import { formatCents, formatDeltaName, formatShare } from './figures'
 
 function Figure({ label, value, testID }) {
   return (
@@ -19,7 +27,7 @@ function Figure({ label, value, testID }) {
 /** ±4.20 (3.9%) */
 function formatExpectedMove(move, spot) {
   if (!move) return MISSING
-  return `±${formatPrice(move)}${spot > 0 ? ` (${formatIv(move / spot)})` : ''}`
+  return `±${formatCents(move)}${spot > 0 ? ` (${formatIv(move / spot)})` : ''}`
 }
 
 /** A series' at-the-money IV, under the model of `inputs`, and its expected move. */
@@ -32,7 +40,7 @@ export function AtTheMoneyLine({ chain, inputs = analyzeChain(chain).inputs }) {
     )
   }
   const analysis = analyzeChain(chain)
-  const move = formatExpectedMove(analysis.atTheMoney?.expectedMove, chain.underlyingPrice)
+  const move = formatExpectedMove(analysis.atTheMoney?.expectedMove, moneyPrice(inputs))
   return (
     <View style={styles.figures}>
       <Figure label="ATM IV" value={formatIv(atTheMoney(analysis.rows, inputs)?.iv.both)} testID="atm-iv" />
@@ -55,8 +63,11 @@ function FollowedDelta({ chain, following: { found, ...wanted } }) {
   )
 }
 
-/** The series at the money or, while the trader is `following` a delta, what that pays. Then the model in use. */
-export function ChainSummary({ chain, earlyExercise, following, style }) {
+/**
+ * The series at the money or, while the trader is `following` a delta, what that pays. Then the model in use,
+ * and the series' own time if it `isBehind` the one that the screen gives.
+ */
+export function ChainSummary({ chain, earlyExercise, following, isBehind, style }) {
   if (!chain) return <View style={style} />
   const inputs = modelInputs(chain, earlyExercise)
   const subject = following?.found
@@ -72,6 +83,11 @@ export function ChainSummary({ chain, earlyExercise, following, style }) {
       {inputs.forward !== null && (
         <Text variant="caption" tone="muted" {...TIGHT}>
           {`${subject}: ${PRICING_MODELS.get(inputs.model).name} model`}
+        </Text>
+      )}
+      {isBehind && (
+        <Text variant="caption" tone="warning" {...TIGHT}>
+          {`This expiry: ${formatAsOf(chain, { seconds: false })}`}
         </Text>
       )}
     </View>

@@ -8,8 +8,7 @@ import { TextField } from '@/src/components/common/TextField'
 import { formatNumber, formatStrike } from '@/src/utils/format'
 import { chainModel, contractAtDelta } from './chainModel'
 import { useEarlyExercise } from './chainOptions'
-import { formatDeltaName } from './figures'
-import { parseDelta, parseStrike } from './typedTarget'
+import { formatDeltaName, parseDelta, parseStrike } from './figures'
 
 const KINDS = [
   { value: 'strike', label: 'Strike' },

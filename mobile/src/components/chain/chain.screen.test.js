@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { router } from 'expo-router'
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { NOW, marketRoutes, testChain } from '@/testing/market'
-import { fireEvent, layOut, pass, refusal, renderApp, screen, within } from '@/testing/renderApp'
+import { act, fireEvent, layOut, pass, refusal, renderApp, screen, within } from '@/testing/renderApp'
 import { ladder } from '../../../../e2e/support/snapshots.js'
 
 const EXPIRY = '2026-04-17'
@@ -10,6 +11,7 @@ const LINK = `/symbol/ACME?tab=chain&expiry=${EXPIRY}`
 const ROW = 44
 const LIST_HEIGHT = 440
 const STRIKES = ladder(50, 0.5, 200)
+const STILL = {}
 const HIDDEN = { includeHiddenElements: true }
 
 const chain = (fields) => testChain({ expiry: EXPIRY, strikes: STRIKES, ...fields })
@@ -22,6 +24,11 @@ const centring = (strike) => (STRIKES.indexOf(strike) + 0.5) * ROW - LIST_HEIGHT
 
 const scrollTo = (y) =>
   fireEvent.scroll(screen.getByTestId('chain-list'), { nativeEvent: { contentOffset: { y } } })
+
+// An animated style keeps its identity, and rows rely on that to skip a render. The mock's does not.
+beforeEach(
+  () => void jest.spyOn(require('react-native-reanimated'), 'useAnimatedStyle').mockReturnValue(STILL),
+)
 
 async function layOutTable() {
   await pass(10)
@@ -41,7 +48,7 @@ test('the chain opens on the spot, with only the rows near it', async () => {
   expect(screen.getAllByTestId(/^chain-row-/)).toHaveLength(23)
   expect(screen.getByText('Spot 100.00')).toBeOnTheScreen()
   expect(row(100).getByText('Max pain')).toBeOnTheScreen()
-  expect(row(100).getAllByText('5,000')).toHaveLength(2)
+  expect(row(100).getAllByText('10')).toHaveLength(2)
   expect(screen.getByTestId('atm-iv')).toHaveTextContent('25.0%')
 
   scrollTo(0)
@@ -153,6 +160,7 @@ test('a row that a refresh passed over off screen is current once it nears the s
   server.routes['GET /options/chain'] = () => later({ figures: () => ({ volume: 42 }) })
   await pass(5000)
   expect(row(102.5).getAllByText('42')).toHaveLength(2)
+  expect(row(105).queryByText('42')).toBeNull()
   scrollTo(lastScroll() + 4 * ROW)
   for (const strike of ladder(103, 0.5, 5)) expect(row(strike).getAllByText('42')).toHaveLength(2)
 })
@@ -236,11 +244,25 @@ test('a past day shows in the chain and in Contract detail, unpolled, and is one
   await pass(20_000)
   expect(server.requests.filter(({ name }) => name.includes('/options/'))).toEqual([])
 
+  server.routes['GET /options/chain'] = (asked) => (asked.date ? new Promise(() => {}) : chain())
+  act(() => router.setParams({ date: '2026-03-06' }))
+  await pass(100)
+  expect(screen.getByText(/^Past day: .* Mar 9/)).toBeOnTheScreen()
+  expect(screen.getByTestId('contract-oi')).toHaveTextContent('OI777')
+
   press('Back to now')
-  expect(screen.getByText(/^Past day: /)).toBeOnTheScreen()
   await pass(100)
   expect(screen.queryByText(/^Past day/)).toBeNull()
   expect(screen.getByTestId('contract-oi')).toHaveTextContent('OI5,000')
+})
+
+test('an expiry from an earlier file than the rest gives its own time', async () => {
+  const earlier = { ...chain(), time: '2026-03-10T13:45:00Z' }
+  await renderApp(LINK, marketRoutes([earlier, chain({ expiry: '2026-09-18' })]))
+  expect(screen.getByText('This expiry: Mar 10, 2026 09:45 ET')).toBeOnTheScreen()
+  fireEvent.press(screen.getByTestId('expiry-next'))
+  await pass(100)
+  expect(screen.queryByText(/^This expiry/)).toBeNull()
 })
 
 test('a VIX contract has one model, explains its rho, and speaks of no dividends', async () => {

@@ -15,7 +15,7 @@ function largest(contracts, count) {
 }
 
 /** What the chain's underlying price is called. */
-export const spotName = (chain) => (chain.priceIsImplied ? 'Implied' : 'Spot')
+export const spotName = (chain) => (chain.priceIsImplied ? 'Implied spot' : 'Spot')
 
 /** What the table needs of a whole chain, once a reply. IV and Greeks wait until a row is about to be seen. */
 export const chainModel = memoizeByObject((chain) => {

@@ -1,7 +1,6 @@
 import { chanceInTheMoney, midPrice } from '@ovc/shared'
 import { formatCompact, formatIv, formatNumber, formatPrice, formatSigned, MISSING } from '@/src/utils/format'
-import { formatExactPrice } from '@/src/utils/formatContract'
-import { formatGamma, formatGreek, formatShare, isVolumeAboveOi } from './figures'
+import { formatCents, formatGamma, formatGreek, formatShare, isVolumeAboveOi } from './figures'
 
 // A bar grows in steps, so that a new largest count does not redraw every row by a hair.
 const BAR_STEPS = 24
@@ -9,7 +8,7 @@ const BAR_STEPS = 24
 const formatContracts = (count) => (Math.abs(count) < 100_000 ? formatNumber(count) : formatCompact(count))
 
 // Half a cent shows where it is much of the price. Elsewhere it rounds up, or 6.775 would read as a count.
-const formatMid = (mid) => (mid >= 1 ? formatPrice(mid + 1e-9) : formatExactPrice(mid))
+const formatMid = (mid) => formatPrice(mid + 1e-9)
 
 const figure = (text) => ({ text, faint: text === MISSING })
 const price = (value, quotedAt, format = formatPrice) =>
@@ -47,7 +46,7 @@ export const COLUMNS = [
     cell: ({ quote, quotedAt }) => price(midPrice(quote), quotedAt, formatMid),
   },
   part('spreadShare', 'Spread', 'Spread %', formatShare),
-  part('timeValue', 'Time', 'Time value', formatPrice),
+  part('timeValue', 'Time', 'Time value', formatCents),
   {
     key: 'volume',
     label: 'Vol',

@@ -1,4 +1,4 @@
-// How a contract's figures are written, alike in the chain and in Contract detail.
+// How a contract's figures are written and typed, alike in the chain and in Contract detail.
 import { formatCompact, formatIv, formatNumber } from '@/src/utils/format'
 import { formatMarketClock, formatMarketDate } from '@/src/utils/formatDates'
 
@@ -19,6 +19,12 @@ export function oldQuoteLabel({ oldQuoteTime }, { pricedAt, hasClockTime }) {
 
 export const isVolumeAboveOi = ({ volume, openInterest }) => openInterest !== null && volume > openInterest
 
+/** For a figure that is worked out, whose further digits no quote has. */
+export const formatCents = (price) => formatNumber(price, 2)
+
+/** 12%, 12.5% */
+export const formatIvAxis = (fraction) => `${Number((fraction * 100).toFixed(2))}%`
+
 /** Three decimals, and fewer as the figure grows, so that it keeps one width. */
 export function formatGreek(value) {
   const size = Math.abs(value)
@@ -37,3 +43,20 @@ export const formatShare = (fraction) =>
 
 /** 30-delta put */
 export const formatDeltaName = ({ delta, type }) => `${Number((delta * 100).toFixed(1))}-delta ${type}`
+
+/** A typed strike, or null. A comma groups thousands in 4,450, and is the point of a European keypad in 102,5. */
+export function parseStrike(text) {
+  const typed = text.trim().replace(/^\$/, '')
+  const plain = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/.test(typed)
+    ? typed.replace(/,/g, '')
+    : typed.replace(',', '.')
+  return (/^(\d+\.?\d*|\.\d+)$/.test(plain) && Number(plain)) || null
+}
+
+/** The size of a typed delta, or null. Traders write the same put's as 30, 30%, 0.3 or −0.30. */
+export function parseDelta(text) {
+  const [, digits, percent] = /^[-−+]?([^%]*)(%?)$/.exec(text.trim()) ?? []
+  const size = digits && parseStrike(digits)
+  if (!size || size >= 100) return null
+  return size >= 1 || percent ? size / 100 : size
+}

@@ -2,10 +2,9 @@ import { describe, expect, test } from 'vitest'
 import { testChain } from '@/testing/market'
 import { chainModel, contractAtDelta } from './chainModel'
 import { choiceOfStoredKeys, COLUMNS, PRESETS } from './columns'
-import { formatGamma, formatShare } from './figures'
+import { formatGamma, formatShare, parseDelta, parseStrike } from './figures'
 import { looksTheSame, priceMoves, rowViews } from './rowViews'
 import { shrunkSize, tableLayout } from './tableLayout'
-import { parseDelta, parseStrike } from './typedTarget'
 
 const FIRST_KEYS = 'bid ask last volume openInterest iv delta gamma theta vega rho parityGap'.split(' ')
 const LATER_KEYS = 'mid spreadShare oiChange volumeToOi timeValue breakEven chance sellerYield'.split(' ')
@@ -29,6 +28,13 @@ describe('a row', () => {
     const row = viewsOf(chainWith(only(95, 'put', { bid: 1.1, ask: 1.21, oiChange: 1200 })))(95)
     // 1.10 ÷ 95 over 38.2 days, and N(−d2) at 25.2%.
     expect(texts(row.put, LATER_KEYS)).toBe('1.16 9.5% +1,200 0.10 1.16 93.84 26.0% 11.1%')
+  })
+
+  test('gives time value in cents, and never below zero for an index put', () => {
+    const timeValue = (chain, strike) => cells(viewsOf(chain)(strike).put).timeValue.text
+    expect(timeValue(chainWith(only(90, 'put', { bid: 0.3, ask: 0.35 })), 90)).toMatch(/^0\.3[23]$/)
+    // This put's fair price is under the 15.00 that it is in the money against the spot.
+    expect(timeValue(chainWith(undefined, { symbol: 'SPX' }), 115)).toMatch(/^0\.1\d$/)
   })
 
   test('under the American model has other Greeks, and the same parity gap', () => {
@@ -57,7 +63,7 @@ describe('a row', () => {
     const vix = { ...chainWith(undefined, { symbol: 'VIX' }), underlyingPrice: 92 }
     expect([viewsOf(vix)(95).call.inTheMoney, viewsOf(vix)(95).put.inTheMoney]).toEqual([true, false])
     expect(chainModel(vix).divider).toEqual({ name: 'Forward', price: expect.closeTo(100.42) })
-    expect(chainModel({ ...chainWith(), priceIsImplied: true }).divider.name).toBe('Implied')
+    expect(chainModel({ ...chainWith(), priceIsImplied: true }).divider.name).toBe('Implied spot')
   })
 
   test('knows what is in the money, and max pain', () => {

@@ -1,6 +1,6 @@
 import { chanceInTheMoney, followsForward, PRICING_MODELS } from '@ovc/shared'
 import { StyleSheet } from 'react-native'
-import { formatGamma, formatShare } from '@/src/components/chain/figures'
+import { formatCents, formatGamma, formatShare } from '@/src/components/chain/figures'
 import { Card } from '@/src/components/common/Card'
 import { Text } from '@/src/components/common/Text'
 import { formatIv, formatNumber, formatPrice, formatSigned, formatSignedPercent } from '@/src/utils/format'
@@ -83,12 +83,12 @@ export function ValueCard({
         {
           label: 'Intrinsic value',
           detail: inputs.model === 'black-76' ? 'Against the forward, discounted' : 'Against the spot price',
-          value: formatPrice(intrinsic),
+          value: formatCents(intrinsic),
         },
         {
           label: 'Time value',
           detail: isUnderIntrinsic ? 'The mid is under intrinsic value' : 'The mid less intrinsic value',
-          value: formatPrice(timeValue),
+          value: formatCents(timeValue),
         },
         { label: 'Breakeven', detail: `At expiry${distance}`, value: formatPrice(breakEven) },
         {

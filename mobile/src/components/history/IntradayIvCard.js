@@ -1,4 +1,6 @@
 import { memo } from 'react'
+import { formatIvAxis } from '@/src/components/chain/figures'
+import { LineChart } from '@/src/components/charts/LineChart'
 import { FeedLine } from '@/src/components/common/FeedLine'
 import { PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
@@ -6,7 +8,7 @@ import { AdvancedCard } from '@/src/components/plan/AdvancedCard'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useIntradayIv } from '@/src/hooks/advanced'
 import { formatIv } from '@/src/utils/format'
-import { TimeChart } from './TimeChart'
+import { timeAxis } from './timeAxis'
 
 function IntradayIv({ symbol }) {
   const { colors } = useTheme()
@@ -35,12 +37,13 @@ function IntradayIv({ symbol }) {
   }
   return (
     <>
-      <TimeChart
+      <LineChart
         testID="intraday-iv-chart"
         label="Intraday IV"
-        points={points}
+        {...timeAxis(points)}
         lines={lines}
         formatY={(iv) => formatIv(iv, 2)}
+        formatAxis={formatIvAxis}
       />
       <FeedLine source={source} time={points.at(-1).time} />
     </>

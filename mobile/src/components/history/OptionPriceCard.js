@@ -1,5 +1,6 @@
 import { memo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { LineChart } from '@/src/components/charts/LineChart'
 import { Chips } from '@/src/components/common/Chips'
 import { FeedLine } from '@/src/components/common/FeedLine'
 import { EmptyState, PendingState } from '@/src/components/common/StateViews'
@@ -8,7 +9,7 @@ import { AdvancedCard } from '@/src/components/plan/AdvancedCard'
 import { useTheme } from '@/src/context/ThemeContext'
 import { usePriceHistory } from '@/src/hooks/advanced'
 import { formatExactPrice } from '@/src/utils/formatContract'
-import { TimeChart } from './TimeChart'
+import { timeAxis } from './timeAxis'
 
 const RANGES = [
   { value: '1D', label: '1D' },
@@ -29,11 +30,10 @@ function Prices({ history: { source, points }, datesOnly }) {
   }
   return (
     <>
-      <TimeChart
+      <LineChart
         testID="option-price-chart"
         label="Option price"
-        points={points}
-        datesOnly={datesOnly}
+        {...timeAxis(points, datesOnly)}
         lines={[{ label: 'Price', values, color: colors.primary }]}
         formatY={formatExactPrice}
       />

@@ -2,13 +2,14 @@ import {
   groupBy,
   marketClose,
   marketOpen,
+  memoizeByObject,
   MINUTE,
   newYorkDate,
   newYorkMinutes,
   nextTradingDay,
   tradingDayOnOrBefore,
 } from '@ovc/shared'
-import { formatDate, formatMarketClock } from '@/src/utils/formatDates'
+import { formatDate, formatMarketClock, formatMarketDate, formatMarketTime } from '@/src/utils/formatDates'
 
 const NIGHT_MINUTES = 30
 const CLOCK_STEPS = [1, 2, 5, 10, 15, 30, 60, 120, 180, 240, 360, 720]
@@ -67,4 +68,16 @@ export function timeTicks(points, pixelsAMinute, withClocks) {
       ticks.push(tick)
   }
   return ticks
+}
+
+const placePoints = memoizeByObject((points) => placeInTime(points.map(({ time }) => time)))
+
+/** A LineChart's props for `points` that have a `time`. With `datesOnly` it gives no time of day. */
+export function timeAxis(points, datesOnly = false) {
+  const placed = placePoints(points)
+  return {
+    xs: placed.map(({ x }) => x),
+    ticksFor: (pixelsAMinute) => timeTicks(placed, pixelsAMinute, !datesOnly),
+    titleAt: (index) => (datesOnly ? formatMarketDate : formatMarketTime)(points[index].time),
+  }
 }

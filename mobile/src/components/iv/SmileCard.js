@@ -2,14 +2,15 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { chainModel } from '@/src/components/chain/chainModel'
 import { AtTheMoneyLine } from '@/src/components/chain/ChainSummary'
+import { formatIvAxis } from '@/src/components/chain/figures'
+import { LineChart } from '@/src/components/charts/LineChart'
 import { Card } from '@/src/components/common/Card'
 import { PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
 import { ExpiryControl } from '@/src/components/expiry/ExpiryControl'
 import { SelectedChain, useSelectedChain } from '@/src/components/expiry/SelectedChain'
 import { useTheme } from '@/src/context/ThemeContext'
-import { formatPrice, formatStrike } from '@/src/utils/format'
-import { IvChart } from './IvChart'
+import { formatIv, formatPrice, formatStrike } from '@/src/utils/format'
 import { smileOf } from './smile'
 
 const CHART_HEIGHT = 200
@@ -27,7 +28,7 @@ function Smile({ model }) {
   }
   const mark = { label: `Forward ${formatPrice(forward)}`, x: forward, color: colors.primary }
   return (
-    <IvChart
+    <LineChart
       testID="iv-smile"
       label="IV by strike"
       height={CHART_HEIGHT}
@@ -37,6 +38,8 @@ function Smile({ model }) {
         { label: 'Puts', values: puts, color: colors.put, dashed: true },
       ]}
       marks={forward >= strikes[0] && forward <= strikes.at(-1) ? [mark] : []}
+      formatY={formatIv}
+      formatAxis={formatIvAxis}
       formatX={formatStrike}
       titleAt={(index) => `Strike ${formatStrike(strikes[index])}`}
     />

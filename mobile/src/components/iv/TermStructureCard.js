@@ -1,11 +1,13 @@
 import { counted, isSameSeries } from '@ovc/shared'
+import { formatIvAxis } from '@/src/components/chain/figures'
+import { LineChart } from '@/src/components/charts/LineChart'
 import { Card } from '@/src/components/common/Card'
 import { Text } from '@/src/components/common/Text'
 import { rootLabel } from '@/src/components/expiry/seriesLabel'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useTheme } from '@/src/context/ThemeContext'
+import { formatIv } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
-import { IvChart } from './IvChart'
 
 export function TermStructureCard() {
   const { colors } = useTheme()
@@ -26,7 +28,7 @@ export function TermStructureCard() {
       {points.length === 0 ? (
         <Text tone="muted">No expiry has a bid and an ask near the money.</Text>
       ) : (
-        <IvChart
+        <LineChart
           testID="iv-term-structure"
           label="At-the-money IV by expiry"
           lines={[
@@ -37,6 +39,8 @@ export function TermStructureCard() {
             },
           ]}
           marks={selected < 0 ? [] : [{ label: 'Selected expiry', x: selected, color: colors.control }]}
+          formatY={formatIv}
+          formatAxis={formatIvAxis}
           formatX={(index) => formatDate(points[index].expiry, 'M/d/yy')}
           titleAt={titleAt}
         />
