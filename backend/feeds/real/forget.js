@@ -1,19 +1,23 @@
 import { randomUUID } from 'node:crypto'
+import { marketOpen, seriesKey } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
+import { columnsOf, isSameColumn } from './columns.js'
 import { replaceStats } from './dailyStats.js'
 import { deriveDays } from './deriveDays.js'
 import { transact } from './draft.js'
+import { standing } from './givenFigures.js'
 import { forgetMinutes } from './intraday/index.js'
 import { forgetIv } from './ivHistory.js'
 import { CATALOG, EMPTY_HEAD, HEAD, keyOf, OUTCOMES, PREFIXES, under, withDate } from './layout.js'
 import { forgetPrices } from './prices.js'
 import { forgetVolume } from './recentVolumes.js'
 
+const ownSeries = ({ series, date }) =>
+  Object.values(series).filter(({ oiDate, volumeDate }) => oiDate === date || volumeDate === date)
+
 async function forgetChains(draft, head, date) {
   const [day] = await draft.get([keyOf.day(date)])
-  const own = Object.values(day.series).filter(
-    ({ oiDate, volumeDate }) => oiDate === date || volumeDate === date,
-  )
+  const own = ownSeries(day)
   for (const series of own) {
     draft.delete(keyOf.given(series, date))
     draft.delete(keyOf.oi(series, date))
@@ -31,6 +35,31 @@ async function forgetChains(draft, head, date) {
     withDate(list, date, false),
   )
   return { ...head, dates, days, splits }
+}
+
+/**
+ * Format 2 could not tell the time of a file with a bare date, nor whether its volume was the day before's. When the
+ * very file comes again, the upgraded day makes way for it. Gives the new head; `deriveDays` must follow.
+ */
+export async function forgetUpgradedCopy(draft, head, { oiDate, chains }) {
+  const [day] = await draft.get([keyOf.day(oiDate)])
+  const isUpgraded = (moment) => moment?.hasClockTime === false && moment.time === marketOpen(oiDate)
+  if (!isUpgraded(day?.listed) || !isUpgraded(day.priced)) return head
+
+  const own = ownSeries(day)
+  const givens = await draft.get(own.map((series) => keyOf.given(series, oiDate)))
+  const chainByKey = new Map(chains.map((chain) => [seriesKey(chain), chain]))
+  const isRepeated = (series, index) => {
+    const chain = chainByKey.get(seriesKey(series))
+    const columns = chain && columnsOf(chain)
+    const isSame = (name) => isSameColumn(columns[name], standing(givens[index], name))
+    return (
+      chain && isSameColumn(columns.ids, givens[index].ids) && ['openInterest', 'ask', 'last'].every(isSame)
+    )
+  }
+  if (!own.every(isRepeated)) return head
+  const rest = await forgetChains(draft, await forgetPrices(draft, head, oiDate, day.priced.time), oiDate)
+  return { ...rest, pastRevision: randomUUID() }
 }
 
 /** Gives the head without that date. */

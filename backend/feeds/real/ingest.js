@@ -3,6 +3,7 @@ import { groupBy } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
 import { findChain, openDay } from './chains.js'
 import { deriveDays } from './deriveDays.js'
+import { forgetUpgradedCopy } from './forget.js'
 import { aroundThirtyDays, dropOldIv, ifNearTheMoney, recordIv } from './ivHistory.js'
 import { CATALOG, EMPTY_HEAD, HEAD } from './layout.js'
 import { mergeCandles } from './mergeCandles.js'
@@ -33,6 +34,7 @@ export async function mergeSymbol(draft, { snapshots = [], candleSets = [], pric
   const priceChanges = [...prices]
   let head = oldHead
 
+  for (const snapshot of withChains) head = await forgetUpgradedCopy(draft, head, snapshot)
   for (const candleSet of candleSets) {
     const merged = await mergeCandles(draft, head, candleSet)
     head = merged.head

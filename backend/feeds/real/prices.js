@@ -81,11 +81,13 @@ const byDate = (months) => Object.assign({}, ...months)
 export const pricesSince = async (records, from = '') =>
   byDate((await records.list(under(PREFIXES.prices, { from: from.slice(0, 7) }))).map(({ value }) => value))
 
-/** Removes a date's prices but for its candle's close, and gives the new head. */
-export async function forgetPrices(draft, head, date) {
+/** Removes a date's prices, or only those observed at `time`, but never its candle's close. Gives the new head. */
+export async function forgetPrices(draft, head, date, time) {
   const { [date]: prices, ...others } = (await draft.get([keyOf.prices(date)]))[0] ?? {}
-  if (!prices) return head
-  draft.set(keyOf.prices(date), prices.candle ? { ...others, [date]: { candle: prices.candle } } : others)
+  const parts = Object.entries(prices ?? {}).filter(([, part]) => part)
+  const kept = parts.filter(([name, part]) => name === 'candle' || (time && part.time !== time))
+  if (kept.length === parts.length) return head
+  draft.set(keyOf.prices(date), kept.length > 0 ? { ...others, [date]: Object.fromEntries(kept) } : others)
   const quoted = Object.entries(await pricesSince(draft)).filter(([, { last }]) => last)
   return {
     ...head,

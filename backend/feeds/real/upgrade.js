@@ -9,30 +9,38 @@ import {
   newYorkDate,
   newYorkInstant,
   nextTradingDay,
+  oiDateOf,
   pairByStrike,
   pricedAtOf,
   yearsToExpiry,
 } from '../../../shared/index.js'
-import { compareContracts } from '../../snapshots/snapshot.js'
+import { compareContracts, roundPrice } from '../../snapshots/snapshot.js'
 import { toIso } from '../../times.js'
 import { transact } from './draft.js'
 import { mergeSymbol } from './ingest.js'
+import { recordMinutes } from './intraday/index.js'
 import { restoreIvPoints } from './ivHistory.js'
 import { CATALOG, keyOf, later, under } from './layout.js'
 import { quoteChange } from './prices.js'
 
 const PROGRESS_MS = 2000
+const DAYS_WITH_MINUTES = 5
 
 const tradingDateOf = (time) => newYorkDate(pricedAtOf(time))
 
-// A source that gave only a date was filed at that day's last second. It moves to the earliest that it could be, so
-// that the same file wins when it is read again by today's rules.
+/** Format 2 filed a source that gave only a date at that day's last second. */
+export const isBareDate = (time) => time === newYorkInstant(newYorkDate(time), 24 * 60) - 1000
+
+// A bare date moves to the open, so that whatever else is said of that day wins.
 function timesOf(time) {
-  const hasClockTime = time !== newYorkInstant(newYorkDate(time), 24 * 60) - 1000
+  const hasClockTime = !isBareDate(time)
   const volumeDate = tradingDateOf(time)
+  const notAhead = (ms) =>
+    !hasClockTime && volumeDate === newYorkDate(Date.now()) ? Math.min(ms, Date.now()) : ms
   return {
-    time: toIso(hasClockTime ? time : marketOpen(volumeDate)),
-    pricedAt: toIso(pricedAtOf(time)),
+    time: toIso(notAhead(hasClockTime ? time : marketOpen(volumeDate))),
+    pricedAt: toIso(notAhead(pricedAtOf(time))),
+    oiDate: oiDateOf(time),
     volumeDate,
     hasClockTime,
   }
@@ -44,13 +52,16 @@ const contractsOf = ({ entries }) =>
     return { time, strike, type, bid, ask, last, volume, openInterest, iv }
   })
 
-// Implied prices had no mark. One has fractions of a cent, and is what parity gives at some strike.
+// Implied prices had no mark. One has fractions of a cent, and is what parity gives where call and put are closest.
 function impliesItsPrice({ underlyingPrice: price, contracts, ...series }) {
   if (!price || price === Number(price.toFixed(2))) return false
   const discount = Math.exp(-series.rate * yearsToExpiry(series, Date.parse(series.pricedAt)))
-  return pairByStrike(contracts).some(
-    ({ strike, call, put }) =>
-      Math.abs(strike * discount + midPrice(call) - midPrice(put) - price) <= 0.00005,
+  const pairs = pairByStrike(contracts)
+    .filter(({ call, put }) => midPrice(call) && midPrice(put))
+    .map(({ strike, call, put }) => ({ strike, gap: midPrice(call) - midPrice(put) }))
+  const least = pairs.reduce((lowest, { gap }) => Math.min(lowest, Math.abs(gap)), Infinity)
+  return pairs.some(
+    ({ strike, gap }) => Math.abs(gap) - least < 1e-9 && roundPrice(strike * discount + gap) === price,
   )
 }
 
@@ -88,50 +99,76 @@ function toSnapshots(symbol, records) {
 }
 
 async function upgradeHead(draft, { quote, closes }) {
-  const dates = [...Object.keys(closes), ...(quote ? [quote.date] : [])]
-  const days = await draft.get(dates.map(keyOf.day))
-  const isImplied = (value) => days.some((day) => day?.price?.isImplied && day.price.value === value)
+  async function hadImpliedPrice({ time, volumeDate }) {
+    const [day] = await draft.get([keyOf.day(volumeDate)])
+    return Boolean(day?.price?.isImplied) && day.price.time === Date.parse(time)
+  }
 
-  const prices = Object.entries(closes).flatMap(([date, close]) => {
-    if (isImplied(close.value)) return []
-    return tradingDateOf(close.time) > date
-      ? { date: nextTradingDay(date), apply: ({ previous }) => ({ previous: later(previous, close) }) }
-      : { date, apply: ({ bell }) => ({ bell: later(bell, close) }) }
-  })
+  const prices = []
+  for (const [date, { time, value }] of Object.entries(closes)) {
+    const times = timesOf(Date.parse(time))
+    // An implied price is no close, and neither is that price less the file's change.
+    if (await hadImpliedPrice(times)) continue
+    const close = { time: Date.parse(times.time), value }
+    prices.push(
+      times.volumeDate > date
+        ? { date: nextTradingDay(date), apply: ({ previous }) => ({ previous: later(previous, close) }) }
+        : { date, apply: ({ bell }) => ({ bell: later(bell, close) }) },
+    )
+  }
   if (quote) {
-    const { time, pricedAt } = timesOf(Date.parse(quote.time))
-    prices.push(quoteChange({ ...quote, time, priceIsImplied: isImplied(quote.last) }, pricedAt))
+    const times = timesOf(Date.parse(quote.time))
+    const priceIsImplied = await hadImpliedPrice(times)
+    prices.push(quoteChange({ ...quote, time: times.time, priceIsImplied }, times.pricedAt))
   }
   await mergeSymbol(draft, { prices })
 }
 
-/** A symbol's steps, each as the `keys` that it uses up and `run(draft, values)`. */
+function upgradeIv(draft, points) {
+  const moved = points.map((point) => ({ ...point, time: timesOf(Date.parse(point.time)).time }))
+  restoreIvPoints(draft, moved)
+}
+
+async function upgradeDay(draft, snapshots, hasMinutes) {
+  await mergeSymbol(draft, { snapshots })
+  // The other snapshots' minutes had records of their own.
+  if (hasMinutes)
+    await recordMinutes(
+      draft,
+      snapshots.filter(({ hasClockTime }) => !hasClockTime),
+    )
+}
+
+/** A symbol's steps, each as the `keys` that it uses up, maybe a whole `range`, and `run(draft, values)`. */
 async function stepsOf(market, symbol) {
   const keysUnder = (prefix) => market.format2.keys(symbol, under(prefix))
   const [candles, days, ivs, stats] = await Promise.all(['candles/', 'day/', 'iv/', 'stats/'].map(keysUnder))
   const byDate = groupBy(days, (key) => key.slice(-10))
+  const dates = [...byDate.keys()].sort()
   return [
     ...candles.map((key) => ({
       keys: [key],
       run: (draft, [own]) =>
         mergeSymbol(draft, { candleSets: [{ interval: key.split('/')[1], candles: own }] }),
     })),
-    ...[...byDate.keys()].sort().map((date) => ({
+    ...dates.map((date, index) => ({
       keys: byDate.get(date),
-      run: (draft, records) => mergeSymbol(draft, { snapshots: toSnapshots(symbol, records) }),
+      run: (draft, records) =>
+        upgradeDay(draft, toSnapshots(symbol, records), index >= dates.length - DAYS_WITH_MINUTES),
     })),
-    { keys: ivs, run: restoreIvPoints },
+    { keys: ivs, range: under('iv/'), run: upgradeIv },
     // The stats have been worked out again from the days.
     { keys: ['head', ...stats], run: (draft, [head]) => upgradeHead(draft, head) },
   ]
 }
 
-function runStep(market, scope, { keys, run }) {
+function runStep(market, scope, { keys, range, run }) {
   return transact(market, [scope], async (drafts) => {
     const values = await market.format2.get(scope, keys)
     if (values.length === 0 || values.includes(null)) return
     await run(drafts.get(scope), values)
-    for (const key of keys) drafts.get(scope).removeFormat2({ from: key, to: `${key} ` })
+    const used = range ? [range] : keys.map((key) => ({ from: key, to: `${key} ` }))
+    used.forEach(drafts.get(scope).removeFormat2)
   })
 }
 
@@ -154,5 +191,5 @@ export async function upgradeFormat2(market, log) {
   if (!scopes.includes(CATALOG)) return
   const keys = await market.format2.keys(CATALOG, under(''))
   const run = (draft, listings) => keys.forEach((key, index) => draft.set(key, listings[index]))
-  await runStep(market, CATALOG, { keys, run })
+  await runStep(market, CATALOG, { keys, range: under(''), run })
 }

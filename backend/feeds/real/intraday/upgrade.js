@@ -4,6 +4,7 @@ import { groupBy, newYorkDate, pricedAtOf } from '../../../../shared/index.js'
 import { idOf } from '../columns.js'
 import { transact } from '../draft.js'
 import { under } from '../layout.js'
+import { isBareDate } from '../upgrade.js'
 import { addPoint, gatherPoints } from './blocks.js'
 import { admit, setBlock, tidyMinutes } from './index.js'
 import { blockKey } from './layout.js'
@@ -24,8 +25,10 @@ async function upgradeBlock(draft, minutes, records) {
     .flatMap((record) => Object.entries(record ?? {}))
     .map(([name, list]) => [
       idOf({ strike: name.slice(1) / 1000, type: name[0] === 'C' ? 'call' : 'put' }),
-      list,
+      // These come back with their day, at a time that is not made up.
+      list.filter(([time]) => !isBareDate(time)),
     ])
+    .filter(([, list]) => list.length > 0)
   if (entries.length === 0) return
   const lastTime = entries.reduce((newest, [, list]) => Math.max(newest, list.at(-1)[0]), time)
   if ((await admit(draft, [minutes[0], { date: lane.date, time: lastTime }])).length === 0) return
