@@ -20,7 +20,7 @@ import { settle, timeAt } from './figures.js'
 import { aroundThirtyDays, ivPoint, readIvPoints } from './ivHistory.js'
 import { keyOf, OUTCOMES, PREFIXES, under } from './layout.js'
 import { isPriceJump } from './openInterest.js'
-import { closeBefore, closeOf, pricesSince } from './prices.js'
+import { closeBefore, closeOf, finalCloseOf, pricesSince } from './prices.js'
 import { volumeBaselines } from './recentVolumes.js'
 
 const ROWS_IN_MEMORY = 200_000
@@ -86,14 +86,23 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
         const inThatDaysTerms = (close) => (isPriceJump(price, close) ? null : close)
         const close = inThatDaysTerms(closeOf(prices, outcome.expiry))
         const previousClose = inThatDaysTerms(closeBefore(prices, head, outcome.expiry, close))
-        return { row: { ...outcome, close, previousClose }, settledAt: settlementTime(outcome), estimates }
+        const hasClosed = finalCloseOf(prices, outcome.expiry) !== null
+        return {
+          row: { ...outcome, close, previousClose },
+          settledAt: settlementTime(outcome),
+          hasClosed,
+          estimates,
+        }
       })
     })
 
-  async function expired(symbol) {
+  /** With `orClosed`, also those that the newest chain shows as live, but whose last day's close has since come. */
+  async function expired(symbol, { orClosed = false } = {}) {
     const opened = await openSymbol(symbol)
     const pricedAt = Date.parse((await opened.day(null))?.listing.pricedAt)
-    return (await outcomesOf(opened)).filter(({ settledAt }) => settledAt <= pricedAt).map(({ row }) => row)
+    return (await outcomesOf(opened))
+      .filter(({ settledAt, hasClosed }) => settledAt <= pricedAt || (orClosed && hasClosed))
+      .map(({ row }) => row)
   }
 
   async function estimateRecord(symbol) {

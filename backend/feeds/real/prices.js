@@ -99,9 +99,12 @@ export async function forgetPrices(draft, head, date, time) {
   }
 }
 
+/** A date's close as stated once the day was over, or null. */
+export const finalCloseOf = (prices, date) =>
+  prices[date]?.candle ?? prices[nextTradingDay(date)]?.previous?.value ?? null
+
 /** A date's close, or null. It is never an implied price. */
-export const closeOf = (prices, date) =>
-  prices[date]?.candle ?? prices[nextTradingDay(date)]?.previous?.value ?? prices[date]?.bell?.value ?? null
+export const closeOf = (prices, date) => finalCloseOf(prices, date) ?? prices[date]?.bell?.value ?? null
 
 /** The close that a date's `price` is compared with. Across a split, only one that was adjusted for it will do. */
 export function closeBefore(prices, { splits }, date, price) {
