@@ -8,7 +8,9 @@ import { previousCloseOf } from './prices.js'
 
 /** The price that breaks a day's ties. Unlike the latest price, neither of these moves during the day. */
 export async function tieBreakerOf(records, head, { date, firstPrice }) {
-  return (await previousCloseOf(records, head, date, firstPrice?.value)) ?? firstPrice?.value ?? null
+  // A day is not worked out again for what a later one shows.
+  const splits = head.splits.filter((split) => split <= date)
+  return (await previousCloseOf(records, { splits }, date, firstPrice?.value)) ?? firstPrice?.value ?? null
 }
 
 /** A row, from the day's `oi` record; without its `given` record, one that leaves out what moves during the day. */

@@ -316,6 +316,17 @@ describe('splits and special dividends', () => {
     expect(await feed.quotes(['ACME'])).toMatchObject([{ change: 1 }])
   })
 
+  test('the day before a split keeps its previous close, which breaks its tie', async () => {
+    const tied = [contract({ strike: 95, bid: 0 }), contract({ strike: 100, type: 'put', bid: 0 })]
+    const { feed, row } = await feedOf(
+      [at(MONDAY, '14:00'), tied, { underlyingPrice: undefined }],
+      [at(TUESDAY, '14:00'), halved, { underlyingPrice: 50 }],
+      [at(FRIDAY, '15:59'), tied],
+    )
+    expect((await feed.dailyStats('ACME', JUNE))[1]).toMatchObject({ date: MONDAY, maxPain: 100 })
+    expect([(await row(MONDAY)).maxPain, (await row()).strikeCount]).toEqual([100, 5])
+  })
+
   test('a crash that leaves the strikes is no split', async () => {
     const { feed, row } = await feedOf(before, [
       at(TUESDAY, '14:00'),

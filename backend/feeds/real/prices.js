@@ -109,9 +109,10 @@ export const closeOf = (prices, date) => finalCloseOf(prices, date) ?? prices[da
 /** The close that a date's `price` is compared with. Across a split, only one that was adjusted for it will do. */
 export function closeBefore(prices, { splits }, date, price) {
   const close = prices[date]?.previous?.value ?? closeOf(prices, previousTradingDay(date))
+  if (splits.includes(date) && !price) return null
   // Before the open, a split's new price is still filed under the day before.
   const isNearSplit = splits.some((split) => split === date || previousTradingDay(split) === date)
-  return isNearSplit && (!price || isPriceJump(close, price)) ? null : close
+  return isNearSplit && isPriceJump(close, price) ? null : close
 }
 
 const pricesUpTo = async (records, date) =>
