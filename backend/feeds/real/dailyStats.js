@@ -1,5 +1,14 @@
 // Each series' row for each day that has OI of its own, and the `outcomes` that sum those rows up.
-import { analyzeChain, groupBy, NO_ESTIMATES, scoreEstimates, seriesKey } from '../../../shared/index.js'
+import {
+  analyzeChain,
+  groupBy,
+  nextTradingDay,
+  NO_ESTIMATES,
+  previousTradingDay,
+  scoreEstimates,
+  seriesKey,
+  settlementTime,
+} from '../../../shared/index.js'
 import { MAX_PRICE, MIN_PRICE } from '../../snapshots/limits.js'
 import { orNull, strikeOf, typeOf } from './columns.js'
 import { standing } from './givenFigures.js'
@@ -48,6 +57,10 @@ function outcomeOf({ root, expiry }, rows) {
   return {
     root,
     expiry,
+    // Stepping through the calendar for a year of expiries would cost a reader more than all the rest.
+    dayBefore: previousTradingDay(expiry),
+    dayAfter: nextTradingDay(expiry),
+    settledAt: settlementTime({ root, expiry }),
     lastDate: last.date,
     maxPain: last.date === expiry ? last.maxPain : null,
     price: last.date === expiry ? last.underlyingPrice : null,

@@ -8,7 +8,6 @@ import {
   previousTradingDay,
   pricedAtOf,
   seriesKey,
-  settlementTime,
   standardRoot,
   underlyingOfRoot,
 } from '../../../shared/index.js'
@@ -20,7 +19,7 @@ import { settle, timeAt } from './figures.js'
 import { aroundThirtyDays, ivPoint, readIvPoints } from './ivHistory.js'
 import { keyOf, OUTCOMES, PREFIXES, under } from './layout.js'
 import { isPriceJump } from './openInterest.js'
-import { closeBefore, closeOf, finalCloseOf, pricesSince } from './prices.js'
+import { closeBefore, closeOf, pricesSince } from './prices.js'
 import { volumeBaselines } from './recentVolumes.js'
 
 const ROWS_IN_MEMORY = 200_000
@@ -79,20 +78,16 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
   const outcomesOf = ({ symbol, head, records }) =>
     recall(`${symbol} outcomes`, head.pastRevision, async () => {
       const outcomes = Object.values((await records.get([OUTCOMES]))[0] ?? {}).sort(compareSeries)
-      const prices =
-        outcomes.length > 0 ? await pricesSince(records, previousTradingDay(outcomes[0].expiry)) : {}
-      return outcomes.map(({ price, estimates, ...outcome }) => {
+      const prices = outcomes.length > 0 ? await pricesSince(records, outcomes[0].dayBefore) : {}
+      return outcomes.map((outcome) => {
+        const { root, expiry, lastDate, maxPain, price, settledAt, estimates } = outcome
         // Candles downloaded after a split are adjusted for it, and the strikes of that day were not.
         const inThatDaysTerms = (close) => (isPriceJump(price, close) ? null : close)
-        const close = inThatDaysTerms(closeOf(prices, outcome.expiry))
-        const previousClose = inThatDaysTerms(closeBefore(prices, head, outcome.expiry, close))
-        const hasClosed = finalCloseOf(prices, outcome.expiry) !== null
-        return {
-          row: { ...outcome, close, previousClose },
-          settledAt: settlementTime(outcome),
-          hasClosed,
-          estimates,
-        }
+        const { value, isFinal } = closeOf(prices, expiry, outcome.dayAfter)
+        const close = inThatDaysTerms(value)
+        const previousClose = inThatDaysTerms(closeBefore(prices, head, expiry, close, outcome.dayBefore))
+        const row = { root, expiry, lastDate, maxPain, close, previousClose }
+        return { row, settledAt, hasClosed: isFinal, estimates }
       })
     })
 

@@ -14,7 +14,6 @@ import {
   marketSession,
   MINUTE,
   newYorkDate,
-  nextTradingDay,
   previousTradingDay,
   pricedAtOf,
 } from '../../../shared/index.js'
@@ -99,16 +98,15 @@ export async function forgetPrices(draft, head, date, time) {
   }
 }
 
-/** A date's close as stated once the day was over, or null. */
-export const finalCloseOf = (prices, date) =>
-  prices[date]?.candle ?? prices[nextTradingDay(date)]?.previous?.value ?? null
-
-/** A date's close, or null. It is never an implied price. */
-export const closeOf = (prices, date) => finalCloseOf(prices, date) ?? prices[date]?.bell?.value ?? null
+/** A date's close, or null, and whether it was stated once the day was over. It is never an implied price. */
+export function closeOf(prices, date, dayAfter) {
+  const final = prices[date]?.candle ?? prices[dayAfter]?.previous?.value
+  return { value: final ?? prices[date]?.bell?.value ?? null, isFinal: final !== undefined }
+}
 
 /** The close that a date's `price` is compared with. Across a split, only one that was adjusted for it will do. */
-export function closeBefore(prices, { splits }, date, price) {
-  const close = prices[date]?.previous?.value ?? closeOf(prices, previousTradingDay(date))
+export function closeBefore(prices, { splits }, date, price, dayBefore = previousTradingDay(date)) {
+  const close = prices[date]?.previous?.value ?? closeOf(prices, dayBefore, date).value
   if (splits.includes(date) && !price) return null
   // Before the open, a split's new price is still filed under the day before.
   const isNearSplit = splits.some((split) => split === date || previousTradingDay(split) === date)
