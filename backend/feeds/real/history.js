@@ -143,9 +143,10 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
   }
 
   /** A contract as it last stood on each day: `[{ time, bid, ask, last, volume }]`, with `time` in ms. */
-  async function contractCloses(symbol, contract, sinceMs = 0) {
+  async function contractCloses(symbol, contract, sinceMs = 0, beforeDate) {
     const { records } = await openSymbol(symbol)
-    const range = under(keyOf.given(contract), { from: sinceMs > 0 ? newYorkDate(pricedAtOf(sinceMs)) : '' })
+    const from = sinceMs > 0 ? newYorkDate(pricedAtOf(sinceMs)) : ''
+    const range = under(keyOf.given(contract), { from, to: beforeDate })
     return mapContractRows(records, range, contract, (given, row) => {
       const point = { time: 0 }
       for (const name of ['bid', 'ask', 'last', 'volume']) {
