@@ -16,9 +16,6 @@ function readsOf(db, table, parse) {
  */
 export function createMarketStore(db) {
   const sql = {
-    versions: db
-      .prepare('SELECT scope, version FROM market_versions WHERE scope IN (SELECT value FROM json_each(?))')
-      .raw(),
     version: db.prepare('SELECT version FROM market_versions WHERE scope = ?').pluck(),
     setVersion: db.prepare('INSERT OR REPLACE INTO market_versions VALUES (?, ?)'),
     list: db.prepare(`SELECT key, value FROM market_bytes WHERE ${IN_RANGE} ORDER BY key DESC LIMIT @last`),
@@ -43,19 +40,19 @@ export function createMarketStore(db) {
 
   return {
     /** A Map from each of the scopes that exists to its version. */
-    versions: async (scopes) => new Map(sql.versions.all(JSON.stringify(scopes))),
+    versions: async (scopes) =>
+      new Map(scopes.map((scope) => [scope, sql.version.get(scope)]).filter(([, version]) => version)),
     ...readsOf(db, 'market_bytes', (bytes) => bytes),
     /** `[{ key, value }]` in order of key; only the `last` so many, if that is given. */
     list: async (scope, range, last = -1) => sql.list.all({ scope, ...range, last }).reverse(),
     /** Applies every change, or none: false when a scope is no longer at its `expected` version. */
     async commit(changes) {
       // Market data is no secret, and zeroing what a push replaces would double its writes.
-      const wasSecure = db.pragma('secure_delete', { simple: true })
-      db.pragma('secure_delete = FAST')
+      db.exec('PRAGMA secure_delete = FAST')
       try {
         return commit.immediate(changes)
       } finally {
-        db.pragma(`secure_delete = ${wasSecure}`)
+        db.exec('PRAGMA secure_delete = ON')
       }
     },
 

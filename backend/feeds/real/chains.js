@@ -1,7 +1,8 @@
 // Listings and Chains, from a symbol's records. `records` is its draft or a reader's view: anything with `get(keys)`.
 import {
   compareSeries,
-  formatContractSymbol,
+  contractStem,
+  contractSuffix,
   isExpired,
   lowerBound,
   MINUTE,
@@ -75,10 +76,12 @@ function contractsOf(symbol, { root, expiry }, interest, given, oldQuoteTimeAt) 
   const [bid, ask, last, volume, iv] = ['bid', 'ask', 'last', 'volume', 'iv'].map((name) =>
     standing(given, name, ids),
   )
-  return Array.from(ids, (id, row) => {
-    const [strike, type] = [strikeOf(id), typeOf(id)]
+  const stem = contractStem({ root, expiry })
+  return [...ids].map((id, row) => {
+    const strike = strikeOf(id)
+    const type = typeOf(id)
     const contract = {
-      contractSymbol: formatContractSymbol({ root, expiry, type, strike }),
+      contractSymbol: stem + contractSuffix({ type, strike }),
       underlying: symbol,
       expiry,
       strike,

@@ -3,7 +3,8 @@
 // for null. Every number comes back exact.
 import { deflateRawSync, inflateRawSync } from 'node:zlib'
 import { Decoder, Encoder, ExtensionCodec } from '@msgpack/msgpack'
-import { packTables, unpackTables } from './codecColumns.js'
+import { memoizeByObject } from '../../../shared/index.js'
+import { packColumn, packTables, unpackColumn, unpackRow, unpackTables } from './codecColumns.js'
 
 const VERSION = 1
 const [PLAIN, DEFLATED] = [Buffer.of(VERSION, 0), Buffer.of(VERSION, 1)]
@@ -26,33 +27,23 @@ export class Grid {
   }
 }
 
-// In a series' columns calls and puts take turns, and each side alone is a smooth ladder.
-const placeBySide = (row, length) => (row >> 1) + (row & 1) * ((length + 1) >> 1)
+/** A Float64Array as `decodeLazily` gives it, for a reader that wants one row of many records. */
+class PackedColumn {
+  constructor(bytes) {
+    this.bytes = bytes
+  }
 
-let spare = new Float64Array()
-function scratch(length) {
-  if (spare.length < length) spare = new Float64Array(length)
-  return spare.subarray(0, length)
+  at(row) {
+    return unpackRow(this.bytes, row)
+  }
+
+  unpack() {
+    return unpackColumn(this.bytes)
+  }
 }
 
 // A push stores a column both as the day's latest and among the minutes, and leaves others as they were.
-const packedColumns = new WeakMap()
-
-function packColumn(column) {
-  if (packedColumns.has(column)) return packedColumns.get(column)
-  const bySide = scratch(column.length)
-  for (let row = 0; row < column.length; row++) bySide[placeBySide(row, column.length)] = column[row]
-  const bytes = packTables([bySide], 1)
-  packedColumns.set(column, bytes)
-  return bytes
-}
-
-function unpackColumn(bytes) {
-  const [bySide] = unpackTables(bytes, scratch)
-  const column = new Float64Array(bySide.length)
-  for (let row = 0; row < column.length; row++) column[row] = bySide[placeBySide(row, column.length)]
-  return column
-}
+const packOnce = memoizeByObject(packColumn)
 
 let packedBytes = 0
 function counted(bytes) {
@@ -60,19 +51,21 @@ function counted(bytes) {
   return bytes
 }
 
-const extensionCodec = new ExtensionCodec()
-extensionCodec.register({
-  type: 0,
-  encode: (value) => (value instanceof Float64Array ? counted(packColumn(value)) : null),
-  decode: unpackColumn,
-})
-extensionCodec.register({
-  type: 1,
-  encode: (value) => (value instanceof Grid ? counted(value.bytes) : null),
-  decode: (bytes) => new Grid(bytes),
-})
-const encoder = new Encoder({ extensionCodec, ignoreUndefined: true })
-const decoder = new Decoder({ extensionCodec })
+function extensionsWith(decodeColumn) {
+  const extensionCodec = new ExtensionCodec()
+  extensionCodec.register({
+    type: 0,
+    encode: (value) => (value instanceof Float64Array ? counted(packOnce(value)) : null),
+    decode: decodeColumn,
+  })
+  extensionCodec.register({
+    type: 1,
+    encode: (value) => (value instanceof Grid ? counted(value.bytes) : null),
+    decode: (bytes) => new Grid(bytes),
+  })
+  return { extensionCodec }
+}
+const encoder = new Encoder({ ...extensionsWith(null), ignoreUndefined: true })
 
 export function encode(value) {
   packedBytes = 0
@@ -81,18 +74,24 @@ export function encode(value) {
   return Buffer.concat(isPlain ? [PLAIN, bytes] : [DEFLATED, deflateRawSync(bytes)])
 }
 
-export function decode(bytes) {
-  if (bytes[0] !== VERSION)
-    throw new Error(`A market record has encoding ${bytes[0]}, and this release knows ${VERSION}.`)
-  const rest = bytes.subarray(PLAIN.length)
-  return decoder.decode(bytes[1] === DEFLATED[1] ? inflateRawSync(rest) : rest)
+function createDecode(decodeColumn) {
+  const decoder = new Decoder(extensionsWith(decodeColumn))
+  return (bytes) => {
+    if (bytes[0] !== VERSION)
+      throw new Error(`A market record has encoding ${bytes[0]}, and this release knows ${VERSION}.`)
+    const rest = bytes.subarray(PLAIN.length)
+    return decoder.decode(bytes[1] === DEFLATED[1] ? inflateRawSync(rest) : rest)
+  }
 }
 
+export const decode = createDecode(unpackColumn)
+export const decodeLazily = createDecode((bytes) => new PackedColumn(bytes))
+
 /** The reads of a market store, giving values in place of bytes. */
-export const decoding = (market) => ({
+export const decoding = (market, read = decode) => ({
   versions: (scopes) => market.versions(scopes),
   keys: (scope, range) => market.keys(scope, range),
-  get: async (scope, keys) => (await market.get(scope, keys)).map((bytes) => bytes && decode(bytes)),
+  get: async (scope, keys) => (await market.get(scope, keys)).map((bytes) => bytes && read(bytes)),
   list: async (scope, range, last) =>
-    (await market.list(scope, range, last)).map(({ key, value }) => ({ key, value: decode(value) })),
+    (await market.list(scope, range, last)).map(({ key, value }) => ({ key, value: read(value) })),
 })

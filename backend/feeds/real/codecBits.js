@@ -64,7 +64,8 @@ export class BitWriter {
   /** Gives what was written, and starts afresh. */
   take() {
     this.word(0, 7)
-    const written = Buffer.from(this.bytes.subarray(0, this.length))
+    // Not from Node's pool, where a few bytes that are kept would keep 8 KB.
+    const written = Uint8Array.prototype.slice.call(this.bytes, 0, this.length)
     this.length = this.pending = this.pendingBits = 0
     return written
   }

@@ -143,8 +143,8 @@ function writeNumbers(count) {
   writer.list(space.numbers, count)
 }
 
-function readNumbers(reader) {
-  const count = reader.whole()
+function readNumbers(reader, limit = Infinity) {
+  const count = Math.min(reader.whole(), limit)
   reader.list(space.numbers, count)
   return count
 }
@@ -215,15 +215,15 @@ function writeTable(values, width, index) {
   writeNumbers(guessCells(length, width, index > 0, true))
 }
 
-function readTable(reader, values, width, index) {
+function readTable(reader, values, width, index, cells) {
   startTable(values.length, index)
   const { kinds, units } = space
   const scale = reader.whole()
   readKinds(reader, values)
   readTicks(reader, width)
-  readNumbers(reader)
-  guessCells(values.length, width, index > 0, false)
-  for (let cell = 0; cell < values.length; cell++) {
+  readNumbers(reader, cells)
+  guessCells(cells, width, index > 0, false)
+  for (let cell = 0; cell < cells; cell++) {
     if (kinds[cell] === COUNTED) values[cell] = units[cell] / scale
     else if (kinds[cell] === SAME) values[cell] = values[cellBefore(cell, width)]
   }
@@ -237,10 +237,45 @@ export function packTables(tables, width) {
   return writer.take()
 }
 
-export function unpackTables(bytes, allocate = (length) => new Float64Array(length)) {
+export function unpackTables(bytes) {
   const reader = new BitReader(bytes)
   const [count, length, width] = [reader.whole(), reader.whole(), reader.whole()]
-  const tables = []
-  while (tables.length < count) tables.push(readTable(reader, allocate(length), width, tables.length))
-  return tables
+  return Array.from({ length: count }, (_, n) =>
+    readTable(reader, new Float64Array(length), width, n, length),
+  )
+}
+
+// In a series' columns calls and puts take turns, and each side alone is a smooth ladder.
+const placeOfRow = (row, length) => (row >> 1) + (row & 1) * ((length + 1) >> 1)
+
+let spare = new Float64Array()
+function spareTable(length) {
+  if (spare.length < length) spare = new Float64Array(length)
+  return spare.subarray(0, length)
+}
+
+export function packColumn(column) {
+  const { length } = column
+  const bySide = spareTable(length)
+  for (let row = 0; row < length; row++) bySide[placeOfRow(row, length)] = column[row]
+  writer.whole(length)
+  writeTable(bySide, 1, 0)
+  return writer.take()
+}
+
+export function unpackColumn(bytes) {
+  const reader = new BitReader(bytes)
+  const length = reader.whole()
+  const bySide = readTable(reader, spareTable(length), 1, 0, length)
+  const column = new Float64Array(length)
+  for (let row = 0; row < length; row++) column[row] = bySide[placeOfRow(row, length)]
+  return column
+}
+
+/** Reads no further than that row. */
+export function unpackRow(bytes, row) {
+  const reader = new BitReader(bytes)
+  const length = reader.whole()
+  const place = placeOfRow(row, length)
+  return readTable(reader, spareTable(length), 1, 0, place + 1)[place]
 }

@@ -39,13 +39,16 @@ export function isBlanked({ values }, hadFigure) {
 /** `figure` itself, when the report changes nothing. */
 function merged(figure, values, time) {
   const since = Math.min(time, figure.since ?? time)
-  const known = figure.values
+  const { values: known, times: knownTimes } = figure
   if (!known) return { ...figure, values, times: time, since }
 
-  let [result, times, isChanged] = [values, time, since !== figure.since]
+  const hasOneTime = typeof knownTimes === 'number'
+  let result = values
+  let times = time
+  let isChanged = since !== figure.since
   for (let row = 0; row < values.length; row++) {
     const isGiven = !Number.isNaN(values[row])
-    const knownAt = timeAt(figure, row)
+    const knownAt = hasOneTime ? knownTimes : knownTimes[row]
     if (Number.isNaN(known[row])) isChanged ||= isGiven
     else if (isGiven && knownAt <= time) isChanged ||= knownAt < time || known[row] !== values[row]
     else {

@@ -49,7 +49,7 @@ export async function openRealFeed({ store, files = [], fileOptions = {}, log = 
     now: () => Date.now(),
     ready: async () => watcher?.isReady() ?? true,
     ...reader,
-    contractHistory: createContractHistory(market, reader),
+    contractHistory: createContractHistory(store, reader),
     backfillMark: async (symbol) => (await minutesHeadOf(market, symbol)).backfillMark,
     checkRoom: writer.checkRoom,
     take,

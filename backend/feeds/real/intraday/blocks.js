@@ -4,16 +4,19 @@
 import { alertPrice, lowAlertPrice, MINUTE } from '../../../../shared/index.js'
 import { Grid } from '../codec.js'
 import { typeOf, unknowns } from '../columns.js'
+import { BLOCK_MINUTES } from './layout.js'
 
 const STRIP_CONTRACTS = 64
 
 export const minuteOf = (time) => Math.floor(time / MINUTE)
 
 /** Null where the source gave nothing but open interest. */
-export function pointOfPush({ time, bid, ask, last, volume }, row) {
-  const isKnown = bid[row] >= 0 || ask[row] >= 0 || last[row] >= 0 || volume[row] >= 0
-  return isKnown ? { time, bid: bid[row], ask: ask[row], last: last[row], volume: volume[row] } : null
+export function toPoint(time, bid, ask, last, volume) {
+  return bid >= 0 || ask >= 0 || last >= 0 || volume >= 0 ? { time, bid, ask, last, volume } : null
 }
+
+export const pointOfPush = ({ time, bid, ask, last, volume }, row) =>
+  toPoint(time, bid[row], ask[row], last[row], volume[row])
 
 /** Gives a function from a column to its points. */
 function openStrip([rowTimes, cells]) {
@@ -31,8 +34,8 @@ function openStrip([rowTimes, cells]) {
   }
 }
 
-export function pointsOfBlock({ ids, strips }, id) {
-  const index = ids.indexOf(id)
+/** `index` is the contract's place in the block's `ids`. */
+export function pointsOfBlock({ strips }, index) {
   if (index < 0) return []
   return openStrip(strips[Math.floor(index / STRIP_CONTRACTS)])(index % STRIP_CONTRACTS)
 }
@@ -86,18 +89,19 @@ export function thinned(points) {
 // Points of one minute share a row, since neighbouring strikes move together and the codec makes use of that.
 // A minute's extremes take the rows above its last. Gives the row of each minute's last.
 function lastRows(pointLists, start) {
-  const depths = []
+  const depths = new Int32Array(BLOCK_MINUTES)
   for (const points of pointLists) {
-    let [previous, depth] = [-1, 0]
+    let previous = -1
+    let depth = 0
     for (const { time } of points) {
       const minute = minuteOf(time - start)
       depth = minute === previous ? depth + 1 : 1
-      depths[minute] = Math.max(depths[minute] ?? 0, depth)
+      depths[minute] = Math.max(depths[minute], depth)
       previous = minute
     }
   }
   let row = -1
-  return Array.from(depths, (depth = 0) => (row += depth))
+  return depths.map((depth) => (row += depth))
 }
 
 function toStrip(pointLists, start) {

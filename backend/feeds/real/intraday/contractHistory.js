@@ -1,15 +1,9 @@
-import {
-  alertPrice,
-  lowAlertPrice,
-  meetsAlert,
-  newYorkDate,
-  parseContractSymbol,
-  pricedAtOf,
-} from '../../../../shared/index.js'
+import { alertPrice, lowAlertPrice, meetsAlert, parseContractSymbol } from '../../../../shared/index.js'
 import { toIso } from '../../../times.js'
+import { decodeLazily, decoding } from '../codec.js'
 import { idOf, orNull } from '../columns.js'
 import { under } from '../layout.js'
-import { minuteOf, pointOfPush, pointsOfBlock, thinned } from './blocks.js'
+import { minuteOf, pointsOfBlock, thinned, toPoint } from './blocks.js'
 import { BLOCK_MS, blockKey, MINUTES_HEAD, NO_MINUTES, prefixOf, rangeKey, timeInKey } from './layout.js'
 import { rangeOfContract } from './ranges.js'
 
@@ -30,21 +24,38 @@ function openContract(market, symbol, { root, expiry, ...contract }, since) {
   const id = idOf(contract)
   const laneOn = (date) => ({ date, root, expiry })
 
+  // Nearly every record of a series lists the same contracts as the one before.
+  let known = null
+  function rowIn({ ids }) {
+    if (!known || Buffer.compare(known.bytes, ids.bytes) !== 0)
+      known = { bytes: ids.bytes, row: ids.unpack().indexOf(id) }
+    return known.row
+  }
+
+  function pointIn(push) {
+    const row = rowIn(push)
+    return (
+      (row >= 0 &&
+        toPoint(push.time, push.bid.at(row), push.ask.at(row), push.last.at(row), push.volume.at(row))) ||
+      []
+    )
+  }
+
   async function unsealedPoints(date) {
     const pushes = await market.list(symbol, under(prefixOf.pushes(laneOn(date)), { from: timeInKey(since) }))
-    return pushes.map(({ value }) => pointOfPush(value, value.ids.indexOf(id))).filter(Boolean)
+    return pushes.flatMap(({ value }) => pointIn(value))
   }
 
   async function pointsOn(date) {
     const unsealed = await unsealedPoints(date)
     const from = timeInKey(since - BLOCK_MS + 1)
     const blocks = await market.list(symbol, under(prefixOf.blocks(laneOn(date)), { from }))
-    return [...blocks.flatMap(({ value }) => pointsOfBlock(value, id)), ...unsealed]
+    return [...blocks.flatMap(({ value }) => pointsOfBlock(value, rowIn(value))), ...unsealed]
   }
 
   async function sealedPoints(date, { start }) {
     const [block] = await market.get(symbol, [blockKey(laneOn(date), start)])
-    return block ? pointsOfBlock(block, id) : []
+    return block ? pointsOfBlock(block, rowIn(block)) : []
   }
 
   async function blockWithFirstCrossing(days, threshold) {
@@ -93,7 +104,8 @@ export const minutesHeadOf = async (market, symbol) =>
   (await market.get(symbol, [MINUTES_HEAD]))[0] ?? NO_MINUTES
 
 /** Gives the feed's `contractHistory`. Days from before the minutes come from the reader's `contractCloses`. */
-export function createContractHistory(market, { ownerOf, contractCloses }) {
+export function createContractHistory(store, { ownerOf, contractCloses }) {
+  const market = decoding(store.market, decodeLazily)
   return async function contractHistory(contractSymbol, since = 0, { above, below, days = Infinity } = {}) {
     const contract = parseContractSymbol(contractSymbol)
     const symbol = contract && (await ownerOf(contract))
@@ -111,10 +123,8 @@ export function createContractHistory(market, { ownerOf, contractCloses }) {
       }
     }
     const firstMinute = Math.min(...Object.values(head.days))
-    const isWithinMinutes = since > 0 && newYorkDate(pricedAtOf(since)) >= Object.keys(head.days)[0]
-    if (!isWithinMinutes && parts.length < days) {
-      parts.unshift((await contractCloses(symbol, contract, since)).filter(({ time }) => time < firstMinute))
-    }
+    if (since < firstMinute && parts.length < days)
+      parts.unshift(await contractCloses(symbol, contract, since, Object.keys(head.days)[0]))
 
     // With `since`, the caller is looking for a crossing, and gets each minute's extremes as well as its last.
     const isWanted = ({ time }, index, points) =>
