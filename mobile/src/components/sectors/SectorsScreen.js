@@ -73,10 +73,7 @@ function Sectors({ list: { name, symbols } }) {
     <Page onRefresh={refreshMarket}>
       <Card title={name} aside={<FeedLine source={source} reply={newest} />}>
         {closedDay && (
-          <Text
-            variant="cellStrong"
-            tone="warning"
-          >{`Market closed. These are the moves of ${closedDay}.`}</Text>
+          <Text variant="cellStrong" tone="warning">{`Market closed: moves of ${closedDay}`}</Text>
         )}
         <Treemap sectors={sectors} height={Math.round(height * MAP_SHARE_OF_SCREEN)} onOpen={open} />
         <TintLegend />

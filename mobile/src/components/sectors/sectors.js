@@ -3,10 +3,9 @@ import { hierarchy, treemap, treemapSquarify } from 'd3-hierarchy'
 
 export const HEADING_HEIGHT = 18
 const SMALLEST_HEIGHT = HEADING_HEIGHT + 20
-const HEADING_LETTER = 7.5
-// A sector that is too small for its name grows by this much a round.
-const GROWTH = 1.2
-const MOST_ROUNDS = 60
+// The least share that a sector is drawn with rises from here until every name fits.
+const LOWEST_FLOOR = 0.005
+const FLOOR_STEP = 1.1
 
 const SHORT_NAMES = {
   'Information Technology': 'Tech',
@@ -17,6 +16,7 @@ const SHORT_NAMES = {
   Financials: 'Finance',
   'Health Care': 'Health',
   Industrials: 'Industry',
+  'Real Estate': 'Property',
 }
 // A longer name that has no short one ends in an ellipsis.
 const MOST_LETTERS = 11
@@ -70,7 +70,7 @@ export function groupBySector(symbols, quotes) {
 const boxOf = ({ x0, x1, y0, y1 }) => ({ x: x0, y: y0, width: x1 - x0, height: y1 - y0 })
 
 const shortNameOf = (name) => SHORT_NAMES[name] ?? name
-const widthFor = (letters) => letters * HEADING_LETTER
+const widthFor = (letters) => 6.8 * letters + 6
 
 function isCramped(node) {
   const { width, height } = boxOf(node)
@@ -78,15 +78,16 @@ function isCramped(node) {
   return width < widthFor(letters) || height < SMALLEST_HEIGHT
 }
 
-function layOut(sectors, scales, { width, height }) {
-  const scaled = sectors.map((sector, place) => ({
-    ...sector,
-    place,
-    members: sector.members.map((member) => ({ ...member, weight: member.share * scales[place] })),
-  }))
-  const root = hierarchy({ members: scaled }, ({ members }) => members)
-    .sum(({ weight }) => weight ?? 0)
-    .sort((a, b) => b.value - a.value)
+// Sectors under the `floor` are all drawn at it, so that none outgrows a larger one.
+function layOut(sectors, floor, { width, height }) {
+  const scaled = sectors.map((sector) => {
+    const scale = Math.max(1, floor / sector.share)
+    return {
+      ...sector,
+      members: sector.members.map((member) => ({ ...member, weight: member.share * scale })),
+    }
+  })
+  const root = hierarchy({ members: scaled }, ({ members }) => members).sum(({ weight }) => weight ?? 0)
   return treemap()
     .tile(treemapSquarify.ratio(1))
     .size([width, height])
@@ -100,13 +101,11 @@ function layOut(sectors, scales, { width, height }) {
  * a small one is drawn larger than its share. A tile that has no room is left out.
  */
 export function layOutSectors(sectors, size) {
-  // Half the area that a name needs is where the smallest start from.
-  const least = (widthFor(4) * SMALLEST_HEIGHT) / (size.width * size.height) / 2
-  const scales = sectors.map(({ share }) => Math.max(1, least / share))
-  let root = layOut(sectors, scales, size)
-  for (let round = 0; round < MOST_ROUNDS && root.children.some(isCramped); round++) {
-    for (const { data } of root.children.filter(isCramped)) scales[data.place] *= GROWTH
-    root = layOut(sectors, scales, size)
+  const crampedIn = ({ children }) => children.filter(isCramped).length
+  let root = layOut(sectors, 0, size)
+  for (let floor = LOWEST_FLOOR; floor < 1 && crampedIn(root) > 0; floor *= FLOOR_STEP) {
+    const tried = layOut(sectors, floor, size)
+    if (crampedIn(tried) < crampedIn(root)) root = tried
   }
 
   const placed = (node) => ({ ...node.data, box: boxOf(node) })

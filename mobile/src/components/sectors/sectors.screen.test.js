@@ -11,7 +11,7 @@ async function openSectors(...quotes) {
 
 test("before Monday's open, the moves are said to be Friday's, beside the pre-market price", async () => {
   await openSectors(testQuote('ACME', { session: 'pre', extPrice: 97, time: '2026-03-09T12:00:00Z' }))
-  expect(screen.getByText('Market closed. These are the moves of Mar 6.')).toBeOnTheScreen()
+  expect(screen.getByText('Market closed: moves of Mar 6')).toBeOnTheScreen()
   expect(screen.getByText('▲ +1.01% on Mar 6')).toBeOnTheScreen()
   expect(screen.getByText('Weight 100.0% · Pre-market 97.00')).toBeOnTheScreen()
 })
