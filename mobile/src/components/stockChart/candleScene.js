@@ -11,6 +11,7 @@ export const TAG_HEIGHT = 16
 const TOP = 16
 const VOLUME_SHARE = 0.15
 const GAP = 8
+const WIDTH_FOR_GAP_LENGTH = 180
 
 function volumeScale(bars, frame) {
   const inView = bars.volume.filter(
@@ -39,8 +40,8 @@ function gapPath({ columns, origin }, [first, end], frame, labels) {
     if (index < first || index >= end) continue
     const x = Math.round(frame.x(origin + index - 0.5))
     lines.add(verticalPath(x, 0, frame.height))
-    if (x >= 0 && x <= frame.width)
-      placeLabel(labels, frame, { text: `Gap: ${length}`, x: x + 2, y: TOP - 5 })
+    const text = frame.width < WIDTH_FOR_GAP_LENGTH ? 'Gap' : `Gap: ${length}`
+    if (x >= 0 && x <= frame.width) placeLabel(labels, frame, { text, x: x + 2, y: TOP - 5 })
   }
   return [...lines].join('')
 }

@@ -1,6 +1,7 @@
 import { lockAsync, unlockAsync } from 'expo-screen-orientation'
 import { saveRecord } from '@/src/services/device'
 import { risingCandles } from '@/testing/candles'
+import { marketRoutes, testQuote } from '@/testing/market'
 import { act, closeApp, fireEvent, layOut, pass, refusal, renderApp, screen } from '@/testing/renderApp'
 import { press } from '@/testing/steps'
 
@@ -11,6 +12,7 @@ jest.mock('expo-screen-orientation', () => ({
 }))
 
 const CANDLES = { 'GET /candles': () => ({ candles: risingCandles(0, 30) }) }
+const BEFORE_THE_OPEN = { session: 'pre', extPrice: 97, time: '2026-03-10T12:00:00Z' }
 
 async function openChart(routes = CANDLES, symbol = 'ACME') {
   const server = await renderApp(`/symbol/${symbol}?tab=chart`, routes)
@@ -41,9 +43,11 @@ test('checks parameters, and keeps the interval and indicators for that symbol a
 
   await press('Indicators')
   await press('Add Simple moving average, SMA')
-  fireEvent.changeText(screen.getByLabelText('Length'), '0')
-  await press('Add to chart')
-  expect(screen.getByText('Enter a whole number from 2 to 500.')).toBeOnTheScreen()
+  for (const text of ['0', '', '1e2', '0x10', '2,000', '-5', '20 days']) {
+    fireEvent.changeText(screen.getByLabelText('Length'), text)
+    await press('Add to chart')
+    expect(screen.getByText('Enter a whole number from 2 to 500.')).toBeOnTheScreen()
+  }
   fireEvent.changeText(screen.getByLabelText('Length'), '20')
   await press('Add to chart')
   expect(screen.getByText('SMA 20: 119.50')).toBeOnTheScreen()
@@ -71,6 +75,51 @@ test('checks parameters, and keeps the interval and indicators for that symbol a
   expect(screen.queryByText(/SMA 5/)).toBeNull()
 })
 
+test('a band takes a decimal comma, and has its three values in the legend', async () => {
+  await openChart()
+  await press('Indicators')
+  await press('Add Bollinger bands, BB')
+  fireEvent.changeText(screen.getByLabelText('Length'), ' 2')
+  fireEvent.changeText(screen.getByLabelText('Deviations'), '2,5')
+  await press('Add to chart')
+  expect(screen.getByText('BB 2, 2.5: 129.75 / 128.50 / 127.25')).toBeOnTheScreen()
+})
+
+test('two indicators that read the same at one interval leave nothing behind at another', async () => {
+  await openChart()
+  for (const period of ['Auto', 'Day']) {
+    await press(/^Indicators/)
+    await press(/^Add Volume-weighted/)
+    await press(period, 'radio')
+    await press('Add to chart')
+  }
+  const legend = () => screen.getAllByText(/^VWAP/).map(({ props }) => props.children)
+  expect(legend()).toEqual(['VWAP month: 127.67', 'VWAP month: 127.67'])
+  await press('1h', 'radio')
+  await press('1D', 'radio')
+  await press('1h', 'radio')
+  expect(legend()).toEqual(['VWAP day: 128.67', 'VWAP day: 128.67'])
+})
+
+test('before the open, the sideways title dates the move, and an implied price has none', async () => {
+  const routes = (fields) => ({ ...CANDLES, 'GET /quotes': () => ({ quotes: [testQuote('ACME', fields)] }) })
+  await renderApp('/chart/ACME', routes(BEFORE_THE_OPEN))
+  expect(screen.getByText('▲ +1.01% on Mar 9')).toBeOnTheScreen()
+
+  closeApp()
+  await renderApp('/chart/ACME', routes({ priceIsImplied: true }))
+  expect(screen.getByText('Implied')).toBeOnTheScreen()
+  expect(screen.queryByText(/1\.01%/)).toBeNull()
+})
+
+test.each([
+  [{ last: 0.4312, change: -0.0042, changePct: -0.9646 }, '0.4312▼ −0.0042 (−0.96%)'],
+  [{ last: 255.46, change: -0.0001, changePct: -0.00004 }, '255.460.00 (0.00%)'],
+])('the header of %j reads %s', async (fields, words) => {
+  await openChart({ ...CANDLES, 'GET /quotes': () => ({ quotes: [testQuote('ACME', fields)] }) })
+  expect(screen.getByTestId('quote-header')).toHaveTextContent(words, { exact: false })
+})
+
 test('draws every shape of indicator, up to the limit', async () => {
   await openChart()
   const titles = [
@@ -93,11 +142,10 @@ test('draws every shape of indicator, up to the limit', async () => {
 })
 
 test('says when the feed has no candles, or fails', async () => {
-  await openChart({
-    'GET /candles': () => ({ source: 'real', candles: [] }),
-    'GET /quotes': () => ({ source: 'real', quotes: [] }),
-    'GET /options/expiries': () => ({ source: 'real', series: [] }),
-  })
+  // Every route names the same feed, as a server's do. The app starts again each time that the feed changes.
+  const empty = () => ({ source: 'real', candles: [], quotes: [], series: [], days: [] })
+  const paths = [...Object.keys(marketRoutes()), 'GET /candles']
+  await openChart(Object.fromEntries(paths.map((path) => [path, empty])))
   expect(screen.getByText(/The server has no 1D candles for ACME/)).toBeOnTheScreen()
 
   closeApp()
@@ -158,4 +206,22 @@ test('the Multi-chart starts from a watchlist, and remembers each cell', async (
   expect(screen.getByText('No 1D candles')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Add a symbol to chart 3' })).toBeOnTheScreen()
   expect(screen.getByLabelText('ACME 1D candles')).toBeOnTheScreen()
+})
+
+test('a Multi-chart cell dates its move and can be cleared, and the grid can be reset', async () => {
+  const symbols = ['AAPL', 'MSFT', 'AMD', 'KO', 'F']
+  const list = await saveRecord('watchlists', { name: 'Tech', order: 0, symbols })
+  const quotes = [testQuote('AAPL', BEFORE_THE_OPEN)]
+  await renderApp(`/multi-chart?list=${list.id}`, { ...CANDLES, 'GET /quotes': () => ({ quotes }) })
+  expect(screen.getByText('Pre-market 97.00')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Reset the charts' })).toBeDisabled()
+
+  await press('Chart 1 symbol: AAPL, +1.01% on Mar 9')
+  await press('Clear this chart')
+  expect(screen.getByRole('button', { name: 'Add a symbol to chart 1' })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: /^Chart 2 symbol: MSFT/ })).toBeOnTheScreen()
+
+  await press('Reset the charts')
+  await press('Reset')
+  expect(screen.getByRole('button', { name: /^Chart 1 symbol: AAPL/ })).toBeOnTheScreen()
 })
