@@ -40,6 +40,7 @@ export function createWriter(market, log) {
       if (refusal) throw new Refusal(refusal.status, refusal.message, refusal)
       return result
     } catch (error) {
+      if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') throw new Refusal(413, 'it is too large to read')
       throw served.failure ?? error
     } finally {
       port1.close()
