@@ -18,8 +18,6 @@ const thread = new Piscina({
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: IDLE_MS,
-  // With a limit, V8 collects before the heap has grown to several times what is live. The largest file needs less.
-  resourceLimits: { maxOldGenerationSizeMb: 1500 },
   atomics: 'disabled',
 })
 // A thread that dies between jobs has lost nothing, and the next job starts another.
