@@ -11,6 +11,8 @@ jest.mock('expo-screen-orientation', () => ({
   unlockAsync: jest.fn(async () => {}),
 }))
 
+beforeEach(() => [lockAsync, unlockAsync].forEach((mock) => mock.mockClear()))
+
 const CANDLES = { 'GET /candles': () => ({ candles: risingCandles(0, 30) }) }
 const BEFORE_THE_OPEN = { session: 'pre', extPrice: 97, time: '2026-03-10T12:00:00Z' }
 
@@ -212,7 +214,10 @@ test('a Multi-chart cell dates its move and can be cleared, and the grid can be 
   const symbols = ['AAPL', 'MSFT', 'AMD', 'KO', 'F']
   const list = await saveRecord('watchlists', { name: 'Tech', order: 0, symbols })
   const quotes = [testQuote('AAPL', BEFORE_THE_OPEN)]
-  await renderApp(`/multi-chart?list=${list.id}`, { ...CANDLES, 'GET /quotes': () => ({ quotes }) })
+  await renderApp(`/multi-chart?list=${list.id}`, {
+    'GET /candles': () => ({ candles: [] }),
+    'GET /quotes': () => ({ quotes }),
+  })
   expect(screen.getByText('Pre-market 97.00')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Reset the charts' })).toBeDisabled()
 
