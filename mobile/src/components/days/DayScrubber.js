@@ -55,7 +55,7 @@ export function DayScrubber({ count, place, caption, tone, onChange }) {
         onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
         style={styles.scrubber}
       >
-        <Text variant="badge" tone={tone} style={styles.caption} {...TIGHT}>
+        <Text variant="badge" tone={tone} style={styles.caption} adjustsFontSizeToFit {...TIGHT}>
           {caption}
         </Text>
         <View style={styles.track}>

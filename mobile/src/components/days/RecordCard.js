@@ -1,11 +1,12 @@
 import { judgeMaxPain, missOf, seriesKey } from '@ovc/shared'
 import { Fragment, memo, useState } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Button } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
 import { Sheet } from '@/src/components/common/Sheet'
 import { PendingState } from '@/src/components/common/StateViews'
 import { Text, TIGHT } from '@/src/components/common/Text'
+import { useFontScale } from '@/src/components/common/textScale'
 import { Touchable } from '@/src/components/common/Touchable'
 import { Unseen } from '@/src/components/common/Unseen'
 import { ListByMonth } from '@/src/components/expiry/ListByMonth'
@@ -18,7 +19,20 @@ import { formatDate } from '@/src/utils/formatDates'
 import { countedExpiries, estimateVerdict, formatMiss, gapsInRecord, maxPainVerdict } from './recordWords'
 
 const ROWS_ON_CARD = 5
-const COLUMNS = ['Expiry', 'Max pain', 'Close', 'Miss', 'Stay put']
+const WIDTH_FOR_CLOSE = 295
+const COLUMNS = [
+  { name: 'expiry', label: 'Expiry', style: { flex: 46 } },
+  { name: 'maxPain', label: 'Max pain', style: { flex: 52, textAlign: 'right' } },
+  { name: 'close', label: 'Close', style: { flex: 66, textAlign: 'right' } },
+  { name: 'miss', label: 'Miss', style: { flex: 46, textAlign: 'right' } },
+  { name: 'rivalMiss', label: 'Stay put', style: { flex: 54, textAlign: 'right' } },
+]
+
+// Large text on a small phone leaves no room for the close.
+function useColumns() {
+  const room = useWindowDimensions().width / Math.min(useFontScale(), TIGHT.maxFontSizeMultiplier)
+  return COLUMNS.filter(({ name }) => name !== 'close' || room >= WIDTH_FOR_CLOSE)
+}
 
 /** Two guesses' errors side by side, with the smaller in the stronger ink. */
 function Rivals({ rivals, measure }) {
@@ -45,17 +59,12 @@ function Rivals({ rivals, measure }) {
 
 function ColumnHeads({ style }) {
   const styles = useStyles(recordStyles)
+  const columns = useColumns()
   return (
     <View aria-hidden style={[styles.heads, style]}>
-      {COLUMNS.map((label, index) => (
-        <Text
-          key={label}
-          variant="columnHead"
-          tone="muted"
-          style={index ? styles.figure : styles.date}
-          {...TIGHT}
-        >
-          {label}
+      {columns.map((column) => (
+        <Text key={column.name} variant="columnHead" tone="muted" style={column.style} {...TIGHT}>
+          {column.label}
         </Text>
       ))}
     </View>
@@ -67,22 +76,23 @@ function ExpiryResult({ row, style, onPress }) {
   const { expiry, maxPain, close, previousClose } = row
   const miss = missOf(maxPain, close)
   const rivalMiss = previousClose === null ? null : missOf(previousClose, close)
-  const cells = [
-    { text: formatDate(expiry, 'MMM d'), tone: 'primary' },
-    { text: formatStrike(maxPain) },
-    { text: formatPrice(close) },
-    { text: formatMiss(miss), isNearer: rivalMiss !== null && miss < rivalMiss },
-    { text: formatMiss(rivalMiss), isNearer: rivalMiss !== null && rivalMiss < miss },
-  ]
+  const figures = {
+    expiry: { text: formatDate(expiry, 'MMM d'), tone: 'primary' },
+    maxPain: { text: formatStrike(maxPain) },
+    close: { text: formatPrice(close) },
+    miss: { text: formatMiss(miss), isNearer: rivalMiss !== null && miss < rivalMiss },
+    rivalMiss: { text: formatMiss(rivalMiss), isNearer: rivalMiss !== null && rivalMiss < miss },
+  }
+  const cells = useColumns().map((column) => ({ ...column, ...figures[column.name] }))
   return (
     <Touchable testID={`record-row-${expiry}`} style={[styles.row, style]} onPress={() => onPress(row)}>
-      {cells.map(({ text, tone, isNearer }, index) => (
-        <Fragment key={COLUMNS[index]}>
-          <Unseen>{COLUMNS[index]}</Unseen>
+      {cells.map(({ label, style: place, text, tone, isNearer }) => (
+        <Fragment key={label}>
+          <Unseen>{label}</Unseen>
           <Text
             variant={isNearer ? 'cellStrong' : 'cell'}
             tone={tone ?? (isNearer === false ? 'muted' : 'text')}
-            style={index ? styles.figure : styles.date}
+            style={place}
             adjustsFontSizeToFit
             {...TIGHT}
           >
@@ -140,7 +150,7 @@ const Record = memo(function Record({ record, onOpen }) {
       {judged.count > 0 && (
         <>
           <Rivals
-            measure="median miss of the close"
+            measure="median miss"
             rivals={[
               { label: 'Max pain', miss: judged.medianMiss, testID: 'record-miss' },
               { label: 'Price stays put', miss: judged.medianStayPutMiss, testID: 'record-rival-miss' },
@@ -189,7 +199,7 @@ export function RecordCard() {
 
 const recordStyles = ({ colors }) => ({
   rivals: { flexDirection: 'row', gap: SPACE.gap },
-  rival: { flex: 1 },
+  rival: { flex: 1, justifyContent: 'flex-end' },
   heads: { flexDirection: 'row', paddingVertical: 6, borderBottomWidth: 1, borderColor: colors.border },
   row: {
     flexDirection: 'row',
@@ -199,7 +209,5 @@ const recordStyles = ({ colors }) => ({
     borderColor: colors.divider,
   },
   inset: { paddingHorizontal: SPACE.page },
-  date: { flex: 0.8 },
-  figure: { flex: 1, textAlign: 'right' },
   section: { paddingTop: SPACE.card, borderTopWidth: 1, borderColor: colors.border },
 })

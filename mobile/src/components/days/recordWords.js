@@ -4,14 +4,23 @@ import { formatNumber, formatPercent } from '@/src/utils/format'
 export const countedExpiries = (count) => counted(count, 'expiry', 'expiries')
 export const formatMiss = (fraction) => formatPercent(fraction === null ? null : fraction * 100)
 
+// A winner must be nearer both more often and in the median.
+function winnerWords({ compared, wins, medianMiss, medianStayPutMiss }) {
+  if (compared < SHORTEST_RECORD) return 'That is too few to judge by.'
+  if (2 * wins > compared && medianMiss < medianStayPutMiss) return 'So far it is the better guess.'
+  if (2 * wins < compared && medianMiss > medianStayPutMiss) return 'So far it is the worse guess.'
+  return 'Neither is clearly the better guess.'
+}
+
 /** What `judgeMaxPain` found, in sentences. */
-export function maxPainVerdict({ count, compared, wins }) {
+export function maxPainVerdict(judged) {
+  const { count, compared, wins } = judged
   if (count === 0) return 'No expiry to judge by yet. One counts once it has that day’s OI and a known close.'
   const score =
     compared === 0
       ? `${countedExpiries(count)} on record, but no previous close to compare with.`
       : `Max pain beat “the price stays put” on ${wins} of ${countedExpiries(compared)}.`
-  return compared < SHORTEST_RECORD ? `${score} That is too few to judge by.` : score
+  return `${score} ${winnerWords(judged)}`
 }
 
 /** Which expiries the record lacks, and what would bring them in; null when none. */

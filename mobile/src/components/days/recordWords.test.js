@@ -5,7 +5,9 @@ test.each([
   [{ count: 0, compared: 0, wins: 0 }, /^No expiry to judge by yet\./],
   [{ count: 2, compared: 0, wins: 0 }, /^2 expiries on record, but no previous close.* too few/],
   [{ count: 12, compared: 9, wins: 9 }, /on 9 of 9 expiries\. That is too few to judge by\.$/],
-  [{ count: 20, compared: 10, wins: 0 }, /on 0 of 10 expiries\.$/],
+  [{ count: 20, compared: 10, wins: 4, medianMiss: 2, medianStayPutMiss: 1 }, /on 4 of 10 .* worse guess/],
+  [{ count: 10, compared: 10, wins: 6, medianMiss: 1, medianStayPutMiss: 2 }, /it is the better guess/],
+  [{ count: 10, compared: 10, wins: 6, medianMiss: 2, medianStayPutMiss: 1 }, /Neither/],
 ])('max pain with %j', (judged, words) => expect(maxPainVerdict(judged)).toMatch(words))
 
 test('missing closes and OI are counted, and a whole record says nothing', () => {

@@ -18,6 +18,12 @@ import { useSelectedChain } from './SelectedChain'
 
 const formatLevel = (value) => formatStrike(Number(value.toFixed(2)))
 
+function priceLabel(days) {
+  const priced = days.filter(({ underlyingPrice }) => underlyingPrice)
+  if (!priced.some(({ priceIsImplied }) => priceIsImplied)) return 'Price'
+  return priced.every(({ priceIsImplied }) => priceIsImplied) ? 'Implied price' : 'Price, some implied'
+}
+
 // From the expiry list's row rather than the days' own figures, since it compares nothing across a split.
 function Move({ series: { maxPain, previousMaxPain, oiDate, previousOiDate } }) {
   // The line keeps its room, so that the chart holds still from day to day.
@@ -69,7 +75,7 @@ function History({ stats, series, date, onOpenDay }) {
   ]
   const lines = [
     ...(showsWalls ? walls : []),
-    line('Price', 'underlyingPrice', colors.primary),
+    line(priceLabel(days), 'underlyingPrice', colors.primary),
     line('Max pain', 'maxPain', colors.warning),
   ]
   const place = days.findIndex((day) => day.date === date)

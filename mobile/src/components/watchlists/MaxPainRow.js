@@ -2,14 +2,14 @@ import { previousTradingDay } from '@ovc/shared'
 import { memo } from 'react'
 import { Change } from '@/src/components/common/Change'
 import { TIGHT } from '@/src/components/common/Text'
-import { formatPercent, formatPrice, formatStrike } from '@/src/utils/format'
+import { formatPercent, formatStrike } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
 import { SymbolRow } from './QuoteRow'
 
 function distanceOf({ maxPain, underlyingPrice, priceIsImplied }) {
   if (!maxPain || !underlyingPrice) return null
   const percent = (maxPain / underlyingPrice - 1) * 100
-  const price = formatPrice(underlyingPrice) + (priceIsImplied ? ' implied' : '')
+  const price = priceIsImplied ? 'implied spot' : 'spot'
   return `${formatPercent(Math.abs(percent), 1)} ${percent < 0 ? 'below' : 'above'} ${price}`
 }
 
@@ -34,7 +34,7 @@ export const MaxPainRow = memo(function MaxPainRow({ row, listId }) {
       symbol={symbol}
       listId={listId}
       missing={missing}
-      name={expiry && formatDate(expiry, 'EEE, MMM d')}
+      name={expiry && formatDate(expiry, 'MMM d')}
       figure={formatStrike(maxPain)}
       detail={distanceOf(row)}
       move={move}

@@ -1,1 +1,0 @@
-export { TICKS_PER_DOLLAR, toTicks } from './strikes.js'
