@@ -14,13 +14,13 @@ const seriesAt = (root, expiry, peak, strikes = STRIKES) => ({
 
 // 18 June 2026 is a monthly, because Juneteenth takes the third Friday.
 const TWO_ROOTS = [
-  ['SPXW', '2026-03-10', 'Tue, Mar 10, 2026', '0 days · 0DTE', 96],
-  ['SPXW', '2026-03-13', 'Fri, Mar 13, 2026', '3 days · weekly', 97],
+  ['SPXW', '2026-03-10', 'Tue, Mar 10, 2026 · SPXW PM', '0 days · 0DTE', 96],
+  ['SPXW', '2026-03-13', 'Fri, Mar 13, 2026 · SPXW PM', '3 days · weekly', 97],
   ['SPX', '2026-03-20', 'Fri, Mar 20, 2026 · SPX AM', '10 days · monthly', 98],
   ['SPXW', '2026-03-20', 'Fri, Mar 20, 2026 · SPXW PM', '10 days · monthly', 99],
-  ['SPXW', '2026-03-31', 'Tue, Mar 31, 2026', '21 days · quarterly', 101],
-  ['SPX', '2026-06-18', 'Thu, Jun 18, 2026', '100 days · monthly', 102],
-  ['SPX', '2027-12-17', 'Fri, Dec 17, 2027', '647 days · LEAPS', 103],
+  ['SPXW', '2026-03-31', 'Tue, Mar 31, 2026 · SPXW PM', '21 days · quarterly', 101],
+  ['SPX', '2026-06-18', 'Thu, Jun 18, 2026 · SPX AM', '100 days · monthly', 102],
+  ['SPX', '2027-12-17', 'Fri, Dec 17, 2027 · SPX AM', '647 days · LEAPS', 103],
 ]
 const spx = (options) =>
   snapshot({
@@ -64,7 +64,11 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Tokyo']) {
         await expect(maxPain).toHaveText(String(peak))
       }
       await expect(next).toBeDisabled()
-      await expect(page.getByRole('status')).toHaveText('Fri, Dec 17, 2027, 647 days · LEAPS · 7 of 7')
+      await expect(page.getByRole('status')).toHaveText(
+        'Fri, Dec 17, 2027 · SPX AM, 647 days · LEAPS · 7 of 7',
+      )
+      await previous.tap()
+      await expect(label).toContainText('6 of 7')
     })
   })
 }
@@ -115,8 +119,11 @@ test('neighbours are fetched ahead, and only the series on screen is polled', as
       answered.push(new URL(reply.url()).searchParams.get('expiry')),
   )
   const { next, maxPain } = await open(page, real, dailies())
-  await expect.poll(() => answered.filter((expiry) => expiry === DAILIES[0]).length).toBe(3)
-  expect(answered.filter((expiry) => expiry !== DAILIES[0]).sort()).toEqual(DAILIES.slice(1, 4))
+  const neighbours = () => answered.filter((expiry) => expiry !== DAILIES[0]).sort()
+  await expect.poll(neighbours).toEqual(DAILIES.slice(1, 4))
+  answered.length = 0
+  await expect.poll(() => answered.length).toBeGreaterThan(2)
+  expect(neighbours()).toEqual([])
 
   await page.route('**/options/chain*', () => {})
   await next.tap()
@@ -164,7 +171,9 @@ test('a chosen window and a locked axis stay across steps, until a series has no
 
   await (await fingers(page)).drag(await pointIn(chart, 0.6), await pointIn(chart, 0.3))
   const panned = await painLinePoint(page)
+  await page.getByRole('button', { name: 'Chart options' }).tap()
   await page.getByRole('switch', { name: 'Lock the value axis' }).tap()
+  await page.getByRole('button', { name: 'Close' }).tap()
   const full = await tallest()
 
   await next.tap()
@@ -235,13 +244,19 @@ test('a single expiry has no steps, and shows how its max pain moved', async ({ 
   await expect(page.getByTestId('max-pain-change')).toHaveText('▼ −4since Mon, Mar 9')
 })
 
-test('an expiry that passes on screen gives way to the next, and says so', async ({ page, real }) => {
-  const { label, maxPain } = await open(page, real, spx())
+test('a chosen expiry that passes on screen gives way to the next, and heads the list', async ({
+  page,
+  real,
+}) => {
+  const { label, maxPain } = await open(page, real, spx(), '?expiry=2026-03-10&root=SPXW')
   await expect(label).toContainText('0DTE')
   await real.push(spx({ time: '2026-03-10T20:00:30Z' }))
   await expect(page.getByText('SPXW Mar 10, 2026 has expired. Showing the next live expiry.')).toBeVisible()
   await expect(label).toHaveText(/Mar 13.*1 of 6/)
   await expect(maxPain).toHaveText('97')
+  await label.tap()
+  await page.getByTestId('expired-row-SPXW-2026-03-10').tap()
+  await expect(maxPain).toHaveText('96')
 })
 
 test('the selection is in the address and survives a restart, and Back leaves the symbol', async ({
@@ -270,10 +285,15 @@ test('offline, saved series still step and the others say that they are not save
   real,
 }) => {
   const { next, maxPain } = await open(page, real, dailies())
-  // The next poll comes long after the neighbours were fetched and saved.
-  await page.waitForResponse((reply) => reply.url().includes(`expiry=${DAILIES[0]}`))
+  for (const strike of ['82', '83', '84']) {
+    await next.tap()
+    await expect(maxPain).toHaveText(strike)
+  }
+  // The device's database takes turns, so the replies are saved by the time that the notes are read.
+  await page.getByRole('tab', { name: 'Notes' }).tap()
+  await expect(page.getByText('No notes on ACME')).toBeVisible()
   await page.route(/\/(options|quotes|oi-stats)\b/, (route) => route.abort())
-  await page.reload()
+  await page.goto(`${real.url}/symbol/ACME?expiry=${DAILIES[0]}`)
 
   await expect(page.getByText(/^Offline/)).toBeVisible()
   for (const strike of ['81', '82', '83', '84']) {
@@ -281,5 +301,7 @@ test('offline, saved series still step and the others say that they are not save
     await expect(page.getByText('Real feed · Mar 10, 2026 11:00 ET').last()).toBeVisible()
     await next.tap()
   }
+  // Three more may have been fetched ahead.
+  for (let ahead = 0; ahead < 3; ahead++) await next.tap()
   await expect(page.getByTestId('strike-chart-box')).toContainText('Not saved on this device')
 })
