@@ -1,5 +1,5 @@
 // The `given` record: what the snapshots said of one series under one date.
-import { marketSession } from '../../../shared/index.js'
+import { marketSession, memoizeByObject } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
 import { MAX_SERIES_CONTRACTS } from '../../snapshots/limits.js'
 import { aligned, columnsOf, countRows, unionOfIds } from './columns.js'
@@ -25,13 +25,14 @@ export const NOTHING_GIVEN = {
 export const standing = (given, name, ids = given.ids) => aligned(settle(given[name]).values, given.ids, ids)
 
 const isAfterHours = (time) => marketSession(time) !== 'regular'
+const isSeenAfterHours = memoizeByObject(({ time }) => isAfterHours(time))
 
 /** Whether a chain's quotes are a vendor's overnight zeros, as far as it shows without the record. */
 export function quotesLookBlank({ time }, chain) {
   const { ask } = columnsOf(chain)
   return (
-    isAfterHours(Date.parse(time)) &&
     mayBeBlanked(ask) &&
+    isAfterHours(Date.parse(time)) &&
     countRows(ask, (row) => ask[row] > 0) * 10 <= ask.length
   )
 }
@@ -82,7 +83,7 @@ function sideOfQuote(own, other) {
 export function withTrading(stored, chain, { moment, price, changesOnly }) {
   const given = withRowsFor(stored, chain)
   const { ids, bid, ask, last, volume, iv } = columnsOf(chain)
-  const afterHours = isAfterHours(moment.time)
+  const afterHours = isSeenAfterHours(moment)
 
   function take(name, column, canBeBlanked) {
     const report = {

@@ -23,7 +23,7 @@ import { withRange } from './ranges.js'
 const DAYS_KEPT = 5
 const FIGURES = ['bid', 'ask', 'last', 'volume']
 // These keep one step's commit to a few milliseconds.
-const BLOCKS_A_STEP = 4
+const BLOCKS_A_STEP = 6
 const DELETES_A_STEP = 50
 
 const headOf = async (draft) => (await draft.get([MINUTES_HEAD]))[0] ?? NO_MINUTES
@@ -132,7 +132,12 @@ async function sealSomeBlocks(draft, head, pushedTime) {
   const due = [...groupBy(keys.flat().map(parsePushKey), ({ lane, time }) => blockKey(lane, time))].filter(
     ([key, pushes]) => pushes.length > (key === blockKey(pushes[0].lane, pushedTime) ? BLOCK_MINUTES : 1),
   )
-  for (const [key, pushes] of due.slice(0, BLOCKS_A_STEP)) {
+  const step = due.slice(0, BLOCKS_A_STEP)
+  // One trip to the store for the whole step.
+  await draft.get(
+    step.flatMap(([key, pushes]) => [key, rangeKey(pushes[0].lane), ...pushes.map((push) => push.key)]),
+  )
+  for (const [key, pushes] of step) {
     const pushKeys = pushes.map((push) => push.key)
     const [block, ...records] = await draft.get([key, ...pushKeys])
     await setBlock(draft, pushes[0].lane, pushes[0].time, gatherPoints(block, records))
