@@ -17,7 +17,7 @@ test('three taps lead from a fresh start to a real chart, and the device stays o
   await (await chooser).setFiles({ name: 'chain.csv', mimeType: 'text/csv', buffer })
 
   const maxPain = page.getByTestId('max-pain-value')
-  const feedLine = page.getByTestId('feed-line')
+  const feedLine = page.getByTestId('feed-line').first()
   await expect(maxPain).toHaveText('100')
   await page.reload()
   await expect(feedLine).toHaveText(/^Real feed · Mar 2, 2023\s*Delayed\s*\d+ yr$/)

@@ -69,7 +69,7 @@ async function serve(options, command) {
     settings,
     storeOptions: { databaseUrl: settings.databaseUrl, dataDir, memory },
     feedOptions: { source, seed, startAt: clock, files, fileOptions: { symbol, asOf, rate } },
-    pollOptions: polling && { ...polling, header: settings.pollHeader },
+    pollOptions: polling && { ...polling, header: settings.pollHeader, key: settings.pollKey },
   })
   closeOnSignal(server)
   const notes = [`${source} feed`, settings.sandbox && 'sandbox purchases', memory && 'nothing is saved']
@@ -91,7 +91,10 @@ export function addServeCommand(program) {
       ]),
     )
     .option('--files <path...>', 'read these files and watch these folders; implies --feed real')
-    .option('--poll <url>', 'fetch chains from here, with {symbol} filled in; implies --feed real')
+    .option(
+      '--poll <url>',
+      'fetch chains from here, with {symbol} and {key} (POLL_KEY) filled in; implies --feed real',
+    )
     .option('--poll-index <url>', 'the address for indexes, where it differs')
     .option('--poll-symbols <list>', 'the symbols to fetch first, such as SPY,SPX', parseSymbols)
     .option('--poll-any', 'also fetch what users open, list or set an alert on; --sandbox implies it')

@@ -7,6 +7,8 @@ const SYMBOL_FIRST = /^(.+?)_(?:quotedata|price-history|[\w-]+_historical-data)/
 const THINKORSWIM = /OptionQuoteFor([A-Z.]+?)(?![A-Z]|\.[A-Z]\b)/
 const EXPIRY = /exp(?:iry|iration)?[-_ ]?(\d{4})-?(\d\d)-?(\d\d)/i
 const FIRST_WORD = /^[$^_]?[a-z]{1,5}([.-][ab](?![a-z]))?(?![a-z0-9])/i
+// How people name any file: "data.csv" is not of a stock called DATA.
+const PLAIN_WORD = /^(bars|book|chart|copy|daily|data|file|my|ohlcv?|price|quote|sheet|stock|table|test)$/i
 const YEAR_FIRST = /(?<!\d)(?<year>20\d\d)([-_.]?)(?<month>\d\d)\2(?<day>\d\d)(?!\d)/g
 const YEAR_LAST = /(?<!\d)(?<month>\d\d)([-_.])(?<day>\d\d)\2(?<year>20\d\d)(?!\d)/g
 
@@ -36,10 +38,11 @@ export function readFileName(path) {
   const barchart = BARCHART.exec(name)
   const expiry = EXPIRY.exec(name)?.slice(1).join('-')
   const word = FIRST_WORD.exec(name)?.[0]
+  const isShouted = word === word?.toUpperCase()
   return {
     symbol: toSymbol((barchart ?? SYMBOL_FIRST.exec(name) ?? THINKORSWIM.exec(name))?.[1]),
-    firstWord: toSymbol(word),
-    isShouted: word === word?.toUpperCase(),
+    firstWord: !isShouted && PLAIN_WORD.test(word) ? null : toSymbol(word),
+    isShouted,
     expiry: isDate(expiry) ? expiry : null,
     isWeekly: barchart?.[3]?.toLowerCase() === 'weekly',
     type: typeIn(name),

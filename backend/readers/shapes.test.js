@@ -144,6 +144,12 @@ test.each([
     'in "Puts": row 3: the open interest must be',
     () => workbookOf({ Puts: rowsOf(spelt().with(1, spelt({ openInterest: 0.5 })[1])) }),
   ],
+  ['"1.000" could be 1 or 1000', () => workbookOf({ Chain: rowsOf(spelt({ openInterest: '1.000' })) })],
+  ['"2.000" could be 2 or 2000', () => csvOf(named({ date, openInterest: '2.000' }))],
+  [
+    'openInterest is "#REF!"',
+    () => workbookOf({ Chain: rowsOf(spelt().with(1, spelt({ openInterest: new Error('#REF!') })[1])) }),
+  ],
   ['the workbook is damaged or cut off', () => workbookOf({ Chain: rowsOf(spelt()) }).subarray(0, 400)],
   ['it is a zip archive but no .xlsx workbook', () => zipSync({ 'chain.csv': strToU8(csvOf(spelt())) })],
   ['save it as .xlsx or CSV', () => Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0)],

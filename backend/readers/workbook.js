@@ -7,15 +7,16 @@ import { HEADER_SEARCH_ROWS, tableHeadedBy, visitorOf } from './table/table.js'
 const ZIP = [0x50, 0x4b, 0x03, 0x04]
 const OLD_OFFICE = [0xd0, 0xcf, 0x11, 0xe0]
 const XML_PART = /\.xml(\.rels)?$/
+const ERROR_CELL = /(<(?:\w+:)?c\s[^<>]*\bt=)(["'])e\2/g
 const MAX_CELLS = 10_000_000
 
 const startsWith = (bytes, signature) => signature.every((byte, index) => bytes[index] === byte)
 export const isWorkbook = (bytes) => startsWith(bytes, ZIP) || startsWith(bytes, OLD_OFFICE)
 
 // The library fills the whole rectangle up to the furthest cell, however little the file holds.
-function cellsSpannedBy(part) {
+function cellsSpannedBy(xml) {
   let [rows, lastColumn] = [0, 'A']
-  for (const [, column, row] of new TextDecoder().decode(part).matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)/g)) {
+  for (const [, column, row] of xml.matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)/g)) {
     rows = Math.max(rows, Number(row))
     if ((column.length - lastColumn.length || Number(column > lastColumn)) > 0) lastColumn = column
   }
@@ -39,7 +40,14 @@ async function readSheets(bytes) {
     refuse('it is a zip archive but no .xlsx workbook; unzip it, or save it as .xlsx or CSV', {
       isUnrelated: true,
     })
-  if (Object.values(parts).reduce((sum, part) => sum + cellsSpannedBy(part), 0) > MAX_CELLS)
+  let cells = 0
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = new TextDecoder().decode(part)
+    cells += cellsSpannedBy(xml)
+    // The library gives #REF! as an empty cell, which would count as no contracts. As text, it is refused.
+    if (/\st=["']e["']/.test(xml)) parts[name] = new TextEncoder().encode(xml.replace(ERROR_CELL, '$1"str"'))
+  }
+  if (cells > MAX_CELLS)
     throw new Refusal(
       413,
       `its sheets span more than ${MAX_CELLS.toLocaleString('en-US')} cells, which is the limit`,

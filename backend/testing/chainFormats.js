@@ -36,11 +36,12 @@ export const csvOf = (records) =>
     .map((cells) => cells.join())
     .join('\n')}\n`
 
-/** An .xlsx file from `{ name: rows }`. A Date is written as Excel's number for its UTC clock. */
+/** An .xlsx file from `{ name: rows }`. A Date is written as Excel's number for its UTC clock, an Error as a failed formula. */
 export function workbookOf(sheets) {
   function cell(value, column, row) {
     const place = `r="${String.fromCharCode(65 + column)}${row}"`
     if (value instanceof Date) return `<c ${place} s="1"><v>${value / 86_400_000 + 25_569}</v></c>`
+    if (value instanceof Error) return `<c ${place} t="e"><v>${value.message}</v></c>`
     if (typeof value === 'number') return `<c ${place}><v>${value}</v></c>`
     return `<c ${place} t="inlineStr"><is><t>${value ?? ''}</t></is></c>`
   }

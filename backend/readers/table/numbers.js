@@ -77,8 +77,13 @@ export function numberReaders(table, priceFields, countFields = []) {
   const [first = delimiter === ';' ? null : '.', second] = shownBy(marks)
   const fileMark = second ? null : first
 
+  // Where no cell shows the mark, a count of "1,000" is a thousand, but "1.000" may be as well.
+  const isMarkAssumed = shownBy(marks).size === 0
+  const counts = new Set(countFields.flatMap((name) => fields[name] ?? []))
+
   function read(text, column) {
-    const mark = columnMarks.get(column) ?? fileMark
+    const isInDoubt = isMarkAssumed && text.includes('.') && counts.has(column)
+    const mark = isInDoubt ? null : (columnMarks.get(column) ?? fileMark)
     const value = mark ? parseNumber(text, mark) : NaN
     if (!Number.isNaN(value)) return value
     const readings = [...new Set(MARKS.map((other) => parseNumber(text, other)).filter(Number.isFinite))]

@@ -73,6 +73,10 @@ describe('candle tables', () => {
     expect(read(at('2025-01-06'), name, { symbol: 'ZED' }).candleSets[0].symbol).toBe(symbol)
   })
 
+  test.each(['data.csv', 'Book 1.csv', 'table (2).csv'])('%s names no symbol', (name) => {
+    expect(() => read(at('2025-01-06'), name)).toThrow(expect.objectContaining({ needs: 'symbol' }))
+  })
+
   test('a symbol column outranks the name, and may hold several', () => {
     const rows = [`Ticker,${HEADER}`, 'AA,2025-01-06,1,1,1,1,1.5M', 'BB,2025-01-06,2,2,2,2,7']
     expect(read(rows).candleSets.map(({ symbol, candles }) => [symbol, candles[0].volume])).toEqual([

@@ -16,6 +16,13 @@ function checkTemplate(flag, template) {
   return one
 }
 
+// npm prints its command line, and other users can list it, so a key has a way in that is not a flag.
+function withKey(template, key) {
+  if (!template?.includes('{key}')) return template
+  if (!key) throw new Error('The address has {key}, so it needs POLL_KEY.')
+  return template.replaceAll('{key}', encodeURIComponent(key))
+}
+
 function parseHeaders(text) {
   const lines = text.split('\n').filter((line) => line.trim())
   return lines.map((line) => {
@@ -47,9 +54,10 @@ const runsOf = (secret) =>
  * Where and how the operator's source is asked. The address and the header may hold a key, so no error here
  * repeats them, and `redact(text)` hides whatever in a vendor's words could be part of either.
  */
-export function readAddress({ url, indexUrl, header = '' }) {
+export function readAddress({ header = '', key, ...given }) {
+  const [url, indexUrl] = [given.url, given.indexUrl].map((template) => withKey(template, key))
   const templates = Object.entries({ '--poll': url, '--poll-index': indexUrl })
-  const samples = templates.filter(([, text]) => text !== undefined).map((given) => checkTemplate(...given))
+  const samples = templates.filter(([, text]) => text !== undefined).map((pair) => checkTemplate(...pair))
   const headers = parseHeaders(header)
   const runs = [...samples.flatMap(secretsOfAddress), ...headers.flatMap(secretsOfHeader)]
     .filter((secret) => secret.length >= SHORTEST_SECRET)

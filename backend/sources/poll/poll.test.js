@@ -230,8 +230,8 @@ describe('pages', () => {
 test('--poll on a sandbox fetches what clients open on the real feed, once for all of them', async () => {
   const source = await standIn(serveChain)
   const { url, stop } = await startServerProcess(
-    ['--memory', '--sandbox', '--poll', `${source.url}/{symbol}`, '--poll-every', '600'],
-    { POLL_HEADER: `X-Key: ${KEY}` },
+    ['--memory', '--sandbox', '--poll', `${source.url}/{symbol}?k={key}`, '--poll-every', '600'],
+    { POLL_HEADER: `X-Key: ${KEY}`, POLL_KEY: 'a&b' },
   )
   onTestFinished(() => stop())
   const expiries = async (query) => (await fetch(`${url}/options/expiries?${query}`)).json()
@@ -239,4 +239,5 @@ test('--poll on a sandbox fetches what clients open on the real feed, once for a
   await Promise.all(Array.from({ length: 50 }, () => expiries('symbol=spy')))
   await waitUntil(async () => (await expiries('symbol=SPY')).series[0]?.maxPain === 100, 'the chain')
   expect(source.requests).toMatchObject([{ symbol: 'SPY', headers: { 'x-key': KEY } }])
+  expect(source.requests[0].url.search).toBe('?k=a%26b')
 })

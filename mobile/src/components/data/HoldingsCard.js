@@ -47,7 +47,7 @@ function Holding({ holding, onRemove }) {
   return (
     <View style={styles.holding} testID={`holding-${symbol}`}>
       <View style={styles.line}>
-        <Touchable style={styles.words} onPress={() => openRealChart(symbol)}>
+        <Touchable style={styles.words} onPress={() => openRealChart(symbol, days.at(-1)?.date)}>
           <View style={styles.names}>
             <Text variant="strong" tone="primary">
               {symbol}

@@ -14,12 +14,15 @@ export const formatDays = (dates) =>
 
 /** What one file held. */
 export function formatImported(imported) {
-  if (imported.length === 0) return 'Added. It holds prices or names, and no options chain.'
+  if (imported.length === 0) return 'Names and sectors of symbols'
+  const chains = imported.filter(({ contracts }) => contracts > 0)
+  const candles = imported.reduce((sum, { candles = 0 }) => sum + candles, 0)
   const symbols = [...new Set(imported.map(({ symbol }) => symbol))]
   return [
     symbols.length === 1 ? symbols[0] : counted(symbols.length, 'symbol'),
-    formatDays([...new Set(imported.map(({ oiDate }) => oiDate))].sort()),
-    imported.length === 1 && formatSize(imported[0]),
+    chains.length > 0 && formatDays([...new Set(chains.map(({ oiDate }) => oiDate))].sort()),
+    chains.length === 1 && formatSize(chains[0]),
+    candles > 0 && counted(candles, 'candle'),
     imported.every(({ changed }) => !changed) && 'already here',
   ]
     .filter(Boolean)

@@ -9,11 +9,11 @@ import { symbolLink } from '@/src/utils/links'
 const oneAtATime = pLimit(1)
 let lastId = 0
 
-/** Opens a symbol's chart on the real feed: on `date`, if `holdings` show that to be a past day. */
+/** Opens a symbol on the real feed: the chain of `date`, which `holdings` may show to be past, or else its candles. */
 export function openRealChart(symbol, date, holdings = []) {
   const newest = holdings.find((held) => held.symbol === symbol)?.days.at(-1)?.date
   chooseFeed('real')
-  router.push(symbolLink(symbol, { tab: 'volume', ...(date < newest && { date }) }))
+  router.push(symbolLink(symbol, { tab: date ? 'volume' : 'chart', ...(date < newest && { date }) }))
 }
 
 /**
