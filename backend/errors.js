@@ -27,7 +27,8 @@ export function locate(place, read) {
     // A look ahead through the rows has already named its own.
     const where = place()
     const isLocated = where.startsWith('row ') && error.message.startsWith('row ')
-    if (error instanceof Refusal && !isLocated) error.message = `${where}: ${error.message}`
+    // What a file `needs`, it lacks as a whole.
+    if (error instanceof Refusal && !isLocated && !error.needs) error.message = `${where}: ${error.message}`
     throw error
   }
 }

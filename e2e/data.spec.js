@@ -9,8 +9,7 @@ test('three taps lead from a fresh start to a real chart, and the device stays o
   simulated,
 }) => {
   await page.goto(simulated.url)
-  await press(page, /Settings/, 'tab')
-  await press(page, /^Market data/)
+  await press(page, 'Chart real data')
   const chooser = page.waitForEvent('filechooser')
   await page.getByTestId('import-files').click()
   const buffer = Buffer.from(chainCsv({ symbol: 'AAPL', time: '2023-03-02' }))
@@ -33,7 +32,8 @@ test('dropped files each get a result, and a deleted symbol leaves a way back', 
   page,
   simulated,
 }) => {
-  await page.goto(`${simulated.url}/data`)
+  await page.goto(`${simulated.url}/settings`)
+  await press(page, /^Market data/)
   const files = {
     'acme.csv': chainCsv({ symbol: 'ACME', time: '2026-03-02' }),
     'undated.csv': chainCsv({ symbol: 'BOLT' }),
@@ -75,13 +75,10 @@ test('a polled source is followed as it moves, hangs, limits, refuses and recove
   const source = await startStandInSource(quoting(1.5))
   page.on('close', source.stop)
   const pace = ['--poll-every', '0.1', '--poll-max-requests', '300', '--poll-timeout', '1']
-  const server = await serve([
-    '--memory',
-    '--sandbox',
-    '--poll',
-    `${source.url}/{symbol}?key=${KEY}`,
-    ...pace,
-  ])
+  const server = await serve(
+    ['--memory', '--sandbox', '--poll', `${source.url}/{symbol}?key={key}`, ...pace],
+    { POLL_KEY: KEY },
+  )
 
   await page.goto(`${server.url}/search`)
   await page.getByRole('searchbox').fill('acme')
@@ -116,5 +113,6 @@ test('a polled source is followed as it moves, hangs, limits, refuses and recove
   source.answer = quoting(2.05)
   await expect(page.getByText(/^Above 2.00: reached 2.05/)).toBeVisible({ timeout: 30_000 })
   await expect(page.getByText('not updating')).toBeHidden()
+  expect(source.requests.at(-1).url.searchParams.get('key')).toBe(KEY)
   expect(server.output()).not.toContain(KEY)
 })

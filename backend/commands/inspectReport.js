@@ -1,7 +1,8 @@
 // What `inspect` prints.
 import { normalizeSymbol } from '../../shared/market/symbols.js'
+import { analyzeChain } from '../../shared/options/analyzeChain.js'
 import { americanInputs, parityAt, valueContract } from '../../shared/options/chainValues.js'
-import { analyzeChain, summarizeChain } from '../../shared/options/summary.js'
+import { summarizeChain } from '../../shared/options/summary.js'
 import { refuse } from '../errors.js'
 import { looksBlanked } from '../snapshots/contracts.js'
 

@@ -25,7 +25,8 @@ function rowsOf(body, delimiter, { length: width }) {
         fault = 'its cells are not separated as those of the header are'
       visit(cells, fault, meta.cursor >= body.length && !body.endsWith('\n'))
     }
-    parse(body, { delimiter, step, preview, fastMode: false })
+    // Papa's fast mode splits the whole text into lines, even for a preview.
+    parse(body, { delimiter, step, preview, fastMode: preview ? false : undefined })
   }
 }
 

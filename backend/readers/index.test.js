@@ -7,6 +7,7 @@ import { temporaryFolder } from '../testing/folders.js'
 import { MAX_BYTES } from '../snapshots/limits.js'
 import { readFileBytes } from '../sources/file.js'
 import { readMarketBytes } from './index.js'
+import { tradeTime } from './moments.js'
 
 function saved(name, content) {
   const path = join(temporaryFolder(), name)
@@ -43,4 +44,17 @@ test('a missing file, a folder and half a gzip each say so', async () => {
   await expect(read(folder)).rejects.toThrow('it is not a file')
   const half = gzipSync(generateCboeCsv(100)).subarray(0, 300)
   await expect(read(saved('half.csv.gz', half))).rejects.toThrow('its gzip data is damaged or cut off')
+})
+
+test.each([
+  ['2026-03-02T14:05:09', '2026-03-02T19:05:09Z'],
+  ['2026-03-09 14:05:09.25', '2026-03-09T18:05:09.250Z'],
+  ['2026-03-02T14:05:09Z', '2026-03-02T14:05:09Z'],
+  ['2026-03-02 14:59:59.125+05:30', '2026-03-02T09:29:59.125Z'],
+  ['2026-03-02T14:05:09-05:00', '2026-03-02T19:05:09Z'],
+  ['2026-03-02T14:05:09.1234', '2026-03-02T19:05:09.123Z'],
+  ['2026-13-02T14:05:09', null],
+  ['2026-03-02T14:65:09', null],
+])('a trade at %s is at %s', (text, iso) => {
+  expect(tradeTime(text)).toBe(iso && Date.parse(iso))
 })

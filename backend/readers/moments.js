@@ -9,9 +9,10 @@ const YEAR_FIRST = /^(\d{4})([-/.])(\d\d?)\2(\d\d?)(?:[T\s,]+(.+))?$/i
 const COMPACT = /^(\d{4})()(\d\d)(\d\d)(?:[T\s]+(.+))?$/i
 export const YEAR_LAST = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)(?:[\s,]+(.+))?$/
 const CLOCK = /^([01]?\d|2[0-3]):?([0-5]\d)(?::?([0-5]\d(?:\.\d+)?))? ?(Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i
-const ISO_TIME = /^20\d\d-\d\d-\d\d[T ](?!00:00:00)\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)?$/
+const ISO_TIME = /^20\d\d-\d\d-\d\d[T ](?!00:00:00)\d\d:[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)?$/
 const SPREADSHEET_EPOCH = dateToUtc('1899-12-30')
 const MAX_LENGTH = 200
+const HOURS_REMEMBERED = 10_000
 
 const pad = (number) => String(number).padStart(2, '0')
 
@@ -95,6 +96,25 @@ export const isWholeDay = ({ time, isMidnight }) => time === null || isMidnight
 export const asTrade = (moment) =>
   moment && (isWholeDay(moment) ? newYorkInstant(moment.date, 0) : moment.time)
 
+// A chain's trades share a few hundred hours, and parsing each one whole is a quarter of the time that reading takes.
+const hourStarts = new Map()
+const twoDigits = (text, at) => text.charCodeAt(at) * 10 + text.charCodeAt(at + 1) - 11 * '0'.charCodeAt(0)
+
+function fromIso(text) {
+  const zoneAt = text.endsWith('Z') ? -1 : text.length > 24 && text.at(-3) === ':' ? -6 : text.length
+  const zone = text.slice(zoneAt)
+  const key = text.slice(0, 13) + zone
+  let start = hourStarts.get(key)
+  if (start === undefined) {
+    const stated = Date.parse(`${text.slice(0, 13)}:00:00${zone || 'Z'}`)
+    start = zone || !stated ? stated : stated - newYorkOffset(stated - newYorkOffset(stated))
+    if (hourStarts.size === HOURS_REMEMBERED) hourStarts.clear()
+    hourStarts.set(key, start)
+  }
+  const milliseconds = text[19] === '.' ? Math.round(text.slice(19, zoneAt) * 1000) : 0
+  return start + twoDigits(text, 14) * MINUTE + twoDigits(text, 17) * 1000 + milliseconds || null
+}
+
 /**
  * The same from text or a number; null if it is no time. Each contract has its own, so epochs and ISO times are
  * read directly, and only the rest go to `readOther`.
@@ -104,8 +124,5 @@ export function tradeTime(value, readOther = (text) => asTrade(parseMoment(text)
     const time = epochToMs(value)
     return time && time % DAY !== 0 ? time : readOther(String(value))
   }
-  if (!ISO_TIME.test(value)) return readOther(value)
-  if (value.length > 19 && /[Z+-]/.test(value.slice(19))) return Date.parse(value) || null
-  const wall = Date.parse(`${value}Z`)
-  return wall ? wall - newYorkOffset(wall - newYorkOffset(wall)) : null
+  return ISO_TIME.test(value) ? fromIso(value) : readOther(value)
 }

@@ -10,13 +10,22 @@ function number(value) {
   return given === MISSING ? null : given
 }
 const fraction = (percent) => (typeof percent === 'number' ? Math.round(percent * 1e4) / 1e6 : percent)
-const valuesOf = (map) => Object.values(map ?? {})
+
+// Plain loops: flatMap and flat take a fifth of the time on an index's chain.
+function optionsIn(maps) {
+  const options = []
+  for (const map of maps)
+    for (const byStrike of Object.values(map ?? {}))
+      for (const listed of Object.values(byStrike ?? {}))
+        for (const option of Array.isArray(listed) ? listed : [listed]) options.push(option)
+  return options
+}
 
 export const schwab = {
   matches: ({ json }) => json?.callExpDateMap || json?.putExpDateMap,
 
   read({ json }, { fetchedAt }) {
-    const options = [json.callExpDateMap, json.putExpDateMap].flatMap(valuesOf).flatMap(valuesOf).flat()
+    const options = optionsIn([json.callExpDateMap, json.putExpDateMap])
     checkOptions(json, options, 'openInterest')
     const time = newest(options.map((option) => instant(option.quoteTimeInLong)))
     const quote = json.underlying ?? {}

@@ -30,13 +30,17 @@ function refuseOversized(req, res, next) {
   next()
 }
 
-const readBytes = [refuseOversized, raw({ limit: MAX_BYTES, type: () => true })]
-
 /** The ways to change the real feed. Each guard comes first, so that a stranger's body is never read. */
 export function feedRoutes({ feeds, poller, settings }) {
   const feed = feeds.find(({ source }) => source === 'real')
   const router = Router()
   const operator = [neverCache, requireOperator(settings)]
+  // A full queue refuses before the body has been held in memory.
+  function checkRoom(req, res, next) {
+    feed.checkRoom()
+    next()
+  }
+  const readBytes = [refuseOversized, checkRoom, raw({ limit: MAX_BYTES, type: () => true })]
   const take = (req, details) => feed.take({ bytes: req.body ?? Buffer.alloc(0), ...details })
   const reply = (res, fields) => res.json({ success: true, source: 'real', ...fields })
 

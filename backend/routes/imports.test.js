@@ -90,10 +90,13 @@ test('a day or a symbol is removed, and a doubtful request removes nothing', asy
   expect((await api.get('/imports')).body.holdings).toEqual([])
 })
 
-test('a full queue answers 429 with Retry-After, and an oversized file 413 before it is sent', async () => {
+test('a full queue answers 429 with Retry-After, and an oversized file 413, before the body is sent', async () => {
   const { url, real, upload } = await start()
-  real.take = () => Promise.reject(new Refusal(429, 'Busy.', { retryAfter: 3 }))
+  real.checkRoom = () => {
+    throw new Refusal(429, 'Busy.', { retryAfter: 3 })
+  }
   await upload('x').expect(429, { success: false, message: 'Busy.' }).expect('Retry-After', '3')
+  expect(await statusBeforeBody(url, 1_000_000)).toBe(429)
   expect(await statusBeforeBody(url, MAX_BYTES + 1)).toBe(413)
 })
 

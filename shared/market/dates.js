@@ -15,6 +15,8 @@ export const weekdayOf = (date) => new Date(dateToUtc(date)).getUTCDay()
 /** True only for a day that exists, so not for 2023-02-30. */
 export function isDate(text) {
   if (typeof text !== 'string' || !/^\d{4}-\d{2}-\d{2}$/.test(text)) return false
+  // Every month has these days, and readers ask once for each contract.
+  if (/-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/.test(text)) return true
   const ms = dateToUtc(text)
   return !Number.isNaN(ms) && utcToDate(ms) === text
 }

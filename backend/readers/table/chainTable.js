@@ -17,11 +17,12 @@ const roughTime = (moment) => (isWholeDay(moment) ? marketClose(moment.date) : m
 
 // A program stamps each row as it fetches it, so a day's rows are one snapshot until a contract comes again.
 function splitByTime(contracts) {
+  const [{ observed: first }] = contracts
+  if (contracts.every(({ observed }) => observed === first)) return [{ moment: first, rows: contracts }]
   const stamped = [...groupBy(contracts, ({ observed }) => observed)].map(([moment, rows]) => ({
     moment,
     rows,
   }))
-  if (stamped.length === 1) return stamped
   if (stamped.some(({ moment }) => !moment)) refuse(SOME_UNDATED)
   const groups = []
   let seen

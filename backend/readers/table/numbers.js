@@ -15,9 +15,9 @@ const ROWS_SAMPLED = 200
 
 export const isEmptyCell = (text) => EMPTY.test(text)
 
-// Nearly every cell is a few digits and a mark. Up to 15 digits, this division is as exact as Number().
+// Nearly every cell is digits and a mark. Up to 15 digits, this division is as exact as Number().
 function parseSimple(text, mark) {
-  if (text.length > 15) return null
+  if (text === '' || text.length > MAX_LENGTH) return null
   let digits = 0
   let scale = 0
   for (let index = 0; index < text.length; index++) {
@@ -28,14 +28,14 @@ function parseSimple(text, mark) {
     } else if (text[index] === mark && scale === 0 && index > 0) scale = 1
     else return null
   }
-  return text === '' ? null : digits / (scale || 1)
+  return text.length > 15 ? Number(text.replace(',', '.')) : digits / (scale || 1)
 }
 
 /** The number in `text` when `mark` is the decimal mark; NaN when there is none. */
 export function parseNumber(text, mark) {
-  if (text.length > MAX_LENGTH) return NaN
   const simple = parseSimple(text, mark)
   if (simple !== null) return simple
+  if (text.length > MAX_LENGTH || !/\d/.test(text)) return NaN
   const tidy = text
     .replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))|(?<!\d)\s|\s(?!\d)/g, '')
     .replace('−', '-')
@@ -79,6 +79,7 @@ export function numberReaders(table, priceFields, countFields = []) {
 
   // Where no cell shows the mark, a count of "1,000" is a thousand, but "1.000" may be as well.
   const isMarkAssumed = shownBy(marks).size === 0
+  const certainMark = isMarkAssumed ? null : fileMark
   const counts = new Set(countFields.flatMap((name) => fields[name] ?? []))
 
   function read(text, column) {
@@ -96,7 +97,8 @@ export function numberReaders(table, priceFields, countFields = []) {
   const reader = (expected, isValid) => (cells, column) => {
     if (!column) return null
     const cell = cells[column.index]
-    if (typeof cell === 'number' && isValid(cell, '0')) return cell
+    const plain = typeof cell === 'string' ? parseSimple(cell, certainMark) : cell
+    if (typeof plain === 'number' && isValid(plain, '0')) return plain
     const text = cellText(cells, column)
     if (text === '') return null
     const value = read(text, column)

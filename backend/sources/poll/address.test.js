@@ -17,6 +17,7 @@ test.each([
   ['{symbol}', { url: `${BASE}/hunter2#{symbol}` }],
   ['{symbol}', { indexUrl: 'http://{symbol}.localhost/hunter2/{symbol}' }],
   ['POLL_HEADER', { url: 'http://me:hunter2@127.0.0.1/{symbol}' }],
+  ['POLL_KEY', { url: `${BASE}/hunter2/{symbol}?key={key}` }],
   ['POLL_HEADER', { url: `${BASE}/{symbol}`, header: 'hunter2' }],
 ])('a bad setting names %s, and not the key', (words, settings) => {
   expect(() => readAddress(settings)).toThrow(words)

@@ -43,11 +43,15 @@ export const FeedLine = memo(function FeedLine({ reply, source, time = reply?.ti
         {asOf && ` · ${asOf}`}
       </Text>
       {reply?.date && <Badge label="Past day" />}
-      {delay > 0 && <Badge label="Delayed" tone="warning" />}
-      {delay > 0 && delay < Infinity && (
-        <Text variant="badge" tone="warning" style={styles.age} {...TIGHT}>
-          {formatAge(delay)}
-        </Text>
+      {delay > 0 && (
+        <View style={styles.delay}>
+          <Badge label="Delayed" tone="warning" />
+          {delay < Infinity && (
+            <Text variant="badge" tone="warning" {...TIGHT}>
+              {formatAge(delay)}
+            </Text>
+          )}
+        </View>
       )}
       {!inSheet && !asOf && <Icon name="chevron-forward" tone="primary" size={12} />}
     </Frame>
@@ -55,7 +59,14 @@ export const FeedLine = memo(function FeedLine({ reply, source, time = reply?.ti
 })
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: 4, minHeight: HEIGHT, maxWidth: '100%' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 4,
+    minHeight: HEIGHT,
+    maxWidth: '100%',
+  },
   words: { flexShrink: 1 },
-  age: { flexShrink: 0 },
+  delay: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 })

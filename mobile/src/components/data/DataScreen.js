@@ -24,6 +24,7 @@ const PLACES = {
     'Saved replies from Schwab, Tradier, Polygon, Alpha Vantage or Yahoo, and any table with strikes and open interest.',
 }
 
+const NEEDS = { asOf: 'date', symbol: 'symbol' }
 const ORIGINS = { file: 'Named at start', watched: 'Watched folder', import: 'Added here' }
 
 const PlacesCard = () => (
@@ -47,15 +48,18 @@ function pollRow({ symbol, okAt, error }) {
   return <OutcomeRow key={symbol} title={symbol} {...outcome} />
 }
 
-const fileRow = ({ name, origin, at, imported, error }, index) => (
-  <OutcomeRow
-    key={index}
-    state={error ? 'failed' : 'done'}
-    title={name}
-    detail={error ? asSentence(error) : formatImported(imported)}
-    note={`${ORIGINS[origin]} · ${formatMarketTime(at)}`}
-  />
-)
+function fileRow({ name, origin, at, imported, error, needs }, index) {
+  const advice = needs && origin !== 'import' ? ` Choose it above to give the ${NEEDS[needs]}.` : ''
+  return (
+    <OutcomeRow
+      key={index}
+      state={error ? 'failed' : 'done'}
+      title={name.split(/[/\\]/).at(-1)}
+      detail={error ? asSentence(error) + advice : formatImported(imported)}
+      note={`${ORIGINS[origin]} · ${formatMarketTime(at)}`}
+    />
+  )
+}
 
 function OperatorCards({ holdings, files, polls, maxBytes }) {
   return (

@@ -9,7 +9,7 @@ import { useStyles } from '@/src/hooks/useStyles'
 
 const FEEDS = [
   { value: 'simulated', label: 'Simulated', detail: 'Made-up prices, for trying the app' },
-  { value: 'real', label: 'Real', detail: 'The chains that this server was given' },
+  { value: 'real', label: 'Real', detail: 'The chains on this server' },
 ]
 
 export function FeedChoice({ source }) {

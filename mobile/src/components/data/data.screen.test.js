@@ -113,10 +113,12 @@ test("a device follows the server's default until it chooses, and then remembers
   // What the first release stored was the server's feed, not a choice.
   await setPreference('feedSource', 'simulated')
   await launch('/symbol/ACME', {}, 'real')
-  await press(/^Real feed/, 'link')
+  fireEvent.press(screen.getAllByRole('link', { name: /^Real feed/ })[0])
+  await settle()
   await press('Simulated', 'radio')
   await press('Back')
-  expect(screen.getByRole('link', { name: /^Simulated feed/ })).toBeOnTheScreen()
+  expect(screen.getAllByRole('link', { name: /^Simulated feed/ })[0]).toBeOnTheScreen()
+  expect(screen.queryByText(/^Real feed/)).toBeNull()
 
   closeApp()
   const { requests } = await launch('/symbol/ACME', {}, 'real')

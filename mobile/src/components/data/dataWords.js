@@ -1,12 +1,16 @@
 import { counted } from '@ovc/shared'
 import { formatDate } from '@/src/utils/formatDates'
 
+const NO_BREAK = '\u00a0'
+
 /** The server words a cause so that it can follow a file's name. Here it stands alone. */
 export const asSentence = (cause) =>
   cause[0].toUpperCase() + cause.slice(1) + (/[.?!]$/.test(cause) ? '' : '.')
 
 export const formatSize = ({ series, contracts }) =>
-  `${counted(series, 'expiry', 'expiries')} · ${counted(contracts, 'contract')}`
+  [counted(series, 'expiry', 'expiries'), counted(contracts, 'contract')]
+    .map((part) => part.replace(' ', NO_BREAK))
+    .join(' · ')
 
 /** Mar 2, 2026; or 21 days, to Mar 2, 2026. `dates` are in order. */
 export const formatDays = (dates) =>
