@@ -9,6 +9,7 @@ const require = createRequire(import.meta.url)
 
 const SEPARATORS = [',', ';', '\t', '|']
 const HEADER_SEARCH_CHARACTERS = 64_000
+const FAST_MODE_CHARACTERS = 8_000_000
 
 // Importing CommonJS makes Node scan its source first, which `inspect` would feel.
 const parse = (text, options) => require('papaparse').parse(text, { newline: '\n', ...options })
@@ -25,8 +26,9 @@ function rowsOf(body, delimiter, { length: width }) {
         fault = 'its cells are not separated as those of the header are'
       visit(cells, fault, meta.cursor >= body.length && !body.endsWith('\n'))
     }
-    // Papa's fast mode splits the whole text into lines, even for a preview.
-    parse(body, { delimiter, step, preview, fastMode: preview ? false : undefined })
+    // Papa's fast mode first splits the whole text into lines, which a preview or a huge file would pay for.
+    const maySplit = !preview && body.length <= FAST_MODE_CHARACTERS
+    parse(body, { delimiter, step, preview, fastMode: maySplit ? undefined : false })
   }
 }
 

@@ -1,5 +1,6 @@
 // Tells text from JSON, and both from what a failed download leaves behind.
 import { refuse } from '../errors.js'
+import { checkJsonSize } from '../snapshots/limits.js'
 
 const JSON_START = /^(\{|\[\s*[[{"\d\]])/
 const BARE_NAN = /(?<=[\s:,[])NaN(?=[\s,\]}])/g
@@ -36,6 +37,7 @@ export function checkNoComplaint(json) {
 }
 
 function parseJson(text) {
+  checkJsonSize(text)
   // JSON Lines: a record a line.
   const isLines = /^\{.*\}\r?\n\{/.test(text.slice(0, 5000))
   try {

@@ -1,5 +1,6 @@
 // A chain as scripts save it: lists of records, or of columns, at any depth. Each is read as a table.
-import { Refusal, refuse } from '../errors.js'
+import { refuse } from '../errors.js'
+import { tooManyParts } from '../snapshots/limits.js'
 import { checkNoComplaint } from './document.js'
 import { isRecord } from './jsonFields.js'
 import { matchHeaders } from './table/headers.js'
@@ -75,17 +76,16 @@ function toTable({ keys, items, valueOf }, path, around) {
 function findTables(json) {
   let parts = 0
   function search(node, path, around) {
-    if (++parts > MAX_PARTS)
-      throw new Refusal(413, 'its JSON has too many parts to be an option chain', { isUnrelated: true })
+    if (++parts > MAX_PARTS) throw tooManyParts()
     const list = listIn(node)
     if (list) return [toTable(list, path, around)]
     if (path.length === MAX_DEPTH) return []
+    const within = (known, key) => (isGroup(node[key]) ? search(node[key], [...path, key], known) : [])
+    if (Array.isArray(node)) return node.flatMap((_, index) => within(around, index))
     const keys = Object.keys(node)
-    const facts = Array.isArray(node)
-      ? []
-      : knownKeys(keys.slice(0, 100).filter((key) => !isGroup(node[key])))
+    const facts = knownKeys(keys.slice(0, 100).filter((key) => !isGroup(node[key])))
     const known = { ...around, ...Object.fromEntries(facts.map((key) => [key, node[key]])) }
-    return keys.flatMap((key) => (isGroup(node[key]) ? search(node[key], [...path, key], known) : []))
+    return keys.flatMap((key) => within(known, key))
   }
   return search(json, [], {})
 }

@@ -58,3 +58,11 @@ test.each([
 ])('a trade at %s is at %s', (text, iso) => {
   expect(tradeTime(text)).toBe(iso && Date.parse(iso))
 })
+
+test('JSON of millions of empty parts is refused before it is parsed', async () => {
+  const unfinished = Buffer.from(`[${'{},'.repeat(4_000_001)}`)
+  await expect(readMarketBytes(unfinished, { rate: 0 })).rejects.toMatchObject({
+    status: 413,
+    isUnrelated: true,
+  })
+})

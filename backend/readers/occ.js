@@ -1,6 +1,7 @@
 // The OCC's series search: open interest only, under "ProductSymbol year Month Day Integer Dec C/P Call Put".
 import { quoted, refuse } from '../errors.js'
 import { labelOf } from '../snapshots/contracts.js'
+import { checkCount, MAX_RECORDS } from '../snapshots/limits.js'
 import { figure, symbolIn } from './jsonFields.js'
 
 const HEADER = /^ProductSymbol\W+year\W+Month\W+Day\W+Integer\W+Dec\W+C\/P\W+Call\W+Put\b/im
@@ -14,7 +15,8 @@ export const occ = {
   matches: ({ text }) => text && HEADER.test(text.slice(0, 2000)),
 
   read({ text }) {
-    const lines = text.split(/\r\n?|\n/)
+    const lines = text.split(/\r\n?|\n/, MAX_RECORDS + 1)
+    checkCount(lines.length, 'lines')
     const contracts = []
     for (let index = lines.findIndex((line) => HEADER.test(line)) + 1; index < lines.length; index++) {
       const line = lines[index].trim()

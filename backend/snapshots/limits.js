@@ -8,7 +8,6 @@ export const MAX_RECORDS = 200_000
 export const MAX_SERIES_CONTRACTS = 40_000
 /** A mistyped year would otherwise outrank every true snapshot from then on. */
 export const MAX_MINUTES_AHEAD = 10
-export const MAX_DAYS_AHEAD = 7
 /** Dividing by a smaller price could overflow. */
 export const MIN_PRICE = 0.0001
 // These keep every sum of money and contracts exact, and every strike within a contract symbol's digits.
@@ -18,6 +17,8 @@ export const MAX_PRICE = 10_000_000
 export const MAX_COUNT = 1_000_000_000
 
 export const MAX_NAME_LENGTH = 120
+// Twenty objects and lists for each contract, which is more than any vendor writes.
+const MAX_JSON_GROUPS = 20 * MAX_RECORDS
 
 export function checkSize(bytes, { isUnzipped = false } = {}) {
   if (bytes <= MAX_BYTES) return
@@ -26,6 +27,18 @@ export function checkSize(bytes, { isUnzipped = false } = {}) {
     `${isUnzipped ? 'unzipped, ' : ''}it is larger than ${MAX_MEGABYTES} MB, which is the limit`,
   )
 }
+
+/** Parsed, 64 MB of `{},` would take over a gigabyte. */
+export function checkJsonSize(text) {
+  if (text.length <= 2 * MAX_JSON_GROUPS) return
+  let groups = 0
+  for (const opener of '{[')
+    for (let at = text.indexOf(opener); at >= 0; at = text.indexOf(opener, at + 1))
+      if (++groups > MAX_JSON_GROUPS) throw tooManyParts()
+}
+
+export const tooManyParts = () =>
+  new Refusal(413, 'its JSON has too many parts to be an option chain', { isUnrelated: true })
 
 export function checkCount(count, what) {
   if (count <= MAX_RECORDS) return

@@ -2,6 +2,7 @@
 import { groupBy } from '../../../../shared/index.js'
 import { refuse, Refusal } from '../../../errors.js'
 import { readMarketBytes, readPush } from '../../../readers/index.js'
+import { checkJsonSize } from '../../../snapshots/limits.js'
 import { transact } from '../draft.js'
 import { forget } from '../forget.js'
 import { mergeContent, scopesOf } from '../ingest.js'
@@ -13,8 +14,10 @@ import { connectMarket } from './marketPort.js'
 const toPlain = (refusal) => ({ ...refusal, message: refusal.message })
 
 function parseBody(bytes) {
+  const text = new TextDecoder().decode(bytes)
+  checkJsonSize(text)
   try {
-    return JSON.parse(new TextDecoder().decode(bytes))
+    return JSON.parse(text)
   } catch {
     return refuse('The body is not valid JSON.')
   }
