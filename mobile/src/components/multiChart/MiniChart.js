@@ -6,6 +6,7 @@ import { QuoteChange } from '@/src/components/common/Change'
 import { Icon } from '@/src/components/common/Icon'
 import { LoadingState } from '@/src/components/common/StateViews'
 import { PINNED, Text, TIGHT } from '@/src/components/common/Text'
+import { useFontScale } from '@/src/components/common/textScale'
 import { Touchable } from '@/src/components/common/Touchable'
 import { candlesAsOf } from '@/src/components/stockChart/candleCoverage'
 import { CandleChart } from '@/src/components/stockChart/CandleChart'
@@ -16,6 +17,8 @@ import { useDelayed } from '@/src/hooks/feedStatus'
 import { useLandscape } from '@/src/hooks/useLandscape'
 import { useStyles } from '@/src/hooks/useStyles'
 import { describeChange, extendedPriceOf } from '@/src/utils/formatQuote'
+
+const SIDE_WIDTH = 76
 
 function Picker({ label, value, variant, tone, style, children, onPress }) {
   const styles = useStyles(cellStyles)
@@ -54,16 +57,16 @@ export function MiniChart({ number, symbol, interval, quotes, onPickSymbol, onPi
   const extended = extendedPriceOf(quote)
   // Sideways a cell is short and wide, so its controls stand beside the chart.
   const sideways = useLandscape()
-  const words = sideways ? { ...PINNED, numberOfLines: 2 } : TIGHT
+  const side = { width: SIDE_WIDTH * Math.min(useFontScale(), PINNED.maxFontSizeMultiplier) }
   const footnote = (delayed || extended) && (
-    <Text variant="caption" tone={delayed ? 'warning' : 'muted'} {...words}>
+    <Text variant="caption" tone={delayed ? 'warning' : 'muted'} {...PINNED} numberOfLines={2}>
       {delayed ? `To ${briefCandleTime(columns.times.at(-1), interval)}` : extended}
     </Text>
   )
 
   return (
     <View style={[styles.cell, sideways && styles.sideways]}>
-      <View style={sideways ? styles.side : styles.row}>
+      <View style={sideways ? [styles.side, side] : styles.row}>
         <Picker
           label={`Chart ${number} symbol: ${symbol}, ${describeChange(quote)}`}
           value={symbol}
@@ -123,7 +126,7 @@ const cellStyles = ({ colors }) => ({
   fill: { flex: 1 },
   cell: { ...cardSurface(colors), flex: 1, padding: 8, paddingTop: 2, paddingBottom: 4 },
   sideways: { flexDirection: 'row', gap: 4 },
-  side: { width: 76, overflow: 'hidden' },
+  side: { overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   picker: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   interval: { alignItems: 'flex-end' },
