@@ -7,19 +7,27 @@
 //   optionSymbols()            the symbols that have chains
 //   version(symbol)            a cheap string that changes whenever anything about the symbol does: the cache key
 //   quotes(symbols)            Quotes, without the unknown symbols
-//   listing(symbol)            { time, pricedAt, underlyingPrice, series }: the live series, in order of settlement
-//   chain(symbol, series)      a Chain
+//   days(symbol)               the days of open interest on record, oldest first
+//   listing(symbol, date?)     the stamps and `series`: those live now or on that day, in order of settlement
+//   chain(symbol, series, date?)   a Chain
 //   candles(symbol, interval)  oldest first, as are the histories below
 //   dailyStats(symbol, wanted) each series' max pain and open interest, by day
+//   expired(symbol), estimateRecord(symbol), contractDays(contractSymbol)   as their routes give them
 //   contractHistory(contractSymbol, sinceMs)   [{ time, bid, ask, last, volume }]: by the day, then by the minute
 //   ivHistory(symbol, sinceMs) { points: [{ time, call, put, both }], previousClose }, ending with the newest
 //   baselines(symbol, series)  a Map from contract symbol to its baseline, as shared/options/scans.js takes it
-//   push(body)                 the real feed only: stores the body of POST /feed
+//
+// The real feed also has:
+//
+//   take({ bytes, origin, name, symbol, asOf, fetchedAt })   stores a file, poll or push; gives `{ imported }`
+//   checkRoom()                refuses with a 429 while too much waits to be stored
+//   holdings(), receipts()     what it holds, and what became of recent files
+//   forget(symbol, date?)
 //
 // `wanted` and the `sinceMs` of `ivHistory` only let a feed save work, so it may give more. The directory and each
 // chain stay the same object until they change: callers cache by that, and never alter them.
 
-/** Opens the one feed that a server runs. */
+/** Opens the feed that `source` names. */
 export async function openFeed({ source, seed, startAt, ...options }) {
   if (source === 'real') {
     const { openRealFeed } = await import('./real/index.js')

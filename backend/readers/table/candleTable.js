@@ -33,7 +33,8 @@ export function readCandleTable(table, options) {
     const clock = columns.barDate && !date.includes(':') ? cellText(cells, columns.barTime) : ''
     const moment = moments.required(`${date} ${clock}`.trim(), dateColumn.title) ?? refuse('it has no date')
     const written = cellText(cells, columns.symbol) || fallbackSymbol
-    if (!written) refuse("the file's name does not start with a symbol", { needs: 'symbol' })
+    // In a watched folder, such prices may be anything of the user's.
+    if (!written) refuse('its prices name no symbol', { needs: 'symbol', isUnrelated: true })
     const symbol = normalizeSymbol(written.replace(/\.US$/i, ''))
     if (!isSymbol(symbol)) refuse(`${quoted(written)} is not a symbol`)
     const volume = Math.round(numbers.number(cells, columns.volume) ?? 0)

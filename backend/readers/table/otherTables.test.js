@@ -92,7 +92,7 @@ describe('candle tables', () => {
     [at('2025-03-07 13:30', '2025-03-07 15:30', '2025-03-10 09:30', '2025-03-10 11:30'), '120 minutes apart'],
     [at('2025-01-01', '2025-02-01'), 'more than a week apart'],
     [[`${HEADER},Open Int`, '2025-01-06,10,12,9,11,5,200'], 'it has open interest'],
-    [at('2025-01-06'), 'does not start with a symbol', 'HistoricalData_17.csv'],
+    [at('2025-01-06'), 'name no symbol', 'HistoricalData_17.csv'],
   ])('refusal %#', (rows, cause, name) => expect(() => read(rows, name)).toThrow(cause))
 })
 

@@ -63,7 +63,7 @@ export function readAddress({ header = '', key, ...given }) {
     .filter((secret) => secret.length >= SHORTEST_SECRET)
     .flatMap(runsOf)
   const isTelling = (word) =>
-    word.includes('…') || (!ORDINARY_WORD.test(word) && runs.some((run) => word.toLowerCase().includes(run)))
+    /…|\*\*/.test(word) || (!ORDINARY_WORD.test(word) && runs.some((run) => word.toLowerCase().includes(run)))
 
   return {
     headers: { accept: 'application/json, text/csv, */*', ...Object.fromEntries(headers) },

@@ -36,6 +36,7 @@ test('a key is hidden however it is echoed, and the words around it stay', () =>
     'Pass5word',
     '(HEADERKEY123456).',
     '**123456',
+    'Head****3456',
     'Head…',
   ]
   for (const echo of echoes)

@@ -16,7 +16,10 @@ class ApiError extends Error {
 }
 
 function toApiError({ response }) {
-  if (!response) return new ApiError(null, 'The server cannot be reached. Check your connection.')
+  // A proxy's own 404 must not pass for the server saying that a chain is gone.
+  const isStrangers = response?.status === 404 && response.data?.success !== false
+  if (!response || isStrangers)
+    return new ApiError(null, 'The server cannot be reached. Check your connection.')
   return new ApiError(
     response.status,
     response.data?.message ?? `The server answered with error ${response.status}.`,
