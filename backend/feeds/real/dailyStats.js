@@ -42,6 +42,7 @@ export function statOf({ expiry, oiDate }, interest, given, tieBreaker) {
     totalCallOI: totals.totalCallOI,
     totalPutOI: totals.totalPutOI,
     underlyingPrice: given?.price?.value ?? null,
+    priceIsImplied: given?.price?.isImplied ?? false,
     callWall: walls.call?.strike ?? null,
     putWall: walls.put?.strike ?? null,
     nextMaxPain,

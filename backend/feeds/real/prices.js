@@ -65,7 +65,7 @@ export async function mergePrices(draft, oldHead, changes) {
     const month = { ...stored[index] }
     for (const { date, apply } of own) {
       const before = month[date] ?? {}
-      month[date] = { ...before, ...apply(before) }
+      month[date] = Object.fromEntries(Object.entries({ ...before, ...apply(before) }).filter(([, part]) => part))
       if (closesIn(before) !== closesIn(month[date])) head.pastRevision = randomUUID()
       if (month[date].last && !(head.quoteDate > date)) head.quoteDate = date
     }
@@ -83,7 +83,7 @@ export const pricesSince = async (records, from = '') =>
 /** Removes a date's prices, or only those observed at `time`, but never its candle's close. Gives the new head. */
 export async function forgetPrices(draft, head, date, time) {
   const { [date]: prices, ...others } = (await draft.get([keyOf.prices(date)]))[0] ?? {}
-  const parts = Object.entries(prices ?? {}).filter(([, part]) => part)
+  const parts = Object.entries(prices ?? {})
   const kept = parts.filter(([name, part]) => name === 'candle' || (time && part.time !== time))
   if (kept.length === parts.length) return head
   draft.set(keyOf.prices(date), kept.length > 0 ? { ...others, [date]: Object.fromEntries(kept) } : others)
