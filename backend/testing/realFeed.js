@@ -1,6 +1,7 @@
 import { onTestFinished } from 'vitest'
-import { optionPrice, yearsToExpiry } from '../../shared/index.js'
+import { describeSeries, optionPrice, yearsToExpiry } from '../../shared/index.js'
 import { openRealFeed } from '../feeds/real/index.js'
+import { openTestStore } from './stores.js'
 
 export const JUNE = { root: 'ACME', expiry: '2025-06-20' }
 export const JULY = { root: 'ACME', expiry: '2025-07-18' }
@@ -55,6 +56,22 @@ export const wholeChain = (change = () => {}) =>
       return { ...usual, ...change(usual) }
     }),
   )
+
+/** A feed with short ways to read June. Each of `bodies` is the arguments of `snapshot`. */
+export async function feedOf(...bodies) {
+  const feed = await openTestFeed(await openTestStore())
+  const push = (...body) => feed.push(snapshot(...body))
+  for (const body of bodies) await push(...body)
+  const june = (date) => feed.chain('ACME', JUNE, date)
+  return {
+    feed,
+    push,
+    june,
+    row: async (date) => describeSeries(await june(date)),
+    column: async (field, date) => (await june(date)).contracts.map((item) => item[field]),
+    statDates: async () => (await feed.dailyStats('ACME', JUNE)).map(({ date }) => date),
+  }
+}
 
 /** Everything that the feed can say about a symbol's days. */
 export async function everythingAbout(feed, symbol = 'ACME') {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { marketOpen, seriesKey } from '../../../shared/index.js'
+import { marketOpen, nextTradingDay, oiDateOf, previousTradingDay, seriesKey } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
 import { columnsOf, isSameColumn } from './columns.js'
 import { replaceStats } from './dailyStats.js'
@@ -62,6 +62,15 @@ export async function forgetUpgradedCopy(draft, head, { oiDate, chains }) {
   return { ...rest, pastRevision: randomUUID() }
 }
 
+// A morning file brings the volume of the day before, and an index's night that of the day after. Without OI of its
+// own such a date is in no list of days, so nobody could remove it later.
+function cameOnlyWith(oiDate, { date, listed, priced }) {
+  if (listed) return false
+  const source = oiDateOf(priced.time)
+  // A morning poll has the time of yesterday's quotes.
+  return source === oiDate || (source === date && date < oiDate)
+}
+
 /** Gives the head without that date. */
 async function forgetDay(draft, symbol, date) {
   const oldHead = (await draft.get([HEAD]))[0] ?? EMPTY_HEAD
@@ -69,11 +78,12 @@ async function forgetDay(draft, symbol, date) {
   if (head.dates.includes(date)) head = await forgetChains(draft, head, date)
   if (head === oldHead) throw new Refusal(404, `Nothing is on record for ${symbol} on ${date}.`)
 
-  // A morning file leaves the day before with volume alone, which cannot be shown without any day's OI.
-  const others = head.days.length === 0 ? await draft.get(head.dates.map(keyOf.day)) : []
-  if (!others.some(({ listed }) => listed))
-    for (const day of others) head = await forgetChains(draft, head, day.date)
-  return deriveDays(draft, { ...head, pastRevision: randomUUID() }, [date])
+  const neighbours = [previousTradingDay(date), nextTradingDay(date)]
+  for (const day of await draft.get(neighbours.map(keyOf.day))) {
+    if (day && cameOnlyWith(date, day))
+      head = await forgetChains(draft, await forgetPrices(draft, head, day.date), day.date)
+  }
+  return deriveDays(draft, { ...head, pastRevision: randomUUID() }, [neighbours[0], date])
 }
 
 async function forgetSymbol(drafts, symbol) {

@@ -59,6 +59,18 @@ describeEachStore('forgetting', (openStore) => {
   })
 })
 
+test.each([
+  ['after a day on record', [monday]],
+  ['alone', []],
+])('a morning download goes with the volume and prices that only it brought, %s', async (_, earlier) => {
+  const feed = await feedWith(await openTestStore(), [candles, ...earlier])
+  const before = await stateOf(feed)
+  await feed.push({ ...tuesday, time: '2025-06-11T12:00:00Z' })
+  expect(await feed.listing('ACME')).toMatchObject({ oiDate: '2025-06-11', volumeDate: TUESDAY })
+  await feed.forget('ACME', '2025-06-11')
+  expect(await stateOf(feed)).toEqual(before)
+})
+
 test('DELETE /feed takes a day or a symbol, and nothing for a date that is empty, wrong or not on record', async () => {
   const store = await openTestStore()
   const feed = await feedWith(store, [monday, tuesday])

@@ -53,7 +53,8 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     const [interest, given] = await records.get([keyOf.oi(stat, stat.date), keyOf.given(stat, stat.date)])
     if (!entry || !interest) return stat
     const { row } = statOf(entry, interest, given, await tieBreakerOf(records, head, day))
-    return { ...stat, underlyingPrice: row.underlyingPrice, nextMaxPain: row.nextMaxPain }
+    const { underlyingPrice, priceIsImplied, nextMaxPain } = row
+    return { ...stat, underlyingPrice, priceIsImplied, nextMaxPain }
   }
 
   async function dailyStats(symbol, series) {

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest'
 import { describeSeries } from '../../../shared/index.js'
-import { JULY, JUNE, openTestFeed, snapshot, wholeChain } from '../../testing/realFeed.js'
-import { openTestStore } from '../../testing/stores.js'
+import { feedOf, JULY, JUNE, wholeChain } from '../../testing/realFeed.js'
 
 // Thursday the 19th is a holiday, and June expires on the Friday.
 const [TUESDAY, WEDNESDAY, FRIDAY, MONDAY] = ['17', '18', '20', '23'].map((day) => `2025-06-${day}`)
@@ -9,12 +8,6 @@ const at = (date, clock) => `${date}T${clock}:00-04:00`
 const july = (extra) =>
   wholeChain(({ openInterest }) => ({ expiry: JULY.expiry, openInterest: openInterest + extra }))
 const heavyPuts = wholeChain(({ strike, type }) => strike + type === '105put' && { openInterest: 9000 })
-
-async function feedOf(...bodies) {
-  const feed = await openTestFeed(await openTestStore())
-  for (const body of bodies) await feed.push(snapshot(...body))
-  return feed
-}
 
 const dailyCandle = (date, close) => ({
   symbol: 'ACME',
@@ -24,7 +17,7 @@ const dailyCandle = (date, close) => ({
 })
 
 test('a past day has its own figures and the series that expired on it, across a holiday', async () => {
-  const feed = await feedOf(
+  const { feed } = await feedOf(
     [at(MONDAY, '11:00'), july(3), { underlyingPrice: 104 }],
     [at(FRIDAY, '18:00'), [...heavyPuts, ...july(2)], { underlyingPrice: 103 }],
     [at(WEDNESDAY, '15:59'), [...wholeChain(), ...july(1)]],
@@ -44,16 +37,16 @@ test('a past day has its own figures and the series that expired on it, across a
 })
 
 test('a series without OI of its last day has no max pain to judge, and an implied price is no close', async () => {
-  const feed = await feedOf(
+  const { feed } = await feedOf(
     [at(WEDNESDAY, '11:00'), wholeChain()],
     [at(FRIDAY, '18:00'), july(0), { underlyingPrice: undefined }],
   )
-  expect(await feed.listing('ACME')).toMatchObject({ priceIsImplied: true })
+  expect(await feed.dailyStats('ACME')).toMatchObject([{ priceIsImplied: false }, { priceIsImplied: true }])
   expect(await feed.expired('ACME')).toMatchObject([{ lastDate: WEDNESDAY, maxPain: null, close: null }])
 })
 
 test("the last day's close can be judged as soon as its candle comes, and not from a price before the bell", async () => {
-  const feed = await feedOf([at(FRIDAY, '15:57'), heavyPuts])
+  const { feed } = await feedOf([at(FRIDAY, '15:57'), heavyPuts])
   expect(await feed.expired('ACME', { orClosed: true })).toEqual([])
   await feed.push(dailyCandle(FRIDAY, 102))
   expect(await feed.expired('ACME', { orClosed: true })).toMatchObject([{ maxPain: 105, close: 102 }])
@@ -62,12 +55,12 @@ test("the last day's close can be judged as soon as its candle comes, and not fr
 
 test('an estimate is scored against the next trading day, and not across a missing one', async () => {
   const busyPuts = wholeChain(({ strike, type }) => strike + type === '105put' && { volume: 34_000 })
-  const nextDay = await feedOf([at(WEDNESDAY, '15:59'), busyPuts], [at(FRIDAY, '11:00'), heavyPuts])
+  const { feed: nextDay } = await feedOf([at(WEDNESDAY, '15:59'), busyPuts], [at(FRIDAY, '11:00'), heavyPuts])
   expect(await nextDay.dailyStats('ACME', JUNE)).toMatchObject([
     { maxPain: 100, nextMaxPain: { strike: 105 } },
     { maxPain: 105 },
   ])
   expect((await nextDay.estimateRecord('ACME')).count).toBe(1)
-  const afterGap = await feedOf([at(TUESDAY, '15:59'), busyPuts], [at(FRIDAY, '11:00'), heavyPuts])
+  const { feed: afterGap } = await feedOf([at(TUESDAY, '15:59'), busyPuts], [at(FRIDAY, '11:00'), heavyPuts])
   expect((await afterGap.estimateRecord('ACME')).count).toBe(0)
 })

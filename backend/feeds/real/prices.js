@@ -65,7 +65,9 @@ export async function mergePrices(draft, oldHead, changes) {
     const month = { ...stored[index] }
     for (const { date, apply } of own) {
       const before = month[date] ?? {}
-      month[date] = Object.fromEntries(Object.entries({ ...before, ...apply(before) }).filter(([, part]) => part))
+      month[date] = Object.fromEntries(
+        Object.entries({ ...before, ...apply(before) }).filter(([, part]) => part),
+      )
       if (closesIn(before) !== closesIn(month[date])) head.pastRevision = randomUUID()
       if (month[date].last && !(head.quoteDate > date)) head.quoteDate = date
     }
