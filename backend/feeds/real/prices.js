@@ -1,7 +1,7 @@
 // The underlying's quote and closes. A month's record has, for each trading date, any of:
 //
 //   last        { time, pricedAt, value, isImplied }
-//   seen        { time, session } of the newest quote, with or without a price
+//   seen        { time, session, hasClockTime } of the newest quote, with or without a price
 //   extended    { time, session, value }: the last trade after that day's close
 //   volume      { time, value }
 //   bell        { time, value }: a stated price from the last five minutes
@@ -45,7 +45,7 @@ export function quoteChange(quote, quotedAt = quote.time) {
 
   const apply = (prices) => ({
     last: last ? betterPrice(prices.last, { time, pricedAt, value: last, isImplied }) : (prices.last ?? null),
-    seen: later(prices.seen, { time, session }),
+    seen: later(prices.seen, { time, session, hasClockTime: quote.hasClockTime ?? true }),
     extended: later(prices.extended, extPrice && { time, session, value: extPrice }),
     volume: later(prices.volume, observed(volume)),
     bell: later(prices.bell, isClose && observed(last)),
@@ -139,5 +139,6 @@ export async function readQuote(records, head) {
     extPrice: seen.session !== 'regular' && extended?.session === seen.session ? extended.value : null,
     volume: volume?.value ?? null,
     time: toIso(seen.time),
+    hasClockTime: seen.hasClockTime,
   }
 }

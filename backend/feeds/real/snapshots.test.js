@@ -77,6 +77,7 @@ describeEachStore('snapshots', (openStore) => {
     expect(await feed.quotes(['NONE', 'ACME'])).toEqual([
       {
         ...entry,
+        hasClockTime: true,
         last: 100,
         priceIsImplied: false,
         change: null,

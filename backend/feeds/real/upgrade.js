@@ -14,7 +14,8 @@ import {
   pricedAtOf,
   yearsToExpiry,
 } from '../../../shared/index.js'
-import { compareContracts, roundPrice } from '../../snapshots/snapshot.js'
+import { compareContracts } from '../../snapshots/contracts.js'
+import { roundPrice } from '../../snapshots/snapshot.js'
 import { toIso } from '../../times.js'
 import { transact } from './draft.js'
 import { mergeSymbol } from './ingest.js'
@@ -89,6 +90,7 @@ function toSnapshots(symbol, records) {
       isOiUpdated: true,
       quote: underlyingPrice && {
         time,
+        hasClockTime,
         last: underlyingPrice,
         priceIsImplied,
         previousClose: priceIsImplied ? null : previousClose,
@@ -119,7 +121,7 @@ async function upgradeHead(draft, { quote, closes }) {
   if (quote) {
     const times = timesOf(Date.parse(quote.time))
     const priceIsImplied = await hadImpliedPrice(times)
-    prices.push(quoteChange({ ...quote, time: times.time, priceIsImplied }, times.pricedAt))
+    prices.push(quoteChange({ ...quote, ...times, priceIsImplied }, times.pricedAt))
   }
   await mergeSymbol(draft, { prices })
 }

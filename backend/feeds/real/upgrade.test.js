@@ -88,7 +88,9 @@ test("files' days lose their invented times, and an implied price is no close", 
     hasClockTime: false,
     priceIsImplied: true,
   })
-  expect(await feed.quotes(['BOLT'])).toMatchObject([{ priceIsImplied: true, change: null }])
+  expect(await feed.quotes(['BOLT'])).toMatchObject([
+    { priceIsImplied: true, change: null, hasClockTime: false },
+  ])
   const { days, minutes, iv } = await stateOf(feed, 'BOLT')
   expect([days, minutes.length]).toEqual([['2025-06-09', '2025-06-10'], 2])
   expect(JSON.stringify([minutes, iv])).not.toMatch('03:59:59')
