@@ -4,20 +4,22 @@ import { loadAsync as loadFonts } from 'expo-font'
 import { SplashScreen } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState } from 'react'
+import { View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { queryClient } from '@/src/api/queryClient'
 import { SignInPrompt } from '@/src/components/account/SignInPrompt'
 import { AlertWatcher } from '@/src/components/alerts/AlertWatcher'
+import { Header } from '@/src/components/common/Header'
+import { EmptyState } from '@/src/components/common/StateViews'
 import { ToastHost } from '@/src/components/common/ToastHost'
 import { LockGate } from '@/src/components/lock/LockGate'
 import { FONTS } from '@/src/config/theme'
 import { AccountProvider } from '@/src/context/AccountContext'
 import { LockProvider } from '@/src/context/LockContext'
 import { PlanProvider } from '@/src/context/PlanContext'
-import { ThemeProvider } from '@/src/context/ThemeContext'
-import { wasDisplaced } from '@/src/services/storage/browserTabs'
+import { ThemeProvider, useTheme } from '@/src/context/ThemeContext'
+import { takeStorageBack, wasDisplaced } from '@/src/services/storage/browserTabs'
 import { loadPreferences } from '@/src/services/storage/preferences'
-import { DisplacedScreen } from './DisplacedScreen'
 import { preloadScreens } from './preloadScreens'
 import { RootStack } from './RootStack'
 
@@ -41,6 +43,20 @@ function useStarted() {
     })
   }, [])
   return started
+}
+
+function DisplacedScreen() {
+  return (
+    <View style={{ flex: 1, backgroundColor: useTheme().colors.page }}>
+      <Header title="Options Volume Chart" />
+      <EmptyState
+        icon="browsers-outline"
+        title="Open in another tab"
+        message="The app runs in one tab at a time. Everything that you did here is saved."
+        action={{ label: 'Use it here', onPress: takeStorageBack }}
+      />
+    </View>
+  )
 }
 
 function App() {

@@ -1,10 +1,27 @@
 import { router } from 'expo-router'
-import { useEffect, useRef } from 'react'
+import { Fragment, useEffect, useRef } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
+import { FullWindowOverlay } from 'react-native-screens'
+import { Icon } from '@/src/components/common/Icon'
 import { Screen } from '@/src/components/common/Screen'
 import { EmptyState } from '@/src/components/common/StateViews'
 import { useLock } from '@/src/context/LockContext'
+import { useStyles } from '@/src/hooks/useStyles'
 import { LockScreen } from './LockScreen'
-import { PrivacyCover } from './PrivacyCover'
+
+// On iOS an open sheet lies above the app's own views, and above expo-screen-capture's blur.
+const Layer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment
+
+/** Hides the app while it is not in front, and until the lock has decided whether to close. */
+function PrivacyCover() {
+  return (
+    <Layer>
+      <View testID="privacy-cover" style={[StyleSheet.absoluteFill, useStyles(coverStyles).cover]}>
+        <Icon name="lock-closed" tone="onHeader" size={40} />
+      </View>
+    </Layer>
+  )
+}
 
 function useHomeAfterUnlock(status) {
   const previous = useRef(status)
@@ -40,3 +57,7 @@ export function LockGate({ children }) {
     </>
   )
 }
+
+const coverStyles = ({ colors }) => ({
+  cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.header },
+})
