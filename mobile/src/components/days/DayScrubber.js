@@ -1,5 +1,5 @@
 import { memo, useMemo, useRef } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { TOUCH_TARGET } from '@/src/config/theme'
@@ -20,50 +20,61 @@ const Ticks = memo(function Ticks({ count }) {
   )
 })
 
+// It lies over the slider rather than around it, since a gesture is set up again whenever its detector renders.
+const TouchArea = memo(function TouchArea({ onTouch }) {
+  const width = useRef(0)
+  const gesture = useMemo(() => {
+    const follow = ({ x }) => onTouch((x - THUMB / 2) / (width.current - THUMB))
+    return Gesture.Pan().withTestId('day-scrub').runOnJS(true).minDistance(0).onBegin(follow).onUpdate(follow)
+  }, [onTouch])
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="day-scrubber-area"
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
+      />
+    </GestureDetector>
+  )
+})
+
 /** A slider over `count` places, which follows a finger from wherever it lands. */
 export function DayScrubber({ count, place, caption, tone, onChange }) {
   const styles = useStyles(scrubberStyles)
-  const width = useRef(0)
   const last = Math.max(0, count - 1)
 
   function moveTo(target) {
     const next = Math.max(0, Math.min(last, Math.round(target)))
     if (count > 1 && next !== place) onChange(next)
   }
-  const follow = useLatest(({ x }) => moveTo(((x - THUMB / 2) / (width.current - THUMB)) * last))
-  const gesture = useMemo(
-    () => Gesture.Pan().withTestId('day-scrub').runOnJS(true).minDistance(0).onBegin(follow).onUpdate(follow),
-    [follow],
-  )
+  const moveToShare = useLatest((share) => moveTo(share * last))
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        testID="day-scrubber"
-        accessible
-        collapsable={false}
-        role="slider"
-        aria-label="Day"
-        aria-valuemin={0}
-        aria-valuemax={last}
-        aria-valuenow={Math.max(0, place)}
-        aria-valuetext={caption}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveTo(place + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
-        onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
-        style={styles.scrubber}
-      >
-        <Text variant="badge" tone={tone} style={styles.caption} adjustsFontSizeToFit {...TIGHT}>
-          {caption}
-        </Text>
-        <View style={styles.track}>
-          <Ticks count={count} />
-          {place >= 0 && <View style={[styles[tone], { left: `${last ? (place / last) * 100 : 100}%` }]} />}
-        </View>
+    <View
+      testID="day-scrubber"
+      accessible
+      role="slider"
+      aria-label="Day"
+      aria-valuemin={0}
+      aria-valuemax={last}
+      aria-valuenow={Math.max(0, place)}
+      aria-valuetext={caption}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moveTo(place + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+      style={styles.scrubber}
+    >
+      <Text variant="badge" tone={tone} style={styles.caption} adjustsFontSizeToFit {...TIGHT}>
+        {caption}
+      </Text>
+      <View style={styles.track}>
+        <Ticks count={count} />
+        {place >= 0 && <View style={[styles[tone], { left: `${last ? (place / last) * 100 : 100}%` }]} />}
       </View>
-    </GestureDetector>
+      <TouchArea onTouch={moveToShare} />
+    </View>
   )
 }
 

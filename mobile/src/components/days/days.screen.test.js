@@ -101,7 +101,7 @@ describe('the day control', () => {
   test('the scrubber follows a finger and a screen reader, and keeps to the chosen series', async () => {
     await open('?expiry=2026-03-20')
     await tap('day-label')
-    layOut(byId('day-scrubber'), 214, 44)
+    layOut(byId('day-scrubber-area'), 214, 44)
     act(() => fireGestureHandler(getByGestureTestId('day-scrub'), [{ x: 110 }, { x: 60 }, { x: 10 }]))
     await rest()
     expectShown('Mar 5', 'Mar 13', 85)
