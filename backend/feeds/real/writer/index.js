@@ -23,6 +23,10 @@ const thread = new Piscina({
 // A thread that dies between jobs has lost nothing, and the next job starts another.
 thread.on('error', () => {})
 
+// Nothing else wants a push's body, so it is moved and not copied. A short one shares its memory with others.
+const movable = ({ origin, bytes }) =>
+  origin === 'push' && bytes.length === bytes.buffer.byteLength ? [bytes.buffer] : []
+
 /** `run(job, input)` runs one of jobs.js on `market`. If the thread dies, only that job fails. */
 export function createWriter(market, log) {
   const inTurn = pLimit(1)
@@ -34,7 +38,7 @@ export function createWriter(market, log) {
     const { port1, port2: port } = new MessageChannel()
     const served = serveMarket(port1, market)
     try {
-      const { result, refusal } = await thread.run({ job, input, port }, { transferList: [port] })
+      const { result, refusal } = await thread.run({ job, input, port }, { transferList: [port, ...movable(input)] })
       if (refusal) throw new Refusal(refusal.status, refusal.message, refusal)
       return result
     } catch (error) {
