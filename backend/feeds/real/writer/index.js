@@ -18,6 +18,8 @@ const thread = new Piscina({
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: IDLE_MS,
+  // Under 2 GB, V8 lets a heap grow to twice what is live before collecting, and not to four times.
+  resourceLimits: { maxOldGenerationSizeMb: 2000 },
   atomics: 'disabled',
 })
 // A thread that dies between jobs has lost nothing, and the next job starts another.
