@@ -40,7 +40,10 @@ export function createWriter(market, log) {
     const { port1, port2: port } = new MessageChannel()
     const served = serveMarket(port1, market)
     try {
-      const { result, refusal } = await thread.run({ job, input, port }, { transferList: [port, ...movable(input)] })
+      const { result, refusal } = await thread.run(
+        { job, input, port },
+        { transferList: [port, ...movable(input)] },
+      )
       if (refusal) throw new Refusal(refusal.status, refusal.message, refusal)
       return result
     } catch (error) {
