@@ -201,7 +201,7 @@ test('under a notch the chart is the screen, with why max pain moved and an axis
 
   await page.goto(`${real.url}/symbol/ACME?metric=oi`)
   await expect(page.getByTestId('max-pain-value')).toHaveText('210')
-  await expect(page.getByTestId('max-pain-move')).toHaveText('▼ 30 since Mar 9')
+  await expect(page.getByTestId('max-pain-move')).toHaveText('▼ −30 since Mar 9')
   await expect(page.getByTestId('pain-move')).toContainText(
     'led by 1,015 new calls at 195 and 1,492 new calls at 220',
   )
@@ -222,16 +222,19 @@ test('under a notch the chart is the screen, with why max pain moved and an axis
   await expectFullPlot()
 })
 
-test('zoomed out, a tap finds the far wall in every style, and the tooltip hides none of the plot', async ({
+test('zoomed out, a finger finds the far wall in every style, and the tooltip hides none of the plot', async ({
   page,
   real,
 }) => {
-  const { chart, tooltip } = await openChart(page, real, WALLED, '?metric=oi')
+  const { chart, touch, tooltip } = await openChart(page, real, WALLED, '?metric=oi')
   await expect(page.getByTestId('edge-marker-left')).toHaveText('← 4000 put 160K')
   await page.getByTestId('call-wall').tap()
   await expect(tooltip).toContainText(/Strike 5000.*Call OI 105,300/)
   const box = await chart.boundingBox()
   expect(overlaps(await tooltip.boundingBox(), box)).toBe(false)
+  await page.getByTestId('busiest-put').tap()
+  await expect(tooltip).toContainText('Put volume 2,695')
+  await expect(tooltip).toBeInViewport({ ratio: 1 })
 
   await page.goto(`${real.url}/symbol/ACME?metric=oi&range=3380-5420`)
   await expect(page.getByRole('slider', { name: 'Strikes in view' })).toHaveAttribute(
@@ -242,11 +245,15 @@ test('zoomed out, a tap finds the far wall in every style, and the tooltip hides
     await choose(page, style)
     await expect(page.getByRole('radio', { name: style })).toBeChecked()
     const [wall] = (await barsOf(page, 'oi-bars-puts')).sort((a, b) => a.top - b.top)
-    await page.touchscreen.tap(box.x + wall.left + wall.width / 2, box.y + (wall.top + wall.base) / 2)
+    await touch.hold({ x: box.x + wall.left + wall.width / 2, y: box.y + (wall.top + wall.base) / 2 })
+    await touch.up()
     await expect(tooltip).toContainText(/Strike 4000.*Put OI 159,894/)
     await tooltip.getByRole('button', { name: 'Close the tooltip' }).tap()
     await expect(tooltip).toHaveCount(0)
   }
+  const [wall] = (await barsOf(page, 'oi-bars-calls')).sort((a, b) => a.top - b.top)
+  await page.touchscreen.tap(box.x + wall.left, box.y + wall.top + 40)
+  await expect(tooltip).toContainText('Strike 5000')
 })
 
 test('a view is shared as a picture, a CSV, and a link that restores it', async ({ page, context, real }) => {

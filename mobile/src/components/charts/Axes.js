@@ -1,16 +1,17 @@
 import { memo } from 'react'
 import { StyleSheet } from 'react-native'
-import Svg, { G, Path, Text as SvgText } from 'react-native-svg'
+import Svg from 'react-native-svg'
 import { FONTS } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { horizontalPath, px } from './paths'
+import { G, Path, SvgText } from './shapes'
 
 const AXIS_FONT = { fontFamily: FONTS.regular, fontSize: 11 }
 // Half a character's width, to tell which labels an edge would cut.
 const HALF_CHARACTER = 3.2
 
 // Scenes are built afresh for each drawing, and their axes often come out the same.
-export const memoByValue = (Component) =>
+const memoByValue = (Component) =>
   memo(Component, (before, after) => JSON.stringify(before) === JSON.stringify(after))
 
 function Labels({ labels, anchor }) {

@@ -1,5 +1,5 @@
-import { Path } from 'react-native-svg'
 import { useTheme } from '@/src/context/ThemeContext'
+import { Path } from './shapes'
 
 // Mixed, the calls are wide and outlined and the puts narrow and solid, so that colour is not the only difference.
 const OUTLINED = { fillOpacity: 0.3, strokeWidth: 0.7 }

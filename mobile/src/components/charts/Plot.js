@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo, useRef } from 'react'
+import { createContext, memo, use, useImperativeHandle, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
@@ -32,6 +32,28 @@ function useCursor() {
     return { held, store, set }
   }, [held])
 }
+
+// What changes with each drawing comes by context, so that the gestures and the animated view around it do not render.
+const PartsContext = createContext(null)
+const Part = ({ name }) => use(PartsContext)[name]
+const Surface = (props) => <PlotSurface {...use(PartsContext).surface} {...props} />
+
+const Shell = memo(function Shell({ gesture, surface, testID, axisWidth, redrawCount, ...layer }) {
+  return (
+    <View style={styles.box}>
+      <Part name="behind" />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Surface ref={surface} testID={testID} style={[styles.surface, { marginRight: axisWidth }]}>
+          {/* A new layer for each redraw of a gesture, so that its drawing and its transform change in one frame. */}
+          <Layer key={redrawCount} {...layer}>
+            <Part name="drawing" />
+          </Layer>
+        </Surface>
+      </GestureDetector>
+      <Part name="over" />
+    </View>
+  )
+})
 
 /**
  * Axes, gestures and a crosshair around SVG `children` drawn for a `plotFrame`.
@@ -116,40 +138,31 @@ export function Plot({
     onChoose?.(value)
   }
 
+  const parts = {
+    behind: <CursorLine cursor={cursor} snaps={snaps} live={motion.live} band={band} frame={frame} />,
+    drawing: (
+      <>
+        <MovingAxes frame={frame} xTicks={xTicks} yTicks={yTicks} />
+        {children}
+      </>
+    ),
+    over: (
+      <>
+        <ValueAxis width={frame.axisWidth} inset={axisInset} height={frame.height} ticks={yTicks} />
+        {overlay}
+        <Tooltip {...{ cursor, snaps, frame, tooltipWidth, tooltipAt }} render={renderTooltip} />
+      </>
+    ),
+    surface: { cursor, snaps, window: frame.window, label, tooltipAt, onStep: stepTo, onTap },
+  }
+  const { window, width, height, margin, axisWidth } = frame
   return (
-    <View style={styles.box}>
-      <CursorLine cursor={cursor} snaps={snaps} live={motion.live} band={band} frame={frame} />
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <PlotSurface
-          ref={surface}
-          testID={testID}
-          cursor={cursor}
-          snaps={snaps}
-          window={frame.window}
-          label={label}
-          tooltipAt={tooltipAt}
-          onStep={stepTo}
-          onTap={onTap}
-          style={[styles.surface, { marginRight: frame.axisWidth }]}
-        >
-          {/* A new layer for each redraw of a gesture, so that its drawing and its transform change in one frame. */}
-          <Layer key={redrawCount} frame={frame} live={motion.live}>
-            <MovingAxes frame={frame} xTicks={xTicks} yTicks={yTicks} />
-            {children}
-          </Layer>
-        </PlotSurface>
-      </GestureDetector>
-      <ValueAxis width={frame.axisWidth} inset={axisInset} height={frame.height} ticks={yTicks} />
-      {overlay}
-      <Tooltip
-        cursor={cursor}
-        snaps={snaps}
-        frame={frame}
-        tooltipWidth={tooltipWidth}
-        tooltipAt={tooltipAt}
-        render={renderTooltip}
+    <PartsContext value={parts}>
+      <Shell
+        {...{ gesture, surface, testID, axisWidth, redrawCount, window, width, height, margin }}
+        live={motion.live}
       />
-    </View>
+    </PartsContext>
   )
 }
 

@@ -1,6 +1,8 @@
 import { lowerBound, nearestIndex } from '@ovc/shared'
-import { useStore } from '@/src/hooks/useStore'
+import { memo } from 'react'
 import { Platform, View } from 'react-native'
+import { useLatest } from '@/src/hooks/useLatest'
+import { useStore } from '@/src/hooks/useStore'
 import { middleOf } from './viewport'
 
 // iOS gives the swipe-to-adjust trait only for the older name, and `role` would override it.
@@ -37,19 +39,24 @@ export function useHeldIndex(cursor, snaps) {
   })
 }
 
+const Slider = memo(function Slider({ onStep, onActivate, ...props }) {
+  return <View {...sliderProps(onStep, onActivate)} {...props} />
+})
+
 /** The plot as a screen reader or a keyboard meets it: a slider that steps through the tooltip's figures. */
 export function PlotSurface({ cursor, snaps, window, label, tooltipAt, onStep, onTap, ...props }) {
   const index = useHeldIndex(cursor, snaps)
-
-  function step(direction) {
+  const step = useLatest((direction) => {
     if (snaps.length === 0) return
     const next = index < 0 ? nearestIndex(snaps, middleOf(window)) : index + direction
     onStep(snaps[Math.min(Math.max(next, 0), snaps.length - 1)])
-  }
+  })
+  const activate = useLatest(() => index >= 0 && onTap?.(index))
 
   return (
-    <View
-      {...sliderProps(step, () => index >= 0 && onTap?.(index))}
+    <Slider
+      onStep={step}
+      onActivate={activate}
       aria-label={label}
       aria-valuemax={snaps.length}
       aria-valuenow={index + 1}

@@ -1,17 +1,19 @@
-import { memo } from 'react'
+import { newYorkDate } from '@ovc/shared'
+import { hashKey } from '@tanstack/react-query'
+import { memo, useSyncExternalStore } from 'react'
 import { View } from 'react-native'
 import { chainQuery, strikesQuery } from '@/src/api/market'
+import { queryClient } from '@/src/api/queryClient'
 import { Change } from '@/src/components/common/Change'
 import { FeedLine } from '@/src/components/common/FeedLine'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { SPACE } from '@/src/config/theme'
 import { useExpiry } from '@/src/context/ExpiryContext'
-import { usePolling, useQuote } from '@/src/hooks/market'
+import { useQuote } from '@/src/hooks/market'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatPrice } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
-
-export const SESSION_NAMES = { pre: 'Pre-market', post: 'After hours' }
+import { extendedPriceOf } from '@/src/utils/formatQuote'
 
 export function QuoteFeedLine({ symbol, style }) {
   const { data, error } = useQuote(symbol)
@@ -23,10 +25,26 @@ export function QuoteFeedLine({ symbol, style }) {
   )
 }
 
-// Neighbouring series nearly always share these, and then a step leaves the line alone.
-const ReplyLine = memo(function ReplyLine({ style, ...reply }) {
-  return <FeedLine reply={reply} style={style} />
+const ReplyLine = memo(function ReplyLine({ stamp, style }) {
+  return <FeedLine reply={JSON.parse(stamp)} style={style} />
 })
+
+// As text, so that a step to a series with the same stamp leaves the line alone. A past day's volume can come with
+// the next morning's file, whose time would misdate it.
+function stampOf({ source, time, hasClockTime, oiDate, volumeDate } = {}, date) {
+  const isOfAnotherDay = date && time && newYorkDate(Date.parse(time)) !== date
+  return JSON.stringify({
+    source,
+    time: isOfAnotherDay ? null : time,
+    hasClockTime,
+    oiDate,
+    volumeDate,
+    date,
+  })
+}
+
+const cache = queryClient.getQueryCache()
+const subscribeToCache = (listener) => cache.subscribe(listener)
 
 /** The feed and dates of the series or sum on show, which can be older than the quote. It fetches nothing itself. */
 export function SelectedFeedLine({ style }) {
@@ -34,10 +52,10 @@ export function SelectedFeedLine({ style }) {
   const query = through
     ? strikesQuery(symbol, { from, through, date })
     : chainQuery(symbol, { ...series, date })
-  const reply = usePolling({ ...query, enabled: false }).data ?? listing.data
+  const hash = hashKey(query.queryKey)
+  const reply = useSyncExternalStore(subscribeToCache, () => cache.get(hash)?.state.data)
   if (!series) return <QuoteFeedLine symbol={symbol} style={style} />
-  const { source, time, hasClockTime, oiDate, volumeDate } = reply ?? {}
-  return <ReplyLine {...{ source, time, hasClockTime, oiDate, volumeDate, date, style }} />
+  return <ReplyLine stamp={stampOf(reply ?? listing.data, date)} style={style} />
 }
 
 function Price({ price, isImplied, children }) {
@@ -60,13 +78,13 @@ const Aside = (props) => <Text variant="caption" tone="muted" {...TIGHT} {...pro
 
 const LivePrice = memo(function LivePrice({ symbol }) {
   const quote = useQuote(symbol).data?.quotes[0]
-  const extended = quote?.extPrice != null && SESSION_NAMES[quote.session]
+  const extended = extendedPriceOf(quote)
   return (
     <Price price={quote?.last} isImplied={quote?.priceIsImplied}>
       {quote?.change != null && !quote.priceIsImplied && (
         <Change amount={quote.change} percent={quote.changePct} {...TIGHT} />
       )}
-      {extended && <Aside>{`${extended} ${formatPrice(quote.extPrice)}`}</Aside>}
+      {extended && <Aside>{extended}</Aside>}
     </Price>
   )
 })

@@ -1,7 +1,6 @@
 // The other views follow the first chart in a chunk of their own, so that they open at once, and offline too.
 import { reloadAppAsync } from 'expo'
 import { useEffect } from 'react'
-import { Sheet } from '@/src/components/common/Sheet'
 import { EmptyState, LoadingState } from '@/src/components/common/StateViews'
 import { useStore } from '@/src/hooks/useStore'
 import { createStore } from '@/src/utils/createStore'
@@ -30,19 +29,12 @@ function Waiting({ hasFailed }) {
   )
 }
 
-function later(name, sheetTitle) {
+function later(name) {
   return function Later(props) {
     const { views, error } = useStore(loaded) ?? {}
     const View = views?.[name]
     if (View) return <View {...props} />
-    const waiting = <Waiting hasFailed={Boolean(error)} />
-    return sheetTitle ? (
-      <Sheet title={sheetTitle} onClose={props.onClose}>
-        {waiting}
-      </Sheet>
-    ) : (
-      waiting
-    )
+    return <Waiting hasFailed={Boolean(error)} />
   }
 }
 
@@ -51,4 +43,4 @@ export const IvTab = later('IvTab')
 export const NotesTab = later('NotesTab')
 export const ChartTab = later('ChartTab')
 export const ChainBeside = later('ChainBeside')
-export const ShareSheet = later('ShareSheet', 'Share')
+export const ShareSheet = later('ShareSheet')

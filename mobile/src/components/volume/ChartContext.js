@@ -48,10 +48,9 @@ export function ChartProvider({ place, children }) {
   const [isLocked, setLocked] = useState(false)
   useLinkedRange(place)
 
-  // `live` is the window during a gesture, `window` the one drawn, and `scene` holds the rest of that drawing.
+  // `scene` is what the chart last drew, and `live` its window during a gesture.
   const live = useSharedValue(null)
   const [stores] = useState(() => ({
-    window: createStore(null),
     scene: createStore(null),
     sheet: createStore(null),
   }))

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg'
 import { IconButton } from '@/src/components/common/Button'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
-import { TOUCH_TARGET } from '@/src/config/theme'
+import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useStyles } from '@/src/hooks/useStyles'
 import { useChart } from './ChartContext'
@@ -110,12 +110,15 @@ const StyleToggle = memo(function StyleToggle({ style, isNarrow, onChange }) {
   )
 })
 
-/** The metric and the style. Where it `isNarrow`, one button steps through the styles. */
-export const ChartControls = memo(function ChartControls({ isNarrow, frame }) {
+/** The metric and the style. Where `width` is short, one button steps through the styles. */
+export const ChartControls = memo(function ChartControls({ width }) {
   const styles = useStyles(controlStyles)
   const { metric, setMetric, style, setStyle } = useChart()
+  const isNarrow = width < CONTROLS_WIDTH
+  const spare = width - CONTROLS_WIDTH + (isNarrow ? 2 * TOUCH_TARGET : 0)
+  const inset = Math.min(SPACE.card, 4 + spare / 4)
   return (
-    <View style={[styles.controls, frame]}>
+    <View style={[styles.controls, { width, paddingLeft: inset, paddingRight: inset - 3 }]}>
       <MetricToggle metric={metric} onChange={setMetric} />
       <StyleToggle style={style} isNarrow={isNarrow} onChange={setStyle} />
     </View>
@@ -141,8 +144,6 @@ const controlStyles = ({ colors }) => ({
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: 2,
-    paddingLeft: 4,
-    paddingRight: 2,
   },
   row: { flexDirection: 'row' },
   metrics: { flex: 1, maxWidth: 360, flexDirection: 'row', alignItems: 'center' },

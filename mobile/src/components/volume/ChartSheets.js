@@ -31,9 +31,9 @@ const TERMS = [
   ],
 ]
 
-function GuideSheet({ onClose }) {
+function Guide() {
   return (
-    <Sheet title="How to read this" testID="chart-guide" onClose={onClose}>
+    <>
       {TERMS.map(([term, meaning]) => (
         <View key={term} accessible>
           <Text variant="strong">{term}</Text>
@@ -42,42 +42,51 @@ function GuideSheet({ onClose }) {
           </Text>
         </View>
       ))}
-    </Sheet>
+    </>
   )
 }
 
-function OptionsSheet({ onClose }) {
+function Options() {
   const { painCurve, setPainCurve, isLocked, setLocked, sheet } = useChart()
   return (
-    <Sheet title="Chart options" onClose={onClose}>
-      <View>
-        <SwitchRow
-          label="Pain curve"
-          detail="What holders would collect at each strike"
-          value={painCurve}
-          onChange={setPainCurve}
-        />
-        <SwitchRow
-          label="Lock the value axis"
-          detail="To compare bars across pans and expiries"
-          value={isLocked}
-          onChange={setLocked}
-        />
-        <Row label="How to read this" onPress={() => sheet.set('guide')} />
-        <Row
-          label="Share"
-          detail="A picture, the strikes as CSV, or a link"
-          onPress={() => sheet.set('share')}
-        />
-      </View>
-    </Sheet>
+    <View>
+      <SwitchRow
+        label="Pain curve"
+        detail="What holders would collect at each strike"
+        value={painCurve}
+        onChange={setPainCurve}
+      />
+      <SwitchRow
+        label="Lock the value axis"
+        detail="To compare bars across pans and expiries"
+        value={isLocked}
+        onChange={setLocked}
+      />
+      <Row label="How to read this" onPress={() => sheet.set('guide')} />
+      <Row
+        label="Share"
+        detail="A picture, the strikes as CSV, or a link"
+        onPress={() => sheet.set('share')}
+      />
+    </View>
   )
 }
 
-const SHEETS = { options: OptionsSheet, guide: GuideSheet, share: ShareSheet }
+const SHEETS = {
+  options: { title: 'Chart options', Body: Options },
+  guide: { title: 'How to read this', Body: Guide },
+  share: { title: 'Share', Body: ShareSheet },
+}
 
+/** One sheet whose contents change, since iOS cannot present a modal while it dismisses another. */
 export const ChartSheets = memo(function ChartSheets() {
   const { sheet } = useChart()
-  const Open = SHEETS[useStore(sheet)]
-  return Open ? <Open onClose={() => sheet.set(null)} /> : null
+  const open = useStore(sheet)
+  if (!open) return null
+  const { title, Body } = SHEETS[open]
+  return (
+    <Sheet title={title} testID={`chart-${open}`} onClose={() => sheet.set(null)}>
+      <Body />
+    </Sheet>
+  )
 })

@@ -6,7 +6,7 @@ import { View } from 'react-native'
 import { Card } from '@/src/components/common/Card'
 import { Row } from '@/src/components/common/Row'
 import { StatGrid, StatTile } from '@/src/components/common/StatTile'
-import { Text, TIGHT } from '@/src/components/common/Text'
+import { PINNED, Text, TIGHT } from '@/src/components/common/Text'
 import { Unseen } from '@/src/components/common/Unseen'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatNumber, formatPercent, formatPrice, formatSigned, formatStrike } from '@/src/utils/format'
@@ -109,7 +109,7 @@ function TotalsRow({ view, measure }) {
   ]
   return (
     <View style={styles.row} accessible>
-      <Text variant="cell" style={styles.name} {...TIGHT}>
+      <Text variant="cell" style={styles.name} {...PINNED}>
         {noun[0].toUpperCase() + noun.slice(1)}
       </Text>
       {cells.map(({ name, text, ...props }) => (

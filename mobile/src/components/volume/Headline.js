@@ -2,7 +2,9 @@
 import { counted } from '@ovc/shared'
 import { memo } from 'react'
 import { View } from 'react-native'
+import { SELF_CONTAINED } from '@/src/components/charts/shapes'
 import { Text, TIGHT } from '@/src/components/common/Text'
+import { useFontScale } from '@/src/components/common/textScale'
 import { Touchable } from '@/src/components/common/Touchable'
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
@@ -14,12 +16,23 @@ import { seriesFigures } from './seriesFigures'
 // "—" would say that the series has no such figure.
 const WAITING = '…'
 // The docked tooltip covers the headline, and a sum's has more lines of notes.
-const HEIGHT = 74
+const HEIGHT = 72
 const NOTE_HEIGHT = 14
 
 function Figure({ name, waiting = '' }) {
   const { view } = useShown()
   return view ? (seriesFigures(view)[name] ?? '') : waiting
+}
+
+/** A row of a set height, which grows with the text size. New words in it lay out nothing else on the page. */
+export function Strip({ height, style, children }) {
+  const styles = useStyles(headlineStyles)
+  const scale = Math.min(Math.max(useFontScale(), 1), TIGHT.maxFontSizeMultiplier)
+  return (
+    <View style={{ height: height * scale }}>
+      <View style={[styles.strip, style]}>{children}</View>
+    </View>
+  )
 }
 
 const Label = ({ tone = 'muted', ...props }) => (
@@ -35,7 +48,7 @@ const MaxPainValue = ({ variant }) => (
 const SeriesHeadline = memo(function SeriesHeadline({ showsNext }) {
   const styles = useStyles(headlineStyles)
   return (
-    <View style={styles.headline}>
+    <Strip height={HEIGHT} style={styles.headline}>
       <View style={styles.fill} accessible>
         <View style={styles.line}>
           <Label style={styles.whole}>Max pain</Label>
@@ -71,7 +84,7 @@ const SeriesHeadline = memo(function SeriesHeadline({ showsNext }) {
         </View>
       )}
       <OptionsButton />
-    </View>
+    </Strip>
   )
 })
 
@@ -82,12 +95,7 @@ function SumHeadline({ isNarrow }) {
   const key = measures.at(-1)
   const { noun, total } = MEASURES[key]
   return (
-    <View
-      style={[
-        styles.headline,
-        { minHeight: HEIGHT + NOTE_HEIGHT * (isNarrow && measures.length > 1 ? 3 : 1) },
-      ]}
-    >
+    <Strip height={HEIGHT + NOTE_HEIGHT * (isNarrow && measures.length > 1 ? 3 : 1)} style={styles.headline}>
       <View style={styles.fill} accessible>
         <View style={styles.totals}>
           {['call', 'put'].map((side) => (
@@ -106,7 +114,7 @@ function SumHeadline({ isNarrow }) {
         </Text>
       </View>
       <OptionsButton />
-    </View>
+    </Strip>
   )
 }
 
@@ -158,7 +166,8 @@ export const Wall = memo(function Wall({ side, alignsEnd }) {
 })
 
 const headlineStyles = ({ colors }) => ({
-  headline: { flexDirection: 'row', alignItems: 'center', minHeight: HEIGHT, paddingLeft: SPACE.card },
+  strip: { position: 'absolute', inset: 0, flexDirection: 'row', alignItems: 'center', ...SELF_CONTAINED },
+  headline: { paddingLeft: SPACE.card },
 
   fill: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
@@ -177,10 +186,11 @@ const headlineStyles = ({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.control,
   },
+
   range: { minHeight: 15 },
   totals: { flexDirection: 'row', gap: 24 },
   compact: { minWidth: 92, paddingLeft: SPACE.card },
-  wall: { minWidth: 100, height: TOUCH_TARGET, paddingHorizontal: SPACE.card, justifyContent: 'center' },
+  wall: { minWidth: 100, minHeight: TOUCH_TARGET, paddingHorizontal: SPACE.card, justifyContent: 'center' },
   wallLine: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
   end: { alignItems: 'flex-end' },
 })

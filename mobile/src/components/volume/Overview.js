@@ -1,5 +1,5 @@
 import { lowerBound } from '@ovc/shared'
-import { memo, useMemo, useRef } from 'react'
+import { memo, useEffect, useMemo, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
@@ -8,10 +8,11 @@ import { CallPutBars } from '@/src/components/charts/CallPutBars'
 import { ChartBox } from '@/src/components/charts/ChartBox'
 import { barSlots, pairedBarPaths, tallestBar } from '@/src/components/charts/pairedBars'
 import { sliderProps } from '@/src/components/charts/PlotSurface'
+import { SELF_CONTAINED } from '@/src/components/charts/shapes'
 import { centredOn, keepInside, middleOf, spanOf } from '@/src/components/charts/viewport'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { useLatest } from '@/src/hooks/useLatest'
-import { useStore } from '@/src/hooks/useStore'
+import { afterPaint } from '@/src/hooks/useSettled'
 import { useStyles } from '@/src/hooks/useStyles'
 import { useChart, useShown } from './ChartContext'
 import { measuresOf } from './measures'
@@ -36,7 +37,9 @@ function valueAtShare(strikes, share) {
   return below + (strikes[Math.ceil(place)] - below) * (place % 1)
 }
 
-const Bars = memo(function Bars({ view, measure, width }) {
+const Bars = memo(function Bars({ measure, width }) {
+  const { view } = useShown()
+  if (!view?.strikes.length) return null
   const sides = view.sides(measure)
   const all = [0, view.strikes.length]
   const pixelsPerUnit = width / view.strikes.length
@@ -44,13 +47,7 @@ const Bars = memo(function Bars({ view, measure, width }) {
   const [high, depth] = [1, -1].map((direction) => tallestBar(sides, all, 'stacked', direction))
   const scale = { y: (value) => ((high - value) / (high + depth || 1)) * HEIGHT, bottom: HEIGHT }
   const slots = barSlots(frame, [...view.strikes.keys()], all, 1)
-  return (
-    <View aria-hidden>
-      <Svg width={width} height={HEIGHT}>
-        <CallPutBars paths={pairedBarPaths(slots, sides, 'stacked', scale, 0)} testID="overview-bars" />
-      </Svg>
-    </View>
-  )
+  return <CallPutBars paths={pairedBarPaths(slots, sides, 'stacked', scale, 0)} testID="overview-bars" />
 })
 
 const Brush = memo(function Brush({ strikes, window, width }) {
@@ -66,7 +63,7 @@ const Brush = memo(function Brush({ strikes, window, width }) {
   return <Animated.View testID="overview-window" style={[styles.brush, position]} />
 })
 
-function Ladder({ view, window, width }) {
+const Ladder = memo(function Ladder({ view, window, width }) {
   const styles = useStyles(overviewStyles)
   const { metric, place } = useChart()
   const { strikes } = view
@@ -110,16 +107,35 @@ function Ladder({ view, window, width }) {
         style={styles.ladder}
       >
         <Brush strikes={strikes} window={window} width={width} />
-        <Bars view={view} measure={measuresOf(metric).at(-1)} width={width} />
+        <Svg width={width} height={HEIGHT} style={styles.bars} aria-hidden>
+          <Bars measure={measuresOf(metric).at(-1)} width={width} />
+        </Svg>
       </View>
     </GestureDetector>
   )
-}
+})
 
+// The bars change with the chart. The window's mark and the gestures follow a step a frame late.
 function ShownLadder({ width }) {
-  const { view } = useShown()
-  const window = useStore(useChart().window)
-  return view?.strikes.length > 0 && window && <Ladder view={view} window={window} width={width} />
+  const { scene } = useChart()
+  const [shown, setShown] = useState(scene.get)
+  useEffect(() => {
+    let cancel, view
+    function follow(next) {
+      cancel?.()
+      const isStep = next?.view !== view
+      view = next?.view
+      if (next && isStep) cancel = afterPaint(() => setShown(next))
+      else if (next) setShown(next)
+    }
+    follow(scene.get())
+    const stop = scene.subscribe(follow)
+    return () => {
+      stop()
+      cancel?.()
+    }
+  }, [scene])
+  return shown && <Ladder view={shown.view} window={shown.frame.window} width={width} />
 }
 
 /** Every strike at a glance, with the part in view marked. Dragging that moves the chart. */
@@ -134,7 +150,8 @@ export const Overview = memo(function Overview() {
 
 const overviewStyles = ({ colors }) => ({
   box: { flex: 1, height: TOUCH_TARGET },
-  ladder: { height: TOUCH_TARGET, justifyContent: 'center' },
+  ladder: { height: TOUCH_TARGET },
+  bars: { position: 'absolute', top: (TOUCH_TARGET - HEIGHT) / 2, ...SELF_CONTAINED },
   brush: {
     position: 'absolute',
     top: (TOUCH_TARGET - HEIGHT) / 2 - 4,

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/src/components/common/Button'
-import { Sheet } from '@/src/components/common/Sheet'
 import { Text } from '@/src/components/common/Text'
 import { RADIUS } from '@/src/config/theme'
 import { useStore } from '@/src/hooks/useStore'
@@ -72,16 +71,13 @@ function Choices({ scene }) {
   )
 }
 
-export function ShareSheet({ onClose }) {
+/** The contents of the Share sheet. */
+export function ShareSheet() {
   const scene = useStore(useChart().scene)
-  return (
-    <Sheet title="Share" testID="share-sheet" onClose={onClose}>
-      {scene ? (
-        <Choices scene={scene} />
-      ) : (
-        <Text tone="muted">There is no chart to share until it has loaded.</Text>
-      )}
-    </Sheet>
+  return scene ? (
+    <Choices scene={scene} />
+  ) : (
+    <Text tone="muted">There is no chart to share until it has loaded.</Text>
   )
 }
 

@@ -60,16 +60,13 @@ function useShowChosen(plot, strikes, onOpen) {
 }
 
 function Drawn({ scene, docksTooltip, marksChosen, onWindowChange, onFit, onOpen }) {
-  const { metric, style, place, live, showStrike, ...stores } = useChart()
+  const { metric, style, place, live, showStrike, scene: published } = useChart()
   const { view } = scene
   const plot = useRef(null)
   const limits = useMemo(() => strikeLimits(view), [view])
   useShowChosen(plot, view.strikes, onOpen)
-  useLayoutEffect(() => {
-    stores.scene.set(scene)
-    stores.window.set(scene.frame.window)
-    return () => stores.scene.set(null)
-  }, [stores.scene, stores.window, scene])
+  useLayoutEffect(() => published.set(scene), [published, scene])
+  useLayoutEffect(() => () => published.set(null), [published])
 
   const scrollTo = useLatest((value) => plot.current.scrollTo(value))
   function choose(strike) {

@@ -1,8 +1,9 @@
 import { memo } from 'react'
-import { Path, Text as SvgText } from 'react-native-svg'
+
 import { CallPutBars } from '@/src/components/charts/CallPutBars'
 import { Line } from '@/src/components/charts/Line'
 import { px, verticalPath } from '@/src/components/charts/paths'
+import { Path, SvgText } from '@/src/components/charts/shapes'
 import { FONTS } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { FLAG_HEIGHT } from './strikeScene'

@@ -105,6 +105,7 @@ export function StrikeTooltip({ readout: { strike, columns, notes }, scene, mayD
             variant="footnote"
             tone="muted"
             numberOfLines={isNarrow ? 2 : 3 - notes.length}
+            style={styles.note}
             {...PINNED}
           >
             {note}
@@ -130,7 +131,7 @@ const tooltipStyles = ({ colors }) => ({
     bottom: '100%',
     left: 4,
     right: 4,
-    marginBottom: 2,
+    marginBottom: 1,
     backgroundColor: colors.page,
     pointerEvents: 'auto',
   },
@@ -142,5 +143,6 @@ const tooltipStyles = ({ colors }) => ({
   column: { flexGrow: 1, alignItems: 'flex-end', pointerEvents: 'none' },
   notes: { pointerEvents: 'none' },
   cell: { lineHeight: 17 },
+  note: { lineHeight: 14 },
   close: { marginRight: -12, marginLeft: -4 },
 })

@@ -23,7 +23,7 @@ import { ChartProvider, ShownProvider, useChart, useShown } from './ChartContext
 import { ChartControls, CONTROLS_WIDTH, OptionsButton } from './ChartControls'
 import { ChartSheets } from './ChartSheets'
 import { FigureCards } from './FigureCards'
-import { CompactMaxPain, Headline, Wall } from './Headline'
+import { CompactMaxPain, Headline, Strip, Wall } from './Headline'
 import { measuresOf } from './measures'
 import { Overview } from './Overview'
 import { seriesFigures } from './seriesFigures'
@@ -62,22 +62,23 @@ const StrikeLegend = memo(function StrikeLegend({ isSum }) {
   )
 })
 
-/** Out of sight, the cards follow a step a frame late, and are hidden until then. While one loads they keep its room. */
-function LaterCards({ isInSight }) {
+const Cards = memo(function Cards({ view, isWaiting }) {
   const styles = useStyles(tabStyles)
+  return (
+    <View style={isWaiting ? styles.waitingCards : styles.cards} aria-hidden={isWaiting}>
+      <FigureCards view={view} />
+    </View>
+  )
+})
+
+/** Out of sight, the cards follow a step a frame late. While a series loads they are hidden, and keep their room. */
+function LaterCards({ isInSight }) {
   const { view } = useShown()
   const settled = useSettled(view)
-  const [drawn, setDrawn] = useState(view)
-  const due = isInSight || settled === view ? view : null
+  const due = isInSight ? view : settled
+  const [drawn, setDrawn] = useState(due)
   if (due && due !== drawn) setDrawn(due)
-  const isCurrent = view?.key === drawn?.key && view?.reply.date === drawn?.reply.date
-  return (
-    drawn && (
-      <View style={isCurrent ? styles.cards : styles.staleCards} aria-hidden={!isCurrent}>
-        <FigureCards view={drawn} />
-      </View>
-    )
-  )
+  return drawn && <Cards view={drawn} isWaiting={!due} />
 }
 
 const Upright = memo(function Upright({ isSum, isBesideChain }) {
@@ -108,12 +109,12 @@ const Upright = memo(function Upright({ isSum, isBesideChain }) {
           marksChosen={isBesideChain}
           onOpen={toTop}
         />
-        <View style={styles.row}>
+        <Strip height={TOUCH_TARGET}>
           <Wall side="put" />
           <Overview />
           <Wall side="call" alignsEnd />
-        </View>
-        <ChartControls isNarrow={isNarrow} />
+        </Strip>
+        <ChartControls width={pane.width} />
       </View>
       <StrikeLegend isSum={isSum} />
       <View style={styles.under}>
@@ -137,7 +138,7 @@ const Sideways = memo(function Sideways({ symbol }) {
       <View style={styles.sideways}>
         <StrikeChart style={styles.fill} />
         <View style={styles.row}>
-          <ChartControls isNarrow={!isRoomy} frame={isRoomy ? styles.roomyControls : styles.narrowControls} />
+          <ChartControls width={isRoomy ? 390 : 310} />
           {isRoomy && <Wall side="put" />}
           <Overview />
           {isRoomy && <Wall side="call" alignsEnd />}
@@ -223,9 +224,8 @@ const tabStyles = ({ colors }) => ({
   guide: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACE.card },
   under: { padding: SPACE.page, paddingTop: SPACE.gap, gap: SPACE.gap },
   cards: { gap: SPACE.gap },
-  staleCards: { gap: SPACE.gap, opacity: 0, pointerEvents: 'none' },
+  waitingCards: { gap: SPACE.gap, opacity: 0, pointerEvents: 'none' },
   sideways: { flex: 1, paddingTop: 4, backgroundColor: colors.card },
-  roomyControls: { width: CONTROLS_WIDTH + 10 },
-  narrowControls: { width: 300, marginRight: SPACE.card },
+
   feed: { marginLeft: 8, marginTop: -2 },
 })

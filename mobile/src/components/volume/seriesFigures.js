@@ -24,25 +24,27 @@ function painDistance({ pain, spot, expectedMove, analysis }) {
   if (percent === 0) return 'At the spot'
   const size = formatPercent(Math.abs(percent), Math.abs(percent) < 1 ? 2 : 1)
   const moves = expectedMove && Math.abs(pain.strike - expectedMove.centre) / expectedMove.size
-  const inMoves = expectedMove ? ` · ${formatNumber(moves, 1)}× exp. move` : ''
+  const inMoves = expectedMove ? ` · ${moves < 0.1 ? '<0.1' : formatNumber(moves, 1)}× exp. move` : ''
   return `${size} ${percent > 0 ? 'above' : 'below'} spot${inMoves}`
 }
 
 function moveWords({ painMove }, { previousOiDate }) {
   if (!painMove) return {}
   const amount = painMove.to - painMove.from
-  const move = amount === 0 ? 'No change' : `${amount > 0 ? '▲' : '▼'} ${formatStrike(Math.abs(amount))}`
+  const move = amount === 0 ? 'No change' : `${amount > 0 ? '▲ +' : '▼ −'}${formatStrike(Math.abs(amount))}`
   return { move, shortMove: amount === 0 ? '' : move, moveSince: ` since ${day(previousOiDate)}` }
 }
 
 /** Why a series has no estimate of its next max pain: in two words, and in full. */
-export function noEstimateReason({ reply: { expiry, oiDate }, pain }) {
+export function noEstimateReason({ reply: { expiry, oiDate, volumeDate }, pain }) {
   if (!pain) return ['No max pain', 'There is no max pain to start from.']
   if (expiry <= oiDate) return ['Last day', 'This series expires before OI is published again.']
-  return [
-    'No volume',
-    `It needs volume from ${day(oiDate)}, which OI has not yet taken in, and none is on record.`,
-  ]
+  if (volumeDate && volumeDate < oiDate)
+    return [
+      'After open',
+      `OI already has the trades of ${day(volumeDate)}. The estimate comes with those of ${day(oiDate)}.`,
+    ]
+  return ['No volume', 'It needs the day’s volume, and none is on record.']
 }
 
 function painWords(view) {

@@ -32,7 +32,11 @@ test('the walls keep calls and puts apart, and the distance is in expected moves
 
 describe('a move of max pain', () => {
   test('is explained by the contracts that did most', () => {
-    expect(figuresOf(movedChain())).toMatchObject({ maxPain: '210', move: '▼ 30', moveSince: ' since Mar 9' })
+    expect(figuresOf(movedChain())).toMatchObject({
+      maxPain: '210',
+      move: '▼ −30',
+      moveSince: ' since Mar 9',
+    })
     expect(painMoveSentence(strikeView(movedChain()))).toBe(
       'Max pain fell from 240 to 210 since Mon, Mar 9, led by 1,015 new calls at 195 and 1,492 new calls at 220.',
     )
@@ -51,7 +55,7 @@ test('the next max pain follows the day’s volume, and says why when there is n
   expect(figuresOf(movedChain())).toMatchObject({ maxPain: '210', next: '≈ 220', nextRange: '195–220' })
   expect(figuresOf({ ...movedChain(), volumeDate: '2026-03-09' })).toMatchObject({
     next: '—',
-    nextRange: 'No volume',
+    nextRange: 'After open',
   })
   expect(figuresOf(chainOf({ expiry: '2026-03-10' }))).toMatchObject({ next: '—', nextRange: 'Last day' })
 })

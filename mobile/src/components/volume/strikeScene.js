@@ -125,7 +125,7 @@ function painZonePath({ low, high }, frame, panes, slotWidth) {
 function expectedMovePath({ centre, size }, frame) {
   const [left, right] = [centre - size, centre + size].map((end) => px(drawnX(frame, frame.x(end))))
   const y = frame.height + 3
-  return `M${left} ${y - 6}V${y}H${right}V${y - 6}`
+  return `M${left} ${y - 3}v6m0 -3H${right}m0 -3v6`
 }
 
 export function flagWidth(label, side) {
@@ -158,9 +158,10 @@ export function placeFlags(marks, plotWidth) {
   return flags
 }
 
-function buildMarks({ pain, spot, expectedMove, analysis }, measures, frame) {
+function buildMarks({ pain, spot, expectedMove, analysis, reply }, measures, frame) {
   const flip = measures.map((key) => MEASURES[key].flipOf?.(analysis)).find(Boolean)
   const move = expectedMove?.centre === spot ? ` ±${formatLevel(expectedMove.size)}` : ''
+  const spotName = reply.priceIsImplied ? 'Implied' : 'Spot'
   const marks = [
     pain && {
       kind: 'pain',
@@ -171,8 +172,8 @@ function buildMarks({ pain, spot, expectedMove, analysis }, measures, frame) {
     spot > 0 && {
       kind: 'spot',
       value: spot,
-      label: `Spot ${formatPrice(spot)}${move}`,
-      short: `Spot ${formatLevel(spot)}`,
+      label: `${spotName} ${formatPrice(spot)}${move}`,
+      short: `${spotName} ${formatLevel(spot)}`,
     },
     flip && { kind: 'flip', value: flip, label: `Flip ${formatLevel(flip)}` },
   ]

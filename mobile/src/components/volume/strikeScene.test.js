@@ -44,6 +44,12 @@ describe('the window', () => {
     ])
   })
 
+  test('names an implied price as such', () => {
+    expect(sceneOf({ ...chainOf(), priceIsImplied: true }).marks.map(({ label }) => label)).toContain(
+      'Implied 100.00 ±3.33',
+    )
+  })
+
   test('opens on the strikes that trade, not on empty wings', () => {
     const figures = ({ strike }) => (Math.abs(strike - 100) > 8 ? { volume: 0, openInterest: 0 } : {})
     const view = strikeView(chainOf({ strikes: ladder(50, 1, 100), figures }))

@@ -153,7 +153,7 @@ describe('the strike chart', () => {
 
   test('says why max pain moved, and each cause opens its contract', async () => {
     await openChart('/symbol/ACME', only(withMove(testChain({ expiry: '2026-03-20', ...movingPain.after }))))
-    expect(screen.getByTestId('max-pain-move')).toHaveTextContent('▼ 30 since Mar 9')
+    expect(screen.getByTestId('max-pain-move')).toHaveTextContent('▼ −30 since Mar 9')
     expect(screen.getByTestId('next-max-pain')).toHaveTextContent(/est\..*≈ 220.*195–220/)
     const causes = screen.getAllByTestId('pain-cause')
     expect(causes).toHaveLength(3)
