@@ -28,11 +28,13 @@ test("an old scan hit shows its whole date, and a failed scan's button can be sc
 }) => {
   const series = [{ expiry: '2026-06-18', strikes: [100], figures: () => ({ volume: 50_000 }) }]
   await real.push(snapshot({ series }))
-  await real.push(snapshot({ symbol: 'BOLT', time: '2026-02-20T15:00:00Z', series }))
+  // An index that trades at night is a day ahead of every stock.
+  const night = '2026-03-11T08:00:00Z'
+  await real.push(snapshot({ symbol: 'XSP', time: night, pricedAt: night, series }))
   await page.goto(`${real.url}/scanners`)
   await press(page, 'Subscribe')
   await press(page, 'Big Money', 'tab')
-  await expectWhollyShown(page.getByText('As of Feb 20, 2026').first())
+  await expectWhollyShown(page.getByText('As of Mar 10, 2026').first())
 
   await page.setViewportSize({ width: 568, height: WIDTH })
   await page.route('**/scans*', (request) => request.abort())
