@@ -12,9 +12,12 @@ const MAX_PARTS = 20_000
 // What a list takes from the objects around it. A bid or a volume out there is the stock's.
 const INHERITED = ['symbol', 'underlying', 'expiry', 'spot', 'spotClose', 'observed']
 
-const isGroup = (value) => typeof value === 'object' && value !== null
-const toCell = (value) =>
-  typeof value === 'number' || typeof value === 'string' ? value : value == null ? '' : JSON.stringify(value)
+// Yahoo writes each figure as { raw, fmt }.
+const isGroup = (value) => typeof value === 'object' && value !== null && typeof value.raw !== 'number'
+function toCell(written) {
+  const value = written?.raw ?? written ?? ''
+  return typeof value === 'number' || typeof value === 'string' ? value : JSON.stringify(value)
+}
 const headsChain = (keys) => tableHeadedBy(keys)?.kind === 'chain'
 const isContract = (value) =>
   isRecord(value) && headsChain(Object.keys(value).filter((key) => !isGroup(value[key])))

@@ -67,7 +67,9 @@ export function createMarketService({ feed }) {
       seriesToAdd(series, { from, through }),
       (found) => analyzeChain(found).gamma && found,
     )
-    const previousOiDates = chains.filter(({ isOld }) => !isOld).flatMap((one) => one.previousOiDate ?? [])
+    const previousOiDates = chains
+      .filter(({ oiDate }) => oiDate === listing.oiDate)
+      .flatMap((one) => one.previousOiDate ?? [])
     return {
       symbol,
       ...listing,
@@ -75,7 +77,7 @@ export function createMarketService({ feed }) {
       from,
       through,
       previousOiDate: previousOiDates.sort().at(-1) ?? null,
-      ...sumByStrike(chains, listing.underlyingPrice),
+      ...sumByStrike(chains, listing.underlyingPrice, listing.oiDate),
     }
   }
 

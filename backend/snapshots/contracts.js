@@ -1,6 +1,6 @@
 // The one validator of contracts, whichever reader found them.
 import { isDate } from '../../shared/market/dates.js'
-import { normalizeSymbol, standardRoot, underlyingOfRoot } from '../../shared/market/symbols.js'
+import { isRootOf, normalizeSymbol, underlyingOfRoot } from '../../shared/market/symbols.js'
 import { contractStem, contractSuffix } from '../../shared/options/contractSymbol.js'
 import { compareSeries, seriesKey } from '../../shared/options/series.js'
 import { ROOT } from '../config/market.js'
@@ -54,7 +54,7 @@ function identify(given) {
 function checkSeries({ root, expiry }, symbol, given) {
   if (!isDate(expiry) || !expiry.startsWith('20')) fail('expiry', expiry, 'a date such as 2026-07-17')
   if (typeof root !== 'string' || !ROOT.test(root)) fail('root', root, 'an option root such as SPXW')
-  if (!symbol || underlyingOfRoot(root) === symbol || root.replace(/\d$/, '') === standardRoot(symbol)) return
+  if (!symbol || isRootOf(root, symbol)) return
   const field = given.contractSymbol ? 'contractSymbol' : 'root'
   refuse(`is not an option on ${symbol} but on ${underlyingOfRoot(root)}`, { field })
 }

@@ -67,7 +67,7 @@ function observedAt({ time, date, asOf, fromName, fetchedAt, now }, seriesList, 
   )
 }
 
-/** `{ time, pricedAt, oiDate, volumeDate, hasClockTime }`, with the times in ms. */
+/** `{ time, pricedAt, oiDate, volumeDate, hasClockTime, isTimeOfLastTrade }`, with the times in ms. */
 export function dateObservation(observation, symbol, seriesList) {
   const { trades = [], latestTrade = newest(trades), fetchedAt, now } = observation
   const { time, hasClockTime } = observedAt(observation, seriesList, latestTrade)
@@ -78,7 +78,9 @@ export function dateObservation(observation, symbol, seriesList) {
   // A broker's morning reply has today's OI under yesterday's quotes, and a delayed one still has after the open.
   const isCurrent = fetchedAt && volumeDate >= volumeDateOf(pricedAtOf(fetchedAt - 2 * QUOTE_DELAY))
   const oiDate = oiDateOf(isCurrent ? Math.max(time, fetchedAt) : time)
-  return { time, pricedAt, oiDate, volumeDate, hasClockTime }
+  // Such a file may have been saved at any time before the next trade.
+  const isTimeOfLastTrade = time === latestTrade && !observation.time && !observation.asOf?.time
+  return { time, pricedAt, oiDate, volumeDate, hasClockTime, isTimeOfLastTrade }
 }
 
 /** Vendors keep a contract's volume from whenever it last traded. `trades` is in the order of `contracts`. */

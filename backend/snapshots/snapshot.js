@@ -16,8 +16,6 @@ import { labelOf, validateContracts } from './contracts.js'
 import { checkNotAhead, clearOldVolume, dateObservation } from './dating.js'
 import { MAX_NAME_LENGTH, MAX_PRICE, MIN_PRICE } from './limits.js'
 
-export { compareContracts, looksBlanked } from './contracts.js'
-
 export const roundPrice = (price) => Math.round(price * 1e4) / 1e4
 
 const positive = (value) => (value >= MIN_PRICE && value <= MAX_PRICE ? value : null)
@@ -36,7 +34,8 @@ function statedPrice({ underlying = {}, time, asOf }, symbol, dates) {
   return (goesWithOptions || isIndex(symbol) ? positive(underlying.last) : null) ?? positive(underlying.close)
 }
 
-function impliedPrice(seriesList, pricedAt, rate) {
+/** The discounted forward of the first live series that has one. */
+export function impliedPrice(seriesList, pricedAt, rate) {
   for (const series of seriesList) {
     const years = yearsToExpiry(series, pricedAt)
     if (years <= 0 || isAdjustedRoot(series.root)) continue
@@ -72,7 +71,7 @@ export function buildSnapshot(observation) {
     nameOf,
   )
   checkUnderlying(underlying)
-  const dates = dateObservation(observation, symbol, seriesList)
+  const { isTimeOfLastTrade, ...dates } = dateObservation(observation, symbol, seriesList)
   clearOldVolume(contracts, trades, symbol, dates.volumeDate)
 
   const stated = statedPrice(observation, symbol, dates)
@@ -104,6 +103,8 @@ export function buildSnapshot(observation) {
     ...common,
     name: (typeof underlying.name === 'string' && underlying.name.slice(0, MAX_NAME_LENGTH)) || null,
     changesOnly,
+    isTimeOfLastTrade,
+    rate,
     quote: quote && { ...quote, time: toIso(quote.time) },
     chains: seriesList.map((series) => ({
       ...common,

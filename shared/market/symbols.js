@@ -54,4 +54,9 @@ export const symbolType = (symbol) => (isIndex(symbol) ? 'index' : 'stock')
 export const isAdjustedRoot = (root) => /\d$/.test(root)
 export const standardRoot = (symbol) => symbol.replace('.', '')
 export const underlyingOfRoot = (root) => normalizeSymbol(root.replace(/\d$/, ''))
+/** A root has five characters at most, so CMCSA's adjusted one is CMCS1. */
+export const isRootOf = (root, symbol) =>
+  underlyingOfRoot(root) === symbol ||
+  root.replace(/\d$/, '') === standardRoot(symbol) ||
+  (isAdjustedRoot(root) && root.slice(0, -1) === standardRoot(symbol).slice(0, 4))
 export const settlementOf = (root) => (AM_ROOTS.has(root) ? 'am' : 'pm')

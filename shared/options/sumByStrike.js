@@ -20,7 +20,7 @@ function addToBar(bar, seriesIndex, call, put) {
   if (parts.length > PARTS_NAMED) parts.pop()
 }
 
-function barsByStrike(chains) {
+function barsByStrike(chains, oiDate) {
   const byStrike = new Map()
   chains.forEach((chain, seriesIndex) => {
     const { strikes, gamma } = analyzeChain(chain)
@@ -41,7 +41,7 @@ function barsByStrike(chains) {
       bars.seriesCount++
       if (!chain.isOld) addToBar(bars.volume, seriesIndex, row.callVolume, row.putVolume)
       addToBar(bars.oi, seriesIndex, row.callOI, row.putOI)
-      addToBar(bars.change, seriesIndex, row.callOIChange, row.putOIChange)
+      if (!(chain.oiDate < oiDate)) addToBar(bars.change, seriesIndex, row.callOIChange, row.putOIChange)
       addToBar(bars.gamma, seriesIndex, wholeDollars(gamma.calls[at]), wholeDollars(gamma.puts[at]))
     })
   })
@@ -49,11 +49,12 @@ function barsByStrike(chains) {
 }
 
 /**
- * Several series added by strike; an old series adds no volume. Each strike's `parts` name the three series that
- * make most of each measure's bar, as `[index into series, call, put]`. There is no max pain of a sum.
+ * Several series added by strike. An old series adds no volume, and one last listed before `oiDate` no OI change.
+ * Each strike's `parts` name the three series that make most of each measure's bar, as `[index into series, call,
+ * put]`. There is no max pain of a sum.
  */
-export function sumByStrike(chains, spot) {
-  const strikes = barsByStrike(chains).map(({ strike, seriesCount, volume, oi, change, gamma }) => ({
+export function sumByStrike(chains, spot, oiDate) {
+  const strikes = barsByStrike(chains, oiDate).map(({ strike, seriesCount, volume, oi, change, gamma }) => ({
     strike,
     callVolume: volume.call,
     putVolume: volume.put,

@@ -3,12 +3,14 @@ import {
   compareSeries,
   contractStem,
   contractSuffix,
+  isAdjustedRoot,
   isExpired,
   lowerBound,
   MINUTE,
   seriesKey,
   settlementOf,
 } from '../../../shared/index.js'
+import { impliedPrice } from '../../snapshots/snapshot.js'
 import { toIso } from '../../times.js'
 import { aligned, orNull, strikeOf, typeOf, unknowns } from './columns.js'
 import { settle, timeAt } from './figures.js'
@@ -31,7 +33,26 @@ const describeMoment = ({ time, pricedAt, hasClockTime }, price) => ({
   priceIsImplied: price?.isImplied ?? false,
 })
 
-/** The day record of `date`, or the newest, with its listing. Null for a date that is not on record. */
+const isFresh = (pricedAt, listing) => Date.parse(listing.pricedAt) - pricedAt <= QUOTE_LIFE
+
+// A file of one side implies no price, and one of a far expiry implies it less the dividends until then.
+async function priceOfNearestSeries(records, head, opened) {
+  const { day, listing } = opened
+  for (const series of listing.series) {
+    if (isAdjustedRoot(series.root) || day.series[seriesKey(series)].volumeDate !== listing.volumeDate)
+      continue
+    const chain = await (await findChain(records, head, null, opened, series)).load()
+    const pricedAt = Date.parse(chain.pricedAt)
+    if (chain.underlyingPrice && isFresh(pricedAt, listing) && !isExpired(series, pricedAt))
+      return { value: chain.underlyingPrice, isImplied: chain.priceIsImplied }
+  }
+  return null
+}
+
+/**
+ * The day record of `date`, or the newest, with its listing. Null for a date that is not on record.
+ * Where the newest price is not a stated one, `nearestPrice` takes its place.
+ */
 export async function openDay(records, head, date) {
   const day = await dayOf(records, date ?? head.dates.at(-1))
   if (!day) return null
@@ -54,7 +75,11 @@ export async function openDay(records, head, date) {
     series: seriesWhere(isListed),
     expiredToday: seriesWhere((series) => series.expiry === volumeDate && !isListed(series)),
   }
-  return { day, listing, isDated: Boolean(date) }
+  const opened = { day, listing, isDated: Boolean(date) }
+  const nearestPrice = price && !price.isImplied ? null : await priceOfNearestSeries(records, head, opened)
+  return nearestPrice
+    ? { ...opened, nearestPrice, listing: { ...listing, ...describeMoment(moment, nearestPrice) } }
+    : opened
 }
 
 /** When each quote in the rows of `ids` was priced. A `changesOnly` push vouches for those before it. */
@@ -104,7 +129,8 @@ function contractsOf(symbol, { root, expiry }, interest, given, oldQuoteTimeAt) 
  * One series of an opened day as `{ revision, load }`, or null. `load()` gives its Chain, which is the same for as long
  * as `revision` is. A dated chain has only that date's volume and prices; a live one has the last on record.
  */
-export async function findChain(records, head, symbol, { day, listing, isDated }, series) {
+export async function findChain(records, head, symbol, opened, series) {
+  const { day, listing, isDated, nearestPrice } = opened
   const entry = day.series[seriesKey(series)]
   if (!entry) return null
   const { root, expiry } = entry
@@ -129,19 +155,29 @@ export async function findChain(records, head, symbol, { day, listing, isDated }
       ? known
       : { ...known, changes: unknowns(known.ids.length), previousOiDate: known.dates[0] ?? null }
     const moment = later(given.priced, isPriced && pricedDay.confirmed) ?? day.priced ?? day.listed
-    const price = isPriced ? later(given.price, pricedDay.confirmedPrice) : pricedDay.price
 
     // Where the newest snapshot has no quotes, the series is still priced at the last one that had.
     const quotedAt = quotesPricedAt(given, interest.ids, pricedDay)
     const pricedAt = quotedAt.reduce((newest, time) => (time > newest ? time : newest), 0) || moment.pricedAt
     const oldQuoteTimeAt = (row) => pricedAt - quotedAt[row] > QUOTE_LIFE && toIso(quotedAt[row])
+    const contracts = contractsOf(symbol, entry, interest, given, oldQuoteTimeAt)
+
+    function priceWhenQuoted() {
+      if (!isPriced) return pricedDay.price
+      const isBehind = moment.pricedAt - pricedAt > QUOTE_LIFE
+      const price = later(isBehind ? given.quotedPrice : given.price, pricedDay.confirmedPrice)
+      if (price && !price.isImplied) return price
+      if (nearestPrice && isFresh(pricedAt, listing)) return nearestPrice
+      const value = price?.value ?? impliedPrice([{ root, expiry, contracts }], pricedAt, moment.rate)
+      return value ? { value, isImplied: true } : null
+    }
 
     return {
       symbol,
       root,
       expiry,
       settlement: settlementOf(root),
-      ...describeMoment({ ...moment, pricedAt }, price),
+      ...describeMoment({ ...moment, pricedAt }, priceWhenQuoted()),
       previousClose,
       rate: moment.rate,
       oiDate,
@@ -150,13 +186,18 @@ export async function findChain(records, head, symbol, { day, listing, isDated }
       ...carriedPart(interest, oiDate),
       previousOiDate: interest.previousOiDate,
       previousMaxPain: isListed ? entry.previousMaxPain : entry.maxPain,
-      contracts: contractsOf(symbol, entry, interest, given, oldQuoteTimeAt),
+      contracts,
     }
   }
 
   const { oiRevision, priceRevision, maxPain, previousMaxPain } = entry
   const pricing = isPriced
-    ? [priceRevision, pricedDay.confirmed, pricedDay.confirmedPrice]
+    ? [
+        priceRevision,
+        pricedDay.confirmed,
+        pricedDay.confirmedPrice,
+        nearestPrice && [nearestPrice, listing.pricedAt],
+      ]
     : [day.priced, day.listed, pricedDay.price]
   const revision = JSON.stringify([
     oiRevision,

@@ -1,7 +1,7 @@
 // Brings everything that follows from the snapshots up to date, a day at a time, each from the day before.
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
-import { lowerBound, previousTradingDay, seriesKey } from '../../../shared/index.js'
+import { isAdjustedRoot, isRootOf, lowerBound, previousTradingDay, seriesKey } from '../../../shared/index.js'
 import { isSameColumn } from './columns.js'
 import { updateStats } from './dailyStats.js'
 import { compact } from './figures.js'
@@ -9,6 +9,7 @@ import { NOTHING_GIVEN } from './givenFigures.js'
 import { emptyDay, emptyEntry, keyOf, withDate } from './layout.js'
 import {
   deriveInterest,
+  interestWasMoved,
   isPriceJump,
   judgeReports,
   showsNoUpdate,
@@ -31,7 +32,26 @@ const interestsOf = (draft, entries) =>
     (entry) => keyOf.oi(entry, entry.oiDate),
   )
 
+async function hasNewRoot(draft, before, day) {
+  const isNew = (entry) => isAdjustedRoot(entry.root) && !before.series[seriesKey(entry)]?.oiDate
+  const cases = []
+  for (const entry of listedOn(day).filter(isNew)) {
+    const standard = Object.values(before.series).find(
+      ({ root, expiry, oiDate }) =>
+        oiDate && expiry === entry.expiry && isRootOf(entry.root, root) && !isAdjustedRoot(root),
+    )
+    if (!standard) continue
+    const [earlier, adjusted, itself] = await draft.get([
+      keyOf.oi(standard, standard.oiDate),
+      ...[entry, standard].map((series) => keyOf.given(series, day.date)),
+    ])
+    cases.push({ earlier, adjusted, itself: itself ?? NOTHING_GIVEN })
+  }
+  return interestWasMoved(cases)
+}
+
 async function hasSplit(draft, before, day) {
+  if (await hasNewRoot(draft, before, day)) return true
   const price = day.lastPrice?.value
   if (!isPriceJump(before.priceOnRecord, price)) return false
   const unexpired = Object.values(before.series).filter(({ expiry }) => expiry >= day.date)
@@ -84,7 +104,7 @@ async function updateInterest(draft, day, earlier) {
     interestsOf(draft, before),
     bySeries(draft, tradedBefore, (entry) => keyOf.given(entry, dayBefore)),
   ])
-  const priceAfterSplit = day.isSplit ? day.lastPrice.value : null
+  const priceAfterSplit = day.isSplit ? day.lastPrice?.value : null
   const revision = randomUUID()
 
   for (const entry of stale) {
@@ -93,7 +113,7 @@ async function updateInterest(draft, day, earlier) {
     const previous = previousRecords.get(key) ?? unknownInterest()
     const givenBefore = givensBefore.get(key) ?? NOTHING_GIVEN
     const { isVoid, evidence } = judgeReports(given, previous, givenBefore, day.awaitsUpdate)
-    const interest = deriveInterest({ date, given, previous, isVoid, priceAfterSplit })
+    const interest = deriveInterest({ date, given, previous, isVoid, isSplit: day.isSplit, priceAfterSplit })
     const openInterest = compact(given.openInterest, isVoid)
     if (openInterest !== given.openInterest) draft.set(keyOf.given(entry, date), { ...given, openInterest })
     Object.assign(entry, { oiInputs: inputsOf(entry), evidence })

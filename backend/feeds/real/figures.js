@@ -70,10 +70,14 @@ function withDoubted(figure, { values, note = null }, time) {
   return { ...figure, doubted: [...figure.doubted.filter((other) => other !== twin), report] }
 }
 
-// At equal times the later arrival wins, so that a finished download replaces its own first half.
+const blanks = (values, others) => isBlanked({ values }, (row) => others[row] > 0)
+
+// At equal times the later arrival wins, so that a finished download replaces its own first half. Blanks correct
+// nothing: a file dated by its last trade has the same time after the vendor has zeroed it overnight.
 function withCorrections(figure, values, time) {
   return figure.doubted.reduce((current, report) => {
     if (!report.times.includes(time)) return current
+    if (blanks(values, report.values) || blanks(report.values, values)) return current
     const corrected = report.values.map((value, row) =>
       Number.isNaN(value + values[row]) ? value : values[row],
     )
@@ -103,7 +107,7 @@ export const doubtedInOrder = ({ doubted }) =>
 export function settle(figure, isVoid = isBlanked) {
   const accepted = []
   return doubtedInOrder(figure).reduce((standing, { report, time }) => {
-    const earlier = figure.since !== null && figure.since < time ? [figure.values, ...accepted] : accepted
+    const earlier = figure.since !== null && figure.since <= time ? [figure.values, ...accepted] : accepted
     if (isVoid(report, (row) => earlier.some((values) => values[row] > 0))) return standing
     accepted.push(report.values)
     return merged(standing, report.values, time)

@@ -1,6 +1,7 @@
 // The `given` record: what the snapshots said of one series under one date.
 import { marketSession, memoizeByObject } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
+import { looksBlanked } from '../../snapshots/contracts.js'
 import { MAX_SERIES_CONTRACTS } from '../../snapshots/limits.js'
 import { aligned, columnsOf, countRows, unionOfIds } from './columns.js'
 import { compact, mayBeBlanked, NO_FIGURE, settle, widened, withReport } from './figures.js'
@@ -18,29 +19,24 @@ export const NOTHING_GIVEN = {
   ids: new Float64Array(),
   priced: null,
   price: null,
+  /** The price that came with the newest quotes. */
+  quotedPrice: null,
   ...Object.fromEntries(FIGURES.map((name) => [name, NO_FIGURE])),
 }
 
 /** A figure as it stands, in the rows of `ids`. */
 export const standing = (given, name, ids = given.ids) => aligned(settle(given[name]).values, given.ids, ids)
 
-const isAfterHours = (time) => marketSession(time) !== 'regular'
-const isSeenAfterHours = memoizeByObject(({ time }) => isAfterHours(time))
+const mayBeAfterHours = memoizeByObject(
+  ({ time, isTimeOfLastTrade }) => isTimeOfLastTrade || marketSession(Date.parse(time)) !== 'regular',
+)
 
 /** Whether a chain's quotes are a vendor's overnight zeros, as far as it shows without the record. */
-export function quotesLookBlank({ time }, chain) {
+export function quotesLookBlank(snapshot, chain) {
   const { ask } = columnsOf(chain)
   return (
-    mayBeBlanked(ask) &&
-    isAfterHours(Date.parse(time)) &&
-    countRows(ask, (row) => ask[row] > 0) * 10 <= ask.length
+    mayBeBlanked(ask) && mayBeAfterHours(snapshot) && countRows(ask, (row) => ask[row] > 0) * 10 <= ask.length
   )
-}
-
-function looksBlanked(contracts) {
-  const traded = contracts.filter(({ volume }) => volume > 0)
-  const without = traded.filter(({ openInterest }) => !openInterest).length
-  return without >= 10 && without >= 0.9 * traded.length
 }
 
 function withRowsFor(given, chain) {
@@ -57,7 +53,7 @@ function withRowsFor(given, chain) {
 }
 
 /** The record of a snapshot's oiDate, with one of its chains' contracts and OI taken in. */
-export function withOpenInterest(stored, chain, { moment: { time }, price, isOiUpdated }) {
+export function withOpenInterest(stored, chain, { moment: { time }, price, snapshot }) {
   const given = withRowsFor(stored, chain)
   const { ids, openInterest } = columnsOf(chain)
   const prices = aligned(new Float64Array(ids.length).fill(price?.value ?? 0), ids, given.ids)
@@ -65,7 +61,7 @@ export function withOpenInterest(stored, chain, { moment: { time }, price, isOiU
     values: aligned(openInterest, ids, given.ids),
     // Any report may turn out to be yesterday's.
     isDoubted: true,
-    note: isOiUpdated ? NOTES.isUpdated : looksBlanked(chain.contracts) ? NOTES.looksBlanked : null,
+    note: snapshot.isOiUpdated ? NOTES.isUpdated : looksBlanked(chain.contracts) ? NOTES.looksBlanked : null,
   }
   return {
     ...given,
@@ -80,10 +76,12 @@ function sideOfQuote(own, other) {
 }
 
 /** The record of a snapshot's volumeDate, with one of its chains' volume and prices taken in. */
-export function withTrading(stored, chain, { moment, price, changesOnly }) {
+export function withTrading(stored, chain, { moment, price, snapshot }) {
   const given = withRowsFor(stored, chain)
   const { ids, bid, ask, last, volume, iv } = columnsOf(chain)
-  const afterHours = isSeenAfterHours(moment)
+  const { changesOnly } = snapshot
+  const afterHours = mayBeAfterHours(snapshot)
+  const hasQuotes = ask.some((value) => value > 0) && !quotesLookBlank(snapshot, chain)
 
   function take(name, column, canBeBlanked) {
     const report = {
@@ -97,6 +95,7 @@ export function withTrading(stored, chain, { moment, price, changesOnly }) {
     ...given,
     priced: later(given.priced, moment),
     price: later(given.price, price),
+    quotedPrice: later(given.quotedPrice, hasQuotes && price),
     volume: take('volume', volume, true),
     bid: take('bid', changesOnly ? bid : sideOfQuote(bid, ask), afterHours),
     ask: take('ask', changesOnly ? ask : sideOfQuote(ask, bid), afterHours),

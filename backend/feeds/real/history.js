@@ -1,6 +1,7 @@
 // The feed's past: daily figures, expired series, IV and the baselines that scans compare against.
 import {
   compareSeries,
+  isRootOf,
   lowerBound,
   newYorkDate,
   NO_ESTIMATES,
@@ -8,7 +9,6 @@ import {
   previousTradingDay,
   pricedAtOf,
   seriesKey,
-  standardRoot,
   underlyingOfRoot,
 } from '../../../shared/index.js'
 import { createCache } from '../../cache.js'
@@ -24,6 +24,7 @@ import { volumeBaselines } from './recentVolumes.js'
 
 const ROWS_IN_MEMORY = 200_000
 const RECORDS_PER_READ = 16
+const LONGEST_GAP_IN_DAYS = 4
 
 /** Maps each `(value, key)` in a range, a few at a time, so that a year of them keeps no request waiting. */
 async function mapRecords(records, range, task) {
@@ -43,6 +44,14 @@ const mapContractRows = (records, range, contract, task) =>
     const row = lowerBound(record.ids, idOf(contract))
     return record.ids[row] === idOf(contract) ? task(record, row, key.slice(-10)) : null
   })
+
+/** The day of a series' last split or special dividend up to `date`, though that day's files may have left it out. */
+const lastAdjustment = ({ splits }, adjustedOn, date) =>
+  [adjustedOn ?? '', ...splits.filter((split) => split <= date)].sort().at(-1)
+
+// IV can differ far more between two terms than between two days.
+const isSameTerm = (a, b) =>
+  Math.abs(a.days - b.days) <= Math.max(LONGEST_GAP_IN_DAYS, Math.min(a.days, b.days))
 
 export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
   const recall = createCache(ROWS_IN_MEMORY, (rows) => rows.size ?? rows.length ?? 1)
@@ -107,18 +116,18 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     return Object.fromEntries(Object.keys(NO_ESTIMATES).map((field) => [field, sumOf(field)]))
   }
 
-  // A share class that the table of roots does not know is found among the symbols on record.
+  // A symbol that its root does not spell in full is found among the symbols on record.
   async function ownerOf({ root }) {
     const symbols = await optionSymbols()
     const usual = underlyingOfRoot(root)
-    return symbols.includes(usual) ? usual : symbols.find((symbol) => standardRoot(symbol) === usual)
+    return symbols.includes(usual) ? usual : symbols.find((symbol) => isRootOf(root, symbol))
   }
 
   async function contractDays(contractSymbol) {
     const contract = parseContractSymbol(contractSymbol)
     const symbol = contract && (await ownerOf(contract))
     if (!symbol) return []
-    const { records } = await openSymbol(symbol)
+    const { records, head } = await openSymbol(symbol)
     const interests = await mapContractRows(
       records,
       under(keyOf.oi(contract)),
@@ -139,7 +148,7 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
       },
     )
     // Before a split, the same name meant another contract.
-    const from = interests.at(-1)?.adjustedOn ?? ''
+    const from = lastAdjustment(head, interests.at(-1)?.adjustedOn, interests.at(-1)?.date)
     return days.filter(({ date, openInterest, volume }) => date >= from && (openInterest ?? volume) !== null)
   }
 
@@ -159,12 +168,23 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     })
   }
 
-  async function ivOn(opened, date) {
+  async function ivOn(opened, date, isWanted = () => true) {
     const { day, listing } = (await opened.day(date)) ?? {}
     if (!day) return null
-    const seriesList = Object.values(day.series).sort(compareSeries)
+    const seriesList = Object.values(day.series).filter(isWanted).sort(compareSeries)
     const chainOn = (series) => chainOf(opened, series, date)
     return ivPoint(listing.time, await aroundThirtyDays(seriesList, Date.parse(listing.pricedAt), chainOn))
+  }
+
+  // Where today's series do not span 30 days, they are compared with themselves.
+  async function ivAtPreviousClose(opened, newest) {
+    const { day, listing } = await opened.day(null)
+    if (opened.head.splits.includes(listing.volumeDate)) return null
+    const date = previousTradingDay(listing.volumeDate)
+    const isPricedToday = (series) => day.series[seriesKey(series)]?.volumeDate === listing.volumeDate
+    const ofSameSeries = newest && newest.days !== 30 && (await ivOn(opened, date, isPricedToday))
+    const close = ofSameSeries || (await ivOn(opened, date))
+    return close && (!newest || isSameTerm(newest, close)) ? close : null
   }
 
   // The newest point and the previous close are read off whole chains, so they agree with the figures on screen.
@@ -177,8 +197,7 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     const earlier = newest && sinceMs >= Date.parse(newest.time) ? [] : await readIvPoints(opened.records)
     const points = [...earlier.filter(isEarlier), ...(newest ? [newest] : [])]
 
-    const isSplitDay = opened.head.splits.includes(listing.volumeDate)
-    const close = isSplitDay ? null : await ivOn(opened, previousTradingDay(listing.volumeDate))
+    const close = await ivAtPreviousClose(opened, newest)
     return {
       points,
       previousClose: close && { call: close.call, put: close.put, both: close.both, days: close.days },
@@ -196,7 +215,8 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     return recall(`${symbol} ${seriesKey(series)} baselines`, revision, async () => {
       const [volumes] = await opened.records.get([keyOf.volumes(series)])
       const ids = Float64Array.from(chain.contracts, idOf)
-      const { counts, totals } = volumeBaselines(volumes, ids, { from: adjustedOn, before: volumeDate })
+      const from = lastAdjustment(opened.head, adjustedOn, oiDate)
+      const { counts, totals } = volumeBaselines(volumes, ids, { from, before: volumeDate })
       const hasDayBefore = previousOiDate === previousTradingDay(oiDate)
       return new Map(
         chain.contracts.map(({ contractSymbol, openInterest, oiChange }, row) => {

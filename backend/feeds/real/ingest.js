@@ -30,11 +30,11 @@ async function termStructureOf(draft, head, snapshot) {
 /** Writes one symbol's share of the content into its draft. `prices` are more changes for `mergePrices`. */
 export async function mergeSymbol(draft, { snapshots = [], candleSets = [], prices = [] }) {
   const oldHead = (await draft.get([HEAD]))[0] ?? EMPTY_HEAD
-  const withChains = snapshots.filter(hasChains)
+  const ofOptions = snapshots.filter((snapshot) => hasChains(snapshot) || snapshot.changesOnly)
   const priceChanges = [...prices]
   let head = oldHead
 
-  for (const snapshot of withChains) head = await forgetUpgradedCopy(draft, head, snapshot)
+  for (const snapshot of ofOptions.filter(hasChains)) head = await forgetUpgradedCopy(draft, head, snapshot)
   for (const candleSet of candleSets) {
     const merged = await mergeCandles(draft, head, candleSet)
     head = merged.head
@@ -44,10 +44,10 @@ export async function mergeSymbol(draft, { snapshots = [], candleSets = [], pric
     if (quote) priceChanges.push(quoteChange(quote, quote.time === time ? pricedAt : quote.time))
   head = await mergePrices(draft, head, priceChanges)
 
-  for (const snapshot of withChains) head = await mergeSnapshot(draft, head, snapshot)
+  for (const snapshot of ofOptions) head = await mergeSnapshot(draft, head, snapshot)
   const touched = [
     ...priceChanges.map(({ date }) => date),
-    ...withChains.flatMap(({ oiDate, volumeDate }) => [oiDate, volumeDate]),
+    ...ofOptions.flatMap(({ oiDate, volumeDate }) => [oiDate, volumeDate]),
   ]
   const lastDate = oldHead.dates.at(-1)
   if (lastDate < head.dates.at(-1)) {
@@ -55,7 +55,7 @@ export async function mergeSymbol(draft, { snapshots = [], candleSets = [], pric
     dropOldIv(draft, head)
   }
   head = await deriveDays(draft, head, touched)
-  for (const snapshot of withChains)
+  for (const snapshot of ofOptions)
     await recordIv(draft, head, snapshot, await termStructureOf(draft, head, snapshot))
   draft.set(HEAD, head)
 }

@@ -9,9 +9,9 @@ import { emptyDay, emptyEntry, keyOf, later, withDate } from './layout.js'
 import { isPriceJump } from './openInterest.js'
 
 // Figures are the same objects until they change.
-const isSameRecord = ({ priced, price, ...figures }, other) =>
+const isSameRecord = ({ priced, price, quotedPrice, ...figures }, other) =>
   Object.keys(figures).every((name) => figures[name] === other[name]) &&
-  isDeepStrictEqual([priced, price], [other.priced, other.price])
+  isDeepStrictEqual([priced, price, quotedPrice], [other.priced, other.price, other.quotedPrice])
 
 const reportsOf = ({ openInterest }) =>
   doubtedInOrder(openInterest)
@@ -53,7 +53,7 @@ const BY_OI_DATE = {
 
 const BY_VOLUME_DATE = {
   merge: withTrading,
-  ofDay: (day, { moment, price, changesOnly }) => ({
+  ofDay: (day, { moment, price, snapshot: { changesOnly } }) => ({
     priced: later(day.priced, moment),
     price: later(day.price, price),
     confirmed: later(day.confirmed, changesOnly && moment),
@@ -89,15 +89,16 @@ async function fileUnder(draft, date, { merge, ofDay, ofEntry }, chains, observa
 
 /** Writes a snapshot's chains into its symbol's draft, and gives the new head. `deriveDays` must follow. */
 export async function mergeSnapshot(draft, head, snapshot) {
-  const { oiDate, volumeDate, hasClockTime, underlyingPrice, priceIsImplied, chains } = snapshot
+  const { oiDate, volumeDate, hasClockTime, rate, underlyingPrice, priceIsImplied, chains } = snapshot
   const time = Date.parse(snapshot.time)
   const observation = {
-    moment: { time, pricedAt: Date.parse(snapshot.pricedAt), hasClockTime, rate: chains[0].rate },
+    moment: { time, pricedAt: Date.parse(snapshot.pricedAt), hasClockTime, rate },
     price: underlyingPrice && { time, value: underlyingPrice, isImplied: priceIsImplied },
-    changesOnly: snapshot.changesOnly,
-    isOiUpdated: snapshot.isOiUpdated,
+    snapshot,
   }
-  await fileUnder(draft, oiDate, BY_OI_DATE, chains, observation)
+  // A push in which no contract changed only says that the quotes stand.
+  if (chains.length > 0) await fileUnder(draft, oiDate, BY_OI_DATE, chains, observation)
   await fileUnder(draft, volumeDate, BY_VOLUME_DATE, chains, observation)
-  return { ...head, dates: withDate(withDate(head.dates, oiDate), volumeDate) }
+  const dates = withDate(head.dates, volumeDate)
+  return { ...head, dates: chains.length > 0 ? withDate(dates, oiDate) : dates }
 }

@@ -1,5 +1,5 @@
 // The `oi` record: the open interest that stands for a series on a date, from that day's reports and the day before.
-import { lowerBound } from '../../../shared/index.js'
+import { isAdjustedRoot, lowerBound } from '../../../shared/index.js'
 import { aligned, countRows, strikeOf, typeOf, unionOfIds, unknowns } from './columns.js'
 import { ENOUGH_CONTRACTS, isBlanked, settle } from './figures.js'
 import { NOTES, standing } from './givenFigures.js'
@@ -43,7 +43,9 @@ function interestAt({ ids, values }, isCounted = () => true) {
  */
 export function strikesWereReplaced(earlier, today, price) {
   const listed = new Map([...today].map(([key, given]) => [key, strikesOf(listedIds(given, price))]))
-  const anywhere = new Set([...listed.values()].flatMap((strikes) => [...strikes]))
+  // A reverse split leaves the old strikes listed, but under an adjusted root.
+  const standard = [...listed].filter(([key]) => !isAdjustedRoot(key.split(' ')[0]))
+  const anywhere = new Set(standard.flatMap(([, strikes]) => [...strikes]))
   const shared = [...earlier].filter(([key]) => listed.has(key))
   let [total, unlisted] = [0, 0]
   for (const [key, interest] of shared.length > 0 ? shared : earlier) {
@@ -51,6 +53,23 @@ export function strikesWereReplaced(earlier, today, price) {
     unlisted += interestAt(interest, (strike) => !(listed.get(key) ?? anywhere).has(strike))
   }
   return unlisted > total / 2
+}
+
+/**
+ * Whether a spin-off or a merger has moved most of the OI to an adjusted root. Each of `cases` has a standard series'
+ * `earlier` record, and the day's `given` records of the `adjusted` series of its expiry and, if listed, of `itself`.
+ */
+export function interestWasMoved(cases) {
+  let [total, moved] = [0, 0]
+  for (const { earlier, adjusted, itself } of cases) {
+    const [there, here] = [adjusted, itself].map((given) => standing(given, 'openInterest', earlier.ids))
+    earlier.values.forEach((value, row) => {
+      if (!(value > 0)) return
+      total += value
+      if (Math.abs(there[row] - value) < value / 4 && !(here[row] > value / 2)) moved += value
+    })
+  }
+  return moved > total / 2
 }
 
 // A special dividend moves every strike by the same amount. One new strike alone is just a new listing.
@@ -115,12 +134,11 @@ function startingInterest(earlier, ids) {
   })
 }
 
-/** A series' record for `date`. `previous` is its last before that. `priceAfterSplit` is given on the day of a split. */
-export function deriveInterest({ date, given, previous, isVoid, priceAfterSplit }) {
+/** A series' record for `date`. `previous` is its last before that. `priceAfterSplit` is that of a day that `isSplit`. */
+export function deriveInterest({ date, given, previous, isVoid, isSplit, priceAfterSplit }) {
   const listed = listedIds(given, priceAfterSplit)
   const reported = aligned(settle(given.openInterest, isVoid).values, given.ids, listed)
-  const isAdjusted =
-    Boolean(priceAfterSplit) || strikesWereShifted(previous, { ids: listed, values: reported })
+  const isAdjusted = isSplit || strikesWereShifted(previous, { ids: listed, values: reported })
   const earlier = isAdjusted ? unknownInterest() : previous
 
   const ids = unionOfIds(listed, earlier.ids)

@@ -4,7 +4,7 @@
 //   seen        { time, session, hasClockTime } of the newest quote, with or without a price
 //   extended    { time, session, value }: the last trade after that day's close
 //   volume      { time, value }
-//   bell        { time, value }: a stated price from the last five minutes
+//   bell        { time, value, isOvernight }: a stated price from the last five minutes
 //   previous    { time, value }: the close before, as that day's quotes stated it
 //   candle      the daily candle's close
 import { randomUUID } from 'node:crypto'
@@ -16,6 +16,7 @@ import {
   newYorkDate,
   previousTradingDay,
   pricedAtOf,
+  volumeDateOf,
 } from '../../../shared/index.js'
 import { roundPrice } from '../../snapshots/snapshot.js'
 import { toIso } from '../../times.js'
@@ -30,6 +31,12 @@ function betterPrice(known, given) {
   return order ? (order > 0 ? given : known) : later(known, given)
 }
 
+// The level that comes with options traded overnight is usually still the close, but may be the night's own.
+function betterBell(known, given) {
+  const order = known && given && known.isOvernight - given.isOvernight
+  return order ? (order > 0 ? given : known) : later(known, given)
+}
+
 /**
  * A quote as a change to its date's prices: `{ time, last?, priceIsImplied?, previousClose?, extPrice?, volume?,
  * session? }`. `quotedAt` is the moment of its price, where that is before its `time`.
@@ -41,6 +48,7 @@ export function quoteChange(quote, quotedAt = quote.time) {
   const date = newYorkDate(pricedAt)
   const session = quote.session ?? marketSession(time)
   const isClose = !isImplied && marketClose(date) - pricedAt <= NEAR_THE_CLOSE
+  const isOvernight = volumeDateOf(Date.parse(quotedAt)) > date
   const observed = (value) => value != null && { time, value }
 
   const apply = (prices) => ({
@@ -48,7 +56,7 @@ export function quoteChange(quote, quotedAt = quote.time) {
     seen: later(prices.seen, { time, session, hasClockTime: quote.hasClockTime ?? true }),
     extended: later(prices.extended, extPrice && { time, session, value: extPrice }),
     volume: later(prices.volume, observed(volume)),
-    bell: later(prices.bell, isClose && observed(last)),
+    bell: betterBell(prices.bell, isClose && last && { time, value: last, isOvernight }),
     previous: later(prices.previous, observed(previousClose)),
   })
   return { date, apply }
@@ -121,10 +129,23 @@ const pricesUpTo = async (records, date) =>
 export const previousCloseOf = async (records, head, date, price) =>
   closeBefore(await pricesUpTo(records, date), head, date, price)
 
+/** The newest date with a price, and the prices up to it, with the one that the newest chains give together. */
+async function newestPrices(records, { quoteDate, dates }, openNewestDay) {
+  const stored = { date: quoteDate, prices: quoteDate && (await pricesUpTo(records, quoteDate)) }
+  if (stored.prices?.[quoteDate]?.last?.isImplied === false && quoteDate >= dates.at(-1)) return stored
+  const { listing, nearestPrice } = (await openNewestDay()) ?? {}
+  if (!nearestPrice) return stored
+  const quote = { time: listing.time, last: nearestPrice.value, priceIsImplied: nearestPrice.isImplied }
+  const { date, apply } = quoteChange(quote, listing.pricedAt)
+  if (date < quoteDate) return stored
+  const prices = await pricesUpTo(records, date)
+  const { last, seen } = apply(prices[date] ?? {})
+  return { date, prices: { ...prices, [date]: { seen, ...prices[date], last } } }
+}
+
 /** The figures of a symbol's Quote, or null. */
-export async function readQuote(records, head) {
-  const date = head.quoteDate
-  const prices = date && (await pricesUpTo(records, date))
+export async function readQuote(records, head, openNewestDay) {
+  const { date, prices } = await newestPrices(records, head, openNewestDay)
   const { last, seen, extended, volume } = prices?.[date] ?? {}
   if (!last) return null
   const previousClose = closeBefore(prices, head, date, last.value)

@@ -72,8 +72,8 @@ export function createReader(market) {
     const { bySymbol } = await catalogAt(versions.get(CATALOG))
     const quoteOf = (symbol) =>
       recall(`${symbol} quote`, versions.get(symbol), async () => {
-        const { records, head } = await symbolAt(symbol, versions.get(symbol))
-        return readQuote(records, head)
+        const { records, head, day } = await symbolAt(symbol, versions.get(symbol))
+        return readQuote(records, head, () => day(null))
       })
     const known = symbols.filter((symbol) => bySymbol.has(symbol) && versions.has(symbol))
     const figures = await Promise.all(known.map(quoteOf))

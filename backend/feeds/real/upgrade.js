@@ -81,10 +81,11 @@ function toSnapshots(symbol, records) {
   )
   const together = groupBy(chains, ({ time, underlyingPrice, rate }) => [time, underlyingPrice, rate].join())
   return [...together.values()].map((own) => {
-    const [{ time, pricedAt, oiDate, volumeDate, hasClockTime, underlyingPrice, previousClose }] = own
+    const [{ time, pricedAt, oiDate, volumeDate, hasClockTime, underlyingPrice, previousClose, rate }] = own
     const priceIsImplied = impliedPrices.has(underlyingPrice)
     return {
       ...{ symbol, time, pricedAt, oiDate, volumeDate, hasClockTime, underlyingPrice, priceIsImplied },
+      rate,
       changesOnly: false,
       // No day of history is taken away for looking like the day before.
       isOiUpdated: true,

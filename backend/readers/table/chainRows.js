@@ -35,6 +35,15 @@ function withContractColumn(table) {
     : table
 }
 
+// OptionMetrics, known by its cp_flag, gives strikes in thousandths, unless a script has since divided them.
+function hasStrikesInThousandths(table, numbers) {
+  const { type, strike } = table.fields
+  if (type?.[0].key !== 'cpflag' || !strike) return false
+  let balance = 0
+  eachRow(table, (cells) => (balance += numbers.price(cells, strike[0]) % 500 === 0 ? 1 : -4))
+  return balance > 0
+}
+
 // Old Cboe files follow a contract's total with a row for each exchange.
 function withoutSingleExchanges(contracts) {
   if (!contracts.some(({ exchange }) => exchange)) return contracts
@@ -49,7 +58,7 @@ function areExpiries({ expiry, observed }, contracts) {
 }
 
 /** Gives the reader of a contract that its row names by columns, with `named` for what they leave unsaid. */
-function identityReader({ numbers, dates, named, fallbackSymbol }) {
+function identityReader({ numbers, dates, named, fallbackSymbol, isInThousandths }) {
   const isTicker = remembered((text) => isSymbol(normalizeSymbol(text)))
   const rootOn = remembered((written) => remembered((expiry) => rootFor(written, expiry, named.isWeekly)))
   const tickerIn = (cells, column) =>
@@ -69,6 +78,11 @@ function identityReader({ numbers, dates, named, fallbackSymbol }) {
     const name = cellText(cells, columns.contract ?? columns.symbol)
     if (strike === null)
       refuse(columns.strike ? 'it has no strike' : `${quoted(name)} is not a contract symbol`)
+    // Its contract symbols, "SPXW 260320C950000", are the OCC's without the padding.
+    if (isInThousandths && /\d|\.\w\w$/.test(name)) {
+      const padded = name.replace(/\d+$/, (digits) => digits.padStart(8, '0'))
+      return parseContractName(padded) ?? refuse(`${quoted(name)} is not a contract symbol`)
+    }
     const expiry = columns.expiry ? expiryIn(cells, columns) : named.expiry
     if (!expiry) refuse('it has no expiry: it needs an expiry column or a contract symbol')
     const typeText = cellText(cells, columns.type)
@@ -83,7 +97,13 @@ function identityReader({ numbers, dates, named, fallbackSymbol }) {
     if (other && !other.startsWith(fallbackSymbol)) refuse(`${quoted(other)} is not a symbol`)
     const written =
       ticker ?? fallbackSymbol ?? refuse('it does not name its underlying symbol', { needs: 'symbol' })
-    return { root: rootOn(written)(expiry), expiry, type, strike, written }
+    return {
+      root: rootOn(written)(expiry),
+      expiry,
+      type,
+      strike: isInThousandths ? strike / 1000 : strike,
+      written,
+    }
   }
 }
 
@@ -105,6 +125,7 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
   const fromColumns = identityReader({
     numbers,
     dates,
+    isInThousandths: hasStrikesInThousandths(table, numbers),
     named: { ...fromName, ...readSheetName(table.name) },
     fallbackSymbol:
       title.symbol ?? fromName.symbol ?? (symbol || (fromName.isShouted ? fromName.firstWord : null)),

@@ -1,6 +1,7 @@
 // Sorts the contracts of a file's tables into observations: one for each symbol and each time that they hold.
 import { groupBy } from '../../../shared/groupBy.js'
 import { marketClose, oiDateOf } from '../../../shared/market/calendar.js'
+import { isAdjustedRoot, isRootOf } from '../../../shared/market/symbols.js'
 import { seriesKey } from '../../../shared/options/series.js'
 import { quoted, refuse } from '../../errors.js'
 import { labelOf } from '../../snapshots/contracts.js'
@@ -51,6 +52,19 @@ function areLastTrades(groups, contracts) {
   return new Set(seriesByGroup).size < seriesByGroup.length
 }
 
+// An adjusted root may not spell its symbol in full, and then belongs to the one beside it.
+function rowsBySymbol(contracts) {
+  const bySymbol = groupBy(contracts, ({ symbol }) => symbol)
+  for (const [short, rows] of bySymbol) {
+    if (!rows.every(({ root }) => isAdjustedRoot(root))) continue
+    const owner = [...bySymbol.keys()].find((symbol) => symbol !== short && isRootOf(rows[0].root, symbol))
+    if (!owner) continue
+    bySymbol.set(owner, bySymbol.get(owner).concat(rows.map((row) => ({ ...row, symbol: owner }))))
+    bySymbol.delete(short)
+  }
+  return [...bySymbol.values()]
+}
+
 function groupsOfSymbol(rows) {
   const groups = splitByTime(rows)
   if (!areLastTrades(groups, rows)) return groups
@@ -90,7 +104,7 @@ export function readChainTables(tables, options) {
   const hasUndatedTrades = parts.some((part) => part.hasUndatedTrades)
   const latestTrade = hasUndatedTrades ? null : newest(contracts.map(({ trade }) => trade))
 
-  const bySymbol = [...groupBy(contracts, ({ symbol }) => symbol).values()].map(groupsOfSymbol)
+  const bySymbol = rowsBySymbol(contracts).map(groupsOfSymbol)
   const dates = new Set(bySymbol.flat().map(({ moment }) => moment?.date))
   // In a history, the date that the user gives picks a day: it cannot be the time of them all.
   const isHistory = dates.size > 1 || bySymbol.some((groups) => groups.length > 1)

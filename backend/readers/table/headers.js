@@ -39,11 +39,11 @@ const NAMES = Object.entries(SYNONYMS).map(([field, names]) => [field, names.spl
 const KNOWN = new Set(NAMES.flatMap(([, names]) => names))
 const SIDE_PATTERNS = [/^(?<side>calls?|puts?|c|p)(?<key>.+)$/, /^(?<key>.+?)(?<side>calls?|puts?)$/]
 
-// pandas numbers a repeated header, "Bid.1", or after a merge marks it, "bid_x".
+// pandas numbers a repeated header, "Bid.1", after a merge marks it, "bid_x", and flattens Yahoo's to "bid.raw".
 const headerKey = (text) =>
   text
     .toLowerCase()
-    .replace(/(\.\d|_[xy])\s*$/, '')
+    .replace(/(\.\d|\.raw|_[xy])\s*$/, '')
     .replace(/[^a-z0-9%~]/g, '')
 
 // Each kind in `tableKind` needs one of these fields. "Calls" and "Puts" head contract symbols.
