@@ -58,7 +58,7 @@ test('a month scrubbed with late, reordered replies never mixes two days, and en
     window.seen = []
     new MutationObserver(() =>
       window.seen.push({
-        day: text('day-label').match(/Now|[A-Z]\w\w \d+/)[0],
+        day: text('day-label').match(/Days|[A-Z]\w\w \d+/)[0],
         figures: [
           text('max-pain-value'),
           text('call-wall'),
@@ -85,7 +85,7 @@ test('a month scrubbed with late, reordered replies never mixes two days, and en
   await expect(page).toHaveURL(/date=2026-02-17/)
 
   const seen = await page.evaluate(() => window.seen)
-  const painOn = (label) => 85 + (label === 'Now' ? LAST : DAYS.map(shortDate).indexOf(label))
+  const painOn = (label) => 85 + (label === 'Days' ? LAST : DAYS.map(shortDate).indexOf(label))
   const isOthers = (label) => (figure) => /\d/.test(figure) && Number(figure) !== painOn(label)
   expect(seen.filter((frame) => frame.figures.some(isOthers(frame.day)))).toEqual([])
   expect(seen.some(({ figures }) => !/\d/.test(figures[0]))).toBe(true)

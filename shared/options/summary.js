@@ -2,8 +2,6 @@ import { settlementOf } from '../market/symbols.js'
 import { analyzeChain } from './analyzeChain.js'
 import { isExpired } from './series.js'
 
-export * from './analyzeChain.js'
-
 /** One row of `inspect`. */
 export function summarizeChain(chain) {
   const { root, expiry } = chain

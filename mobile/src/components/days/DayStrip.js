@@ -19,7 +19,7 @@ const END_WIDTH = 52
 // A bare word, so that a step renders it and not the button around it.
 function ShortDay() {
   const { date } = useExpiry()
-  return date ? formatDate(date, 'MMM d') : 'Now'
+  return date ? formatDate(date, 'MMM d') : 'Days'
 }
 
 const Opener = memo(function Opener({ isPast, isOpen, onOpen }) {
@@ -57,7 +57,7 @@ function SelectedScrubber() {
       caption={
         date
           ? `Past day · ${formatDate(date, 'EEE, MMM d, yyyy')}`
-          : `Now · ${counted(days.length, 'day')} on record`
+          : `Newest · ${counted(days.length, 'day')} on record`
       }
       onChange={(place) => openDay(days[place])}
     />

@@ -7,6 +7,8 @@ import { act, closeApp, fireEvent, layOut, pass, refusal, renderApp, screen } fr
 import { press, settle } from '@/testing/steps'
 
 const TODAY = '2026-03-10'
+// The day button names only a past day.
+const NEWEST = 'Days'
 // Each day's max pain by expiry. Monday the 9th is not on record.
 const PAINS = {
   '2026-03-05': { '2026-03-06': 80, '2026-03-13': 85 },
@@ -88,7 +90,7 @@ describe('the day control', () => {
     expect(figureRequests()).toEqual([])
 
     await tap('day-now')
-    expectShown('Now', 'Mar 13', 95)
+    expectShown(NEWEST, 'Mar 13', 95)
     expect(screen.queryByTestId('day-strip')).toBeNull()
     requests.length = 0
     await pass(5000)
@@ -118,10 +120,10 @@ describe('the day control', () => {
     expectShown('Mar 6', 'Mar 20', 120)
     closeApp()
     await open()
-    expectShown('Now', 'Mar 13', 95)
+    expectShown(NEWEST, 'Mar 13', 95)
     closeApp()
     await open('?date=2026-03-09')
-    expectShown('Now', 'Mar 13', 95)
+    expectShown(NEWEST, 'Mar 13', 95)
     expect(notice()).toHaveTextContent('Mar 9, 2026 is not on record. Showing the newest day.')
   })
 
@@ -144,7 +146,7 @@ describe('the expiry list', () => {
     await tap('expired-row-ACME-2026-03-06')
     expectShown('Mar 6', 'Mar 6', 115)
     await tap('day-now')
-    expectShown('Now', 'Mar 13', 95)
+    expectShown(NEWEST, 'Mar 13', 95)
     expect(notice()).toBeNull()
   })
 
@@ -162,9 +164,9 @@ describe('the expiry list', () => {
     await press('LEAPS', 'radio')
     await press('All', 'radio')
     await press('Close')
-    expectShown('Now', 'Apr 17', 110)
+    expectShown(NEWEST, 'Apr 17', 110)
     await tap('expiry-prev')
-    expectShown('Now', 'Mar 20', 100)
+    expectShown(NEWEST, 'Mar 20', 100)
   })
 
   test('leaves the arrows working on a day where its filter matches nothing', async () => {
@@ -215,11 +217,11 @@ test('"has expired" is only for a series that was chosen on this visit, and can 
   ]) {
     closeApp()
     const server = await open(query, friday)
-    expectShown('Now', 'Mar 6', 115)
+    expectShown(NEWEST, 'Mar 6', 115)
     Object.assign(server.routes, datedRoutes())
     await pass(5000)
     await rest()
-    expectShown('Now', 'Mar 13', 95)
+    expectShown(NEWEST, 'Mar 13', 95)
     expect(notice() !== null).toBe(isTold)
   }
   await press('Dismiss')
@@ -234,7 +236,7 @@ describe('replies are ordered by request', () => {
     Object.assign(server.routes, datedRoutes(older))
     await pass(5000)
     await settle()
-    expectShown('Now', 'Mar 13', 85)
+    expectShown(NEWEST, 'Mar 13', 85)
     expect(byId('expiry-label')).toHaveTextContent(/8 days/)
   })
 

@@ -1,9 +1,7 @@
-import { isSameSeries, previousTradingDay } from '@ovc/shared'
+import { isSameSeries } from '@ovc/shared'
 import { memo, useEffect, useMemo } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { LineChart } from '@/src/components/charts/LineChart'
 import { Card } from '@/src/components/common/Card'
-import { Change } from '@/src/components/common/Change'
 import { SwitchRow } from '@/src/components/common/Row'
 import { PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
@@ -22,31 +20,6 @@ function priceLabel(days) {
   const priced = days.filter(({ underlyingPrice }) => underlyingPrice)
   if (!priced.some(({ priceIsImplied }) => priceIsImplied)) return 'Price'
   return priced.every(({ priceIsImplied }) => priceIsImplied) ? 'Implied price' : 'Price, some implied'
-}
-
-// From the expiry list's row rather than the days' own figures, since it compares nothing across a split.
-function Move({ series: { maxPain, previousMaxPain, oiDate, previousOiDate } }) {
-  // The line keeps its room, so that the chart holds still from day to day.
-  if (!maxPain || !previousMaxPain)
-    return (
-      <Text variant="cell" aria-hidden>
-        {'\u00a0'}
-      </Text>
-    )
-  const amount = maxPain - previousMaxPain
-  const gap = previousOiDate === previousTradingDay(oiDate) ? '' : ', the last day on record'
-  return (
-    <View style={styles.change} testID="max-pain-change">
-      {amount === 0 ? (
-        <Text variant="cellStrong">Unchanged</Text>
-      ) : (
-        <Change amount={amount} digits={Number.isInteger(amount) ? 0 : 2} />
-      )}
-      <Text variant="cell" tone="muted">
-        {`since ${formatDate(previousOiDate, 'EEE, MMM d')}${gap}`}
-      </Text>
-    </View>
-  )
 }
 
 function History({ stats, series, date, onOpenDay }) {
@@ -81,7 +54,9 @@ function History({ stats, series, date, onOpenDay }) {
   const place = days.findIndex((day) => day.date === date)
   return (
     <>
-      <Move series={series} />
+      <Text variant="caption" tone="muted">
+        Tap a day to open it.
+      </Text>
       <LineChart
         testID="max-pain-by-day"
         label="Max pain, price and walls by day"
@@ -93,12 +68,7 @@ function History({ stats, series, date, onOpenDay }) {
         formatY={formatLevel}
         onTap={(index) => onOpenDay(days[index].date)}
       />
-      <SwitchRow
-        label="Walls"
-        detail="Tap a day in the chart to open it."
-        value={showsWalls}
-        onChange={setShowsWalls}
-      />
+      <SwitchRow label="Walls" value={showsWalls} onChange={setShowsWalls} />
     </>
   )
 }
@@ -133,5 +103,3 @@ export function MaxPainByDayCard() {
   const shown = useSettled(useMemo(() => ({ series, date, liveChain }), [series, date, liveChain]))
   return <Contents symbol={symbol} shown={shown} onOpenDay={openDay} />
 }
-
-const styles = StyleSheet.create({ change: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } })
