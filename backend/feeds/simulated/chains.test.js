@@ -47,9 +47,10 @@ describe('expiries', () => {
       ['SPXW'],
       [],
     ])
-    expect(
-      await feedAt('2026-07-17T16:00:00Z').chain('SPX', { root: 'SPX', expiry: '2026-07-17' }),
-    ).toBeNull()
+    // It stays as it settled for the rest of that day, for the scanners.
+    const settled = (time) => feedAt(time).chain('SPX', { root: 'SPX', expiry: '2026-07-17' })
+    expect((await settled('2026-07-17T16:00:00Z')).time).toBe('2026-07-17T13:30:00.000Z')
+    expect(await settled('2026-07-20T16:00:00Z')).toBeNull()
   })
 
   test('Good Friday moves an expiry to the day before, and VIX with it', async () => {

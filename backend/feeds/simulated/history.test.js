@@ -110,6 +110,7 @@ test("every symbol's IV history ends on the current IV of its chains", async () 
     expect(previousClose.both).toBeCloseTo(await ivOf(yesterday, symbol), 9)
   }
   const { points } = await feed.ivHistory('AAPL')
-  expect(points).toHaveLength(481)
+  // Every five minutes from 04:05, each minute from the open, and now.
+  expect(points).toHaveLength(65 + 153 + 1)
   expect(points[0].both).toBeCloseTo(await ivOf(feedAt(points[0].time), 'AAPL'), 9)
 })
