@@ -13,7 +13,8 @@
 //   candles(symbol, interval)  oldest first, as are the histories below
 //   dailyStats(symbol, wanted) each series' max pain and open interest, by day
 //   expired(symbol), estimateRecord(symbol), contractDays(contractSymbol)   as their routes give them
-//   contractHistory(contractSymbol, sinceMs)   [{ time, bid, ask, last, volume }]: by the day, then by the minute
+//   contractHistory(contractSymbol, sinceMs, wanted)   [{ time, bid, ask, last, volume }]: by day, then by minute.
+//                              `wanted` is the last `days`, or the first price `above` or `below` and the newest.
 //   ivHistory(symbol, sinceMs) { points: [{ time, call, put, both }], previousClose }, ending with the newest
 //   baselines(symbol, series)  a Map from contract symbol to its baseline, as shared/options/scans.js takes it
 //
@@ -22,6 +23,7 @@
 //   take({ bytes, origin, name, symbol, asOf, fetchedAt })   stores a file, poll or push; gives `{ imported }`
 //   checkRoom()                refuses with a 429 while too much waits to be stored
 //   holdings(), receipts()     what it holds, and what became of recent files
+//   backfillMark(symbol)       changes whenever prices arrive for a time already passed
 //   forget(symbol, date?)
 //
 // `wanted` and the `sinceMs` of `ivHistory` only let a feed save work, so it may give more. The directory and each
