@@ -77,6 +77,18 @@ export function gammaProfile(bells) {
   return profile
 }
 
+/** The profile of a series whose price has since been multiplied by `ratio`, about the new price. */
+export function movedProfile({ rows, inputs, gamma }, ratio) {
+  const move = log(ratio)
+  if (!(abs(move) > STEP && abs(move) < Infinity)) return gamma.profile
+  const moved = ({ height, d1, deviation }) => ({
+    height: height * ratio,
+    d1: d1 + move / deviation,
+    deviation,
+  })
+  return gammaProfile(gammaExposure(rows, inputs).bells.map(moved))
+}
+
 /** The price nearest `spot`, within 15%, at which the sum of the profiles changes sign; else null. */
 export function gammaFlip(profiles, spot) {
   if (!(spot > 0)) return null

@@ -112,6 +112,8 @@ describe('the flip', () => {
       priced({ expiry: '2026-04-17', held: { 'call 105': 1000 } }),
     ]
     expectSignChange(chains, sumByStrike(chains, 100).gammaFlip)
+    // Series from an earlier file keep their own price.
+    expectSignChange(chains, sumByStrike(chains, 104).gammaFlip)
   })
 })
 

@@ -1,5 +1,5 @@
 import { analyzeChain } from './analyzeChain.js'
-import { gammaFlip } from './gammaExposure.js'
+import { gammaFlip, movedProfile } from './gammaExposure.js'
 import { addKnown, peaksOf, shareOfOpenInterest, sumKnown } from './totals.js'
 
 const PARTS_NAMED = 3
@@ -89,7 +89,7 @@ export function sumByStrike(chains, spot, oiDate) {
       leftOutShare: shareOfOpenInterest(sumKnown(gammas.map(({ leftOut }) => leftOut)) ?? 0, totals),
     },
     gammaFlip: gammaFlip(
-      gammas.map(({ profile }) => profile),
+      chains.map((chain) => movedProfile(analyzeChain(chain), spot / chain.underlyingPrice)),
       spot,
     ),
   }

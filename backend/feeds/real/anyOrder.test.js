@@ -53,12 +53,13 @@ const plans = (times) =>
       iv: fc.constantFrom(0.2, 0.3, 0.4),
       price: fc.constantFrom(undefined, 96, 100, 104),
       blank: seldom(...BLANKS, { bid: null, ask: null, last: null }),
+      root: seldom('ACME1'),
       isHalved: fc.nat(9).map((number) => number === 5),
     }),
     { minLength: 2, maxLength: 10, selector: ({ time }) => time },
   )
 
-function bodyOf({ time, seriesList, part, interest, volume, iv, price, blank, isHalved }) {
+function bodyOf({ time, seriesList, part, interest, volume, iv, price, blank, root, isHalved }) {
   const scale = isHalved ? 0.5 : 1
   const contractsOf = (series) =>
     wholeChain()
@@ -74,7 +75,7 @@ function bodyOf({ time, seriesList, part, interest, volume, iv, price, blank, is
           volume,
           openInterest: openInterest + (strike + type === '90call' ? interest : 0),
         }
-        return { ...usual, expiry: series.expiry, strike: strike * scale, type, ...figures, ...blank }
+        return { ...usual, root, expiry: series.expiry, strike: strike * scale, type, ...figures, ...blank }
       })
   return snapshot(time, seriesList.flatMap(contractsOf), { underlyingPrice: price && price * scale })
 }

@@ -20,9 +20,9 @@ export const scopesOf = ({ snapshots, candleSets }) => [CATALOG, ...symbolsIn(sn
 // Only a push of changes speaks for the quotes that it leaves out, and only while it is the newest.
 async function termStructureOf(draft, head, snapshot) {
   const pricedAt = Date.parse(snapshot.pricedAt)
-  if (!snapshot.changesOnly) return aroundThirtyDays(snapshot.chains, pricedAt, ifNearTheMoney)
-  const today = await openDay(draft, head)
-  if (today.listing.time !== snapshot.time) return []
+  const today = snapshot.changesOnly ? await openDay(draft, head) : null
+  if (today?.listing.time !== snapshot.time)
+    return aroundThirtyDays(snapshot.chains, pricedAt, ifNearTheMoney)
   const chainOf = async (series) => (await findChain(draft, head, snapshot.symbol, today, series)).load()
   return aroundThirtyDays(today.listing.series, pricedAt, chainOf)
 }
