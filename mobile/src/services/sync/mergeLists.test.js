@@ -1,3 +1,4 @@
+import { LIMITS } from '@ovc/shared'
 import { expect, test } from 'vitest'
 import { mergeLists } from './mergeLists'
 
@@ -19,4 +20,27 @@ test.each([
 ])('from ABCD, %s: %s here and %s there give %s', (_, mine, theirs, merged) => {
   const { fields } = mergeLists({ base: list('ABCD'), mine: list(mine), theirs: list(theirs) })
   expect(fields.symbols.join('')).toBe(merged)
+})
+
+test('a new name outlives a later edit of the symbols, whichever device made it', () => {
+  const renamed = { ...list('AB'), name: 'Chips', updatedAt: '2026-07-15T15:01:00.000Z' }
+  const longer = { ...list('ABC'), updatedAt: '2026-07-15T15:02:00.000Z' }
+  for (const [mine, theirs] of [
+    [renamed, longer],
+    [longer, renamed],
+  ]) {
+    const { fields } = mergeLists({ base: list('AB'), mine, theirs })
+    expect(fields).toMatchObject({ name: 'Chips', symbols: ['A', 'B', 'C'] })
+  }
+})
+
+test("past the limit, this device's last additions spill into another list", () => {
+  const base = Array.from({ length: LIMITS.watchlistSymbols - 3 }, (_, index) => `S${index}`)
+  const { fields, spinOff } = mergeLists({
+    base: list(base),
+    mine: list([...base, 'A', 'B', 'C']),
+    theirs: list([...base, 'X', 'Y']),
+  })
+  expect(fields.symbols).toEqual([...base, 'X', 'Y', 'A'])
+  expect(spinOff.symbols).toEqual(['B', 'C'])
 })
