@@ -1,4 +1,4 @@
-import { MINUTE, nearestIndex, seriesKey } from '@ovc/shared'
+import { nearestIndex, seriesKey } from '@ovc/shared'
 import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router'
 import { useCallback, useEffect, useMemo, useState } from 'react'
 import { ScrollView, View } from 'react-native'
@@ -21,9 +21,6 @@ import { ChainSummary } from './ChainSummary'
 import { ChainTable } from './ChainTable'
 import { GoToSheet } from './GoToSheet'
 import { useReading } from './useReading'
-
-// Files of single expiries can be hours or days apart.
-const BEHIND_AFTER = 5 * MINUTE
 
 /** A link's `side` is cleared once it is shown, so that the same link works again. */
 function LinkedContract({ onShow }) {
@@ -67,7 +64,7 @@ export function ChainPane({ strike, onChoose, place, renderBar }) {
   const sideways = useLandscape() && Boolean(renderBar)
   const query = useSelectedChain()
   const chain = useWhileInFront(query.data)
-  const { series, date, time } = useExpiry()
+  const { series, date } = useExpiry()
   const columns = useColumnChoice()
   const [sides, setSides] = useSides()
   const [count, setCount] = useStrikeCount()
@@ -114,7 +111,6 @@ export function ChainPane({ strike, onChoose, place, renderBar }) {
       chain={chain}
       earlyExercise={earlyExercise}
       following={request.delta ? { ...request, found } : null}
-      isBehind={!sideways && !date && time - Date.parse(series.time) > BEHIND_AFTER}
       style={sideways ? styles.summaryLine : styles.summary}
     />
   )

@@ -7,7 +7,6 @@ import {
   PRICING_MODELS,
 } from '@ovc/shared'
 import { StyleSheet, View } from 'react-native'
-import { formatAsOf } from '@/src/components/common/feedWords'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { formatIv, formatNumber, formatPrice, formatStrike, MISSING } from '@/src/utils/format'
 import { modelInputs } from './chainModel'
@@ -63,11 +62,8 @@ function FollowedDelta({ chain, following: { found, ...wanted } }) {
   )
 }
 
-/**
- * The series at the money or, while the trader is `following` a delta, what that pays. Then the model in use,
- * and the series' own time if it `isBehind` the one that the screen gives.
- */
-export function ChainSummary({ chain, earlyExercise, following, isBehind, style }) {
+/** The series at the money or, while the trader is `following` a delta, what that pays. Then the model in use. */
+export function ChainSummary({ chain, earlyExercise, following, style }) {
   if (!chain) return <View style={style} />
   const inputs = modelInputs(chain, earlyExercise)
   const subject = following?.found
@@ -83,11 +79,6 @@ export function ChainSummary({ chain, earlyExercise, following, isBehind, style 
       {inputs.forward !== null && (
         <Text variant="caption" tone="muted" {...TIGHT}>
           {`${subject}: ${PRICING_MODELS.get(inputs.model).name} model`}
-        </Text>
-      )}
-      {isBehind && (
-        <Text variant="caption" tone="warning" {...TIGHT}>
-          {`This expiry: ${formatAsOf(chain, { seconds: false })}`}
         </Text>
       )}
     </View>

@@ -259,10 +259,10 @@ test('a past day shows in the chain and in Contract detail, unpolled, and is one
 test('an expiry from an earlier file than the rest gives its own time', async () => {
   const earlier = { ...chain(), time: '2026-03-10T13:45:00Z' }
   await renderApp(LINK, marketRoutes([earlier, chain({ expiry: '2026-09-18' })]))
-  expect(screen.getByText('This expiry: Mar 10, 2026 09:45 ET')).toBeOnTheScreen()
+  expect(screen.getByTestId('feed-line')).toHaveTextContent(/Mar 10, 2026 09:45 ET/)
   fireEvent.press(screen.getByTestId('expiry-next'))
   await pass(100)
-  expect(screen.queryByText(/^This expiry/)).toBeNull()
+  expect(screen.getByTestId('feed-line')).toHaveTextContent(/Mar 10, 2026 11:00/)
 })
 
 test('a VIX contract has one model, explains its rho, and speaks of no dividends', async () => {
