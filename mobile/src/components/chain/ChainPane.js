@@ -1,13 +1,14 @@
 import { nearestIndex, seriesKey } from '@ovc/shared'
 import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router'
-import { useCallback, useEffect, useMemo, useState } from 'react'
+import { memo, useCallback, useEffect, useMemo, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { ChartBox } from '@/src/components/charts/ChartBox'
 import { IconButton } from '@/src/components/common/Button'
 import { Chips } from '@/src/components/common/Chips'
 import { FeedLine } from '@/src/components/common/FeedLine'
 import { PendingState } from '@/src/components/common/StateViews'
-import { useSelectedChain } from '@/src/components/expiry/SelectedChain'
+import { ExpiryBar } from '@/src/components/expiry/ExpiryBar'
+import { SelectedChain, useSelectedChain } from '@/src/components/expiry/SelectedChain'
 import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useLandscape } from '@/src/hooks/useLandscape'
@@ -185,6 +186,18 @@ export function ChainPane({ strike, onChoose, place, renderBar }) {
     </>
   )
 }
+
+export const ChainTab = memo(function ChainTab({ symbol, strike, place }) {
+  return (
+    <SelectedChain prepare={chainModel}>
+      <ChainPane
+        strike={strike}
+        place={place}
+        renderBar={(buttons) => <ExpiryBar symbol={symbol}>{buttons}</ExpiryBar>}
+      />
+    </SelectedChain>
+  )
+})
 
 const paneStyles = ({ colors }) => {
   const strip = { backgroundColor: colors.card, borderColor: colors.border }

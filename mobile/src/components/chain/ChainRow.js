@@ -16,10 +16,11 @@ const PRESS_DELAY = 60
 // Figures come by context, so that new ones leave the buttons and animated views around them alone.
 const ViewContext = createContext(null)
 
-/** Only the columns in view, or that a sideways move may bring into view. */
-function Cells({ side: { cells, inTheMoney }, type, left, frame: { layout, scroll } }) {
-  const { from, to } = useStore(scroll.position)
-  const first = Math.max(0, from)
+/** Only the columns in view, or that a sideways move may bring into view. A row off screen waits for the move's end. */
+function Cells({ side: { cells, inTheMoney }, row, type, left, frame: { layout, scroll, onScreen } }) {
+  const follows = () => row >= onScreen.current.first && row < onScreen.current.end
+  const first = useStore(scroll.position, ({ from, rested }) => (follows() ? Math.max(0, from) : rested))
+  const to = useStore(scroll.position, ({ to, rested }) => (follows() ? to : rested))
   return cells.slice(first, to + layout.visible).map(({ text, faint, loud, bar, flag }, index) => (
     <Cell
       key={first + index}
@@ -40,10 +41,11 @@ function Cells({ side: { cells, inTheMoney }, type, left, frame: { layout, scrol
 /** The button around it takes its name from this group, which puts each figure after its column's name. */
 function Figures({ type, left, frame }) {
   const styles = useStyles(rowStyles)
-  const side = use(ViewContext)[type]
+  const { view, index } = use(ViewContext)
+  const side = view[type]
   return (
     <View role="group" aria-label={side.spoken} style={styles.figures}>
-      <Cells side={side} type={type} left={left} frame={frame} />
+      <Cells side={side} row={index} type={type} left={left} frame={frame} />
     </View>
   )
 }
@@ -111,7 +113,7 @@ function Row({ viewOf, strike, index, mark, frame }) {
       ),
   )
   return (
-    <ViewContext value={view}>
+    <ViewContext value={{ view, index }}>
       <View testID={`chain-row-${strike}`} style={[styles.row, { top: index * ROW_HEIGHT }]}>
         {left}
         <Strike strike={strike} isMaxPain={view.isMaxPain} isMarked={mark !== null} frame={frame} />

@@ -31,9 +31,10 @@ function useFrame(width, { keys, sides: shownSides, place, onOpen, onChoose }) {
     [width, textScale, mirrored, keys],
   )
   const scroll = useSideScroll(layout, keys, mirrored, place)
+  const onScreen = useRef({ first: 0, end: 0 })
   return useMemo(() => {
     const open = (contract) => !scroll.dragging.current && onOpen(contract)
-    return { columns, sides, mirrored, layout, scroll, onOpen: open, onChoose }
+    return { columns, sides, mirrored, layout, scroll, onScreen, onOpen: open, onChoose }
   }, [columns, sides, mirrored, layout, scroll, onOpen, onChoose])
 }
 
@@ -103,6 +104,7 @@ export function ChainTable(props) {
         list={list}
         place={place}
         gesture={frame.scroll.rowsGesture}
+        onScreenRef={frame.onScreen}
         renderRow={renderRow}
         renderOverlay={renderOverlay}
         footer={

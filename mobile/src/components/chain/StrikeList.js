@@ -34,10 +34,11 @@ function useJumps(scroller, offset, placement) {
  * A list of strikes that mounts only the rows near the screen, and reuses them as it scrolls. FlashList guesses the
  * height of rows that it has not drawn and corrects itself later, so it cannot open on or hold an exact position.
  * `list` is as in placement.js. `renderRow(strike, row)` places one of `mountedRows`, and
- * `renderOverlay(strikes, { first, end })` draws over the rows, given those on screen. The `footer` follows a list
+ * `renderOverlay(strikes, { first, end })` draws over the rows, given those on screen, which `onScreenRef` holds too.
+ * The `footer` follows a list
  * that leaves strikes out.
  */
-export function StrikeList({ list, place, gesture, renderRow, renderOverlay, footer }) {
+export function StrikeList({ list, place, gesture, onScreenRef, renderRow, renderOverlay, footer }) {
   const scroller = useRef(null)
   const offset = useRef(0)
   const [held, setPlacement] = useState(() => {
@@ -48,6 +49,8 @@ export function StrikeList({ list, place, gesture, renderRow, renderOverlay, foo
   const [top, setTop] = useState(rowAt(held.offset))
   const onContentSizeChange = useJumps(scroller, offset, held)
   const refreshControl = usePullToRefresh(refreshMarket)
+  const onScreen = rowsOnScreen(held, top)
+  useLayoutEffect(() => void (onScreenRef.current = onScreen))
 
   if (held.list !== list) {
     const next = placeList(list, held, offset.current)
@@ -81,7 +84,7 @@ export function StrikeList({ list, place, gesture, renderRow, renderOverlay, foo
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={{ height: held.strikes.length * ROW_HEIGHT }}>
           {rows}
-          {renderOverlay(held.strikes, rowsOnScreen(held, top))}
+          {renderOverlay(held.strikes, onScreen)}
         </View>
       </GestureDetector>
       {held.strikes.length < list.strikes.length && footer}

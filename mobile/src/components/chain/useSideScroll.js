@@ -9,7 +9,7 @@ const SETTLE = { duration: 220, easing: Easing.out(Easing.cubic) }
 // How long a fling is taken to go on at the finger's speed.
 const FLING_SECONDS = 0.15
 
-const restingAt = (first) => ({ first, from: first, to: first })
+const restingAt = (first) => ({ first, from: first, to: first, rested: first })
 
 function sideMotion(
   { shift, position, dragging },
@@ -18,10 +18,10 @@ function sideMotion(
 ) {
   const lastStop = columnCount - visible
   const rest = (first) => position.set(restingAt(first))
-  // Rows draw from `from` to `to`: every column that the move passes, and more for a finger that outruns React.
+  // Rows draw from `from` to `to`: every column passed since they `rested`, and more for a finger that outruns React.
   function pass(first) {
-    const before = position.get()
-    position.set({ first, from: Math.min(before.first, first - 2), to: Math.max(before.first, first + 2) })
+    const { from, to, rested } = position.get()
+    position.set({ first, from: Math.min(from, first - 2), to: Math.max(to, first + 2), rested })
   }
   const setDragging = (now) =>
     now ? (dragging.current = true) : setTimeout(() => (dragging.current = false))
@@ -97,7 +97,7 @@ export function useSideScroll(layout, keys, mirrored, place) {
   useEffect(() => {
     const lastStop = shownKeys.current === keys ? layout.columnCount - layout.visible : 0
     shownKeys.current = keys
-    if (position.get().first > lastStop) position.set(restingAt(lastStop))
+    position.set(restingAt(Math.min(position.get().first, lastStop)))
     shift.set(position.get().first * layout.columnWidth)
   }, [shift, position, layout, keys])
 

@@ -4,6 +4,7 @@ import { Page } from '@/src/components/common/Screen'
 import { StatGrid, StatTile } from '@/src/components/common/StatTile'
 import { PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
+import { DayStrip } from '@/src/components/days/DayStrip'
 import { IntradayIvCard } from '@/src/components/history/IntradayIvCard'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { refreshMarket } from '@/src/hooks/feedStatus'
@@ -70,11 +71,14 @@ function IvTiles() {
 export const IvTab = memo(function IvTab({ symbol }) {
   const { date, listing } = useExpiry()
   return (
-    <Page onRefresh={refreshMarket}>
-      <IvTiles />
-      <SmileCard />
-      {listing.data && <TermStructureCard />}
-      {!date && <IntradayIvCard symbol={symbol} />}
-    </Page>
+    <>
+      <DayStrip />
+      <Page onRefresh={refreshMarket}>
+        <IvTiles />
+        <SmileCard />
+        {listing.data && <TermStructureCard />}
+        {!date && <IntradayIvCard symbol={symbol} />}
+      </Page>
+    </>
   )
 })
