@@ -241,7 +241,7 @@ test('a single expiry has no steps, and shows how its max pain moved', async ({ 
   await expect(label).toContainText('1 of 1')
   await expect(previous).toBeDisabled()
   await expect(next).toBeDisabled()
-  await expect(page.getByTestId('max-pain-move')).toHaveText('▼ 4 since Mar 9')
+  await expect(page.getByTestId('max-pain-move')).toHaveText('▼ −4 since Mar 9')
   await expect(page.getByTestId('max-pain-by-day')).toContainText(/Mar 9.*Mar 10/)
 })
 
