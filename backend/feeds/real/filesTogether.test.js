@@ -152,6 +152,8 @@ describe('adjustments', () => {
     const scans = scanChain(await feed.chain('ACME', JULY), await feed.baselines('ACME', JULY))
     expect(scans.unusualVolume).toMatchObject({ hits: [], shortHistory: 1 })
     expect(await feed.contractDays('ACME250718C00050000')).toMatchObject([{ date: TUESDAY }])
+    expect(await feed.contractHistory('ACME250718C00050000')).toMatchObject([{ volume: 900 }])
+    expect(await feed.contractHistory('ACME250620C00100000')).toHaveLength(5)
   })
 
   test("a five-letter symbol's adjusted root is its own", async () => {

@@ -168,6 +168,14 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     })
   }
 
+  /** A contract's points from the last split among them on. Before it, the same name meant another contract. */
+  async function sinceLastSplit(contractSymbol, points) {
+    if (points.length === 0) return points
+    const { head } = await openSymbol(await ownerOf(parseContractSymbol(contractSymbol)))
+    const from = lastAdjustment(head, null, newYorkDate(Date.parse(points.at(-1).time)))
+    return from ? points.filter(({ time }) => newYorkDate(Date.parse(time)) >= from) : points
+  }
+
   async function ivOn(opened, date, isWanted = () => true) {
     const { day, listing } = (await opened.day(date)) ?? {}
     if (!day) return null
@@ -230,5 +238,15 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     })
   }
 
-  return { dailyStats, expired, estimateRecord, ownerOf, contractDays, contractCloses, ivHistory, baselines }
+  return {
+    dailyStats,
+    expired,
+    estimateRecord,
+    ownerOf,
+    contractDays,
+    contractCloses,
+    sinceLastSplit,
+    ivHistory,
+    baselines,
+  }
 }

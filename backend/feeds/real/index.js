@@ -40,6 +40,13 @@ export async function openRealFeed({ store, files = [], fileOptions = {}, log = 
     return write(file, size)
   }
 
+  // A search for a crossing since some time also wants those before a split.
+  const allPointsOf = createContractHistory(store, reader)
+  async function contractHistory(contractSymbol, since, options) {
+    const points = await allPointsOf(contractSymbol, since, options)
+    return since > 0 ? points : reader.sinceLastSplit(contractSymbol, points)
+  }
+
   const { optionSymbols } = reader
   const watcher =
     files.length > 0 ? await watchFiles({ paths: files, symbol, asOf, take, optionSymbols, log }) : null
@@ -49,7 +56,7 @@ export async function openRealFeed({ store, files = [], fileOptions = {}, log = 
     now: () => Date.now(),
     ready: async () => watcher?.isReady() ?? true,
     ...reader,
-    contractHistory: createContractHistory(store, reader),
+    contractHistory,
     backfillMark: async (symbol) => (await minutesHeadOf(market, symbol)).backfillMark,
     checkRoom: writer.checkRoom,
     take,
