@@ -73,7 +73,10 @@ export function maxPain(contracts, referencePrice) {
 }
 
 /** The price that breaks a max pain tie in a chain. The close comes first, so that the figure holds still all day. */
-export const painReference = ({ previousClose, underlyingPrice }) => previousClose ?? underlyingPrice
+export function painReference({ previousClose, underlyingPrice, oiDate, volumeDate }) {
+  // Before the open, the chain's own price is the close before its OI's day.
+  return oiDate > volumeDate ? (underlyingPrice ?? previousClose) : (previousClose ?? underlyingPrice)
+}
 
 /**
  * Where the day's volume should leave max pain once OI takes it in: `{ strike, low, high }`. Null when OI already

@@ -92,6 +92,18 @@ describe("the underlying's price", () => {
     expect(await feed.chain('ACME', JUNE)).toMatchObject({ time: next, underlyingPrice: 100.5, rate: 0 })
   })
 
+  test("breaks a morning's tie as that day's history does", async () => {
+    const tied = (openInterest) => [
+      contract({ strike: 110, openInterest }),
+      contract({ strike: 90, type: 'put', openInterest }),
+    ]
+    const feed = await feedOf(
+      [at(MONDAY, '16:00'), tied(10), { underlyingPrice: 108 }],
+      [at(WEDNESDAY, '08:00'), tied(11), { underlyingPrice: 92 }],
+    )
+    expect([(await rowOf(feed)).maxPain, (await feed.dailyStats('ACME')).at(-1).maxPain]).toEqual([90, 90])
+  })
+
   test("at night is not the day's close", async () => {
     const contracts = wholeChain(() => ({ root: 'SPXW' }))
     const night = at(MONDAY, '23:00')
