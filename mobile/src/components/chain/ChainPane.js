@@ -93,6 +93,7 @@ export function ChainPane({ strike, onChoose, place, renderBar }) {
   })
   useEffect(() => void (request.delta && target && announce(target)), [announce, request, target])
   const chooseRow = useCallback((chosen) => goTo({ strike: chosen, mayStay: true }), [goTo])
+  const showAll = useLatest(() => change({ wholeSeries: seriesKey(series) }))
   const openContract = useLatest((contract) => {
     const link = contractLink(contract)
     router.navigate(date ? { ...link, params: { ...link.params, date } } : link)
@@ -143,9 +144,9 @@ export function ChainPane({ strike, onChoose, place, renderBar }) {
             onOpen={openContract}
             onChoose={onChoose && chooseRow}
             onFindStrike={findStrike}
-            onShowAll={() => change({ wholeSeries: seriesKey(series) })}
+            onShowAll={showAll}
           >
-            <PendingState query={query} />
+            {!chain && <PendingState query={query} />}
           </ChainTable>
         )}
       </ChartBox>

@@ -6,6 +6,7 @@ import {
   priceBreakdown,
   PRICING_MODELS,
 } from '@ovc/shared'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { formatIv, formatNumber, formatPrice, formatStrike, MISSING } from '@/src/utils/format'
@@ -63,7 +64,7 @@ function FollowedDelta({ chain, following: { found, ...wanted } }) {
 }
 
 /** The series at the money or, while the trader is `following` a delta, what that pays. Then the model in use. */
-export function ChainSummary({ chain, earlyExercise, following, style }) {
+export const ChainSummary = memo(function ChainSummary({ chain, earlyExercise, following, style }) {
   if (!chain) return <View style={style} />
   const inputs = modelInputs(chain, earlyExercise)
   const subject = following?.found
@@ -83,6 +84,6 @@ export function ChainSummary({ chain, earlyExercise, following, style }) {
       )}
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({ figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 } })

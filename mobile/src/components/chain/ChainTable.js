@@ -1,5 +1,5 @@
 import { lowerBound, seriesKey } from '@ovc/shared'
-import { useMemo, useRef } from 'react'
+import { memo, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/src/components/common/Button'
 import { TIGHT } from '@/src/components/common/Text'
@@ -42,7 +42,7 @@ function useFrame(width, { keys, sides: shownSides, place, onOpen, onChoose }) {
  * Calls, strike and puts of a `chain`. A new `request` scrolls to its `target` strike, or to the spot, and `mark` is
  * that row's. The list stays mounted under its children while there is no chain, and so keeps its place.
  */
-export function ChainTable(props) {
+export const ChainTable = memo(function ChainTable(props) {
   const { size, chain, day, count, earlyExercise, request, target, mark, place, children } = props
   const model = chain && chainModel(chain)
   const frame = useFrame(size.width, props)
@@ -114,4 +114,4 @@ export function ChainTable(props) {
       {!chain && <View style={[StyleSheet.absoluteFill, { top: HEADER_HEIGHT }]}>{children}</View>}
     </View>
   )
-}
+})

@@ -10,7 +10,7 @@ import { useExpiry } from '@/src/context/ExpiryContext'
 import { refreshMarket } from '@/src/hooks/feedStatus'
 import { useQuote } from '@/src/hooks/market'
 import { formatIv, formatPrice, formatSigned, formatSignedPercent } from '@/src/utils/format'
-import { formatDate, formatMarketDate } from '@/src/utils/formatDates'
+import { formatMarketDate } from '@/src/utils/formatDates'
 import { SmileCard } from './SmileCard'
 import { TermStructureCard } from './TermStructureCard'
 
@@ -61,7 +61,7 @@ function IvTiles() {
       </StatGrid>
       <Text variant="caption" tone="muted">
         {`Current IV is at the money and ${term} out${days === USUAL_DAYS ? '' : ', the nearest to 30 on record'}.`}{' '}
-        {date ? `This is ${formatDate(date)}’s.` : 'The VIX looks 30 days ahead for the S&P 500.'}
+        {!date && 'The VIX looks 30 days ahead for the S&P 500.'}
       </Text>
     </>
   )
