@@ -1,6 +1,7 @@
 import { memo, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { sliderProps } from '@/src/components/charts/PlotSurface'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { useLatest } from '@/src/hooks/useLatest'
@@ -8,7 +9,6 @@ import { useStyles } from '@/src/hooks/useStyles'
 
 const THUMB = 14
 const MOST_TICKS = 45
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 const Ticks = memo(function Ticks({ count }) {
   const styles = useStyles(scrubberStyles)
@@ -53,17 +53,11 @@ export function DayScrubber({ count, place, caption, tone, onChange }) {
   return (
     <View
       testID="day-scrubber"
-      accessible
-      role="slider"
+      {...sliderProps((direction) => moveTo(place + direction))}
       aria-label="Day"
-      aria-valuemin={0}
       aria-valuemax={last}
       aria-valuenow={Math.max(0, place)}
       aria-valuetext={caption}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        moveTo(place + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
       style={styles.scrubber}
     >
       <Text variant="badge" tone={tone} style={styles.caption} adjustsFontSizeToFit {...TIGHT}>
