@@ -2,6 +2,7 @@ import {
   americanInputs,
   analyzeChain,
   followsForward,
+  isAdjustedRoot,
   memoizeByObject,
   moneyPrice,
   nearestIndex,
@@ -21,10 +22,11 @@ export const spotName = (chain) => (chain.priceIsImplied ? 'Implied spot' : 'Spo
 export const chainModel = memoizeByObject((chain) => {
   const { rows, inputs, maxPain } = analyzeChain(chain)
   const strikes = rows.map(({ strike }) => strike)
+  // An adjusted contract does not deliver 100 shares, so the spot has no place among its strikes.
   const divider =
     followsForward(inputs) && inputs.forward !== null
       ? { name: 'Forward', price: inputs.forward }
-      : { name: spotName(chain), price: chain.underlyingPrice }
+      : { name: spotName(chain), price: isAdjustedRoot(chain.root) ? null : chain.underlyingPrice }
   return {
     rows,
     strikes,

@@ -8,7 +8,7 @@ const BAR_STEPS = 24
 const formatContracts = (count) => (Math.abs(count) < 100_000 ? formatNumber(count) : formatCompact(count))
 
 // Half a cent shows where it is much of the price. Elsewhere it rounds up, or 6.775 would read as a count.
-const formatMid = (mid) => formatPrice(mid + 1e-9)
+const formatMid = (mid) => formatPrice(mid && mid + 1e-9)
 
 const figure = (text) => ({ text, faint: text === MISSING })
 const price = (value, quotedAt, format = formatPrice) =>

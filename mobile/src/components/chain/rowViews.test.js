@@ -52,6 +52,26 @@ describe('a row', () => {
     expect(cells(counts({ openInterest: null })).volume.flag).toBeUndefined()
   })
 
+  test.each([
+    ['no bid', { bid: 0, ask: 0.05 }],
+    ['a crossed quote', { bid: 3.5, ask: 3.4 }],
+    ['no quote', { bid: null, ask: null }],
+  ])('with %s has no mid, and nothing that follows from one', (_, quote) => {
+    const { call } = viewsOf(chainWith(only(100, 'call', quote)))(100)
+    expect(texts(call, ['mid', 'timeValue', 'breakEven', 'iv', 'chance'])).toBe('— — — — —')
+  })
+
+  test('with nothing known is a dash in every column', () => {
+    const unknown = { bid: null, ask: null, last: null, volume: null, openInterest: null, oiChange: null }
+    const { put } = viewsOf(chainWith(only(100, 'put', unknown)))(100)
+    expect(new Set(put.cells.map(({ text }) => text))).toEqual(new Set(['—']))
+  })
+
+  test('of an adjusted root has no spot among its strikes', () => {
+    const adjusted = chainWith(undefined, { root: 'ACME1' })
+    expect(chainModel(adjusted)).toMatchObject({ divider: { price: null }, shadedAgainst: null })
+  })
+
   test('shows an old quote muted, with its time, and nothing that follows from it', () => {
     const { call } = viewsOf(chainWith(only(100, 'call', { oldQuoteTime: '2026-03-10T14:42:00Z' })))(100)
     expect(texts(call)).toBe('3.38 3.48 3.43 10 5,000 — — — — — — —')
