@@ -78,6 +78,16 @@ describe('Yahoo', () => {
     })
   })
 
+  test("the morning's price outranks the evening's that the reply still holds", () => {
+    const sessions = {
+      postMarketTime: EVENING / 1000,
+      postMarketPrice: 103,
+      preMarketTime: Date.parse('2026-03-03T13:00Z') / 1000,
+      preMarketPrice: 106,
+    }
+    expect(read('Yahoo', (json) => Object.assign(result(json).quote, sessions)).quote.extPrice).toBe(106)
+  })
+
   test('an absent count is 0, and a formatted value is its raw one', () => {
     const edit = (json) =>
       Object.assign(result(json).options[0].calls[0], {
@@ -101,6 +111,13 @@ describe('Schwab', () => {
       underlyingPrice: 100,
       priceIsImplied: true,
     })
+  })
+
+  test('a close that was rolled forward, with a change of 0, is not the previous close', () => {
+    const previousCloseWith = (underlying) =>
+      read('Schwab', (json) => Object.assign(json, { underlying })).quote.previousClose
+    expect(previousCloseWith({ close: 102, change: 2.5 })).toBe(102)
+    expect(previousCloseWith({ close: 104.5, change: 0 })).toBeNull()
   })
 
   test.each(['$SPX', '$SPX.X'])('%s keeps its level', (symbol) => {

@@ -111,6 +111,21 @@ describe('which symbols', () => {
     expect(asked()).toEqual(['TYPO', 'BOLT'])
   })
 
+  test('one that the source once had keeps its place through a 404', async () => {
+    const { source, poller, fetched, cause } = await poll(serveChain, { any: true, maxSymbols: 1 })
+    await fetched()
+    source.answer = refuseWith(404)
+    await cause()
+    poller.want('BOLT', 'open')
+    expect(poller.polls().map(({ symbol }) => symbol)).toEqual(['ACME'])
+  })
+
+  test('asking for a symbol again does not send it to the back of the queue', async () => {
+    const { poller } = await poll(serveChain, { symbols: [], any: true, maxSymbols: 1, everySeconds: 60 })
+    for (const symbol of ['ACME', 'BOLT', 'ACME']) poller.want(symbol, 'open')
+    expect(poller.polls().map(({ symbol }) => symbol)).toEqual(['ACME'])
+  })
+
   test('synced lists and real alerts are followed with no app open', async () => {
     const { signUp, store } = await createUserApp()
     const onSymbol = (root, fields) =>

@@ -53,6 +53,13 @@ describe('placing the list', () => {
     }
   })
 
+  test('when more strikes go from above than were scrolled past, it drifts only as far as the top', () => {
+    const opened = placeList(list())
+    // Strike 8 is mid-screen, two rows down. The ladder then starts at it, seven rows further on.
+    const after = placeList(list({ strikes: ladder(8, 1, 193) }), opened, 2 * ROW_HEIGHT)
+    expect(after).toMatchObject({ offset: 0, drift: -2 })
+  })
+
   test('a list shorter than the screen makes room to stay in place too', () => {
     const opened = placeList(list({ strikes: [99, 100, 101] }))
     const after = placeList(list({ strikes: [97, 98, 99, 100, 101] }), opened, 0)
@@ -83,6 +90,13 @@ describe('placing the list', () => {
     const refreshed = placeList(list({ request, target: 96 }), opened, 1000)
     expect(refreshed.offset).toBe(1000)
     expect(topOf(placeList(list({ request, target: 88, series: 'b' }), refreshed, 1000), 88)).toBe(CENTRED)
+  })
+
+  test('a delta is centred again on another day of the same series', () => {
+    const request = { delta: 0.3, type: 'put' }
+    const opened = placeList(list({ request, target: 95 }))
+    const past = placeList(list({ request, target: 70, day: '2026-03-02' }), opened, opened.offset)
+    expect(topOf(past, 70)).toBe(CENTRED)
   })
 
   test('a strike chosen beside the chain scrolls it only when out of view', () => {

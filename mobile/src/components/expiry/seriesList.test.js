@@ -24,6 +24,7 @@ test.each([
   ['a root', { expiry: '2026-03-20', root: 'SPX' }, 'SPX 2026-03-20', false],
   ['an expired date', { expiry: '2026-03-09' }, 'SPXW 2026-03-10', true],
   ['an unlisted date', { expiry: '2026-03-12' }, 'SPX 2026-03-20', true],
+  ['a root that its date lacks', { expiry: '2026-03-11', root: 'SPX' }, 'SPXW 2026-03-11', true],
   ['a date past the last', { expiry: '2040-01-20' }, 'SPX 2027-12-17', true],
   ['the nearest, which is earlier', { near: '2026-03-13' }, 'SPXW 2026-03-11', false],
   ['the nearest, which is later', { near: '2026-03-18' }, 'SPXW 2026-03-20', false],
@@ -58,6 +59,7 @@ test("the arrows move a sum's last date, and both roots to the next date that ha
     [],
   ])
   expect(stepped({ from: '2026-03-20', through: '2026-03-20' }, 1)).toEqual(['2027-12-17', '2027-12-17'])
+  expect(stepped({ from: '2026-03-11', through: '2026-03-20' }, -1)).toEqual(['2026-03-11', '2026-03-11'])
   expect(resolveView(list, { through: '2026-03-09' })).toMatchObject({ series: SPX[0], through: null })
 })
 
