@@ -165,6 +165,22 @@ describe('figures outlive a snapshot', () => {
     expect(await column('oiChange')).toEqual([...Array(6).fill(null), 50, 50, 50, 50])
   })
 
+  test("OI carried from two days is dated by the older, and stays out of a contract's days", async () => {
+    const { feed, june } = await feedOf(
+      [at(FRIDAY, '14:00'), wholeChain()],
+      [at(MONDAY, '14:00'), wholeChain(grown).slice(2)],
+      [at(TUESDAY, '14:00'), wholeChain(() => ({ openInterest: 300 })).slice(6)],
+      [at(TUESDAY, '14:01'), [contract({ strike: 95, openInterest: null, volume: 8 })]],
+    )
+    // A side has Friday's 200 at 90, Monday's 550 and 1,050, and Tuesday's 300 twice.
+    expect(await june()).toMatchObject({ carriedFrom: FRIDAY, carriedShare: 1800 / 2400 })
+    expect(await feed.contractDays('ACME250620C00095000')).toEqual([
+      { date: FRIDAY, openInterest: 500, volume: 5 },
+      { date: MONDAY, openInterest: 550, volume: 5 },
+      { date: TUESDAY, openInterest: null, volume: 8 },
+    ])
+  })
+
   test('calls and puts saved apart make one series', async () => {
     const side = (wanted) => wholeChain().filter(({ type }) => type === wanted)
     const { push, row } = await feedOf([at(MONDAY, '14:00'), side('call')])

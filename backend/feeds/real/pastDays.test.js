@@ -53,6 +53,39 @@ test("the last day's close can be judged as soon as its candle comes, and not fr
   expect([await feed.expired('ACME'), (await feed.listing('ACME')).series]).toEqual([[], [JUNE]])
 })
 
+test.each([
+  ['15:55', 101],
+  ['15:54', null],
+])('a price from %s gives the close %s', async (clock, close) => {
+  const { feed } = await feedOf(
+    [at(FRIDAY, clock), wholeChain(), { underlyingPrice: 101 }],
+    [at(MONDAY, '11:00'), july(0)],
+  )
+  expect(await feed.expired('ACME')).toMatchObject([{ maxPain: 100, close }])
+})
+
+test("a candle's close outranks the next day's previous close, which may be adjusted for a dividend", async () => {
+  const { feed } = await feedOf(
+    [at(FRIDAY, '15:59'), wholeChain(), { underlyingPrice: 102.1 }],
+    [at(MONDAY, '11:00'), july(0), { quote: { last: 100, previousClose: 101.5 } }],
+  )
+  expect(await feed.expired('ACME')).toMatchObject([{ close: 101.5 }])
+  await feed.push(dailyCandle(FRIDAY, 102))
+  expect(await feed.expired('ACME')).toMatchObject([{ close: 102 }])
+})
+
+test("the next morning's download still has the series that expired on its volume's day", async () => {
+  const { feed } = await feedOf(
+    [at(FRIDAY, '15:59'), [...wholeChain(), ...july(0)]],
+    [at(MONDAY, '08:00'), july(1)],
+  )
+  expect(await feed.listing('ACME')).toMatchObject({
+    volumeDate: FRIDAY,
+    series: [JULY],
+    expiredToday: [JUNE],
+  })
+})
+
 test('an estimate is scored against the next trading day, and not across a missing one', async () => {
   const busyPuts = wholeChain(({ strike, type }) => strike + type === '105put' && { volume: 34_000 })
   const { feed: nextDay } = await feedOf([at(WEDNESDAY, '15:59'), busyPuts], [at(FRIDAY, '11:00'), heavyPuts])
