@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
 import { useSelectedChain, useSelectedStrikes } from '@/src/components/expiry/SelectedChain'
 import { useExpiry } from '@/src/context/ExpiryContext'
+import { useLatest } from '@/src/hooks/useLatest'
 import { createRequiredContext } from '@/src/utils/createRequiredContext'
 import { createStore } from '@/src/utils/createStore'
 import { useChartChoices } from './chartOptions'
@@ -53,6 +54,7 @@ export function ChartProvider({ place, children }) {
   const [stores] = useState(() => ({
     scene: createStore(null),
     sheet: createStore(null),
+    rehearsals: new Set(),
   }))
   const value = useMemo(
     () => ({
@@ -63,6 +65,16 @@ export function ChartProvider({ place, children }) {
     [metric, setMetric, style, setStyle, painCurve, setPainCurve, isLocked, place, live, stores],
   )
   return <ChartContext value={value}>{children}</ChartContext>
+}
+
+/** Calls `draw(view)` for each neighbour that is fetched ahead, to take that work out of the step to it. */
+export function useRehearsal(draw) {
+  const { rehearsals } = useChart()
+  const latest = useLatest(draw)
+  useEffect(() => {
+    rehearsals.add(latest)
+    return () => void rehearsals.delete(latest)
+  }, [rehearsals, latest])
 }
 
 /** Use it under `SelectedChain`. */

@@ -14,9 +14,10 @@ import { TOUCH_TARGET } from '@/src/config/theme'
 import { useLatest } from '@/src/hooks/useLatest'
 import { afterPaint } from '@/src/hooks/useSettled'
 import { useStyles } from '@/src/hooks/useStyles'
-import { useChart, useShown } from './ChartContext'
+import { useChart, useRehearsal, useShown } from './ChartContext'
 import { measuresOf } from './measures'
 import { formatLevel } from './strikeScene'
+import { lastForView } from './strikeView'
 import { strikeLimits } from './strikeWindow'
 
 const HEIGHT = 24
@@ -37,9 +38,7 @@ function valueAtShare(strikes, share) {
   return below + (strikes[Math.ceil(place)] - below) * (place % 1)
 }
 
-const Bars = memo(function Bars({ measure, width }) {
-  const { view } = useShown()
-  if (!view?.strikes.length) return null
+const ladderPaths = lastForView((view, { measure, width }) => {
   const sides = view.sides(measure)
   const all = [0, view.strikes.length]
   const pixelsPerUnit = width / view.strikes.length
@@ -47,7 +46,17 @@ const Bars = memo(function Bars({ measure, width }) {
   const [high, depth] = [1, -1].map((direction) => tallestBar(sides, all, 'stacked', direction))
   const scale = { y: (value) => ((high - value) / (high + depth || 1)) * HEIGHT, bottom: HEIGHT }
   const slots = barSlots(frame, [...view.strikes.keys()], all, 1)
-  return <CallPutBars paths={pairedBarPaths(slots, sides, 'stacked', scale, 0)} testID="overview-bars" />
+  return pairedBarPaths(slots, sides, 'stacked', scale, 0)
+})
+
+const Bars = memo(function Bars({ measure, width }) {
+  const { view } = useShown()
+  useRehearsal((next) => ladderPaths(next, { measure, width }))
+  return (
+    view?.strikes.length > 0 && (
+      <CallPutBars paths={ladderPaths(view, { measure, width })} testID="overview-bars" />
+    )
+  )
 })
 
 const Brush = memo(function Brush({ strikes, window, width }) {

@@ -9,13 +9,16 @@ import { useExpiry } from '@/src/context/ExpiryContext'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useLatest } from '@/src/hooks/useLatest'
 import { useStore } from '@/src/hooks/useStore'
-import { useChart, useShown } from './ChartContext'
+import { useChart, useRehearsal, useShown } from './ChartContext'
 import { StrikeDrawing } from './StrikeDrawing'
 import { StrikeOverlay } from './StrikeOverlay'
 import { spokenReadout, strikeReadout } from './strikeReadout'
 import { AXIS_INSET, FLAG_HEIGHT, strikeScene } from './strikeScene'
 import { StrikeTooltip } from './StrikeTooltip'
+import { lastForView } from './strikeView'
 import { createAxisMemory, createWindowMemory, strikeLimits } from './strikeWindow'
+
+const fittedScene = lastForView((view, inputs) => strikeScene({ view, ...inputs }))
 
 /** The strike that is marked in the chain beside the chart. */
 function ChosenMark({ strikes, scene: { frame, slotWidth } }) {
@@ -63,7 +66,6 @@ function Drawn({ scene, docksTooltip, marksChosen, onWindowChange, onFit, onOpen
   const { metric, style, place, live, showStrike, scene: published } = useChart()
   const { view } = scene
   const plot = useRef(null)
-  const limits = useMemo(() => strikeLimits(view), [view])
   useShowChosen(plot, view.strikes, onOpen)
   useLayoutEffect(() => published.set(scene), [published, scene])
   useLayoutEffect(() => () => published.set(null), [published])
@@ -87,7 +89,7 @@ function Drawn({ scene, docksTooltip, marksChosen, onWindowChange, onFit, onOpen
       snaps={view.strikes}
       bars={scene.bars}
       band={scene.slotWidth}
-      limits={limits}
+      limits={strikeLimits(view)}
       live={live}
       onWindowChange={onWindowChange}
       onChoose={choose}
@@ -125,6 +127,11 @@ function Sized({ size, ...props }) {
     if (!window) setWindowMemory(createWindowMemory)
   }
 
+  const look = { size, metric, style, painCurve }
+  useRehearsal((next) =>
+    fittedScene(next, { ...look, window: createWindowMemory()(next, size.width, chosen) }),
+  )
+
   if (!view) return <PendingState query={query} />
   if (view.strikes.length === 0) return <EmptyState icon="bar-chart-outline" title="No strikes on record" />
   const window = windowFor(view, size.width, chosen)
@@ -134,10 +141,11 @@ function Sized({ size, ...props }) {
     date: view.reply.date ?? null,
     holdsDays: isBrowsingDays,
   }
-  const scene = strikeScene({
-    ...{ view, size, window, metric, style, painCurve },
-    extentFor: (axis, fitting) => extentFor(axis, fitting, holding),
-  })
+  const fitted = fittedScene(view, { ...look, window })
+  const held = new Map(fitted.panes.map(({ axis, extent }) => [axis, extentFor(axis, extent, holding)]))
+  const scene = fitted.panes.every(({ axis, extent }) => held.get(axis) === extent)
+    ? fitted
+    : strikeScene({ view, ...look, window, extentFor: (axis) => held.get(axis) })
   return <Drawn scene={scene} onWindowChange={changeWindow} onFit={fit} {...props} />
 }
 

@@ -24,7 +24,7 @@ import { ChartControls, CONTROLS_WIDTH, OptionsButton } from './ChartControls'
 import { ChartSheets } from './ChartSheets'
 import { FigureCards } from './FigureCards'
 import { CompactMaxPain, Headline, Strip, Wall } from './Headline'
-import { measuresOf } from './measures'
+
 import { Overview } from './Overview'
 import { seriesFigures } from './seriesFigures'
 import { StrikeChart } from './StrikeChart'
@@ -180,11 +180,11 @@ const Layout = memo(function Layout({ symbol, isSum }) {
 const SelectedLayout = ({ symbol }) => <Layout symbol={symbol} isSum={Boolean(useExpiry().through)} />
 
 function Selection({ symbol }) {
-  const { metric } = useChart()
+  const { rehearsals } = useChart()
   function prepare(reply) {
     const view = strikeView(reply)
     seriesFigures(view)
-    for (const measure of ['volume', 'oi', ...measuresOf(metric)]) view.totals(measure)
+    if (view.strikes.length > 0) for (const draw of rehearsals) draw(view)
   }
   return (
     <SelectedChain prepare={prepare} prepareSum={prepare}>

@@ -43,3 +43,13 @@ export const strikeView = memoizeByObject((reply) => {
     totals: oncePerKey((key) => ({ calls: sumKnown(sides(key).calls), puts: sumKnown(sides(key).puts) })),
   }
 })
+
+/** `draw(view, inputs)`, remembering each view's last result, so that a neighbour can be drawn before it is needed. */
+export function lastForView(draw) {
+  const results = new WeakMap()
+  return (view, inputs) => {
+    const key = JSON.stringify(inputs)
+    if (results.get(view)?.key !== key) results.set(view, { key, result: draw(view, inputs) })
+    return results.get(view).result
+  }
+}

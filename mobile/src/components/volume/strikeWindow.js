@@ -1,4 +1,4 @@
-import { nearestIndex } from '@ovc/shared'
+import { memoizeByObject, nearestIndex } from '@ovc/shared'
 import { rangeIn, spanOf } from '@/src/components/charts/viewport'
 
 const PIXELS_PER_STRIKE = 7
@@ -30,13 +30,13 @@ function padded(values, gap) {
 const known = (...values) => values.filter(Number.isFinite)
 
 /** How far the chart pans and zooms: over every strike, and the spot. */
-export function strikeLimits({ strikes, spot }) {
+export const strikeLimits = memoizeByObject(({ strikes, spot }) => {
   const gap = closeGap(strikes)
   return {
     ...padded(known(strikes[0], strikes.at(-1), spot), gap),
     minSpan: Math.min(gap, strikes[0]) * FEWEST_STRIKES_ZOOMED,
   }
-}
+})
 
 /** The strikes between which nearly all of a measure's contracts lie; none when it has no contracts. */
 function busyStrikes(strikes, { calls, puts }) {
