@@ -1,5 +1,5 @@
 // The figures around the chart. Each is a bare word inside a fixed frame, so that a step renders only the words.
-import { counted } from '@ovc/shared'
+
 import { memo } from 'react'
 import { View } from 'react-native'
 import { SELF_CONTAINED } from '@/src/components/charts/shapes'
@@ -24,10 +24,17 @@ function Figure({ name, waiting = '' }) {
   return view ? (seriesFigures(view)[name] ?? '') : waiting
 }
 
+const useTextScale = () => Math.min(Math.max(useFontScale(), 1), TIGHT.maxFontSizeMultiplier)
+
+const heightOf = ({ isSum, isNarrow, paneCount }) =>
+  HEIGHT + (isSum ? NOTE_HEIGHT * (isNarrow && paneCount > 1 ? 3 : 1) : 0)
+
+export const useHeadlineHeight = (shape) => heightOf(shape) * useTextScale()
+
 /** A row of a set height, which grows with the text size. New words in it lay out nothing else on the page. */
 export function Strip({ height, style, children }) {
   const styles = useStyles(headlineStyles)
-  const scale = Math.min(Math.max(useFontScale(), 1), TIGHT.maxFontSizeMultiplier)
+  const scale = useTextScale()
   return (
     <View style={{ height: height * scale }}>
       <View style={[styles.strip, style]}>{children}</View>
@@ -95,7 +102,7 @@ function SumHeadline({ isNarrow }) {
   const key = measures.at(-1)
   const { noun, total } = MEASURES[key]
   return (
-    <Strip height={HEIGHT + NOTE_HEIGHT * (isNarrow && measures.length > 1 ? 3 : 1)} style={styles.headline}>
+    <Strip height={heightOf({ isSum: true, isNarrow, paneCount: measures.length })} style={styles.headline}>
       <View style={styles.fill} accessible>
         <View style={styles.totals}>
           {['call', 'put'].map((side) => (
@@ -110,7 +117,7 @@ function SumHeadline({ isNarrow }) {
         <Text variant="caption" tone="muted" {...TIGHT}>
           {'Max pain '}
           <MaxPainValue variant="caption" />
-          {view && ` (none for ${counted(view.reply.series.length, 'series', 'series')} added up)`}
+          {' (a sum of expiries has none)'}
         </Text>
       </View>
       <OptionsButton />

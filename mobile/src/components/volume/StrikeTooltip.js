@@ -9,6 +9,7 @@ import { RADIUS, TOUCH_TARGET } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatStrike } from '@/src/utils/format'
 import { CONTROLS_WIDTH } from './ChartControls'
+import { useHeadlineHeight } from './Headline'
 
 const FLOATING_WIDTH = 330
 const CLEARANCE = 12
@@ -69,11 +70,13 @@ function floatingPlace(strike, { frame, panes, slotWidth }) {
 export function StrikeTooltip({ readout: { strike, columns, notes }, scene, mayDock, opensChain, onClose }) {
   const styles = useStyles(tooltipStyles)
   const isNarrow = scene.frame.width + scene.frame.axisWidth < CONTROLS_WIDTH
+  const minHeight =
+    useHeadlineHeight({ isSum: scene.view.isSum, isNarrow, paneCount: scene.panes.length }) - 3
   const docks = mayDock && scene.frame.width < 2 * (FLOATING_WIDTH + CLEARANCE)
   return (
     <View
       testID="chart-tooltip"
-      style={[styles.tooltip, docks ? styles.docked : floatingPlace(strike, scene)]}
+      style={[styles.tooltip, docks ? [styles.docked, { minHeight }] : floatingPlace(strike, scene)]}
     >
       <View style={styles.table}>
         <Strike strike={strike} opensChain={opensChain} />

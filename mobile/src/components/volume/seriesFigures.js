@@ -1,5 +1,5 @@
 // The words for a `strikeView`'s figures.
-import { counted, memoizeByObject } from '@ovc/shared'
+import { counted, isAdjustedRoot, memoizeByObject } from '@ovc/shared'
 import { formatNumber, formatPercent, formatStrike, MISSING } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
 import { formatTotal } from './measures'
@@ -17,9 +17,9 @@ function carriedWords({ carriedShare, carriedFrom }) {
   return `${formatPercent(carriedShare * 100, 0)} carried${carriedFrom ? ` from ${day(carriedFrom)}` : ''}`
 }
 
-function painDistance({ pain, spot, expectedMove, analysis }) {
+function painDistance({ pain, spot, expectedMove, analysis, reply }) {
   if (!pain) return analysis.noMaxPainReason
-  if (!(spot > 0)) return 'No spot price'
+  if (!(spot > 0)) return isAdjustedRoot(reply.root) ? 'Adjusted: no spot to compare' : 'No spot price'
   const percent = (pain.strike / spot - 1) * 100
   if (percent === 0) return 'At the spot'
   const size = formatPercent(Math.abs(percent), Math.abs(percent) < 1 ? 2 : 1)
@@ -28,11 +28,14 @@ function painDistance({ pain, spot, expectedMove, analysis }) {
   return `${size} ${percent > 0 ? 'above' : 'below'} spot${inMoves}`
 }
 
-function moveWords({ painMove }, { previousOiDate }) {
-  if (!painMove) return {}
+// With all of its OI carried, a series has had no chance to move.
+const hasNoNewOi = ({ carriedShare }) => carriedShare === 1
+
+function moveWords({ painMove }, reply) {
+  if (!painMove || hasNoNewOi(reply)) return {}
   const amount = painMove.to - painMove.from
   const move = amount === 0 ? 'No change' : `${amount > 0 ? '▲ +' : '▼ −'}${formatStrike(Math.abs(amount))}`
-  return { move, shortMove: amount === 0 ? '' : move, moveSince: ` since ${day(previousOiDate)}` }
+  return { move, shortMove: amount === 0 ? '' : move, moveSince: ` since ${day(reply.previousOiDate)}` }
 }
 
 /** Why a series has no estimate of its next max pain: in two words, and in full. */
@@ -81,8 +84,11 @@ function causeWords({ contract: { oiChange, type, strike } }) {
 }
 
 /** One sentence on why max pain moved, or on why that cannot be told. */
-export function painMoveSentence({ reply: { previousOiDate }, analysis: { painMove, noMaxPainReason } }) {
+export function painMoveSentence({ reply, analysis: { painMove, noMaxPainReason } }) {
   if (noMaxPainReason) return `${noMaxPainReason}, so this series has no max pain.`
+  const { previousOiDate, carriedFrom } = reply
+  if (hasNoNewOi(reply))
+    return `No new OI has come since ${formatDate(previousOiDate ?? carriedFrom, 'EEE, MMM d')}.`
   if (!painMove) return 'No earlier day of this series has a max pain to compare with.'
   const { from, to, causes } = painMove
   const since = `since ${formatDate(previousOiDate, 'EEE, MMM d')}`

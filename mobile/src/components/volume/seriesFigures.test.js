@@ -60,6 +60,18 @@ test('the next max pain follows the day’s volume, and says why when there is n
   expect(figuresOf(chainOf({ expiry: '2026-03-10' }))).toMatchObject({ next: '—', nextRange: 'Last day' })
 })
 
+test('OI that is all carried is not said to have left max pain where it was', () => {
+  const carried = { ...movedChain(), previousMaxPain: 210, carriedShare: 1, carriedFrom: '2026-03-09' }
+  expect(figuresOf(carried).move).toBeUndefined()
+  expect(painMoveSentence(strikeView(carried))).toBe('No new OI has come since Mon, Mar 9.')
+})
+
+test('an adjusted series is not measured against the spot', () => {
+  const adjusted = chainOf({ root: 'ACME1', heapedAt: 110 })
+  expect(figuresOf(adjusted)).toMatchObject({ maxPain: '110', distance: 'Adjusted: no spot to compare' })
+  expect(strikeView(adjusted)).toMatchObject({ spot: null, expectedMove: null })
+})
+
 test('one side alone has no max pain, and the reason is given', () => {
   const calls = { ...chainOf(), contracts: chainOf().contracts.filter(({ type }) => type === 'call') }
   expect(figuresOf(calls)).toMatchObject({

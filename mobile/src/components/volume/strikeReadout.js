@@ -15,7 +15,7 @@ const netAt = (view, key, index) => addKnown(view.sides(key).calls[index], view.
 /** "OI: Sep 15 SPX 120K · Dec 15 30K · others 12K" */
 function partsOfBar(view, key, index) {
   const { series, strikes } = view.reply
-  const { name, noun, short } = MEASURES[key]
+  const { name, noun, signed, short } = MEASURES[key]
   const parts = strikes[index].parts[key].map(([place, call, put]) => ({
     label: seriesName(series[place], series),
     size: addKnown(call, put),
@@ -23,7 +23,7 @@ function partsOfBar(view, key, index) {
   if (parts.length === 0) return `No ${noun} in any expiry`
   const rest = parts.reduce((left, { size }) => left - size, netAt(view, key, index))
   const named = rest === 0 ? parts : [...parts, { label: 'others', size: rest }]
-  return `${name}: ${named.map(({ label, size }) => `${label} ${short(size)}`).join(' · ')}`
+  return `${signed ? `Net ${noun}` : name}:  ${named.map(({ label, size }) => `${label} ${short(size)}`).join(' · ')}`
 }
 
 function seriesNote(view, metric, index) {

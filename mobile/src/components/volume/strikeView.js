@@ -1,4 +1,4 @@
-import { analyzeChain, memoizeByObject, moneyPrice, seriesKey, sumKnown } from '@ovc/shared'
+import { analyzeChain, isAdjustedRoot, memoizeByObject, moneyPrice, seriesKey, sumKnown } from '@ovc/shared'
 import { MEASURES } from './measures'
 
 function oncePerKey(compute) {
@@ -36,7 +36,8 @@ export const strikeView = memoizeByObject((reply) => {
     isSum,
     key: isSum ? `${reply.from}..${reply.through}` : seriesKey(reply),
     strikes: rows.map(({ strike }) => strike),
-    spot: reply.underlyingPrice,
+    // An adjusted contract does not deliver 100 shares, so its strikes do not compare with their price.
+    spot: !isSum && isAdjustedRoot(reply.root) ? null : reply.underlyingPrice,
     pain: isSum ? null : analysis.maxPain,
     expectedMove: isSum ? null : expectedMoveOf(analysis),
     sides,
