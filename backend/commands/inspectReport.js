@@ -2,6 +2,7 @@
 import { normalizeSymbol } from '../../shared/market/symbols.js'
 import { analyzeChain } from '../../shared/options/analyzeChain.js'
 import { americanInputs, parityAt, valueContract } from '../../shared/options/chainValues.js'
+import { formatContractSymbol } from '../../shared/options/contractSymbol.js'
 import { summarizeChain } from '../../shared/options/summary.js'
 import { refuse } from '../errors.js'
 import { looksBlanked } from '../snapshots/contracts.js'
@@ -15,7 +16,7 @@ function valuedContracts(chain, model) {
   const contracts = analysis.rows.flatMap((row) => {
     const parityGap = parityAt(row, analysis.inputs)?.gap ?? null
     return [row.call, row.put].filter(Boolean).map((contract) => ({
-      contractSymbol: contract.contractSymbol,
+      contractSymbol: formatContractSymbol({ ...contract, root: chain.root }),
       ...(valueContract(contract, inputs) ?? NO_GREEKS),
       parityGap,
     }))

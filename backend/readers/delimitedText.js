@@ -57,5 +57,6 @@ function findTable(text) {
 
 export const delimitedText = {
   matches: ({ text }) => text !== undefined,
-  read: ({ text }, options) => readTables([findTable(text.replace(/\r\n?/g, '\n'))], options),
+  read: ({ text }, options) =>
+    readTables([findTable(text.replaceAll('\r\n', '\n').replaceAll('\r', '\n'))], options),
 }

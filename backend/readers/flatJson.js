@@ -15,7 +15,7 @@ const INHERITED = ['symbol', 'underlying', 'expiry', 'spot', 'spotClose', 'obser
 // Yahoo writes each figure as { raw, fmt }.
 const isGroup = (value) => typeof value === 'object' && value !== null && typeof value.raw !== 'number'
 function toCell(written) {
-  const value = written?.raw ?? written ?? ''
+  const value = (typeof written === 'object' ? written?.raw : null) ?? written ?? ''
   return typeof value === 'number' || typeof value === 'string' ? value : JSON.stringify(value)
 }
 const headsChain = (keys) => tableHeadedBy(keys)?.kind === 'chain'

@@ -107,13 +107,15 @@ test.each(
     ],
   ].map(([title, content, name]) => ({ title, content, name })),
 )('$title', async ({ content, name }) => {
-  const contracts = CONTRACTS.map(({ contractSymbol, volume, openInterest }) => ({
-    contractSymbol,
+  const contracts = CONTRACTS.map(({ expiry, strike, type, volume, openInterest }) => ({
+    expiry,
+    strike,
+    type,
     volume,
     openInterest,
   }))
   expect(await read(content, name)).toMatchObject([
-    { symbol: 'XYZ', oiDate: date, volumeDate: date, chains: [{ contracts }] },
+    { symbol: 'XYZ', oiDate: date, volumeDate: date, chains: [{ root: 'XYZ', contracts }] },
   ])
 })
 

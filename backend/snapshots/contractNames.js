@@ -2,7 +2,7 @@
 import { tradingDayOnOrBefore } from '../../shared/market/calendar.js'
 import { addDays, dateParts, isDate } from '../../shared/market/dates.js'
 import { INDEXES, isIndex, normalizeSymbol, standardRoot } from '../../shared/market/symbols.js'
-import { parseContractSymbol } from '../../shared/options/contractSymbol.js'
+import { expiryOf, parseContractSymbol } from '../../shared/options/contractSymbol.js'
 import { monthlyExpiry } from '../../shared/options/series.js'
 
 const BARCHART = /^([$^]?[A-Z][A-Z0-9.]{0,6})\|(\d{4})(\d\d)(\d\d)\|(\d+(?:\.\d+)?)(W?)([CP])$/
@@ -35,12 +35,17 @@ export function rootFor(written, expiry, isWeekly = false) {
 
 function fromBarchart([, symbol, year, month, day, strike, weekly, type]) {
   const expiry = `${year}-${month}-${day}`
-  const root = isDate(expiry) && rootFor(symbol, expiry, weekly !== '')
-  return { root, expiry, type: parseType(type), strike: Number(strike) }
+  if (!isDate(expiry)) return null
+  return {
+    root: rootFor(symbol, expiry, weekly !== ''),
+    expiry,
+    type: parseType(type),
+    strike: Number(strike),
+  }
 }
 
 function fromBroker([, root, year, month, day, type, strike]) {
-  return { root, expiry: `20${year}-${month}-${day}`, type: parseType(type), strike: Number(strike) }
+  return { root, expiry: expiryOf(year + month + day), type: parseType(type), strike: Number(strike) }
 }
 
 const fromAmeritrade = ([all, root, month, day, year, ...rest]) =>
@@ -48,7 +53,7 @@ const fromAmeritrade = ([all, root, month, day, year, ...rest]) =>
 
 function fromOldCboe([, root, year, day, letter, strike, exchange]) {
   const code = letter.charCodeAt(0) - 'A'.charCodeAt(0)
-  const expiry = `20${year}-${String((code % 12) + 1).padStart(2, '0')}-${day}`
+  const expiry = expiryOf(year + String((code % 12) + 1).padStart(2, '0') + day)
   return { root, expiry, type: code < 12 ? 'call' : 'put', strike: Number(strike), exchange }
 }
 
@@ -64,10 +69,11 @@ export function parseContractName(text) {
   if (text.length < 10 || text.length > 60) return null
   const standard = parseContractSymbol(text.startsWith('O:') ? text.slice(2) : text)
   if (standard) return standard
+  const upper = text.toUpperCase()
   for (const [pattern, read] of SPELLINGS) {
-    const match = pattern.exec(text.toUpperCase())
+    const match = pattern.exec(upper)
     const contract = match && read(match)
-    if (contract && isDate(contract.expiry)) return contract
+    if (contract?.expiry) return contract
   }
   return null
 }

@@ -1,7 +1,6 @@
 // The one validator of contracts, whichever reader found them.
 import { isDate } from '../../shared/market/dates.js'
 import { isRootOf, normalizeSymbol, underlyingOfRoot } from '../../shared/market/symbols.js'
-import { contractStem, contractSuffix } from '../../shared/options/contractSymbol.js'
 import { compareSeries, seriesKey } from '../../shared/options/series.js'
 import { ROOT } from '../config/market.js'
 import { quoted, refuse } from '../errors.js'
@@ -10,7 +9,6 @@ import { checkCount, MAX_COUNT, MAX_PRICE, MAX_STRIKE, MIN_PRICE, MIN_STRIKE } f
 
 const FIGURES = ['bid', 'ask', 'last', 'volume', 'openInterest']
 const LABELS = { contractSymbol: 'contract', openInterest: 'open interest', last: 'last price', iv: 'IV' }
-const SUFFIX_LENGTH = 'C00100000'.length
 const BLANKED = { contracts: 10, share: 0.9 }
 
 export const compareContracts = (a, b) => a.strike - b.strike || (a.type === 'put') - (b.type === 'put')
@@ -59,13 +57,7 @@ function checkSeries({ root, expiry }, symbol, given) {
   refuse(`is not an option on ${symbol} but on ${underlyingOfRoot(root)}`, { field })
 }
 
-// Most sources already spell a contract in the standard way, and building the text again is slow.
-const isStandard = (text, stem) =>
-  text?.length === stem.length + SUFFIX_LENGTH &&
-  text.slice(0, stem.length) === stem &&
-  text[stem.length] < 'a'
-
-function toContract(given, identity, stem, underlying) {
+function toContract(given, identity, underlying) {
   const { expiry, type, strike } = identity
   if (type !== 'call' && type !== 'put') fail('type', type, 'call or put')
   if (typeof strike !== 'number' || !(strike >= MIN_STRIKE && strike <= MAX_STRIKE))
@@ -74,10 +66,6 @@ function toContract(given, identity, stem, underlying) {
   if (typeof stated === 'string' && stated !== underlying && normalizeSymbol(stated) !== underlying)
     fail('underlying', stated, underlying)
   return {
-    contractSymbol: isStandard(given.contractSymbol, stem)
-      ? given.contractSymbol
-      : stem + contractSuffix(identity),
-    underlying,
     expiry,
     strike: Math.round(strike * 1000) / 1000,
     type,
@@ -124,7 +112,7 @@ export function validateContracts(givens, symbol, nameOf) {
     if (bySeries.has(key)) return bySeries.get(key)
     checkSeries(identity, symbol, given)
     symbol ??= underlyingOfRoot(root)
-    return bySeries.set(key, { root, expiry, stem: contractStem(identity), contracts: [] }).get(key)
+    return bySeries.set(key, { root, expiry, contracts: [] }).get(key)
   }
 
   try {
@@ -132,7 +120,7 @@ export function validateContracts(givens, symbol, nameOf) {
       const identity = identify(given)
       if (!series || series.root !== identity.root || series.expiry !== identity.expiry)
         series = seriesOf(identity, given)
-      const contract = toContract(given, identity, series.stem, symbol)
+      const contract = toContract(given, identity, symbol)
       series.contracts.push(contract)
       contracts.push(contract)
     }

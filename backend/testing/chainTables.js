@@ -1,4 +1,5 @@
 // One small chain in several vendors' layouts.
+import { formatContractSymbol } from '../../shared/index.js'
 import { readMarketText } from '../readers/index.js'
 
 export const read = (text, name = 'download.csv', options) =>
@@ -6,8 +7,8 @@ export const read = (text, name = 'download.csv', options) =>
 export const one = (...args) => read(...args)[0]
 export const lines = (...rows) => `${rows.join('\n')}\n`
 export const figures = ({ chains }) =>
-  chains.flatMap(({ contracts }) =>
-    contracts.map((c) => [c.contractSymbol, c.bid, c.ask, c.volume, c.openInterest]),
+  chains.flatMap(({ root, contracts }) =>
+    contracts.map((c) => [formatContractSymbol({ ...c, root }), c.bid, c.ask, c.volume, c.openInterest]),
   )
 
 export const EXPECTED = [

@@ -8,7 +8,8 @@ const STRIKE_DIGITS = 8
 const expiries = new Map()
 let latest = { stem: '', root: null, expiry: null }
 
-function expiryOf(digits) {
+/** The date that `251017` spells, or null. */
+export function expiryOf(digits) {
   if (expiries.has(digits)) return expiries.get(digits)
   const date = `20${digits.slice(0, 2)}-${digits.slice(2, 4)}-${digits.slice(4)}`
   if (!isDate(date)) return null

@@ -5,6 +5,7 @@ import {
   cboe,
   DUMP,
   dump,
+  figures,
   lines,
   MIDDAY,
   one,
@@ -19,7 +20,7 @@ describe('symbols and roots', () => {
     read(
       lines('Date,Symbol,Expiry,Type,Strike,Volume,OI', `2025-06-13,${symbol},${expiry},C,25,1,1`),
       name,
-    ).map((found) => [found.symbol, found.chains[0].contracts[0].contractSymbol])
+    ).map((found) => [found.symbol, figures(found)[0][0]])
 
   test.each([
     ['SPY|20210115|25.00C', 'SPY', 'SPY210115C00025000'],

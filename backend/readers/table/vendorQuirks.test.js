@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { lines, one } from '../../testing/chainTables.js'
+import { figures, lines, one } from '../../testing/chainTables.js'
 
 test('an adjusted root that is cut short belongs to the symbol beside it', () => {
   const rows = ['ACME1', 'ACMEA'].map((root) => `2025-06-13,${root}250620C00025000,1,1`)
@@ -13,8 +13,8 @@ test.each([
   ['ticker', 'ACME', 52.5],
 ])("OptionMetrics' strikes are thousandths until divided: %s %s %d", (column, name, strike) => {
   const header = `date,${column},exdate,cp_flag,strike_price,volume,open_interest`
-  const { chains } = one(lines(header, `20250613,${name},20250620,C,${strike},1,1`))
-  expect(chains[0].contracts[0].contractSymbol).toBe('ACME250620C00052500')
+  const found = one(lines(header, `20250613,${name},20250620,C,${strike},1,1`))
+  expect(figures(found)[0][0]).toBe('ACME250620C00052500')
 })
 
 test.each([
