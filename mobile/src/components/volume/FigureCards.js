@@ -161,7 +161,7 @@ function TotalsCard({ view, metric }) {
           {`Expected move ±${formatPrice(expectedMove.size)}: ${formatPrice(Math.max(0, expectedMove.centre - expectedMove.size))} to ${formatPrice(expectedMove.centre + expectedMove.size)}.`}
         </Note>
       )}
-      {oldSeries > 0 && <Note>{`${oldSeries} of the series had no newer data, and add no volume.`}</Note>}
+      {oldSeries > 0 && <Note>{`Volume leaves out ${oldSeries} series with no newer data.`}</Note>}
     </Card>
   )
 }

@@ -96,7 +96,7 @@ const Upright = memo(function Upright({ isSum, isBesideChain }) {
       ref={page}
       testID="volume-page"
       onRefresh={refreshMarket}
-      contentStyle={styles.page}
+      contentStyle={[styles.page, pane.height === 0 && styles.unmeasured]}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setPane(layout)}
       onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       scrollEventThrottle={50}
@@ -211,6 +211,7 @@ const tabStyles = ({ colors }) => ({
   chartPane: { flex: 3 },
   chainPane: { flex: 2, minWidth: 420, borderLeftWidth: 1, borderColor: colors.border },
   page: { padding: 0, gap: 0 },
+  unmeasured: { opacity: 0 },
   stage: { backgroundColor: colors.card },
   chart: { flexGrow: 1, minHeight: SHORTEST_CHART },
   legend: {

@@ -25,7 +25,7 @@ function painDistance({ pain, spot, expectedMove, analysis, reply }) {
   const size = formatPercent(Math.abs(percent), Math.abs(percent) < 1 ? 2 : 1)
   const moves = expectedMove && Math.abs(pain.strike - expectedMove.centre) / expectedMove.size
   const inMoves = expectedMove ? ` · ${moves < 0.1 ? '<0.1' : formatNumber(moves, 1)}× exp. move` : ''
-  return `${size} ${percent > 0 ? 'above' : 'below'} spot${inMoves}`
+  return `${size} ${percent > 0 ? 'above' : 'below'} ${reply.priceIsImplied ? 'implied' : 'spot'}${inMoves}`
 }
 
 // With all of its OI carried, a series has had no chance to move.

@@ -12,8 +12,8 @@ function seriesName({ root, expiry }, all) {
 
 const netAt = (view, key, index) => addKnown(view.sides(key).calls[index], view.sides(key).puts[index])
 
-/** "OI: Sep 15 SPX 120K · Dec 15 30K · others 12K" */
-function partsOfBar(view, key, index) {
+/** "OI in Sep 15 SPX: 120K · Dec 15: 30K · others: 12K" */
+function partsOfBar(view, key, index, hasRoomForRest) {
   const { series, strikes } = view.reply
   const { name, noun, signed, short } = MEASURES[key]
   const parts = strikes[index].parts[key].map(([place, call, put]) => ({
@@ -22,8 +22,8 @@ function partsOfBar(view, key, index) {
   }))
   if (parts.length === 0) return `No ${noun} in any expiry`
   const rest = parts.reduce((left, { size }) => left - size, netAt(view, key, index))
-  const named = rest === 0 ? parts : [...parts, { label: 'others', size: rest }]
-  return `${signed ? `Net ${noun}` : name}:  ${named.map(({ label, size }) => `${label} ${short(size)}`).join(' · ')}`
+  const named = rest === 0 || !hasRoomForRest ? parts : [...parts, { label: 'others', size: rest }]
+  return `${signed ? `Net ${noun}` : name} in ${named.map(({ label, size }) => `${label}: ${short(size)}`).join(' · ')}`
 }
 
 function seriesNote(view, metric, index) {
@@ -43,7 +43,7 @@ export function strikeReadout(view, metric, index) {
     return { key, name, noun, call: exact(calls[index]), put: exact(puts[index]) }
   })
   const notes = view.isSum
-    ? measuresOf(metric).map((key) => partsOfBar(view, key, index))
+    ? measuresOf(metric).map((key, _, panes) => partsOfBar(view, key, index, panes.length === 1))
     : [seriesNote(view, metric, index)]
   return { strike: view.strikes[index], columns, notes }
 }

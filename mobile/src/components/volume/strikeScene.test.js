@@ -200,7 +200,7 @@ test('a sum has no max pain, and its tooltip names the expiries in a bar', () =>
   expect(sceneOf(sum)).toMatchObject({ marks: [{ kind: 'spot' }], zone: null, move: null, curve: null })
   expect(strikeReadout(strikeView(sum), 'oi', 0)).toMatchObject({
     columns: [{ call: '40' }, { call: '10,240' }, { call: '—' }],
-    notes: ['OI: Mar 20 SPX 18K · Jan 15 ’27 1.4K · Mar 20 SPXW 1K · others 80'],
+    notes: ['OI in Mar 20 SPX: 18K · Jan 15 ’27: 1.4K · Mar 20 SPXW: 1K · others: 80'],
   })
 })
 

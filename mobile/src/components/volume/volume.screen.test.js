@@ -167,7 +167,7 @@ describe('the strike chart', () => {
     await openChart('/symbol/ACME?through=all&strike=100&metric=oi')
     expect(maxPain()).toHaveTextContent('—')
     expect(screen.getByTestId('sum-calls')).toHaveTextContent('17.4K')
-    expect(tooltip()).toHaveTextContent(/Call OI 5,200.*OI: Mar 20 10K · Mar 13 200 · Apr 17 200/)
+    expect(tooltip()).toHaveTextContent(/Call OI 5,200.*OI in Mar 20: 10K · Mar 13: 200 · Apr 17: 200/)
   })
 
   test('a screen reader steps through the same figures', async () => {
