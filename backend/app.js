@@ -26,7 +26,7 @@ function bySource(markets, routes) {
  */
 export function createApp({ feeds, poller, store, settings, clock, log = console.log }) {
   const services = createServices({ feeds, poller, store, settings, clock })
-  const context = { feeds, poller, services, settings }
+  const context = { feeds, poller, services, settings, store }
   const markets = feeds.map((feed) => ({ feed, services: { ...services, ...createMarketServices(feed) } }))
   const app = express()
   app.locals.services = services

@@ -16,7 +16,7 @@ const WORDS_OF_COMPLAINT = [...COMPLAINT_KEYS, 'description', 'title']
 const LONGEST_COMPLAINT = 160
 
 /** A source's own words, short and on one line. They may echo the user's key, so nothing like one is kept. */
-export function inItsWords(text) {
+function inItsWords(text) {
   const start = text.length > LONGEST_COMPLAINT ? text.slice(0, LONGEST_COMPLAINT).replace(/\S*$/, '…') : text
   const safe = start.replace(/[\w+=-]{12,}/g, (word) => (/\d|^[A-Z]+$/.test(word) ? '…' : word))
   return JSON.stringify(safe.replace(/\s+/g, ' ').trim())

@@ -1,5 +1,5 @@
 import { isDate } from '../../shared/market/dates.js'
-import { isSymbol, normalizeSymbol } from '../../shared/market/symbols.js'
+import { symbolIn } from './jsonFields.js'
 
 const BARCHART = /^(.+?)-(?:options|volatility-greeks)-exp-(\d{4}-\d\d-\d\d)(?:-(weekly|monthly))?/i
 // Cboe's chains, and Barchart's price histories.
@@ -11,11 +11,6 @@ const FIRST_WORD = /^[$^_]?[a-z]{1,5}([.-][ab](?![a-z]))?(?![a-z0-9])/i
 const PLAIN_WORD = /^(bars|book|chart|copy|daily|data|file|my|ohlcv?|price|quote|sheet|stock|table|test)$/i
 const YEAR_FIRST = /(?<!\d)(?<year>20\d\d)([-_.]?)(?<month>\d\d)\2(?<day>\d\d)(?!\d)/g
 const YEAR_LAST = /(?<!\d)(?<month>\d\d)([-_.])(?<day>\d\d)\2(?<year>20\d\d)(?!\d)/g
-
-function toSymbol(word = '') {
-  const symbol = normalizeSymbol(word)
-  return isSymbol(symbol) ? symbol : null
-}
 
 const datesIn = (text) =>
   [...text.matchAll(YEAR_FIRST), ...text.matchAll(YEAR_LAST)]
@@ -40,8 +35,8 @@ export function readFileName(path) {
   const word = FIRST_WORD.exec(name)?.[0]
   const isShouted = word === word?.toUpperCase()
   return {
-    symbol: toSymbol((barchart ?? SYMBOL_FIRST.exec(name) ?? THINKORSWIM.exec(name))?.[1]),
-    firstWord: !isShouted && PLAIN_WORD.test(word) ? null : toSymbol(word),
+    symbol: symbolIn((barchart ?? SYMBOL_FIRST.exec(name) ?? THINKORSWIM.exec(name))?.[1]),
+    firstWord: !isShouted && PLAIN_WORD.test(word) ? null : symbolIn(word),
     isShouted,
     expiry: isDate(expiry) ? expiry : null,
     isWeekly: barchart?.[3]?.toLowerCase() === 'weekly',

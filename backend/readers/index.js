@@ -35,7 +35,7 @@ const READERS = [
   delimitedText,
 ]
 
-export function parseAsOf(text) {
+function parseAsOf(text) {
   return parseMoment(text.trim()) ?? refuse(`${quoted(text)} is not a date or an ISO time`, { needs: 'asOf' })
 }
 

@@ -1,8 +1,22 @@
 import { Router } from 'express'
+import { databaseDown, Refusal } from '../errors.js'
 
-export function healthRoutes({ services }) {
+/** Refuses with 503 until the database answers and has room, and the real feed has read its files. */
+async function checkReady(store, feeds) {
+  await store.ping().catch((error) => {
+    throw error instanceof Refusal ? error : databaseDown()
+  })
+  for (const feed of feeds) {
+    if (!(await feed.ready())) throw new Refusal(503, 'The server is still reading its files.')
+  }
+}
+
+export function healthRoutes({ feeds, store }) {
   const router = Router()
   router.get('/health', (req, res) => res.json({ success: true }))
-  router.get('/ready', async (req, res) => res.json({ success: true, ...(await services.health.check()) }))
+  router.get('/ready', async (req, res) => {
+    await checkReady(store, feeds)
+    res.json({ success: true, source: feeds[0].source })
+  })
   return router
 }

@@ -1,7 +1,6 @@
 import { createAccountService } from './accounts/index.js'
 import { createAlertService } from './alerts.js'
 import { createBillingService } from './billing/index.js'
-import { createHealthService } from './health.js'
 import { createHistoryService } from './history.js'
 import { createMarketService } from './market.js'
 import { createScanService } from './scans.js'
@@ -9,7 +8,6 @@ import { createSyncService } from './sync/index.js'
 
 /** The services that a server has one of. `clock` is the wall clock that accounts use; each feed has its own. */
 export const createServices = ({ feeds, poller, store, settings, clock = Date.now }) => ({
-  health: createHealthService({ feeds, store }),
   accounts: createAccountService({ store, clock }),
   billing: createBillingService({ store, settings, clock }),
   sync: createSyncService({ store, clock }),

@@ -1,5 +1,4 @@
-import { isDuplicateKey } from './errors.js'
-import { inTransaction } from './transaction.js'
+import { inTransaction, isDuplicateKey } from './transaction.js'
 
 class VersionMoved extends Error {}
 

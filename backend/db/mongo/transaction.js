@@ -8,3 +8,6 @@ export const inTransaction = (connection, task) =>
     .withSession({ defaultTimeoutMS: TIMEOUT_MS }, (session) =>
       session.withTransaction(task, { readConcern: { level: 'snapshot' } }),
     )
+
+/** Whether a write met a record that already has its unique key. */
+export const isDuplicateKey = (error) => error.code === 11000

@@ -46,7 +46,7 @@ class PackedColumn {
 const packOnce = memoizeByObject(packColumn)
 
 let packedBytes = 0
-function counted(bytes) {
+function countPacked(bytes) {
   packedBytes += bytes.length
   return bytes
 }
@@ -55,12 +55,12 @@ function extensionsWith(decodeColumn) {
   const extensionCodec = new ExtensionCodec()
   extensionCodec.register({
     type: 0,
-    encode: (value) => (value instanceof Float64Array ? counted(packOnce(value)) : null),
+    encode: (value) => (value instanceof Float64Array ? countPacked(packOnce(value)) : null),
     decode: decodeColumn,
   })
   extensionCodec.register({
     type: 1,
-    encode: (value) => (value instanceof Grid ? counted(value.bytes) : null),
+    encode: (value) => (value instanceof Grid ? countPacked(value.bytes) : null),
     decode: (bytes) => new Grid(bytes),
   })
   return { extensionCodec }

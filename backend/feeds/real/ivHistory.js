@@ -14,18 +14,18 @@ import {
   seriesKey,
   settlementTime,
 } from '../../../shared/index.js'
+import { DAYS_WITH_MINUTES } from '../../config/market.js'
 import { startOfTradingDays, toIso } from '../../times.js'
 import { mapInSlices } from '../../timeSlices.js'
 import { later, PREFIXES, under } from './layout.js'
 
-const DAYS_KEPT = 5
 const SIDES = ['call', 'put']
 // A snapshot whose strikes all lie further than this to one side of the forward says nothing of the money.
 const NEAR_THE_MONEY = 0.01
 
 const minuteOf = (ms) => toIso(ms).slice(0, 16)
 const periodOf = (ms) => toIso(ms).slice(0, 15)
-const keptFrom = ({ dates }) => startOfTradingDays(dates.at(-1), DAYS_KEPT)
+const keptFrom = ({ dates }) => startOfTradingDays(dates.at(-1), DAYS_WITH_MINUTES)
 
 /**
  * `[{ series, years, iv }]` for the series that current IV rests on, working outwards from 30 days until each side has

@@ -3,10 +3,11 @@
 //   content/<fingerprint>   `{ imported }` or `{ refusal, release }`
 //   path/<digest>           the fingerprint that a watched path had last
 //   receipt/<number>        the same for people: the newest files, with their names
-import { createHash, subtle } from 'node:crypto'
+import { subtle } from 'node:crypto'
 import { createRequire } from 'node:module'
 import { basename } from 'node:path'
 import { Refusal } from '../../errors.js'
+import { digest } from '../../services/digest.js'
 import { toIso } from '../../times.js'
 
 export const LEDGER = '#files'
@@ -19,8 +20,6 @@ const UNRELATED = { status: 400, message: 'it holds no option chain', isUnrelate
 /** Files on the server's own disk come again at every start. An import is asked for, so it is always read. */
 export const isOnDisk = ({ origin }) => origin === 'file' || origin === 'watched'
 export const isFile = (file) => isOnDisk(file) || file.origin === 'import'
-
-const digest = (text) => createHash('sha256').update(text).digest('base64url')
 
 /** A file's bytes, and all else that decides what they mean. */
 export async function fingerprintOf({ bytes, name, origin, symbol, asOf, rate }) {

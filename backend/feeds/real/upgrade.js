@@ -14,6 +14,7 @@ import {
   pricedAtOf,
   yearsToExpiry,
 } from '../../../shared/index.js'
+import { DAYS_WITH_MINUTES } from '../../config/market.js'
 import { compareContracts } from '../../snapshots/contracts.js'
 import { roundPrice } from '../../snapshots/snapshot.js'
 import { toIso } from '../../times.js'
@@ -25,7 +26,6 @@ import { CATALOG, keyOf, later, under } from './layout.js'
 import { quoteChange } from './prices.js'
 
 const PROGRESS_MS = 2000
-const DAYS_WITH_MINUTES = 5
 
 const tradingDateOf = (time) => newYorkDate(pricedAtOf(time))
 

@@ -2,10 +2,17 @@ import { randomUUID } from 'node:crypto'
 import { Refusal } from '../../errors.js'
 import { toIso } from '../../times.js'
 import { addMonths, latestPeriod } from './periods.js'
-import { createSandboxVerifier } from './sandboxVerifier.js'
 
 // A grant is kept as a receipt from a store that has no verifier, so no request can make one.
 const OPERATOR = 'operator'
+
+/**
+ * A verifier asks its store about a purchase: `verify(transactionId)` resolves to `{ startsAt, expiresAt }` in ms,
+ * or throws a Refusal. The sandbox has no store to ask, and takes any id for a month bought just now.
+ */
+const createSandboxVerifier = ({ clock }) => ({
+  verify: async () => ({ startsAt: clock(), expiresAt: addMonths(clock(), 1) }),
+})
 
 /** The plan is never stored: it is what the user's receipts cover, from the stores that this server believes. */
 export function createBillingService({ store, settings, clock }) {

@@ -1,6 +1,7 @@
 // Writing the minutes. A snapshot only adds a small record for each series; sealing and deleting follow in short steps.
 import { randomUUID } from 'node:crypto'
 import { groupBy, newYorkDate } from '../../../../shared/index.js'
+import { DAYS_WITH_MINUTES } from '../../../config/market.js'
 import { startOfTradingDays } from '../../../times.js'
 import { aligned, columnsOf, unionOfIds } from '../columns.js'
 import { transact } from '../draft.js'
@@ -20,7 +21,6 @@ import {
 } from './layout.js'
 import { withRange } from './ranges.js'
 
-const DAYS_KEPT = 5
 const FIGURES = ['bid', 'ask', 'last', 'volume']
 // These keep one step's commit to a few milliseconds.
 const BLOCKS_A_STEP = 6
@@ -39,7 +39,7 @@ export async function admit(draft, observations) {
   const firstTimes = { ...head.days }
   for (const { date, time } of observations) firstTimes[date] = Math.min(firstTimes[date] ?? time, time)
   const dates = Object.keys(firstTimes).sort()
-  const firstDate = newYorkDate(startOfTradingDays(dates.at(-1), DAYS_KEPT))
+  const firstDate = newYorkDate(startOfTradingDays(dates.at(-1), DAYS_WITH_MINUTES))
   const days = Object.fromEntries(
     dates.filter((date) => date >= firstDate).map((date) => [date, firstTimes[date]]),
   )

@@ -1,1 +1,0 @@
-export const isDuplicateKey = (error) => error.code === 11000
