@@ -20,10 +20,10 @@ test('the parts of a bar add up to it when some of them fell', () => {
     '2026-03-27': [100, 0],
     '2026-04-17': [-30, 10],
   })
-  expect(note).toBe('Change: Mar 13 +500 · Mar 20 −300 · Mar 27 +100 · others −20')
+  expect(note).toBe('Net OI change in Mar 13: +500 · Mar 20: −300 · Mar 27: +100 · others: −20')
 })
 
 test('an expiry whose calls rose as its puts fell counts by the length of both bars', () => {
   const note = changeNote({ '2026-03-13': [200, 0], '2026-03-20': [400, -390] })
-  expect(note).toBe('Change: Mar 20 +10 · Mar 13 +200')
+  expect(note).toBe('Net OI change in Mar 20: +10 · Mar 13: +200')
 })
