@@ -228,6 +228,11 @@ test('"has expired" is only for a series that was chosen on this visit, and can 
   expect(notice()).toBeNull()
 })
 
+test('By expiry says when its price is implied', async () => {
+  await open('', datedRoutes(PAINS, { priceIsImplied: true }))
+  expect(screen.getByText('Implied spot', { includeHiddenElements: true })).toBeTruthy()
+})
+
 describe('replies are ordered by request', () => {
   const older = { '2026-03-05': PAINS['2026-03-05'] }
 

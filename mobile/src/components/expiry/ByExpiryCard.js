@@ -30,13 +30,14 @@ function oldSeriesNote(stops) {
 const Contents = memo(function Contents({ shown: { stops, series, listing, date }, onSelect }) {
   const { colors } = useTheme()
   const [measure, setMeasure] = useState('oi')
+  const isImplied = listing.data?.priceIsImplied
   const legend = useMemo(
     () => [
       ...callPutLegend(colors),
       { label: 'Max pain', color: colors.warning },
-      { label: 'Spot', color: colors.primary, mark: 'dashed' },
+      { label: isImplied ? 'Implied spot' : 'Spot', color: colors.primary, mark: 'dashed' },
     ],
-    [colors],
+    [colors, isImplied],
   )
   const note = oldSeriesNote(stops)
   return (

@@ -30,8 +30,9 @@ function byExpiryScene({ size, stops, spot, measure }) {
 
   const frame = plotFrame({ ...size, window: { from: -0.75, to: stops.length - 0.25 }, movable: false })
   const divide = Math.round(frame.height * PAIN_SHARE)
+  const priceExtent = extentOf([pains, [spot]])
   const prices = valueScale({
-    ...(extentOf([pains, [spot]]) ?? { low: 0, high: 0 }),
+    ...(priceExtent ?? { low: 0, high: 0 }),
     top: TITLE_STRIP,
     bottom: divide - 4,
     format: formatStrike,
@@ -59,7 +60,7 @@ function byExpiryScene({ size, stops, spot, measure }) {
     pains,
     priceY: prices.y,
     xTicks: indexTicks(frame, stops.length, dateAt, 56),
-    yTicks: [...prices.ticks, ...counts.ticks],
+    yTicks: [...(priceExtent ? prices.ticks : []), ...counts.ticks],
     bars: pairedBarPaths(barSlots(frame, places, all, 1), sides, 'stacked', counts, divide),
     painLine: linePath(all, frame.x, pains, prices.y),
   }

@@ -2,6 +2,7 @@ import { previousTradingDay } from '@ovc/shared'
 import { memo } from 'react'
 import { Change } from '@/src/components/common/Change'
 import { TIGHT } from '@/src/components/common/Text'
+import { rootLabel } from '@/src/components/expiry/seriesLabel'
 import { formatPercent, formatStrike } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
 import { SymbolRow } from './QuoteRow'
@@ -10,6 +11,7 @@ function distanceOf({ maxPain, underlyingPrice, priceIsImplied }) {
   if (!maxPain || !underlyingPrice) return null
   const percent = (maxPain / underlyingPrice - 1) * 100
   const price = priceIsImplied ? 'implied spot' : 'spot'
+  if (Math.abs(percent) < 0.05) return `At the ${price}`
   return `${formatPercent(Math.abs(percent), 1)} ${percent < 0 ? 'below' : 'above'} ${price}`
 }
 
@@ -26,7 +28,7 @@ function datesOf({ oiDate, previousOiDate, isBehind }, hasMove) {
 
 /** A symbol's nearest max pain, its distance from the price, and its overnight move. */
 export const MaxPainRow = memo(function MaxPainRow({ row, listId }) {
-  const { symbol, expiry, maxPain, previousMaxPain, missing } = row
+  const { symbol, root, expiry, maxPain, previousMaxPain, missing } = row
   const move = maxPain && previousMaxPain ? maxPain - previousMaxPain : null
   return (
     <SymbolRow
@@ -34,7 +36,8 @@ export const MaxPainRow = memo(function MaxPainRow({ row, listId }) {
       symbol={symbol}
       listId={listId}
       missing={missing}
-      name={expiry && formatDate(expiry, 'MMM d')}
+      series={expiry && { root, expiry }}
+      name={expiry && [formatDate(expiry, 'MMM d'), rootLabel(row, [])].filter(Boolean).join(' · ')}
       figure={formatStrike(maxPain)}
       detail={distanceOf(row)}
       move={move}

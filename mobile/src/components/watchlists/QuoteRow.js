@@ -13,10 +13,11 @@ import { symbolLink } from '@/src/utils/links'
 
 export const CHANGE_WIDTH = 84
 
-/** A watchlist's line: a `figure` with its `detail`, then the children in a pill tinted by `move`. */
+/** A watchlist's line: a `figure` with its `detail`, then the children in a pill tinted by `move`. It opens on its `series`, if it has one. */
 export function SymbolRow({
   symbol,
   listId,
+  series,
   name,
   missing,
   figure,
@@ -31,7 +32,7 @@ export function SymbolRow({
   return (
     <Touchable
       testID={testID}
-      onPress={() => router.push(symbolLink(symbol, { list: listId }))}
+      onPress={() => router.push(symbolLink(symbol, { list: listId, ...series }))}
       style={styles.row}
     >
       <View style={styles.line}>
