@@ -1,10 +1,9 @@
 import { parseContractSymbol } from '@ovc/shared'
 import { router } from 'expo-router'
 import { View } from 'react-native'
-import { chooseFeed, feedSource } from '@/src/api/feed'
 import { Badge } from '@/src/components/common/Badge'
 import { Button } from '@/src/components/common/Button'
-import { FEED_NAMES } from '@/src/components/common/FeedLine'
+import { FEED_NAMES, switchFeed } from '@/src/components/common/FeedLine'
 import { Text } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { SPACE } from '@/src/config/theme'
@@ -30,13 +29,7 @@ const CLEAR = { kind: 'plain', label: 'Clear', failed: 'cleared', run: (alert) =
 
 /** On the alert's own feed: the other one's prices have nothing to do with it. */
 export function openAlertContract({ contractSymbol, source }) {
-  if (source && source !== feedSource()) {
-    chooseFeed(source)
-    showToast({
-      title: `Now on the ${FEED_NAMES[source].toLowerCase()}`,
-      message: 'The alert was set there.',
-    })
-  }
+  if (source) switchFeed(source, 'The alert was set there.')
   router.push(contractLink(contractSymbol))
 }
 

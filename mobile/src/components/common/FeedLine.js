@@ -1,8 +1,10 @@
 import { router } from 'expo-router'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { chooseFeed, feedSource } from '@/src/api/feed'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { useDelay, useFeedSource } from '@/src/hooks/feedStatus'
+import { showToast } from '@/src/services/toast'
 import { Badge } from './Badge'
 import { formatAge, formatAsOf } from './feedWords'
 import { Icon } from './Icon'
@@ -10,6 +12,14 @@ import { PINNED, Text, TIGHT } from './Text'
 import { Touchable } from './Touchable'
 
 export const FEED_NAMES = { simulated: 'Simulated feed', real: 'Real feed' }
+
+/** For a change of feed that the trader did not ask for by name: it says so, and `why`. */
+export function switchFeed(source, why) {
+  const shown = feedSource()
+  if (source === shown) return
+  chooseFeed(source)
+  if (shown) showToast({ title: `Now on the ${FEED_NAMES[source].toLowerCase()}`, message: why })
+}
 
 export const openDataScreen = () => router.push('/data')
 /** The button of every state in which the real feed lacks something. */
