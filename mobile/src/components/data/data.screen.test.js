@@ -125,6 +125,16 @@ test("a device follows the server's default until it chooses, and then remembers
   expect(new Set(requests.map(({ input }) => input.source))).toEqual(new Set(['simulated']))
 })
 
+test('a shared link opens on the feed that it was made on, and asks the other for nothing', async () => {
+  setPreference('chosenFeed', 'simulated')
+  const { requests } = await launch('/symbol/ACME?feed=real&metric=oi')
+  await settle()
+  const asked = requests.filter(({ name }) => /^GET \/(options|quotes)/.test(name))
+  expect(new Set(asked.map(({ input }) => input.source))).toEqual(new Set(['real']))
+  expect(screen.getByText('Now on the real feed')).toBeOnTheScreen()
+  expect(screen).toHaveSearchParams({ symbol: 'ACME', metric: 'oi' })
+})
+
 test('prices that stop updating say why, over the last good figures, until they are back', async () => {
   const { routes } = await launch('/symbol/ACME', {}, 'real')
   const chain = routes['GET /options/chain']

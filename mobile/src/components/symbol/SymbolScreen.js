@@ -1,7 +1,8 @@
 import { isSymbol, normalizeSymbol } from '@ovc/shared'
-import { useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams, useNavigation } from 'expo-router'
 import { memo, useEffect, useState } from 'react'
 import { View } from 'react-native'
+import { FEED_NAMES, switchFeed } from '@/src/components/common/FeedLine'
 import { Screen } from '@/src/components/common/Screen'
 import { TextTabs } from '@/src/components/common/TextTabs'
 import { OptionsGate } from '@/src/components/expiry/OptionsGate'
@@ -12,8 +13,10 @@ import { AddToListSheet } from '@/src/components/watchlists/AddToListSheet'
 import { useListSteps } from '@/src/components/watchlists/useListSteps'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { ExpiryProvider, useExpiry } from '@/src/context/ExpiryContext'
+import { useFeedSource } from '@/src/hooks/feedStatus'
 import { useQuote } from '@/src/hooks/market'
 import { useLandscape } from '@/src/hooks/useLandscape'
+import { afterPaint } from '@/src/hooks/useSettled'
 import { useStore } from '@/src/hooks/useStore'
 import { useStyles } from '@/src/hooks/useStyles'
 import { useWatchlists } from '@/src/hooks/useWatchlists'
@@ -86,8 +89,25 @@ const SymbolDetail = memo(function SymbolDetail({ symbol, tab, strike }) {
   )
 })
 
+/**
+ * Follows a link's `feed`, and is true until the device is on it. The parameter is then cleared, so that the trader
+ * can switch back.
+ */
+function useLinkedFeed(feed) {
+  const navigation = useNavigation()
+  const linked = Object.keys(FEED_NAMES).find((source) => source === feed)
+  useEffect(() => {
+    if (!linked) return
+    switchFeed(linked, 'The link was made there.')
+    // At launch the navigator is not yet ready to take new parameters.
+    return afterPaint(() => navigation.setParams({ feed: undefined }))
+  }, [navigation, linked])
+  return useFeedSource() !== linked && Boolean(linked)
+}
+
 export function SymbolScreen() {
   const params = useLocalSearchParams()
+  if (useLinkedFeed(params.feed)) return null
   const symbol = normalizeSymbol(String(params.symbol))
   if (!isSymbol(symbol)) return <NotFoundScreen message={`"${params.symbol}" is not a symbol.`} />
 

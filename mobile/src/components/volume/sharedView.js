@@ -75,6 +75,7 @@ export function strikesCsv(view) {
 export function viewPath({ view: { reply, isSum }, window, strike, metric, style, painCurve }) {
   const ends = [window.from, window.to].map((end) => Number(end.toFixed(3)))
   const params = {
+    feed: reply.source,
     tab: 'volume',
     ...(isSum ? { from: reply.from, through: reply.through } : { expiry: reply.expiry, root: reply.root }),
     date: reply.date,

@@ -42,9 +42,9 @@ test('the CSV has every strike and measure, with empty cells for what is unknown
 
 test('a link holds the whole view, and a chosen strike only while it is in view', () => {
   expect(viewPath({ view: strikeView(CHAIN), strike: 102.5, ...CHOICES })).toBe(
-    '/symbol/SPX?tab=volume&expiry=2026-03-20&root=SPXW&metric=change&style=stacked&curve=on&range=90.123-110&strike=102.5',
+    '/symbol/SPX?feed=simulated&tab=volume&expiry=2026-03-20&root=SPXW&metric=change&style=stacked&curve=on&range=90.123-110&strike=102.5',
   )
   expect(viewPath({ view: strikeView(SUM), strike: 300, ...CHOICES })).toBe(
-    '/symbol/SPX?tab=volume&through=all&date=2026-03-10&metric=change&style=stacked&curve=on&range=90.123-110',
+    '/symbol/SPX?feed=real&tab=volume&through=all&date=2026-03-10&metric=change&style=stacked&curve=on&range=90.123-110',
   )
 })

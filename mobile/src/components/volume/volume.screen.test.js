@@ -226,7 +226,7 @@ test('shares a picture, a CSV and a link, and says when that fails', async () =>
   expect(written.get(`${file}.csv`)).toContain('\r\n95,10,10,5000,5000,,,')
   await pressNamed('Copy link')
   expect(setStringAsync).toHaveBeenLastCalledWith(
-    'http://127.0.0.1:4747/symbol/ACME?tab=volume&expiry=2026-03-13&root=ACME&metric=oi&style=grouped&curve=off&range=75-125&strike=105',
+    'http://127.0.0.1:4747/symbol/ACME?feed=simulated&tab=volume&expiry=2026-03-13&root=ACME&metric=oi&style=grouped&curve=off&range=75-125&strike=105',
   )
   shareAsync.mockRejectedValueOnce(new Error('No space left.'))
   await pressNamed('CSV')
