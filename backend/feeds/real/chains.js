@@ -185,7 +185,8 @@ export async function findChain(records, head, symbol, opened, series) {
       isOld,
       ...carriedPart(interest, oiDate),
       previousOiDate: interest.previousOiDate,
-      previousMaxPain: isListed ? entry.previousMaxPain : entry.maxPain,
+      // Without OI of its own day, whether max pain moved is unknown.
+      previousMaxPain: interest.dates[0] === oiDate ? entry.previousMaxPain : null,
       contracts,
     }
   }

@@ -44,6 +44,16 @@ describe('volume and OI have their own dates', () => {
   })
 })
 
+test('a series left out of a day keeps its last move, and has none on that day', async () => {
+  const { feed, june } = await feedOf(
+    [at(FRIDAY, '14:00'), wholeChain()],
+    [at(MONDAY, '14:00'), wholeChain(grown)],
+    [at(TUESDAY, '14:00'), [contract(JULY)]],
+  )
+  expect(await june()).toMatchObject({ oiDate: MONDAY, previousMaxPain: 100 })
+  expect(await feed.chain('ACME', JUNE, TUESDAY)).toMatchObject({ carriedShare: 1, previousMaxPain: null })
+})
+
 describe('blanked columns', () => {
   test('a night of zeros leaves the day as it was, and adds none to history', async () => {
     const noQuotes = { bid: 0, ask: 0 }
@@ -63,6 +73,7 @@ describe('blanked columns', () => {
     expect(await june()).toMatchObject({
       carriedShare: 1,
       carriedFrom: MONDAY,
+      previousMaxPain: null,
       pricedAt: at(MONDAY, '14:00'),
     })
     expect(new Set(await column('bid'))).toEqual(new Set([2]))
