@@ -46,6 +46,20 @@ describe('scanners', () => {
     })
   })
 
+  test('a hit whose series has expired opens on its last day', async () => {
+    const { routes } = createBackend()
+    const evening = (filters) => ({ ...routes['GET /scans'](filters), time: '2026-03-20T21:00:00Z' })
+    await renderApp('/scanners', {
+      ...routes,
+      'GET /scans': evening,
+      'GET /options/days': () => ({ days: ['2026-03-10'] }),
+    })
+    await press('Subscribe')
+    await pass(50)
+    await press(/^ACME 95/)
+    expect(screen).toHaveSearchParams(expect.objectContaining({ expiry: '2026-03-20', date: '2026-03-10' }))
+  })
+
   test('a scan says the day of its figures, and how many older symbols it left out', async () => {
     const backend = await launchSubscribed('/scanners')
     const scan = backend.routes['GET /scans']

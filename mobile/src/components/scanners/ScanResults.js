@@ -1,4 +1,4 @@
-import { counted, scanDateField } from '@ovc/shared'
+import { counted, isExpired, scanDateField } from '@ovc/shared'
 import { StyleSheet, View } from 'react-native'
 import { FeedLine } from '@/src/components/common/FeedLine'
 import { LongList } from '@/src/components/common/LongList'
@@ -63,6 +63,7 @@ export function ScanResults({ filters }) {
             hit={item}
             scanner={scanner}
             olderDay={item[dateField] < data[dateField] && item[dateField]}
+            hasExpired={isExpired(item, Date.parse(data.time))}
           />
         )}
         onRefresh={query.refetch}

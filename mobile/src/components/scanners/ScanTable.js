@@ -49,17 +49,21 @@ export function ScanHeadings({ scanner: { columns, bySymbol }, sort, order, onSo
   )
 }
 
-/** `olderDay` is the date of the hit's figures, if the scan has newer ones. */
-export const HitRow = memo(function HitRow({ hit, scanner: { columns, bySymbol }, olderDay }) {
+/**
+ * `olderDay` is the date of the hit's figures, if the scan has newer ones. A series that `hasExpired` opens on its
+ * last day.
+ */
+export const HitRow = memo(function HitRow({ hit, scanner: { columns, bySymbol }, olderDay, hasExpired }) {
   const styles = useStyles(tableStyles)
   const { symbol, root, expiry, type } = hit
   const strike = formatStrike(hit.strike)
   const expires = formatDate(expiry, bySymbol ? 'MMM d' : "MMM d ''yy")
   const cells = columns.map((column) => ({ label: column.label, ...column.cell(hit) }))
+  const view = { tab: 'volume', expiry, root, strike: hit.strike, ...(hasExpired && { date: hit.oiDate }) }
   return (
     <Touchable
       testID="scan-row"
-      onPress={() => router.push(symbolLink(symbol, { tab: 'volume', expiry, root, strike: hit.strike }))}
+      onPress={() => router.push(symbolLink(symbol, view))}
       style={[styles.ruled, styles.hit]}
     >
       <View style={styles.row}>
