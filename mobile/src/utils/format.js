@@ -1,4 +1,4 @@
-import { withThousands } from '@ovc/shared'
+import { counted, withThousands } from '@ovc/shared'
 
 export const MISSING = '—'
 const MINUS = '−'
@@ -42,3 +42,19 @@ export const formatCompact = orMissing((value) => {
   const digits = unit > 0 && scaled < 99.95 ? 1 : 0
   return (value < 0 ? MINUS : '') + Number(scaled.toFixed(digits)) + UNITS[unit]
 })
+
+/** Three significant digits: 950, 1.25K, 34.5K, 3.40M. */
+export function formatTotal(value) {
+  if (!Number.isFinite(value)) return MISSING
+  const rounded = Number(value.toPrecision(3))
+  const unit = Math.min(UNITS.length - 1, Math.floor(Math.log10(Math.abs(rounded) || 1) / 3))
+  if (unit <= 0) return formatNumber(rounded)
+  const scaled = rounded / 1000 ** unit
+  return formatNumber(scaled, Math.max(0, 2 - Math.floor(Math.log10(Math.abs(scaled))))) + UNITS[unit]
+}
+
+/** In full for as long as that fits a narrow phone's column: 99,999, 100K. */
+export const formatContracts = (count) =>
+  Math.abs(count) < 100_000 ? formatNumber(count) : formatCompact(count)
+
+export const countedExpiries = (count) => counted(count, 'expiry', 'expiries')

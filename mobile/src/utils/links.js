@@ -4,4 +4,8 @@ export const symbolLink = (symbol, options) => ({
   params: { symbol, ...options },
 })
 
-export const contractLink = (contract) => ({ pathname: '/contract/[contract]', params: { contract } })
+/** With a `date`, the contract as it stood on that day. */
+export const contractLink = (contract, date) => ({
+  pathname: '/contract/[contract]',
+  params: { contract, ...(date && { date }) },
+})

@@ -94,10 +94,7 @@ export function ChainPane({ strike, onChoose, place, renderBar }) {
   useEffect(() => void (request.delta && target && announce(target)), [announce, request, target])
   const chooseRow = useCallback((chosen) => goTo({ strike: chosen, mayStay: true }), [goTo])
   const showAll = useLatest(() => change({ wholeSeries: seriesKey(series) }))
-  const openContract = useLatest((contract) => {
-    const link = contractLink(contract)
-    router.navigate(date ? { ...link, params: { ...link.params, date } } : link)
-  })
+  const openContract = useLatest((contract) => router.navigate(contractLink(contract, date)))
 
   const buttons = useMemo(
     () => (

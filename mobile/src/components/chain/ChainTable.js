@@ -2,8 +2,7 @@ import { lowerBound, seriesKey } from '@ovc/shared'
 import { memo, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/src/components/common/Button'
-import { TIGHT } from '@/src/components/common/Text'
-import { useFontScale } from '@/src/components/common/textScale'
+import { usePinnedScale } from '@/src/components/common/Text'
 import { chainModel } from './chainModel'
 import { ChainRow } from './ChainRow'
 import { columnsOf } from './columns'
@@ -24,7 +23,7 @@ const NO_STRIKES = []
 function useFrame(width, { keys, sides: shownSides, place, onOpen, onChoose }) {
   const sides = SIDES[shownSides]
   const mirrored = sides[0] !== null
-  const textScale = Math.max(1, Math.min(useFontScale(), TIGHT.maxFontSizeMultiplier))
+  const textScale = Math.max(1, usePinnedScale())
   const columns = useMemo(() => columnsOf(keys), [keys])
   const layout = useMemo(
     () => tableLayout({ width, textScale, sideCount: mirrored ? 2 : 1, columnCount: keys.length }),

@@ -1,11 +1,16 @@
 import { chanceInTheMoney, midPrice } from '@ovc/shared'
-import { formatCompact, formatIv, formatNumber, formatPrice, formatSigned, MISSING } from '@/src/utils/format'
+import {
+  formatContracts,
+  formatIv,
+  formatNumber,
+  formatPrice,
+  formatSigned,
+  MISSING,
+} from '@/src/utils/format'
 import { formatCents, formatGamma, formatGreek, formatShare, isVolumeAboveOi } from './figures'
 
 // A bar grows in steps, so that a new largest count does not redraw every row by a hair.
 const BAR_STEPS = 24
-
-const formatContracts = (count) => (Math.abs(count) < 100_000 ? formatNumber(count) : formatCompact(count))
 
 // Half a cent shows where it is much of the price. Elsewhere it rounds up, or 6.775 would read as a count.
 const formatMid = (mid) => formatPrice(mid && mid + 1e-9)

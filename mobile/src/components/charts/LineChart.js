@@ -1,5 +1,4 @@
-import { TIGHT } from '@/src/components/common/Text'
-import { useFontScale } from '@/src/components/common/textScale'
+import { usePinnedScale } from '@/src/components/common/Text'
 import { MISSING } from '@/src/utils/format'
 import { ChartBox } from './ChartBox'
 import { extentOf, linearTicks, plotFrame, valueScale } from './frame'
@@ -50,7 +49,7 @@ function Lines({
   formatAxis = formatY,
   ...plot
 }) {
-  const textScale = Math.min(useFontScale(), TIGHT.maxFontSizeMultiplier)
+  const textScale = usePinnedScale()
   const xs = given ?? lines[0].values.map((_, index) => index)
   const extent = extentOf(lines.map(({ values }) => values)) ?? { low: 0, high: 0 }
   const { height } = plotFrame({ ...size, window: paddedWindow(xs) })

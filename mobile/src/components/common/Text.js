@@ -3,7 +3,7 @@ import { Text as NativeText } from 'react-native'
 import { LARGEST_TEXT, TYPE } from '@/src/config/theme'
 import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { useStyles } from '@/src/hooks/useStyles'
-import { withTextScale } from './textScale'
+import { useFontScale, withTextScale } from './textScale'
 
 const ScaledText = withTextScale(NativeText)
 
@@ -47,3 +47,6 @@ export const PINNED = { maxFontSizeMultiplier: 1.3 }
 
 /** For text in a fixed frame, such as a bar or a table. */
 export const TIGHT = { ...PINNED, numberOfLines: 1 }
+
+/** How many times its usual size PINNED and TIGHT text is, for the frame that must grow with it. */
+export const usePinnedScale = () => Math.min(useFontScale(), PINNED.maxFontSizeMultiplier)

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native'
 import { Row } from '@/src/components/common/Row'
-import { PINNED, Text } from '@/src/components/common/Text'
-import { useFontScale } from '@/src/components/common/textScale'
+import { PINNED, Text, usePinnedScale } from '@/src/components/common/Text'
 
 const COLUMN_WIDTH = 80
 
 function Columns({ texts, ...props }) {
-  const width = COLUMN_WIDTH * Math.min(useFontScale(), PINNED.maxFontSizeMultiplier)
+  const width = COLUMN_WIDTH * usePinnedScale()
   return (
     <View style={styles.columns}>
       {texts.map((text, index) => (

@@ -1,4 +1,5 @@
 import { counted } from '@ovc/shared'
+import { countedExpiries } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
 
 const NO_BREAK = '\u00a0'
@@ -8,7 +9,7 @@ export const asSentence = (cause) =>
   cause[0].toUpperCase() + cause.slice(1) + (/[.?!]$/.test(cause) ? '' : '.')
 
 export const formatSize = ({ series, contracts }) =>
-  [counted(series, 'expiry', 'expiries'), counted(contracts, 'contract')]
+  [countedExpiries(series), counted(contracts, 'contract')]
     .map((part) => part.replace(' ', NO_BREAK))
     .join(' · ')
 

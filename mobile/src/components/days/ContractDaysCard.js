@@ -1,26 +1,15 @@
-import { LineChart } from '@/src/components/charts/LineChart'
 import { Card } from '@/src/components/common/Card'
 import { PendingState } from '@/src/components/common/StateViews'
-import { Text } from '@/src/components/common/Text'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useContractDays } from '@/src/hooks/market'
 import { formatCompact, formatNumber } from '@/src/utils/format'
-import { formatDate } from '@/src/utils/formatDates'
+import { ByDayChart, TooFewDays } from './ByDayChart'
 
 function Days({ days, date, onOpenDay }) {
   const { colors } = useTheme()
-  if (days.length < 2) {
-    return (
-      <Text variant="cell" tone="muted">
-        {days.length === 0
-          ? 'Nothing is on record for this contract.'
-          : 'One day on record. The trend appears with the next day’s chain.'}
-      </Text>
-    )
-  }
-  const place = days.findIndex((day) => day.date === date)
+  if (days.length < 2) return <TooFewDays days={days} whenNone="Nothing is on record for this contract." />
   return (
-    <LineChart
+    <ByDayChart
       testID="contract-by-day"
       label="Open interest and volume by day"
       lines={[
@@ -31,12 +20,11 @@ function Days({ days, date, onOpenDay }) {
         },
         { label: 'Volume', values: days.map(({ volume }) => volume), color: colors.lines[2], dashed: true },
       ]}
-      marks={place < 0 ? [] : [{ label: formatDate(date, 'MMM d'), x: place, color: colors.muted }]}
-      formatX={(index) => formatDate(days[index].date, 'MMM d')}
-      titleAt={(index) => formatDate(days[index].date, 'EEE, MMM d, yyyy')}
+      days={days}
+      date={date}
       formatY={formatNumber}
       formatAxis={formatCompact}
-      onTap={(index) => onOpenDay(days[index].date)}
+      onOpenDay={onOpenDay}
     />
   )
 }

@@ -5,8 +5,7 @@ import { Button } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
 import { Sheet } from '@/src/components/common/Sheet'
 import { PendingState } from '@/src/components/common/StateViews'
-import { Text, TIGHT } from '@/src/components/common/Text'
-import { useFontScale } from '@/src/components/common/textScale'
+import { Text, TIGHT, usePinnedScale } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { Unseen } from '@/src/components/common/Unseen'
 import { ListByMonth } from '@/src/components/expiry/ListByMonth'
@@ -14,9 +13,9 @@ import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useRecord } from '@/src/hooks/market'
 import { useStyles } from '@/src/hooks/useStyles'
-import { formatPrice, formatStrike } from '@/src/utils/format'
+import { countedExpiries, formatPrice, formatStrike } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
-import { countedExpiries, estimateVerdict, formatMiss, gapsInRecord, maxPainVerdict } from './recordWords'
+import { estimateVerdict, formatMiss, gapsInRecord, maxPainVerdict } from './recordWords'
 
 const ROWS_ON_CARD = 5
 const WIDTH_FOR_CLOSE = 295
@@ -30,7 +29,7 @@ const COLUMNS = [
 
 // Large text on a small phone leaves no room for the close.
 function useColumns() {
-  const room = useWindowDimensions().width / Math.min(useFontScale(), TIGHT.maxFontSizeMultiplier)
+  const room = useWindowDimensions().width / usePinnedScale()
   return COLUMNS.filter(({ name }) => name !== 'close' || room >= WIDTH_FOR_CLOSE)
 }
 

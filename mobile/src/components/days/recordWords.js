@@ -1,7 +1,6 @@
 import { counted, SHORTEST_RECORD } from '@ovc/shared'
-import { formatNumber, formatPercent } from '@/src/utils/format'
+import { countedExpiries, formatNumber, formatPercent } from '@/src/utils/format'
 
-export const countedExpiries = (count) => counted(count, 'expiry', 'expiries')
 export const formatMiss = (fraction) => formatPercent(fraction === null ? null : fraction * 100)
 
 // A winner must be nearer both more often and in the median.

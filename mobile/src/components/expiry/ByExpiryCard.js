@@ -1,4 +1,4 @@
-import { counted, isSameSeries } from '@ovc/shared'
+import { isSameSeries } from '@ovc/shared'
 import { memo, useMemo, useState } from 'react'
 import { callPutLegend } from '@/src/components/charts/CallPutBars'
 import { ChartBox } from '@/src/components/charts/ChartBox'
@@ -10,6 +10,7 @@ import { Text } from '@/src/components/common/Text'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useSettled } from '@/src/hooks/useSettled'
+import { countedExpiries } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
 import { ByExpiryChart } from './ByExpiryChart'
 
@@ -24,7 +25,7 @@ function oldSeriesNote(stops) {
   if (old.length === 0) return null
   const dates = old.map(({ volumeDate }) => volumeDate).sort()
   const span = [...new Set([dates[0], dates.at(-1)])].map((date) => formatDate(date, 'MMM d')).join(' to ')
-  return `Faded: ${counted(old.length, 'expiry', 'expiries')} as of ${span}, with nothing newer on record.`
+  return `Faded: ${countedExpiries(old.length)} as of ${span}, with nothing newer on record.`
 }
 
 const Contents = memo(function Contents({ shown: { stops, series, listing, date }, onSelect }) {

@@ -1,13 +1,15 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
+import { View } from 'react-native'
 import { Path } from 'react-native-svg'
 import { CallPutBars } from '@/src/components/charts/CallPutBars'
 import { extentOf, indexTicks, plotFrame, valueScale } from '@/src/components/charts/frame'
 import { Line } from '@/src/components/charts/Line'
 import { barSlots, pairedBarPaths, tallestBar } from '@/src/components/charts/pairedBars'
-import { PaneTitle } from '@/src/components/charts/PaneTitle'
 import { barPath, horizontalPath, linePath } from '@/src/components/charts/paths'
 import { Plot } from '@/src/components/charts/Plot'
+import { Text, TIGHT } from '@/src/components/common/Text'
 import { useTheme } from '@/src/context/ThemeContext'
+import { useStyles } from '@/src/hooks/useStyles'
 import { formatCompact, formatNumber, formatStrike } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
 import { rootLabel } from './seriesLabel'
@@ -65,6 +67,16 @@ function byExpiryScene({ size, stops, spot, measure }) {
     painLine: linePath(all, frame.x, pains, prices.y),
   }
 }
+
+const PaneTitle = memo(function PaneTitle({ top, title }) {
+  return (
+    <View style={[useStyles(titleStyles).title, { top: top + 4 }]}>
+      <Text variant="columnHead" tone="muted" {...TIGHT}>
+        {title}
+      </Text>
+    </View>
+  )
+})
 
 export function ByExpiryChart({ size, stops, currentIndex, spot, measure, onSelect }) {
   const { colors } = useTheme()
@@ -134,3 +146,8 @@ export function ByExpiryChart({ size, stops, currentIndex, spot, measure, onSele
     </Plot>
   )
 }
+
+// On a View, because Android ignores `pointerEvents` on text.
+const titleStyles = ({ colors }) => ({
+  title: { position: 'absolute', paddingRight: 3, backgroundColor: colors.card, pointerEvents: 'none' },
+})

@@ -2,8 +2,7 @@ import { isAdjustedRoot, putCallRatio, sumKnown } from '@ovc/shared'
 import { Fragment } from 'react'
 import { View } from 'react-native'
 import { Badge } from '@/src/components/common/Badge'
-import { Text, TIGHT } from '@/src/components/common/Text'
-import { useFontScale } from '@/src/components/common/textScale'
+import { Text, TIGHT, usePinnedScale } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { Unseen } from '@/src/components/common/Unseen'
 import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
@@ -17,7 +16,7 @@ const WIDTHS = { count: 48, volume: 52, ratio: 50, maxPain: 62 }
 
 // Columns widen with their text, so that they stay in line.
 function useWidthOf() {
-  const scale = Math.min(useFontScale(), TIGHT.maxFontSizeMultiplier)
+  const scale = usePinnedScale()
   return (column) => ({ minWidth: WIDTHS[column] * scale })
 }
 

@@ -1,10 +1,10 @@
 import { isSameSeries } from '@ovc/shared'
 import { memo, useEffect, useMemo } from 'react'
-import { LineChart } from '@/src/components/charts/LineChart'
 import { Card } from '@/src/components/common/Card'
 import { SwitchRow } from '@/src/components/common/Row'
 import { PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
+import { ByDayChart, TooFewDays } from '@/src/components/days/ByDayChart'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useOiStats } from '@/src/hooks/market'
@@ -26,15 +26,7 @@ function History({ stats, series, date, onOpenDay }) {
   const { colors } = useTheme()
   const [showsWalls, setShowsWalls] = usePreference('wallsByDay', true)
   const days = stats.filter((stat) => isSameSeries(stat, series) && stat.maxPain !== null)
-  if (days.length < 2) {
-    return (
-      <Text variant="cell" tone="muted">
-        {days.length === 0
-          ? 'No max pain on record for this expiry.'
-          : 'One day on record. The trend appears with the next day’s chain.'}
-      </Text>
-    )
-  }
+  if (days.length < 2) return <TooFewDays days={days} whenNone="No max pain on record for this expiry." />
 
   const line = (label, field, color, dashed) => ({
     label,
@@ -51,22 +43,20 @@ function History({ stats, series, date, onOpenDay }) {
     line(priceLabel(days), 'underlyingPrice', colors.primary),
     line('Max pain', 'maxPain', colors.warning),
   ]
-  const place = days.findIndex((day) => day.date === date)
   return (
     <>
       <Text variant="caption" tone="muted">
         Tap a day to open it.
       </Text>
-      <LineChart
+      <ByDayChart
         testID="max-pain-by-day"
         label="Max pain, price and walls by day"
         height={200}
         lines={lines}
-        marks={place < 0 ? [] : [{ label: formatDate(date, 'MMM d'), x: place, color: colors.muted }]}
-        formatX={(index) => formatDate(days[index].date, 'MMM d')}
-        titleAt={(index) => formatDate(days[index].date, 'EEE, MMM d, yyyy')}
+        days={days}
+        date={date}
         formatY={formatLevel}
-        onTap={(index) => onOpenDay(days[index].date)}
+        onOpenDay={onOpenDay}
       />
       <SwitchRow label="Walls" value={showsWalls} onChange={setShowsWalls} />
     </>

@@ -12,8 +12,6 @@ import {
   standardSeries,
 } from '@ovc/shared'
 
-export { isSameSeries }
-
 export const EXPIRY_FILTERS = [
   { value: 'all', label: 'All', cycles: ['weekly', 'monthly', 'quarterly', 'LEAPS'] },
   { value: 'weekly', label: 'Weekly', cycles: ['weekly'] },

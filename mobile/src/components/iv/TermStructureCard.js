@@ -1,4 +1,4 @@
-import { counted, isSameSeries } from '@ovc/shared'
+import { isSameSeries } from '@ovc/shared'
 import { formatIvAxis } from '@/src/components/chain/figures'
 import { LineChart } from '@/src/components/charts/LineChart'
 import { Card } from '@/src/components/common/Card'
@@ -6,7 +6,7 @@ import { Text } from '@/src/components/common/Text'
 import { rootLabel } from '@/src/components/expiry/seriesLabel'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useTheme } from '@/src/context/ThemeContext'
-import { formatIv } from '@/src/utils/format'
+import { countedExpiries, formatIv } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
 
 export function TermStructureCard() {
@@ -47,7 +47,7 @@ export function TermStructureCard() {
       )}
       {leftOut > 0 && (
         <Text variant="caption" tone="muted">
-          {`Leaves out ${counted(leftOut, 'expiry', 'expiries')} priced on an earlier day.`}
+          {`Leaves out ${countedExpiries(leftOut)} priced on an earlier day.`}
         </Text>
       )}
     </Card>

@@ -5,8 +5,7 @@ import { cardSurface } from '@/src/components/common/Card'
 import { QuoteChange } from '@/src/components/common/Change'
 import { Icon } from '@/src/components/common/Icon'
 import { LoadingState } from '@/src/components/common/StateViews'
-import { PINNED, Text, TIGHT } from '@/src/components/common/Text'
-import { useFontScale } from '@/src/components/common/textScale'
+import { PINNED, Text, TIGHT, usePinnedScale } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { candlesAsOf } from '@/src/components/stockChart/candleCoverage'
 import { CandleChart } from '@/src/components/stockChart/CandleChart'
@@ -57,7 +56,7 @@ export function MiniChart({ number, symbol, interval, quotes, onPickSymbol, onPi
   const extended = extendedPriceOf(quote)
   // Sideways a cell is short and wide, so its controls stand beside the chart.
   const sideways = useLandscape()
-  const side = { width: SIDE_WIDTH * Math.min(useFontScale(), PINNED.maxFontSizeMultiplier) }
+  const side = { width: SIDE_WIDTH * usePinnedScale() }
   const footnote = (delayed || extended) && (
     <Text variant="caption" tone={delayed ? 'warning' : 'muted'} {...PINNED} numberOfLines={2}>
       {delayed ? `To ${briefCandleTime(columns.times.at(-1), interval)}` : extended}

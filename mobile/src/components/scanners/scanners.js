@@ -2,6 +2,7 @@
 import { ABNORMALITY_LEVELS, MIN_HISTORY_DAYS } from '@ovc/shared'
 import {
   formatCompact,
+  formatContracts,
   formatIv,
   formatNumber,
   formatPrice,
@@ -42,9 +43,6 @@ export const formatMultiplier = (multiplier) =>
   multiplier < 100
     ? `${formatNumber(Math.floor(multiplier * 10 + 1e-9) / 10, 1)}×`
     : `${formatNumber(Math.floor(multiplier))}×`
-
-// In full for as long as that fits a narrow phone's column.
-const formatContracts = (count) => (count < 100_000 ? formatNumber(count) : formatCompact(count))
 
 const figure = (label, sort, format = formatContracts) => ({
   label,

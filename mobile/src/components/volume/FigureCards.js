@@ -9,11 +9,18 @@ import { StatGrid, StatTile } from '@/src/components/common/StatTile'
 import { PINNED, Text, TIGHT } from '@/src/components/common/Text'
 import { Unseen } from '@/src/components/common/Unseen'
 import { useStyles } from '@/src/hooks/useStyles'
-import { formatNumber, formatPercent, formatPrice, formatSigned, formatStrike } from '@/src/utils/format'
+import {
+  formatNumber,
+  formatPercent,
+  formatPrice,
+  formatSigned,
+  formatStrike,
+  formatTotal,
+} from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
 import { contractLink } from '@/src/utils/links'
 import { useChart } from './ChartContext'
-import { formatTotal, listedMeasures, MEASURES } from './measures'
+import { listedMeasures, MEASURES } from './measures'
 import { noEstimateReason, painBasis, painMoveSentence } from './seriesFigures'
 import { formatLevel } from './strikeScene'
 
@@ -45,10 +52,7 @@ function GammaCard({ view }) {
 function PainMoveCard({ view }) {
   const { painMove } = view.analysis
   const { date } = view.reply
-  function open({ contractSymbol }) {
-    const link = contractLink(contractSymbol)
-    router.navigate(date ? { ...link, params: { ...link.params, date } } : link)
-  }
+  const open = ({ contractSymbol }) => router.navigate(contractLink(contractSymbol, date))
   return (
     <Card
       title={painMove && painMove.from !== painMove.to ? 'Why max pain moved' : 'Max pain'}

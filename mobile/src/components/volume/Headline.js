@@ -3,8 +3,7 @@
 import { memo } from 'react'
 import { View } from 'react-native'
 import { SELF_CONTAINED } from '@/src/components/charts/shapes'
-import { Text, TIGHT } from '@/src/components/common/Text'
-import { useFontScale } from '@/src/components/common/textScale'
+import { Text, TIGHT, usePinnedScale } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
@@ -24,7 +23,7 @@ function Figure({ name, waiting = '' }) {
   return view ? (seriesFigures(view)[name] ?? '') : waiting
 }
 
-const useTextScale = () => Math.min(Math.max(useFontScale(), 1), TIGHT.maxFontSizeMultiplier)
+const useTextScale = () => Math.max(1, usePinnedScale())
 
 const heightOf = ({ isSum, isNarrow, paneCount }) =>
   HEIGHT + (isSum ? NOTE_HEIGHT * (isNarrow && paneCount > 1 ? 3 : 1) : 0)

@@ -1,18 +1,6 @@
 // What the chart can plot. The chart, its toggle, tooltip, totals, picture and CSV all read these tables.
-import { formatCompact, formatNumber, formatSigned, MISSING } from '@/src/utils/format'
+import { formatCompact, formatNumber, formatSigned, formatTotal } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
-
-const UNITS = ['', 'K', 'M', 'B', 'T']
-
-/** Three significant digits: 950, 1.25K, 34.5K, 3.40M. */
-export function formatTotal(value) {
-  if (!Number.isFinite(value)) return MISSING
-  const rounded = Number(value.toPrecision(3))
-  const unit = Math.min(UNITS.length - 1, Math.floor(Math.log10(Math.abs(rounded) || 1) / 3))
-  if (unit <= 0) return formatNumber(rounded)
-  const scaled = rounded / 1000 ** unit
-  return formatNumber(scaled, Math.max(0, 2 - Math.floor(Math.log10(Math.abs(scaled))))) + UNITS[unit]
-}
 
 const withPlus = (format) => (value) => (value > 0 ? '+' : '') + format(value)
 const inDollars = (format) => (value) => format(value).replace(/\d/, '$$$&')

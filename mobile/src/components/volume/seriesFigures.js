@@ -1,8 +1,7 @@
 // The words for a `strikeView`'s figures.
 import { counted, isAdjustedRoot, memoizeByObject } from '@ovc/shared'
-import { formatNumber, formatPercent, formatStrike, MISSING } from '@/src/utils/format'
+import { formatNumber, formatPercent, formatStrike, formatTotal, MISSING } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
-import { formatTotal } from './measures'
 
 // Below this, OI carried from earlier days is not worth a mention.
 const CARRIED_WORTH_SAYING = 0.05

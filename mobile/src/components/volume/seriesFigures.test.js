@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest'
+import { formatTotal } from '@/src/utils/format'
 import { testChain } from '@/testing/market'
 import { movingPain, withMove } from '../../../../e2e/support/examples.js'
-import { formatTotal, MEASURES } from './measures'
+import { MEASURES } from './measures'
 import { painBasis, painMoveSentence, seriesFigures } from './seriesFigures'
 import { strikeView } from './strikeView'
 
