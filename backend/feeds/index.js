@@ -16,7 +16,7 @@
 //   contractHistory(contractSymbol, sinceMs, wanted)   [{ time, bid, ask, last, volume }]: by day, then by minute.
 //                              `wanted` is the last `days`, or the first price `above` or `below` and the newest.
 //   ivHistory(symbol, sinceMs) { points: [{ time, call, put, both }], previousClose }, ending with the newest
-//   baselines(symbol, series)  a Map from contract symbol to its baseline, as shared/options/scans.js takes it
+//   scanSheet(symbol, series)  as shared/options/scans.js takes it; null for a series not priced on the newest day
 //
 // The real feed also has:
 //

@@ -112,17 +112,17 @@ describe('scans of the real feed', () => {
 
   test('a snapshot is scanned once for all kinds and filters, and not until someone asks', async () => {
     const { get, push, feed } = await real()
-    const baselines = vi.spyOn(feed, 'baselines')
+    const sheets = vi.spyOn(feed, 'scanSheet')
     await push(at(0))
     await feed.push(snapshot({ symbol: 'BOLT', series: [{ expiry: EXPIRY, strikes: [100] }] }))
-    expect(baselines).not.toHaveBeenCalled()
+    expect(sheets).not.toHaveBeenCalled()
 
     const askAll = () =>
       Promise.all(SCAN_KINDS.flatMap((kind) => ['call', 'put'].map((type) => get('/scans', { kind, type }))))
     await askAll()
     await push(at(1))
     await askAll()
-    expect(baselines.mock.calls.map(([symbol]) => symbol).sort()).toEqual(['ACME', 'ACME', 'BOLT'])
+    expect(sheets.mock.calls.map(([symbol]) => symbol).sort()).toEqual(['ACME', 'ACME', 'BOLT'])
   })
 })
 

@@ -3,8 +3,8 @@ import {
   IV_TYPES,
   marketOpen,
   nearestThirtyDaysFirst,
-  scanChain,
   scanDateField,
+  scanSeries,
   selectHits,
   topIvHit,
 } from '../../shared/index.js'
@@ -30,8 +30,8 @@ export function createScanService({ feed }) {
 
   async function scanContracts(symbol, listing) {
     const scans = await mapInSlices([...listing.expiredToday, ...listing.series], async (series) => {
-      const chain = await feed.chain(symbol, series)
-      return chain && !chain.isOld && scanChain(chain, await feed.baselines(symbol, series))
+      const sheet = await feed.scanSheet(symbol, series)
+      return sheet && scanSeries(sheet)
     })
     return scans.filter(Boolean)
   }

@@ -1,10 +1,21 @@
 import { onTestFinished } from 'vitest'
-import { describeSeries, optionPrice, yearsToExpiry } from '../../shared/index.js'
+import { describeSeries, formatContractSymbol, optionPrice, yearsToExpiry } from '../../shared/index.js'
 import { openRealFeed } from '../feeds/real/index.js'
 import { openTestStore } from './stores.js'
 
 export const JUNE = { root: 'ACME', expiry: '2025-06-20' }
 export const JULY = { root: 'ACME', expiry: '2025-07-18' }
+
+/** What either feed's scan sheet has on record before today, by contract symbol. */
+export async function baselinesOf(feed, symbol, series) {
+  const sheet = await feed.scanSheet(symbol, series)
+  return new Map(
+    sheet?.contracts.map(({ type, strike, days, previousOpenInterest }, row) => [
+      formatContractSymbol({ ...series, type, strike }),
+      { days, totalVolume: sheet.totalVolumeOf(row), previousOpenInterest },
+    ]),
+  )
+}
 
 /** A real feed for one test. `logs` collects its lines. */
 export async function openTestFeed(store, options) {
@@ -91,7 +102,7 @@ export async function everythingAbout(feed, symbol = 'ACME') {
     stats: await feed.dailyStats(symbol),
     expired: await feed.expired(symbol),
     estimates: await feed.estimateRecord(symbol),
-    baselines: await Promise.all([JUNE, JULY].map((series) => feed.baselines(symbol, series))),
+    baselines: await Promise.all([JUNE, JULY].map((series) => baselinesOf(feed, symbol, series))),
     iv: await feed.ivHistory(symbol),
     contractDays: await feed.contractDays(`${symbol}250620C00100000`),
     holdings: (await feed.holdings()).filter((holding) => holding.symbol === symbol),

@@ -1,5 +1,5 @@
 // A stand-in for the routes of the Advanced plan.
-import { scanChain, selectHits } from '@ovc/shared'
+import { scanSeries, selectHits } from '@ovc/shared'
 import { NOW, testChain } from './market'
 import { closeApp, refusal, renderApp } from './renderApp'
 import { press } from './steps'
@@ -14,13 +14,11 @@ const chain = testChain({
   expiry: '2026-03-20',
   figures: ({ strike, type }) => ({ volume: VOLUMES[`${strike} ${type}`] ?? 0 }),
 })
-const baselinesOf = (days) =>
-  new Map(
-    chain.contracts.map(({ contractSymbol }) => [
-      contractSymbol,
-      { days, totalVolume: 200 * days, previousOpenInterest: 9000 },
-    ]),
-  )
+const sheetOf = (days) => ({
+  ...chain,
+  contracts: chain.contracts.map((contract) => ({ ...contract, days, previousOpenInterest: 9000 })),
+  totalVolumeOf: () => 200 * days,
+})
 
 /** A server whose `plan`, `crossing`, alerts' `status` and `days` on record a test can change. */
 export function createBackend() {
@@ -37,7 +35,7 @@ export function createBackend() {
     'POST /billing/verify': ({ transactionId }) =>
       Object.assign(backend, { plan: 'advanced', transactionId }) && verdict(),
     'GET /scans': paid((filters) => {
-      const scan = scanChain(chain, baselinesOf(backend.days))[filters.kind]
+      const scan = scanSeries(sheetOf(backend.days))[filters.kind]
       const hits = selectHits(scan.hits, filters)
       return { ...scan, kind: filters.kind, time: NOW, leftOut: 0, hits, total: hits.length }
     }),

@@ -1,6 +1,11 @@
-// A baseline is a contract's record before today: `{ days, totalVolume, previousOpenInterest }`.
+// A scan sheet is what the scans need of one series, which costs far less than its Chain:
+//
+//   symbol, root, expiry, time, volumeDate, oiDate   as in the Chain
+//   contracts            [{ strike, type, last, volume, openInterest, previousOpenInterest, days }]
+//   totalVolumeOf(row)   a contract's volume over those `days` on record before today
 import { DAY } from '../market/dates.js'
 import { isAdjustedRoot } from '../market/symbols.js'
+import { formatContractSymbol } from './contractSymbol.js'
 import { settlementTime } from './series.js'
 import { TICKS_PER_DOLLAR, toTicks } from './strikes.js'
 
@@ -10,7 +15,6 @@ export const MIN_HISTORY_DAYS = 5
 const MIN_CONTRACTS = 500
 const MIN_PREMIUM = 1_000_000
 const SHARES_PER_CONTRACT = 100
-const NO_BASELINE = { days: 0, totalVolume: 0, previousOpenInterest: null }
 
 /** What each scan's hits sort by. The first is its ranking; `move` is the size of the IV change in percent. */
 export const SCAN_SORTS = {
@@ -43,10 +47,10 @@ export const abnormalityOf = (multiplier) =>
 
 function hitOf(kind, chain, contract, { multiplier = null, ...figures }) {
   const { symbol, root, expiry, time, volumeDate, oiDate } = chain
-  const { contractSymbol, type, strike, last, volume, openInterest } = contract
+  const { type, strike, last, volume, openInterest } = contract
   return {
     kind,
-    contractSymbol,
+    contractSymbol: formatContractSymbol({ root, expiry, type, strike }),
     symbol,
     root,
     expiry,
@@ -71,29 +75,27 @@ function hitOf(kind, chain, contract, { multiplier = null, ...figures }) {
 }
 
 /**
- * The three scans of contracts over one chain, as `{ [kind]: { hits, scanned, shortHistory } }`.
+ * The three scans of contracts over one sheet, as `{ [kind]: { hits, scanned, shortHistory } }`.
  * `shortHistory` counts the contracts with too little on record to be judged.
  */
-export function scanChain(chain, baselines) {
-  const tally = () => ({ hits: [], scanned: chain.contracts.length, shortHistory: 0 })
+export function scanSeries(sheet) {
+  const { contracts } = sheet
+  const tally = () => ({ hits: [], scanned: contracts.length, shortHistory: 0 })
   const scans = { unusualVolume: tally(), unusualOI: tally(), bigMoney: tally() }
+  const baselineOf = (row) => ({ days: contracts[row].days, totalVolume: sheet.totalVolumeOf(row) })
+  const multiplierOf = (row) => volumeMultiplier(contracts[row].volume, baselineOf(row))
 
-  function report(kind, contract, baseline, figures) {
-    scans[kind].hits.push(hitOf(kind, chain, contract, { ...averagesOf(baseline), ...figures }))
+  function report(kind, row, figures = { multiplier: multiplierOf(row) }) {
+    scans[kind].hits.push(hitOf(kind, sheet, contracts[row], { ...averagesOf(baselineOf(row)), ...figures }))
   }
 
-  for (const contract of chain.contracts) {
-    const { volume, openInterest } = contract
-    const baseline = baselines.get(contract.contractSymbol) ?? NO_BASELINE
-    const multiplier = volumeMultiplier(volume, baseline)
-    if (baseline.days < MIN_HISTORY_DAYS) scans.unusualVolume.shortHistory++
-    else if (volume >= MIN_CONTRACTS && abnormalityOf(multiplier)) {
-      report('unusualVolume', contract, baseline, { multiplier })
-    }
+  for (let row = 0; row < contracts.length; row++) {
+    const { volume, openInterest, previousOpenInterest, days } = contracts[row]
+    if (days < MIN_HISTORY_DAYS) scans.unusualVolume.shortHistory++
+    else if (volume >= MIN_CONTRACTS && abnormalityOf(multiplierOf(row))) report('unusualVolume', row)
 
-    if (premiumOf(contract) >= MIN_PREMIUM) report('bigMoney', contract, baseline, { multiplier })
+    if (premiumOf(contracts[row]) >= MIN_PREMIUM) report('bigMoney', row)
 
-    const { previousOpenInterest } = baseline
     const oiChange = openInterest - previousOpenInterest
     if (previousOpenInterest === null) scans.unusualOI.shortHistory++
     else if (oiChange >= MIN_CONTRACTS) {
@@ -102,7 +104,7 @@ export function scanChain(chain, baselines) {
         previousOpenInterest,
         oiChange,
       }
-      if (abnormalityOf(growth.multiplier)) report('unusualOI', contract, baseline, growth)
+      if (abnormalityOf(growth.multiplier)) report('unusualOI', row, growth)
     }
   }
   return scans

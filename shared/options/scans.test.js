@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest'
-import { abnormalityOf, nearestThirtyDaysFirst, scanChain, selectHits, topIvHit } from './scans.js'
+import { abnormalityOf, nearestThirtyDaysFirst, scanSeries, selectHits, topIvHit } from './scans.js'
 
 const CHAIN = { symbol: 'ACME', root: 'ACME', expiry: '2026-03-20', time: '2026-03-10T15:00:00.000Z' }
 const CONTRACT = {
@@ -12,9 +12,12 @@ const CONTRACT = {
 }
 
 function scan(kind, figures, record) {
-  const baseline = { days: 20, totalVolume: 0, previousOpenInterest: 0, ...record }
-  const baselines = new Map(record === null ? [] : [[CONTRACT.contractSymbol, baseline]])
-  return scanChain({ ...CHAIN, contracts: [{ ...CONTRACT, ...figures }] }, baselines)[kind]
+  const { totalVolume, ...baseline } =
+    record === null
+      ? { days: 0, totalVolume: 0, previousOpenInterest: null }
+      : { days: 20, totalVolume: 0, previousOpenInterest: 0, ...record }
+  const contracts = [{ ...CONTRACT, ...baseline, ...figures }]
+  return scanSeries({ ...CHAIN, contracts, totalVolumeOf: () => totalVolume })[kind]
 }
 
 describe('unusual volume', () => {

@@ -18,7 +18,10 @@ export function createMarketStore(db) {
   const sql = {
     version: db.prepare('SELECT version FROM market_versions WHERE scope = ?').pluck(),
     setVersion: db.prepare('INSERT OR REPLACE INTO market_versions VALUES (?, ?)'),
-    list: db.prepare(`SELECT key, value FROM market_bytes WHERE ${IN_RANGE} ORDER BY key DESC LIMIT @last`),
+    // With a bare parameter as its limit, SQLite would compile the statement again for each call.
+    list: db.prepare(
+      `SELECT key, value FROM market_bytes WHERE ${IN_RANGE} ORDER BY key DESC LIMIT @last + 0`,
+    ),
     put: db.prepare(
       'INSERT INTO market_bytes VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET value = excluded.value',
     ),

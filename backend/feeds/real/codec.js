@@ -87,11 +87,28 @@ function createDecode(decodeColumn) {
 export const decode = createDecode(unpackColumn)
 export const decodeLazily = createDecode((bytes) => new PackedColumn(bytes))
 
+function unpacked(value) {
+  if (value instanceof PackedColumn) return value.unpack()
+  if (typeof value === 'object') for (const name in value) value[name] = unpacked(value[name])
+  return value
+}
+
+/** Only these fields of a record. The columns of the others are never unpacked. */
+function decodeFields(bytes, fields) {
+  const record = decodeLazily(bytes)
+  const wanted = {}
+  for (const name of fields) if (name in record) wanted[name] = unpacked(record[name])
+  return wanted
+}
+
 /** The reads of a market store, giving values in place of bytes. */
 export const decoding = (market, read = decode) => ({
   versions: (scopes) => market.versions(scopes),
   keys: (scope, range) => market.keys(scope, range),
-  get: async (scope, keys) => (await market.get(scope, keys)).map((bytes) => bytes && read(bytes)),
+  get: async (scope, keys, fields) =>
+    (await market.get(scope, keys)).map(
+      (bytes) => bytes && (fields ? decodeFields(bytes, fields) : read(bytes)),
+    ),
   list: async (scope, range, last) =>
     (await market.list(scope, range, last)).map(({ key, value }) => ({ key, value: read(value) })),
 })

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest'
-import { describeSeries, formatContractSymbol, scanChain } from '../../../shared/index.js'
+import { describeSeries, formatContractSymbol, scanSeries } from '../../../shared/index.js'
 import { createMarketService } from '../../services/market.js'
 import {
   contract,
@@ -161,7 +161,7 @@ describe('adjustments', () => {
       [at(MONDAY, '15:00'), halved, { underlyingPrice: 50 }],
       [at(TUESDAY, '15:00'), [july({ volume: 900 })], { underlyingPrice: 50 }],
     )
-    const scans = scanChain(await feed.chain('ACME', JULY), await feed.baselines('ACME', JULY))
+    const scans = scanSeries(await feed.scanSheet('ACME', JULY))
     expect(scans.unusualVolume).toMatchObject({ hits: [], shortHistory: 1 })
     expect(await feed.contractDays('ACME250718C00050000')).toMatchObject([{ date: TUESDAY }])
     expect(await feed.contractHistory('ACME250718C00050000')).toMatchObject([{ volume: 900 }])

@@ -1,4 +1,4 @@
-// The feed's past: daily figures, expired series, IV and the baselines that scans compare against.
+// The feed's past: daily figures, expired series, IV and what scans compare against.
 import {
   compareSeries,
   isRootOf,
@@ -13,9 +13,12 @@ import {
 } from '../../../shared/index.js'
 import { createCache } from '../../cache.js'
 import { mapInSlices } from '../../timeSlices.js'
-import { idOf, orNull } from './columns.js'
+import { toIso } from '../../times.js'
+import { findChain } from './chains.js'
+import { idOf, orNull, strikeOf, typeOf } from './columns.js'
 import { statOf, tieBreakerOf } from './dailyStats.js'
 import { settle, timeAt } from './figures.js'
+import { standing } from './givenFigures.js'
 import { aroundThirtyDays, ivPoint, readIvPoints } from './ivHistory.js'
 import { keyOf, OUTCOMES, PREFIXES, under } from './layout.js'
 import { isPriceJump } from './openInterest.js'
@@ -25,6 +28,8 @@ import { volumeBaselines } from './recentVolumes.js'
 const ROWS_IN_MEMORY = 200_000
 const RECORDS_PER_READ = 16
 const LONGEST_GAP_IN_DAYS = 4
+// Of the `oi` and `given` records.
+const SCANNED_FIELDS = ['ids', 'values', 'changes', 'dates', 'previousOiDate', 'priced', 'last', 'volume']
 
 /** Maps each `(value, key)` in a range, a few at a time, so that a year of them keeps no request waiting. */
 async function mapRecords(records, range, task) {
@@ -54,7 +59,7 @@ const isSameTerm = (a, b) =>
   Math.abs(a.days - b.days) <= Math.max(LONGEST_GAP_IN_DAYS, Math.min(a.days, b.days))
 
 export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
-  const recall = createCache(ROWS_IN_MEMORY, (rows) => rows.size ?? rows.length ?? 1)
+  const recall = createCache(ROWS_IN_MEMORY, (rows) => (rows.counts ?? rows).length)
 
   async function withNewestFigures({ head, records, day: openDay }, stat) {
     const { day } = await openDay(null)
@@ -212,30 +217,38 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     }
   }
 
-  async function baselines(symbol, series) {
-    const opened = await openSymbol(symbol)
-    const chain = await chainOf(opened, series, null)
-    if (!chain) return new Map()
-    const { volumeDate, oiDate, previousOiDate } = chain
-    const { adjustedOn, oiRevision } = (await opened.day(null)).day.series[seriesKey(series)]
-    const revision = [volumeDate, oiRevision, opened.head.pastRevision].join()
+  async function scanSheet(symbol, series) {
+    const { head, records, day } = await openSymbol(symbol)
+    const opened = await day(null)
+    const found = opened && (await findChain(records, head, symbol, opened, series))
+    if (!found || found.isOld) return null
+    const { given, interest, moment, oiDate, volumeDate } = await found.read(SCANNED_FIELDS)
+    const { ids, values, changes, previousOiDate } = interest
+    const { root, expiry, adjustedOn, oiRevision } = opened.day.series[seriesKey(series)]
 
-    return recall(`${symbol} ${seriesKey(series)} baselines`, revision, async () => {
-      const [volumes] = await opened.records.get([keyOf.volumes(series)])
-      const ids = Float64Array.from(chain.contracts, idOf)
-      const from = lastAdjustment(opened.head, adjustedOn, oiDate)
-      const { counts, totals } = volumeBaselines(volumes, ids, { from, before: volumeDate })
-      const hasDayBefore = previousOiDate === previousTradingDay(oiDate)
-      return new Map(
-        chain.contracts.map(({ contractSymbol, openInterest, oiChange }, row) => {
-          const previousOpenInterest = hasDayBefore && oiChange !== null ? openInterest - oiChange : null
-          return [
-            contractSymbol,
-            { days: counts[row] || 0, totalVolume: totals[row] || 0, previousOpenInterest },
-          ]
-        }),
-      )
+    const revision = [volumeDate, oiRevision, ids.length, head.pastRevision].join()
+    const { counts, totals } = await recall(`${symbol} ${seriesKey(series)} volumes`, revision, async () => {
+      const [volumes] = await records.get([keyOf.volumes(series)])
+      const from = lastAdjustment(head, adjustedOn, oiDate)
+      return volumeBaselines(volumes, ids, { from, before: volumeDate })
     })
+
+    const [last, volume] = [standing(given, 'last', ids), standing(given, 'volume', ids)]
+    const hasDayBefore = previousOiDate === previousTradingDay(oiDate)
+    const contracts = []
+    for (let row = 0; row < ids.length; row++) {
+      contracts.push({
+        strike: strikeOf(ids[row]),
+        type: typeOf(ids[row]),
+        last: orNull(last[row]),
+        volume: orNull(volume[row]),
+        openInterest: orNull(values[row]),
+        previousOpenInterest: hasDayBefore ? orNull(values[row] - changes[row]) : null,
+        days: counts[row] || 0,
+      })
+    }
+    const totalVolumeOf = (row) => totals[row] || 0
+    return { symbol, root, expiry, time: toIso(moment.time), volumeDate, oiDate, contracts, totalVolumeOf }
   }
 
   return {
@@ -247,6 +260,6 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     contractCloses,
     sinceLastSplit,
     ivHistory,
-    baselines,
+    scanSheet,
   }
 }

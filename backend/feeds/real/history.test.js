@@ -1,6 +1,14 @@
 import { expect, test } from 'vitest'
 import { nextTradingDay } from '../../../shared/index.js'
-import { contract, JULY, JUNE, openTestFeed, snapshot, straddleAt } from '../../testing/realFeed.js'
+import {
+  baselinesOf,
+  contract,
+  JULY,
+  JUNE,
+  openTestFeed,
+  snapshot,
+  straddleAt,
+} from '../../testing/realFeed.js'
 import { describeEachStore } from '../../testing/stores.js'
 
 const CALL = 'ACME250620C00100000'
@@ -68,14 +76,14 @@ describeEachStore('history', (openStore) => {
       if (index !== 22) await feed.push(snapshot(`${date}T19:00:00Z`, contracts))
     }
     const odd = (first) => Array.from({ length: 10 }, (_, index) => first + 2 * index).reduce((a, b) => a + b)
-    expect(await feed.baselines('ACME', JUNE)).toEqual(
+    expect(await baselinesOf(feed, 'ACME', JUNE)).toEqual(
       new Map([
         [CALL, { days: 20, totalVolume: odd(3), previousOpenInterest: null }],
         ['ACME250620C00105000', { days: 2, totalVolume: 8, previousOpenInterest: null }],
       ]),
     )
     await feed.push(snapshot(`${days[22]}T19:00:00Z`, [contract({ volume: 1000, openInterest: 122 })]))
-    expect((await feed.baselines('ACME', JUNE)).get(CALL)).toEqual({
+    expect((await baselinesOf(feed, 'ACME', JUNE)).get(CALL)).toEqual({
       days: 20,
       totalVolume: odd(3) + 1000,
       previousOpenInterest: 122,

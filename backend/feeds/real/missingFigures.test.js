@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest'
-import { scanChain } from '../../../shared/index.js'
-import { contract, feedOf, JULY, JUNE, straddleAt, wholeChain } from '../../testing/realFeed.js'
+import { scanSeries } from '../../../shared/index.js'
+import { baselinesOf, contract, feedOf, JULY, JUNE, straddleAt, wholeChain } from '../../testing/realFeed.js'
 
 const [FRIDAY, MONDAY, TUESDAY, WEDNESDAY] = ['06', '09', '10', '11'].map((day) => `2025-06-${day}`)
 const at = (date, clock) => new Date(`${date}T${clock}-04:00`).toISOString()
@@ -30,15 +30,12 @@ describe('volume and OI have their own dates', () => {
 
   test("one day's burst counts once in the baseline, and never against itself", async () => {
     const quietDays = ['02', '03', '04', '05', '06'].map((day) => [at(`2025-06-${day}`, '16:00')])
-    const { feed, push, june } = await feedOf(...quietDays, [
-      at(MONDAY, '16:00'),
-      [contract({ volume: 903 })],
-    ])
-    const hits = async () => scanChain(await june(), await feed.baselines('ACME', JUNE)).unusualVolume.hits
+    const { feed, push } = await feedOf(...quietDays, [at(MONDAY, '16:00'), [contract({ volume: 903 })]])
+    const hits = async () => scanSeries(await feed.scanSheet('ACME', JUNE)).unusualVolume.hits
     await push(at(TUESDAY, '08:00'), [contract({ volume: 903, openInterest: 800 })])
     expect(await hits()).toMatchObject([{ multiplier: 90.3 }])
     await push(at(WEDNESDAY, '16:00'))
-    expect([...(await feed.baselines('ACME', JUNE)).values()]).toEqual([
+    expect([...(await baselinesOf(feed, 'ACME', JUNE)).values()]).toEqual([
       { days: 6, totalVolume: 953, previousOpenInterest: 800 },
     ])
   })

@@ -32,8 +32,8 @@ export function createReader(market) {
     const remembered = (key) =>
       recall(`${symbol} ${key}`, version, async () => (await market.get(symbol, [key]))[0])
     const records = {
-      get: (keys) =>
-        keys.every(isIndexRecord) ? Promise.all(keys.map(remembered)) : market.get(symbol, keys),
+      get: (keys, fields) =>
+        keys.every(isIndexRecord) ? Promise.all(keys.map(remembered)) : market.get(symbol, keys, fields),
       keys: (range) => market.keys(symbol, range),
       list: (range) => market.list(symbol, range),
     }
@@ -46,7 +46,7 @@ export function createReader(market) {
   async function chainOf({ symbol, head, records, day }, series, date) {
     const opened = await day(date)
     const found = opened && (await findChain(records, head, symbol, opened, series))
-    return found && recallChain(`${symbol} ${seriesKey(series)} ${date}`, found.revision, found.load)
+    return found && recallChain(`${symbol} ${seriesKey(series)} ${date}`, found.revision(), found.load)
   }
 
   const catalogAt = (version) =>

@@ -102,7 +102,7 @@ describeEachStore('snapshots', (openStore) => {
       feed.contractHistory('X250620C00100000'),
       feed.contractHistory('?'),
       feed.ivHistory('X'),
-      feed.baselines('X', JUNE),
+      feed.scanSheet('X', JUNE),
     ]
     expect(await Promise.all(answers)).toEqual([
       null,
@@ -113,7 +113,7 @@ describeEachStore('snapshots', (openStore) => {
       [],
       [],
       { points: [], previousClose: null },
-      new Map(),
+      null,
     ])
   })
 

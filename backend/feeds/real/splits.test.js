@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { contract, feedOf, JULY, JUNE, wholeChain } from '../../testing/realFeed.js'
+import { baselinesOf, contract, feedOf, JULY, JUNE, wholeChain } from '../../testing/realFeed.js'
 
 const [FRIDAY, MONDAY, TUESDAY] = ['06', '09', '10'].map((day) => `2025-06-${day}`)
 const at = (date, clock) => new Date(`${date}T${clock}-04:00`).toISOString()
@@ -23,7 +23,7 @@ test.each([
   expect((await feed.listing('ACME')).series).toEqual([JUNE])
   expect((await feed.ivHistory('ACME')).previousClose).toBeNull()
   expect((await feed.estimateRecord('ACME')).count).toBe(0)
-  expect([...(await feed.baselines('ACME', JUNE)).values()]).toEqual(
+  expect([...(await baselinesOf(feed, 'ACME', JUNE)).values()]).toEqual(
     Array(10).fill({ days: 0, totalVolume: 0, previousOpenInterest: null }),
   )
   expect(await row(MONDAY)).toMatchObject({ maxPain: 100, strikeCount: 5 })

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { scanChain } from '../../../shared/index.js'
+import { scanSeries } from '../../../shared/index.js'
 import { chainsOf, feedAt } from '../../testing/simulated.js'
 
 test.each([
@@ -14,7 +14,7 @@ test.each([
   let scanned = 0
   for (const symbol of await feed.optionSymbols()) {
     for (const chain of await chainsOf(feed, symbol)) {
-      const scans = scanChain(chain, await feed.baselines(symbol, chain))
+      const scans = scanSeries(await feed.scanSheet(symbol, chain))
       for (const kind of Object.keys(hits)) hits[kind].push(...scans[kind].hits)
       scanned += chain.contracts.length
     }

@@ -6,6 +6,7 @@ import {
   marketClose,
   previousTradingDay,
 } from '../../../shared/index.js'
+import { baselinesOf } from '../../testing/realFeed.js'
 import { chainsOf, feedAt } from '../../testing/simulated.js'
 
 const NOW = '2026-07-15T16:02:20.000Z'
@@ -75,7 +76,7 @@ describe('a contract', () => {
     for (let date = '2026-07-14'; past.length < 20; date = previousTradingDay(date)) {
       past.push((await feedAt(closeOf(date)).chain('AAPL', AUGUST)).contracts)
     }
-    const baselines = await feedAt(NOW).baselines('AAPL', AUGUST)
+    const baselines = await baselinesOf(feedAt(NOW), 'AAPL', AUGUST)
     for (const [name, baseline] of baselines) {
       const days = past.map((contracts) => contracts.find(({ contractSymbol }) => contractSymbol === name))
       expect(baseline).toEqual({
@@ -92,7 +93,7 @@ describe('a contract', () => {
   })
 
   test('has no record on the day it is listed', async () => {
-    const baselines = await feedAt('2026-07-16T16:00:00Z').baselines('AAPL', {
+    const baselines = await baselinesOf(feedAt('2026-07-16T16:00:00Z'), 'AAPL', {
       root: 'AAPL',
       expiry: '2026-08-28',
     })

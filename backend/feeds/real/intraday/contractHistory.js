@@ -1,11 +1,26 @@
-import { alertPrice, lowAlertPrice, meetsAlert, parseContractSymbol } from '../../../../shared/index.js'
+import {
+  alertPrice,
+  lowAlertPrice,
+  meetsAlert,
+  midPrice,
+  parseContractSymbol,
+} from '../../../../shared/index.js'
 import { toIso } from '../../../times.js'
 import { decodeLazily, decoding } from '../codec.js'
 import { idOf, orNull } from '../columns.js'
 import { under } from '../layout.js'
 import { minuteOf, pointsOfBlock, thinned, toPoint } from './blocks.js'
-import { BLOCK_MS, blockKey, MINUTES_HEAD, NO_MINUTES, prefixOf, rangeKey, timeInKey } from './layout.js'
-import { rangeOfContract } from './ranges.js'
+import {
+  BLOCK_MS,
+  blockKey,
+  MINUTES_HEAD,
+  NO_MINUTES,
+  prefixOf,
+  rangeKey,
+  spanKey,
+  timeInKey,
+} from './layout.js'
+import { rangeAt } from './ranges.js'
 
 const reaches = ({ above, below }, high, low) =>
   meetsAlert({ condition: 'above', price: above }, high) ||
@@ -25,29 +40,33 @@ function openContract(market, symbol, { root, expiry, ...contract }, since) {
   const laneOn = (date) => ({ date, root, expiry })
 
   // Nearly every record of a series lists the same contracts as the one before.
-  let known = null
-  function rowIn({ ids }) {
-    if (!known || Buffer.compare(known.bytes, ids.bytes) !== 0)
-      known = { bytes: ids.bytes, row: ids.unpack().indexOf(id) }
-    return known.row
+  function rowFinder(unpack) {
+    let known = null
+    return ({ ids }) => {
+      if (!known || Buffer.compare(known.bytes, ids.bytes) !== 0)
+        known = { bytes: ids.bytes, row: unpack(ids).indexOf(id) }
+      return known.row
+    }
   }
+  const rowIn = rowFinder((column) => column.unpack())
+  const rowInRange = rowFinder((grid) => grid.unpack()[0])
 
+  /** A list of one point, or of none. */
   function pointIn(push) {
     const row = rowIn(push)
-    return (
-      (row >= 0 &&
-        toPoint(push.time, push.bid.at(row), push.ask.at(row), push.last.at(row), push.volume.at(row))) ||
-      []
-    )
+    const point =
+      row >= 0 &&
+      toPoint(push.time, push.bid.at(row), push.ask.at(row), push.last.at(row), push.volume.at(row))
+    return point ? [point] : []
   }
 
-  async function unsealedPoints(date) {
+  async function pushesOn(date) {
     const pushes = await market.list(symbol, under(prefixOf.pushes(laneOn(date)), { from: timeInKey(since) }))
-    return pushes.flatMap(({ value }) => pointIn(value))
+    return pushes.map(({ value }) => value)
   }
 
   async function pointsOn(date) {
-    const unsealed = await unsealedPoints(date)
+    const unsealed = (await pushesOn(date)).flatMap(pointIn)
     const from = timeInKey(since - BLOCK_MS + 1)
     const blocks = await market.list(symbol, under(prefixOf.blocks(laneOn(date)), { from }))
     return [...blocks.flatMap(({ value }) => pointsOfBlock(value, rowIn(value))), ...unsealed]
@@ -58,43 +77,73 @@ function openContract(market, symbol, { root, expiry, ...contract }, since) {
     return block ? pointsOfBlock(block, rowIn(block)) : []
   }
 
+  async function blocksOn(date) {
+    const [blocks] = await market.get(symbol, [rangeKey(laneOn(date))])
+    return blocks?.filter(({ start }) => start + BLOCK_MS > since) ?? []
+  }
+
+  const isCrossing = (point, threshold) =>
+    point.time > since && reaches(threshold, alertPrice(point), lowAlertPrice(point))
+
   async function blockWithFirstCrossing(days, threshold) {
-    const mayCross = (range) => {
-      const own = rangeOfContract(range, id)
+    function mayCross({ range }) {
+      const row = rowInRange(range)
+      const own = row >= 0 && rangeAt(range, row)
       return own && reaches(threshold, own.high, own.low)
     }
-    const isCrossing = (point) =>
-      point.time > since && reaches(threshold, alertPrice(point), lowAlertPrice(point))
-    for (const { date, whole, blocks } of days) {
-      if (blocks.length === 0 || !mayCross(whole)) continue
-      for (const block of blocks) {
-        const points = mayCross(block.range) ? await sealedPoints(date, block) : []
-        if (points.some(isCrossing)) return points
+    for (const day of days) {
+      for (const block of mayCross(day) ? await blocksOn(day.date) : []) {
+        const points = mayCross(block) ? await sealedPoints(day.date, block) : []
+        if (points.some((point) => isCrossing(point, threshold))) return points
       }
     }
     return []
   }
 
   async function newestBlock(days) {
-    for (const { date, blocks } of days.toReversed()) {
-      const block = blocks.findLast(({ range }) => rangeOfContract(range, id))
+    for (const { date } of days.toReversed()) {
+      const block = (await blocksOn(date)).findLast(({ range }) => rowInRange(range) >= 0)
       if (block) return sealedPoints(date, block)
     }
     return []
   }
 
-  /** Holds the first crossing and the newest point. Of the blocks, it opens only those that can hold either. */
+  // Each column costs as much to read as the next, and with a mid the trades do not count.
+  function pushMayCross(push, threshold) {
+    const row = rowIn(push)
+    if (row < 0) return false
+    const mid = midPrice({ bid: push.bid.at(row), ask: push.ask.at(row) })
+    return mid ? reaches(threshold, mid, mid) : pointIn(push).some((point) => isCrossing(point, threshold))
+  }
+
+  function newestPoints(pushes) {
+    for (const push of pushes.toReversed()) {
+      const points = pointIn(push)
+      if (points.length > 0) return points
+    }
+    return []
+  }
+
+  /** Holds the first crossing and the newest point. It opens only the records that can hold either. */
   async function pointsReaching(dates, threshold) {
-    const unsealed = (await Promise.all(dates.map(unsealedPoints))).flat()
-    const ranges = await market.get(symbol, dates.map(laneOn).map(rangeKey))
-    const days = dates.map((date, day) => ({
-      date,
-      whole: ranges[day]?.whole,
-      blocks: ranges[day]?.blocks.filter(({ start }) => start + BLOCK_MS > since) ?? [],
-    }))
-    const sealedTo = days.flatMap(({ blocks }) => blocks).at(-1)?.start + BLOCK_MS
-    const newest = unsealed.at(-1)?.time >= sealedTo ? [] : await newestBlock(days)
-    return [...(await blockWithFirstCrossing(days, threshold)), ...newest, ...unsealed]
+    const pushes = (await Promise.all(dates.map(pushesOn))).flat()
+    const spans = await market.get(symbol, dates.map(laneOn).map(spanKey))
+    const days = dates
+      .map((date, day) => ({ date, ...spans[day] }))
+      .filter(({ lastStart }) => lastStart + BLOCK_MS > since)
+    const crossed = await blockWithFirstCrossing(days, threshold)
+
+    const lastMinute = minuteOf(crossed.at(-1)?.time ?? Infinity)
+    const first = pushes.find(
+      (push) => minuteOf(push.time) <= lastMinute && push.time > since && pushMayCross(push, threshold),
+    )
+    // From the start of its minute, since which of a minute's points are kept depends on all of them.
+    const crossing = first
+      ? pushes.filter(({ time }) => minuteOf(time) >= minuteOf(first.time)).flatMap(pointIn)
+      : []
+    const newest = newestPoints(pushes)
+    const isNewestSealed = !(newest[0]?.time >= days.at(-1)?.lastStart + BLOCK_MS)
+    return [...crossed, ...(isNewestSealed ? await newestBlock(days) : []), ...crossing, ...newest]
   }
 
   return { pointsOn, pointsReaching }

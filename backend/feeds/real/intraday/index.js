@@ -18,6 +18,7 @@ import {
   prefixOf,
   pushKey,
   rangeKey,
+  spanKey,
 } from './layout.js'
 import { withRange } from './ranges.js'
 
@@ -55,9 +56,10 @@ export async function admit(draft, observations) {
 export async function setBlock(draft, lane, time, pointsById) {
   const start = blockStart(lane, time)
   const { block, range } = toBlock(pointsById, start)
-  const [ranges] = await draft.get([rangeKey(lane)])
+  const [ranges, span] = withRange(await draft.get([rangeKey(lane), spanKey(lane)]), start, range)
   draft.set(blockKey(lane, time), block)
-  draft.set(rangeKey(lane), withRange(ranges, start, range))
+  draft.set(rangeKey(lane), ranges)
+  draft.set(spanKey(lane), span)
 }
 
 const pushesOf = (snapshot) =>
@@ -135,7 +137,12 @@ async function sealSomeBlocks(draft, head, pushedTime) {
   const step = due.slice(0, BLOCKS_A_STEP)
   // One trip to the store for the whole step.
   await draft.get(
-    step.flatMap(([key, pushes]) => [key, rangeKey(pushes[0].lane), ...pushes.map((push) => push.key)]),
+    step.flatMap(([key, pushes]) => [
+      key,
+      rangeKey(pushes[0].lane),
+      spanKey(pushes[0].lane),
+      ...pushes.map((push) => push.key),
+    ]),
   )
   for (const [key, pushes] of step) {
     const pushKeys = pushes.map((push) => push.key)

@@ -3,6 +3,7 @@
 //   minutes/<date>/push/<series>/<time>     what one snapshot said, until its half hour is sealed
 //   minutes/<date>/block/<series>/<start>   a sealed half hour
 //   minutes/<date>/range/<series>           each contract's high and low in each of the day's blocks
+//   minutes/<date>/span/<series>            its high and low over all of those
 //   minutes/head                            the days that are kept, and those still to be deleted
 import { MINUTE, seriesKey } from '../../../../shared/index.js'
 
@@ -24,6 +25,7 @@ export const prefixOf = {
 export const pushKey = (lane, time) => prefixOf.pushes(lane) + timeInKey(time)
 export const blockKey = (lane, time) => prefixOf.blocks(lane) + timeInKey(blockStart(lane, time))
 export const rangeKey = (lane) => `minutes/${lane.date}/range/${seriesKey(lane)}`
+export const spanKey = (lane) => `minutes/${lane.date}/span/${seriesKey(lane)}`
 
 export function parsePushKey(key) {
   const [, date, , root, expiry, time] = key.split(/[/ ]/)

@@ -1,18 +1,17 @@
-// A series' highs and lows on one date: `{ whole, blocks: [{ start, range }] }`. Most alerts are far from the price,
-// and need only `whole`, which spans the blocks. A correction never narrows it, and at worst costs a look at them.
+// A series' highs and lows on one date. Its `range` record is `[{ start, range }]`, one for each block. Most alerts
+// are far from the price, and need only its `span` record, `{ lastStart, range }`, which covers all the blocks.
+// A correction never narrows that, and at worst costs a look at them.
 import { Grid } from '../codec.js'
 
-const pack = ({ ids, high, low }) => [Grid.of([ids], 1), Grid.of([high, low], 1)]
+const pack = ({ ids, high, low }) => ({ ids: Grid.of([ids], 1), prices: Grid.of([high, low], 1) })
 
-function unpack(range) {
-  const [ids, high, low] = range.flatMap((grid) => grid.unpack())
-  return { ids, high, low }
+function unpack({ ids, prices }) {
+  const [high, low] = prices.unpack()
+  return { ids: ids.unpack()[0], high, low }
 }
 
-/** A contract's `{ high, low }`, or null if the range does not have it. */
-export function rangeOfContract([ids, prices], id) {
-  const row = ids.unpack()[0].indexOf(id)
-  if (row < 0) return null
+/** The `{ high, low }` in a row of the range's `ids`. */
+export function rangeAt({ prices }, row) {
   const [high, low] = prices.unpack()
   return { high: high[row], low: low[row] }
 }
@@ -30,11 +29,12 @@ function spanning(ranges) {
   return { ids: Float64Array.from([...byId.keys()]), high: column('high'), low: column('low') }
 }
 
-/** `stored` may be null. */
-export function withRange(stored, start, range) {
-  const others = stored?.blocks.filter((block) => block.start !== start) ?? []
-  return {
-    whole: pack(stored ? spanning([unpack(stored.whole), range]) : range),
-    blocks: [...others, { start, range: pack(range) }].sort((a, b) => a.start - b.start),
-  }
+/** The `range` and `span` records, both null before the day's first block, with one block's range taken in. */
+export function withRange([blocks, span], start, range) {
+  const others = blocks?.filter((block) => block.start !== start) ?? []
+  const all = [...others, { start, range: pack(range) }].sort((a, b) => a.start - b.start)
+  return [
+    all,
+    { lastStart: all.at(-1).start, range: pack(span ? spanning([unpack(span.range), range]) : range) },
+  ]
 }

@@ -32,7 +32,9 @@ const movable = ({ origin, bytes }) =>
 /** `run(job, input)` runs one of jobs.js on `market`. If the thread dies, only that job fails. */
 export function createWriter(market, log) {
   const inTurn = pLimit(1)
-  // By symbol, `{ input, steps }`. A newer push only replaces the input, so these never crowd the queue.
+  // Only one step of tidying is in line at a time, so a burst of pushes goes before nearly all of it.
+  const oneStep = pLimit(1)
+  // By symbol, `{ input, steps }`. A newer push only replaces the input.
   const tidying = new Map()
   let waitingBytes = 0
 
@@ -60,7 +62,7 @@ export function createWriter(market, log) {
       return (await runOnThread('tidy', input)) || input !== due.input
     }
     try {
-      while (await inTurn(step));
+      while (await oneStep(inTurn, step));
     } catch (error) {
       // Nothing is lost: the symbol's next push starts this again.
       if (!(error instanceof Refusal)) log(`Could not pack the minutes of ${symbol}: ${error.message}`)
@@ -83,7 +85,7 @@ export function createWriter(market, log) {
     },
 
     checkRoom() {
-      if (inTurn.pendingCount - tidying.size < MAX_WAITING && waitingBytes < MAX_WAITING_BYTES) return
+      if (inTurn.pendingCount < MAX_WAITING && waitingBytes < MAX_WAITING_BYTES) return
       throw new Refusal(429, TOO_FAST, { retryAfter: RETRY_AFTER_SECONDS })
     },
 
