@@ -23,6 +23,14 @@ export function meetsAlert(alert, price) {
   return alert.condition === 'above' ? excess >= 0 : excess <= 0
 }
 
+/** Whether an alert at either of `{ above, below }` would fire on these two prices. */
+export const reachesThreshold = ({ above, below }, high, low) =>
+  (above !== undefined && meetsAlert({ condition: 'above', price: above }, high)) ||
+  (below !== undefined && meetsAlert({ condition: 'below', price: below }, low))
+
+export const quoteReaches = (threshold, quote) =>
+  reachesThreshold(threshold, alertPrice(quote), lowAlertPrice(quote))
+
 /** Only prices after this time count: that of the snapshot on screen when the alert was set, else its own. */
 export const countsAfter = ({ pricesAfter, createdAt }) => Date.parse(pricesAfter ?? createdAt)
 

@@ -1,13 +1,13 @@
-// The one form in which market data is stored: a version byte, a byte that says whether the rest is deflated, and
-// MessagePack. A value is anything that JSON holds, with Float64Arrays and Grids anywhere in it, where NaN stands
-// for null. Every number comes back exact.
+// The one form in which market data is stored: a version byte, a byte that names the form of the rest, and then
+// MessagePack, which may be deflated, or deflated JSON. A value is anything that JSON holds, with Float64Arrays and
+// Grids anywhere in it, where NaN stands for null. Every number comes back exact.
 import { deflateRawSync, inflateRawSync } from 'node:zlib'
 import { Decoder, Encoder, ExtensionCodec } from '@msgpack/msgpack'
 import { memoizeByObject } from '../../../shared/index.js'
 import { packColumn, packTables, unpackColumn, unpackRow, unpackTables } from './codecColumns.js'
 
 const VERSION = 1
-const [PLAIN, DEFLATED] = [Buffer.of(VERSION, 0), Buffer.of(VERSION, 1)]
+const [PLAIN, DEFLATED, DEFLATED_JSON] = [0, 1, 2].map((form) => Buffer.of(VERSION, form))
 // Packed numbers do not deflate, and a call to zlib costs more time than this much of anything else is worth.
 const BYTES_WORTH_DEFLATING = 1024
 
@@ -70,8 +70,10 @@ const encoder = new Encoder({ ...extensionsWith(null), ignoreUndefined: true })
 export function encode(value) {
   packedBytes = 0
   const bytes = encoder.encodeSharedRef(value)
-  const isPlain = bytes.length - packedBytes < BYTES_WORTH_DEFLATING
-  return Buffer.concat(isPlain ? [PLAIN, bytes] : [DEFLATED, deflateRawSync(bytes)])
+  if (bytes.length - packedBytes < BYTES_WORTH_DEFLATING) return Buffer.concat([PLAIN, bytes])
+  // A long record without columns, like a year's outcomes, is mostly names, and JSON.parse reads those faster.
+  if (packedBytes === 0) return Buffer.concat([DEFLATED_JSON, deflateRawSync(JSON.stringify(value))])
+  return Buffer.concat([DEFLATED, deflateRawSync(bytes)])
 }
 
 function createDecode(decodeColumn) {
@@ -80,6 +82,7 @@ function createDecode(decodeColumn) {
     if (bytes[0] !== VERSION)
       throw new Error(`A market record has encoding ${bytes[0]}, and this release knows ${VERSION}.`)
     const rest = bytes.subarray(PLAIN.length)
+    if (bytes[1] === DEFLATED_JSON[1]) return JSON.parse(inflateRawSync(rest))
     return decoder.decode(bytes[1] === DEFLATED[1] ? inflateRawSync(rest) : rest)
   }
 }

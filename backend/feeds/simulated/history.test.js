@@ -3,6 +3,7 @@ import {
   analyzeChain,
   currentIv,
   describeSeries,
+  firstCrossing,
   marketClose,
   previousTradingDay,
 } from '../../../shared/index.js'
@@ -86,6 +87,24 @@ describe('a contract', () => {
       })
     }
     expect([baselines.get(CALL).days, baselines.get(LATE_CALL).days]).toEqual([20, 8])
+  })
+
+  test("gives an alert the week's first crossing and newest price, and little else", async () => {
+    const feed = feedAt(NOW)
+    const createdAt = '2026-07-08T15:00:00.000Z'
+    const all = await feed.contractHistory(CALL, Date.parse(createdAt))
+    const asks = all.map(({ ask }) => ask).sort((a, b) => a - b)
+    const thresholds = { above: [asks.at(-500), 9999], below: [asks[500], 0.001] }
+    for (const [condition, [near, far]] of Object.entries(thresholds)) {
+      for (const price of [near, far]) {
+        const alert = { condition, price, createdAt }
+        const read = await feed.contractHistory(CALL, Date.parse(createdAt), { [condition]: price })
+        expect(firstCrossing(alert, read)).toEqual(firstCrossing(alert, all))
+        expect(firstCrossing(alert, read) !== null).toBe(price === near)
+        expect(read.at(-1)).toEqual(all.at(-1))
+        expect(read.length).toBeLessThan(20)
+      }
+    }
   })
 
   test('has no history from before its strike was added', async () => {

@@ -1,10 +1,4 @@
-import {
-  alertPrice,
-  lowAlertPrice,
-  meetsAlert,
-  midPrice,
-  parseContractSymbol,
-} from '../../../../shared/index.js'
+import { midPrice, parseContractSymbol, quoteReaches, reachesThreshold } from '../../../../shared/index.js'
 import { toIso } from '../../../times.js'
 import { decodeLazily, decoding } from '../codec.js'
 import { idOf, orNull } from '../columns.js'
@@ -21,10 +15,6 @@ import {
   timeInKey,
 } from './layout.js'
 import { rangeAt } from './ranges.js'
-
-const reaches = ({ above, below }, high, low) =>
-  meetsAlert({ condition: 'above', price: above }, high) ||
-  meetsAlert({ condition: 'below', price: below }, low)
 
 const toReply = ({ time, bid, ask, last, volume }) => ({
   time: toIso(time),
@@ -82,14 +72,13 @@ function openContract(market, symbol, { root, expiry, ...contract }, since) {
     return blocks?.filter(({ start }) => start + BLOCK_MS > since) ?? []
   }
 
-  const isCrossing = (point, threshold) =>
-    point.time > since && reaches(threshold, alertPrice(point), lowAlertPrice(point))
+  const isCrossing = (point, threshold) => point.time > since && quoteReaches(threshold, point)
 
   async function blockWithFirstCrossing(days, threshold) {
     function mayCross({ range }) {
       const row = rowInRange(range)
       const own = row >= 0 && rangeAt(range, row)
-      return own && reaches(threshold, own.high, own.low)
+      return own && reachesThreshold(threshold, own.high, own.low)
     }
     for (const day of days) {
       for (const block of mayCross(day) ? await blocksOn(day.date) : []) {
@@ -113,7 +102,9 @@ function openContract(market, symbol, { root, expiry, ...contract }, since) {
     const row = rowIn(push)
     if (row < 0) return false
     const mid = midPrice({ bid: push.bid.at(row), ask: push.ask.at(row) })
-    return mid ? reaches(threshold, mid, mid) : pointIn(push).some((point) => isCrossing(point, threshold))
+    return mid
+      ? reachesThreshold(threshold, mid, mid)
+      : pointIn(push).some((point) => isCrossing(point, threshold))
   }
 
   function newestPoints(pushes) {
