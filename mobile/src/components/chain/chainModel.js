@@ -49,18 +49,25 @@ const withEarlyExercise = memoizeByObject(americanInputs)
 export const modelInputs = (chain, earlyExercise) =>
   earlyExercise ? withEarlyExercise(analyzeChain(chain)) : analyzeChain(chain).inputs
 
-// Delta falls away as a contract goes out of the money, so the answer is where it first passes the one wanted.
-// Stopping there keeps a stray quote far from the money from being chosen.
+// Delta falls away as a contract goes out of the money, but wide quotes make it wander back and forth. So a walk
+// ends only when this many in a row are past the delta wanted. In Cboe's files none came back after more than 13.
+const PAST_IN_A_ROW = 16
+
+// Such a mid says little, and far from the money it can give any delta.
+const isStray = ({ bid, ask }) => ask > 3 * bid
+
 function walkToDelta(rows, { type, delta }, inputs, start) {
   let best = null
   for (const step of [1, -1]) {
     const isFalling = step > 0 === (type === 'call')
-    for (let index = start; rows[index]; index += step) {
-      const values = valueContract(rows[index][type], inputs)
-      if (!values) continue
+    let past = 0
+    for (let index = start; rows[index] && past < PAST_IN_A_ROW; index += step) {
+      const contract = rows[index][type]
+      const values = valueContract(contract, inputs)
+      if (!values || (past > 0 && isStray(contract))) continue
       const miss = Math.abs(values.delta) - delta
       if (!best || Math.abs(miss) < Math.abs(best.miss)) best = { index, miss, values }
-      if (isFalling ? miss <= 0 : miss >= 0) break
+      past = (isFalling ? miss <= 0 : miss >= 0) ? past + 1 : 0
     }
   }
   return best
