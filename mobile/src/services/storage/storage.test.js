@@ -66,6 +66,29 @@ describe('the market cache', () => {
     expect(await cache.load('quote', 'real', ['AAPL'])).toEqual(['quote'])
   })
 
+  test('a poll that only replaces a reply trims nothing, and is there after a restart', async () => {
+    const connection = openTestConnection()
+    const cache = createMarketCacheStore(open(connection))
+    await cache.save('chain', 'real', { AAPL: { last: 1 } })
+    const run = vi.spyOn(connection, 'runAsync')
+    await cache.save('chain', 'real', { AAPL: { last: 2 } })
+    expect(run).toHaveBeenCalledOnce()
+    expect(await createMarketCacheStore(open(connection)).load('chain', 'real', ['AAPL'])).toEqual([
+      { last: 2 },
+    ])
+  })
+
+  test('a reply that grows, or comes back after it was dropped, is given room', async () => {
+    const cache = createMarketCacheStore(open())
+    const half = 'x'.repeat(CACHE_BYTES / 2)
+    const saved = async () => (await cache.load('chain', 'real', ['A', 'B'])).map((body) => body[0])
+    await cache.save('chain', 'real', { A: `A${half}`, B: 'B' })
+    await cache.save('chain', 'real', { B: `B${half}` })
+    expect(await saved()).toEqual(['B'])
+    await cache.save('chain', 'real', { A: `A${half}` })
+    expect(await saved()).toEqual(['A'])
+  })
+
   test('a burst of replies is one write, of the newest', async () => {
     const database = open()
     const transaction = vi.spyOn(database, 'transaction')
