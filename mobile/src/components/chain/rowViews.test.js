@@ -171,7 +171,18 @@ test('a delta finds the nearest contract, past missing quotes and short of a str
   ).toEqual([97, 105, 94])
   expect(found(put, only(97, 'put', { bid: 0 }))).toBe(96)
   expect(found({ type: 'call', delta: 0.16 }, only(140, 'call', { bid: 0.05, ask: 4.4 }))).toBe(109)
+  expect(found({ type: 'call', delta: 0.16 }, only(120, 'call', { bid: 0.05, ask: 2.4 }))).toBe(109)
   expect(found(put, () => ({ bid: 0 }))).toBeUndefined()
+})
+
+test('where deltas are uneven, the nearest is found beyond the first that passes the one wanted', () => {
+  const strikes = Array.from({ length: 81 }, (_, index) => 60 + index)
+  // A low quote lifts the 97 call past 80 delta, though the calls beside it are short of that.
+  const chain = chainWith(only(97, 'call', { bid: 3.6, ask: 3.7 }), { strikes })
+  const deltaAt = (strike) => cells(viewsOf(chain)(strike).call).delta.text
+  expect([97, 96, 94].map(deltaAt)).toEqual(['0.858', '0.725', '0.804'])
+  for (const american of [false, true])
+    expect(contractAtDelta(chain, { type: 'call', delta: 0.8 }, american).contract.strike).toBe(94)
 })
 
 test('small and large figures keep their digits', () => {
