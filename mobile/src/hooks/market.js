@@ -46,6 +46,9 @@ export const useNearestMaxPain = (symbols) =>
   usePolling({ ...nearestMaxPainQuery(symbols), placeholderData: keepPreviousData })
 
 export const useQuote = (symbol) => usePolling(quotesQuery([symbol]))
+/** Unlike `useQuote`, it renders nothing when the price moves. */
+export const useSymbolName = (symbol) =>
+  usePolling({ ...quotesQuery([symbol]), select: ({ quotes }) => quotes[0]?.name }).data
 export const useCandles = (symbol, interval) => usePolling(candlesQuery(symbol, interval))
 export const useExpiries = (symbol, date, options) =>
   usePolling({ ...expiriesQuery(symbol, date), ...options })

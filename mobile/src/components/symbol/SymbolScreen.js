@@ -14,7 +14,7 @@ import { useListSteps } from '@/src/components/watchlists/useListSteps'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { ExpiryProvider, useExpiry } from '@/src/context/ExpiryContext'
 import { useFeedSource } from '@/src/hooks/feedStatus'
-import { useQuote } from '@/src/hooks/market'
+import { useSymbolName } from '@/src/hooks/market'
 import { useLandscape } from '@/src/hooks/useLandscape'
 import { afterPaint } from '@/src/hooks/useSettled'
 import { useStore } from '@/src/hooks/useStore'
@@ -45,7 +45,7 @@ function SidewaysBar({ symbol, tab, children }) {
 const SymbolDetail = memo(function SymbolDetail({ symbol, tab, strike }) {
   const styles = useStyles(symbolStyles)
   const landscape = useLandscape()
-  const name = useQuote(symbol).data?.quotes[0]?.name
+  const name = useSymbolName(symbol)
   const isListed = useWatchlists().lists?.some(({ symbols }) => symbols.includes(symbol))
   const [adding, setAdding] = useState(false)
   const [place] = useState(createPlace)
