@@ -25,8 +25,9 @@ function survey() {
 /** The polls of the screen in front: why one has stopped refreshing its figures, and the symbols that they show. */
 export const marketOnScreen = createStore(survey())
 
-queryClient
-  .getQueryCache()
-  .subscribe(
-    notifyManager.batchCalls(() => marketOnScreen.set(replaceEqualDeep(marketOnScreen.get(), survey()))),
-  )
+const latest = () => replaceEqualDeep(marketOnScreen.get(), survey())
+
+// The cache has some twenty events a poll. They can come during a render, so the few with news are told later.
+queryClient.getQueryCache().subscribe(() => {
+  if (latest() !== marketOnScreen.get()) notifyManager.schedule(() => marketOnScreen.set(latest()))
+})

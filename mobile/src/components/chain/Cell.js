@@ -1,10 +1,13 @@
 import { memo } from 'react'
 import { View } from 'react-native'
-import { Text, TIGHT } from '@/src/components/common/Text'
+import { PINNED, Text } from '@/src/components/common/Text'
 import { useStyles } from '@/src/hooks/useStyles'
 import { CELL_PADDING, shrunkSize } from './tableLayout'
 
-/** One figure of the table, at its `column` of a Track. The props up to `flag` are a cell's, in columns.js. */
+/**
+ * One figure of the table, at its `column` of a Track. The props up to `flag` are a cell's, in columns.js.
+ * It shrinks to fit, and has no `numberOfLines`, for which a browser clips and paints each figure apart.
+ */
 export const Cell = memo(function Cell({ text, faint, loud, bar, flag, type, column, left, layout }) {
   const styles = useStyles(cellStyles)
   const { columnWidth: width, columnCount, textScale } = layout
@@ -21,7 +24,7 @@ export const Cell = memo(function Cell({ text, faint, loud, bar, flag, type, col
         variant={loud ? 'cellStrong' : 'cell'}
         tone={loud ? 'warning' : faint ? 'muted' : 'text'}
         style={[styles.figure, fontSize ? { right, fontSize } : { right }]}
-        {...TIGHT}
+        {...PINNED}
       >
         {text}
       </Text>

@@ -24,7 +24,7 @@ import { GoToSheet } from './GoToSheet'
 import { useReading } from './useReading'
 
 /** A link's `side` is cleared once it is shown, so that the same link works again. */
-function LinkedContract({ onShow }) {
+const LinkedContract = memo(function LinkedContract({ onShow }) {
   const { strike, side } = useLocalSearchParams()
   const navigation = useNavigation()
   useEffect(() => {
@@ -34,7 +34,7 @@ function LinkedContract({ onShow }) {
     navigation.setParams({ side: undefined })
   }, [navigation, onShow, strike, side])
   return null
-}
+})
 
 /** Contract detail polls the same chain. The table behind it waits, since a hidden list cannot keep its place. */
 function useWhileInFront(value) {
@@ -43,6 +43,21 @@ function useWhileInFront(value) {
   if (inFront && held !== value) setHeld(value)
   return inFront ? value : held
 }
+
+const Presets = memo(function Presets({ columns: { presets, preset, setPreset } }) {
+  const styles = useStyles(paneStyles)
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.below}>
+      <Chips
+        label="Column preset"
+        options={presets}
+        value={preset}
+        onChange={setPreset}
+        style={styles.presets}
+      />
+    </ScrollView>
+  )
+})
 
 /** The listed strike that a request comes to in this chain, and for a delta the contract `found` there. */
 function resolve(chain, request, earlyExercise) {
@@ -153,15 +168,7 @@ export function ChainPane({ strike, onChoose, place, renderBar }) {
           {chain && <FeedLine reply={chain} style={styles.feed} />}
         </View>
       ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.below}>
-          <Chips
-            label="Column preset"
-            options={columns.presets}
-            value={columns.preset}
-            onChange={columns.setPreset}
-            style={styles.presets}
-          />
-        </ScrollView>
+        <Presets columns={columns} />
       )}
       {sheet === 'options' && (
         <ChainOptionsSheet

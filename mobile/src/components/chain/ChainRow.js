@@ -1,12 +1,13 @@
 import { createContext, memo, use } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Text, TIGHT } from '@/src/components/common/Text'
+import { PINNED, Text } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { useLatest } from '@/src/hooks/useLatest'
 import { useStore } from '@/src/hooks/useStore'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatStrike } from '@/src/utils/format'
 import { Cell } from './Cell'
+import { CLIPPED, SELF_CONTAINED } from './containment'
 import { looksTheSame } from './rowViews'
 import { ROW_HEIGHT, shrunkSize } from './tableLayout'
 import { Track } from './Track'
@@ -79,7 +80,7 @@ const Strike = memo(function Strike({ strike, isMaxPain, isMarked, frame: { layo
         variant="cellStrong"
         tone={isMaxPain ? 'warning' : 'text'}
         style={fontSize && { fontSize }}
-        {...TIGHT}
+        {...PINNED}
       >
         {text}
       </Text>
@@ -137,10 +138,11 @@ export const ChainRow = memo(
     (b.isAside || looksTheSame(a.viewOf(a.strike), b.viewOf(b.strike))),
 )
 
-const side = { flex: 1, overflow: 'hidden' }
+const side = { flex: 1, ...CLIPPED }
 
 const rowStyles = ({ colors }) => ({
   row: {
+    ...SELF_CONTAINED,
     position: 'absolute',
     left: 0,
     right: 0,

@@ -13,7 +13,7 @@ import { formatIv, formatNumber, formatPrice, formatStrike, MISSING } from '@/sr
 import { modelInputs } from './chainModel'
 import { formatCents, formatDeltaName, formatShare } from './figures'
 
-function Figure({ label, value, testID }) {
+const Figure = memo(function Figure({ label, value, testID }) {
   return (
     <Text variant="caption" tone="muted" {...TIGHT}>
       {`${label} `}
@@ -22,7 +22,7 @@ function Figure({ label, value, testID }) {
       </Text>
     </Text>
   )
-}
+})
 
 /** ±4.20 (3.9%) */
 function formatExpectedMove(move, spot) {

@@ -69,6 +69,11 @@ export const ChainTable = memo(function ChainTable(props) {
     [chain, columns, sides, earlyExercise],
   )
 
+  const footer = useMemo(
+    () => <Button kind="plain" label={`Show all ${list.strikes.length} strikes`} onPress={props.onShowAll} />,
+    [list.strikes.length, props.onShowAll],
+  )
+
   const renderRow = (strike, { index, slot, isAside }) => (
     <ChainRow
       key={slot}
@@ -106,9 +111,7 @@ export const ChainTable = memo(function ChainTable(props) {
         onScreenRef={frame.onScreen}
         renderRow={renderRow}
         renderOverlay={renderOverlay}
-        footer={
-          <Button kind="plain" label={`Show all ${list.strikes.length} strikes`} onPress={props.onShowAll} />
-        }
+        footer={footer}
       />
       {!chain && <View style={[StyleSheet.absoluteFill, { top: HEADER_HEIGHT }]}>{children}</View>}
     </View>

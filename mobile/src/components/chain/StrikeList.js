@@ -1,8 +1,9 @@
-import { useLayoutEffect, useRef, useState } from 'react'
+import { createContext, memo, use, useLayoutEffect, useRef, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { usePullToRefresh } from '@/src/components/common/Screen'
 import { refreshMarket } from '@/src/hooks/feedStatus'
+import { useLatest } from '@/src/hooks/useLatest'
 import { mountedRows, placeList, rowAt, rowsOnScreen } from './placement'
 import { useKeep } from './useReading'
 import { KEEPS_POSITION, ScrollKeeper } from './ScrollKeeper'
@@ -24,19 +25,53 @@ function useJumps(scroller, offset, placement) {
     owed.current = resized ? placement.offset : null
   }, [scroller, offset, placement])
 
-  return function onContentSizeChange() {
+  return useLatest(function onContentSizeChange() {
     if (owed.current !== null) scroller.current.scrollTo({ y: owed.current, animated: false })
     owed.current = null
-  }
+  })
 }
+
+// Rows come by context, so that a scroll or a refresh leaves the scroll view and its gesture alone.
+const RowsContext = createContext(null)
+const Rows = () => use(RowsContext)
+
+const Scroller = memo(function Scroller({
+  ref,
+  rowCount,
+  leastHeight,
+  drift,
+  offset,
+  gesture,
+  footer,
+  ...events
+}) {
+  return (
+    <ScrollView
+      ref={ref}
+      testID="chain-list"
+      scrollEventThrottle={1}
+      refreshControl={usePullToRefresh(refreshMarket)}
+      contentContainerStyle={{ minHeight: leastHeight }}
+      {...events}
+      {...KEEPS_POSITION}
+    >
+      <ScrollKeeper scroller={ref} drift={drift * ROW_HEIGHT} offset={offset} />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} style={{ height: rowCount * ROW_HEIGHT }}>
+          <Rows />
+        </View>
+      </GestureDetector>
+      {footer}
+    </ScrollView>
+  )
+})
 
 /**
  * A list of strikes that mounts only the rows near the screen, and reuses them as it scrolls. FlashList guesses the
  * height of rows that it has not drawn and corrects itself later, so it cannot open on or hold an exact position.
  * `list` is as in placement.js. `renderRow(strike, row)` places one of `mountedRows`, and
  * `renderOverlay(strikes, { first, end })` draws over the rows, given those on screen, which `onScreenRef` holds too.
- * The `footer` follows a list
- * that leaves strikes out.
+ * The `footer` follows a list that leaves strikes out.
  */
 export function StrikeList({ list, place, gesture, onScreenRef, renderRow, renderOverlay, footer }) {
   const scroller = useRef(null)
@@ -48,7 +83,12 @@ export function StrikeList({ list, place, gesture, onScreenRef, renderRow, rende
   useKeep(place, 'list', () => ({ placement: held, offset: offset.current }))
   const [top, setTop] = useState(rowAt(held.offset))
   const onContentSizeChange = useJumps(scroller, offset, held)
-  const refreshControl = usePullToRefresh(refreshMarket)
+  const onScroll = useLatest(({ nativeEvent }) => {
+    // The web reports a scroll once more 100 ms after it ends. A list hidden by then reads as scrolled to the top.
+    if (nativeEvent.layoutMeasurement?.height === 0) return
+    offset.current = nativeEvent.contentOffset.y
+    setTop(rowAt(offset.current))
+  })
   const onScreen = rowsOnScreen(held, top)
   useLayoutEffect(() => void (onScreenRef.current = onScreen))
 
@@ -60,34 +100,26 @@ export function StrikeList({ list, place, gesture, onScreenRef, renderRow, rende
     return null
   }
 
-  function onScroll({ nativeEvent }) {
-    // The web reports a scroll once more 100 ms after it ends. A list hidden by then reads as scrolled to the top.
-    if (nativeEvent.layoutMeasurement?.height === 0) return
-    offset.current = nativeEvent.contentOffset.y
-    setTop(rowAt(offset.current))
-  }
-
-  const rows = mountedRows(held, top).map((row) => renderRow(held.strikes[row.index], row))
+  const rows = (
+    <>
+      {mountedRows(held, top).map((row) => renderRow(held.strikes[row.index], row))}
+      {renderOverlay(held.strikes, onScreen)}
+    </>
+  )
 
   return (
-    <ScrollView
-      ref={scroller}
-      testID="chain-list"
-      onScroll={onScroll}
-      scrollEventThrottle={1}
-      onContentSizeChange={onContentSizeChange}
-      refreshControl={refreshControl}
-      contentContainerStyle={{ minHeight: held.leastHeight }}
-      {...KEEPS_POSITION}
-    >
-      <ScrollKeeper scroller={scroller} drift={held.drift * ROW_HEIGHT} offset={held.offset} />
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={{ height: held.strikes.length * ROW_HEIGHT }}>
-          {rows}
-          {renderOverlay(held.strikes, onScreen)}
-        </View>
-      </GestureDetector>
-      {held.strikes.length < list.strikes.length && footer}
-    </ScrollView>
+    <RowsContext value={rows}>
+      <Scroller
+        ref={scroller}
+        rowCount={held.strikes.length}
+        leastHeight={held.leastHeight}
+        drift={held.drift}
+        offset={held.offset}
+        gesture={gesture}
+        footer={held.strikes.length < list.strikes.length && footer}
+        onScroll={onScroll}
+        onContentSizeChange={onContentSizeChange}
+      />
+    </RowsContext>
   )
 }

@@ -1,4 +1,5 @@
 import { newYorkDate } from '@ovc/shared'
+import { memo } from 'react'
 import { View } from 'react-native'
 import { IconButton } from '@/src/components/common/Button'
 import { Notice } from '@/src/components/common/Notice'
@@ -40,7 +41,7 @@ function StandInNotice() {
 }
 
 /** The row above a tab with the expiry and day controls. Sideways it is the only bar, so it adds the way back, the price and the other tabs. */
-export function ExpiryBar({ symbol, children }) {
+export const ExpiryBar = memo(function ExpiryBar({ symbol, children }) {
   const styles = useStyles(barStyles)
   const landscape = useLandscape()
   return (
@@ -56,7 +57,7 @@ export function ExpiryBar({ symbol, children }) {
       <StandInNotice />
     </>
   )
-}
+})
 
 const barStyles = ({ colors }) => ({
   bar: {
