@@ -163,6 +163,11 @@ test('no figure is cut off, from five-digit prices to pennies, at any width', as
     await page.setViewportSize({ width, height: 640 })
     await expect.poll(async () => (await row(page, 2000).boundingBox()).width).toBe(width)
     await expect.poll(() => cutOff(page.getByTestId('chain-table'))).toEqual([])
+    // A figure too long for its cell would wrap.
+    const heights = await page
+      .locator('[data-testid^=chain-row-] [dir=auto]')
+      .evaluateAll((texts) => texts.map((text) => text.offsetHeight))
+    expect(Math.max(...heights)).toBeLessThan(22)
   }
 })
 
