@@ -5,19 +5,18 @@ import { prepareBrowser } from './lib/prepareBrowser.js'
 import { ROOT } from './lib/run.js'
 
 const SHOTS = [
-  { path: '/symbol/SPY?expiry=2026-03-20', shown: 'strike-chart' },
-  { path: '/symbol/SPX?expiry=2026-03-20&root=SPX', shown: 'strike-chart', tap: 'expiry-label' },
+  { path: '/symbol/SPY?expiry=2026-03-20&metric=both', shown: 'strike-chart' },
+  { path: '/symbol/NVDA?expiry=2026-03-20&date=2026-03-04&metric=change', shown: 'strike-chart' },
   { path: '/symbol/AAPL?expiry=2026-04-17&tab=chain', shown: 'spot-divider' },
-  { path: '/symbol/NVDA?expiry=2026-04-17&tab=iv', shown: 'iv-smile', colorScheme: 'dark' },
+  { path: '/symbol/SPX?through=all&metric=gamma', shown: 'strike-chart', colorScheme: 'dark' },
 ]
 
 async function drawSideBySide({ url, openPage }) {
   const images = []
-  for (const { path, shown, tap, colorScheme } of SHOTS) {
+  for (const { path, shown, colorScheme } of SHOTS) {
     const page = await openPage({ deviceScaleFactor: 2, colorScheme })
     await page.goto(url + path)
     await page.getByTestId(shown).waitFor()
-    if (tap) await page.getByTestId(tap).tap()
     await page.waitForTimeout(1000)
     images.push(
       `<img width="390" style="border-radius:20px" src="data:image/png;base64,${(await page.screenshot()).toString('base64')}">`,
