@@ -24,7 +24,7 @@ export function SetAlertButton({ contractSymbol, price, chain }) {
   if (isExpired(chain, feedNow(chain.source) ?? Date.parse(chain.time))) {
     return (
       <Text variant="cell" tone="muted">
-        This contract has expired, so it takes no alerts.
+        This contract has since expired, so it takes no alerts.
       </Text>
     )
   }

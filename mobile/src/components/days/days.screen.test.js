@@ -262,3 +262,18 @@ describe('replies are ordered by request', () => {
     expect(byId('max-pain-value')).toHaveTextContent('85')
   })
 })
+
+test.each([
+  ['ACME', 1],
+  ['ACME1', 0],
+])("%s's max pain by day has %d line for the share price", async (root, count) => {
+  const series = { root, expiry: '2026-03-20' }
+  const stats = ['2026-03-06', TODAY].map((date) => ({ ...series, date, maxPain: 100, underlyingPrice: 98 }))
+  await open(`?expiry=2026-03-20&root=${root}`, {
+    ...marketRoutes([testChain(series)]),
+    'GET /oi-stats': () => ({ stats }),
+  })
+  await rest()
+  expect(screen.getByText('Tap a day to open it.')).toBeOnTheScreen()
+  expect(screen.queryAllByText('Price')).toHaveLength(count)
+})

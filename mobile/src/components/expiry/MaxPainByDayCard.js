@@ -1,4 +1,4 @@
-import { isSameSeries } from '@ovc/shared'
+import { isAdjustedRoot, isSameSeries } from '@ovc/shared'
 import { memo, useEffect, useMemo } from 'react'
 import { Card } from '@/src/components/common/Card'
 import { SwitchRow } from '@/src/components/common/Row'
@@ -40,7 +40,8 @@ function History({ stats, series, date, onOpenDay }) {
   ]
   const lines = [
     ...(showsWalls ? walls : []),
-    line(priceLabel(days), 'underlyingPrice', colors.primary),
+    // An adjusted root's strikes are not in the share price's terms.
+    ...(isAdjustedRoot(series.root) ? [] : [line(priceLabel(days), 'underlyingPrice', colors.primary)]),
     line('Max pain', 'maxPain', colors.warning),
   ]
   return (
