@@ -2,12 +2,17 @@
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:4747'
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
-// Reanimated's own mock makes a new shared value at each render, which would reset a chart's crosshair.
+// Reanimated's own mock makes a new shared value at each render, which would reset a chart's crosshair,
+// and it has no `css`.
 jest.mock('react-native-reanimated/mock', () => {
   const mock = jest.requireActual('react-native-reanimated/mock')
   const { useState } = require('react')
   const { useSharedValue: makeShared } = mock
-  return { ...mock, useSharedValue: (initial) => useState(() => makeShared(initial))[0] }
+  return {
+    ...mock,
+    css: { keyframes: (frames) => frames },
+    useSharedValue: (initial) => useState(() => makeShared(initial))[0],
+  }
 })
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,6 +1,6 @@
 import { Fragment, useEffect, useState } from 'react'
 import { AccessibilityInfo, StyleSheet } from 'react-native'
-import Animated from 'react-native-reanimated'
+import Animated, { css } from 'react-native-reanimated'
 import Svg, { Path } from 'react-native-svg'
 import { barPath, px } from '@/src/components/charts/paths'
 import { useTheme } from '@/src/context/ThemeContext'
@@ -11,7 +11,7 @@ import { CELL_PADDING, ROW_HEIGHT } from './tableLayout'
 const FLASH_MS = 1200
 const FADE = {
   opacity: 0,
-  animationName: { '0%': { opacity: 1 }, '30%': { opacity: 1 }, '100%': { opacity: 0 } },
+  animationName: css.keyframes({ '0%': { opacity: 1 }, '30%': { opacity: 1 }, '100%': { opacity: 0 } }),
   animationDuration: FLASH_MS,
 }
 const TINT_HEIGHT = ROW_HEIGHT - 13
