@@ -9,8 +9,9 @@ const project = (name, options) => ({
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // On two cores, beside the browser tests, a test can take ten times as long as alone.
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
     exclude: ['**/node_modules/**', '**/*.screen.test.js'],
     expect: { requireAssertions: true },
     projects: [
