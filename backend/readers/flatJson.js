@@ -70,8 +70,11 @@ function toTable({ keys, items, valueOf }, path, around) {
     INHERITED.filter((field) => !ownFields[field]).map((field) => outerFields[field]),
   )
   const header = [...own, ...inherited]
-  const cellsOf = (item) =>
-    header.map((key, index) => toCell(index < own.length ? valueOf(item, key) : around[key]))
+  const inheritedCells = inherited.map((key) => toCell(around[key]))
+  function cellsOf(item) {
+    const cells = own.map((key) => toCell(valueOf(item, key)))
+    return inherited.length > 0 ? cells.concat(inheritedCells) : cells
+  }
   const table = { kind: 'chain', header, fields: matchHeaders(header), titles: [], hasOnlyRecords: true }
   return { ...table, name: path.join(' '), visitRows: visitorOf(items, cellsOf) }
 }

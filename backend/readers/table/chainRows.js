@@ -113,7 +113,7 @@ function identityReader({ numbers, dates, named, fallbackSymbol, isInThousandths
  */
 export function readChainRows(found, { fromName, symbol, asOf }) {
   const table = withContractColumn(found)
-  const { fields } = table
+  const { fields, name: tableName } = table
   const layout = chainLayout(table)
   const numbers = numberReaders(
     table,
@@ -126,7 +126,7 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
     numbers,
     dates,
     isInThousandths: hasStrikesInThousandths(table, numbers),
-    named: { ...fromName, ...readSheetName(table.name) },
+    named: { ...fromName, ...readSheetName(tableName) },
     fallbackSymbol:
       title.symbol ?? fromName.symbol ?? (symbol || (fromName.isShouted ? fromName.firstWord : null)),
   })
@@ -142,42 +142,50 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
     return column ? (count ?? 0) : null
   }
 
-  function readContract(cells, columns, row) {
-    const { root, expiry, type, strike, exchange, written } =
-      parseContractName(cellText(cells, columns.contract)) ??
-      parseContractName(cellText(cells, columns.symbol)) ??
-      parseContractName(cellText(cells, columns.root)) ??
-      fromColumns(cells, columns)
-    const { observed, lastTrade } = columns
-    return {
-      symbol: symbolOfRoot(written ?? root),
-      root,
-      expiry,
-      type,
-      strike,
-      bid: numbers.price(cells, columns.bid),
-      ask: numbers.price(cells, columns.ask),
-      last: numbers.price(cells, columns.last),
-      volume: countIn(cells, columns.volume),
-      openInterest: countIn(cells, columns.openInterest),
-      iv: numbers.number(cells, columns.iv),
-      exchange,
-      tableName: table.name,
-      row,
-      observed: observed ? readObserved(cellText(cells, observed), observed.title) : null,
-      trade: lastTrade ? cells[lastTrade.index] : null,
-      spot: numbers.price(cells, columns.spot),
-      spotClose: numbers.price(cells, columns.spotClose),
+  // The columns are looked up once for each side, not for each row.
+  function sideReader(columns) {
+    const { bid, ask, last, volume, openInterest, iv, spot, spotClose, observed, lastTrade } = columns
+    const names = [columns.contract, columns.symbol, columns.root].filter(Boolean)
+    const own = OWN_FIELDS.map((field) => columns[field])
+
+    function identify(cells) {
+      for (const column of names) {
+        const identity = parseContractName(cellText(cells, column))
+        if (identity) return identity
+      }
+      return fromColumns(cells, columns)
+    }
+
+    return (cells, row) => {
+      // One side of a pair may not be listed.
+      if (layout.length > 1 && own.every((column) => isEmptyCell(cellText(cells, column)))) return
+      const { root, expiry, type, strike, exchange, written } = identify(cells)
+      contracts.push({
+        symbol: symbolOfRoot(written ?? root),
+        root,
+        expiry,
+        type,
+        strike,
+        bid: numbers.price(cells, bid),
+        ask: numbers.price(cells, ask),
+        last: numbers.price(cells, last),
+        volume: countIn(cells, volume),
+        openInterest: countIn(cells, openInterest),
+        iv: numbers.number(cells, iv),
+        exchange,
+        tableName,
+        row,
+        observed: observed ? readObserved(cellText(cells, observed), observed.title) : null,
+        trade: lastTrade ? cells[lastTrade.index] : null,
+        spot: numbers.price(cells, spot),
+        spotClose: numbers.price(cells, spotClose),
+      })
     }
   }
 
-  const isBlank = (cells, columns) =>
-    OWN_FIELDS.every((field) => isEmptyCell(cellText(cells, columns[field])))
+  const sides = layout.map(sideReader)
   const footers = eachRow(table, (cells, row) => {
-    for (const columns of layout) {
-      // One side of a pair may not be listed.
-      if (layout.length === 1 || !isBlank(cells, columns)) contracts.push(readContract(cells, columns, row))
-    }
+    for (const read of sides) read(cells, row)
   })
 
   if (areExpiries(fields, contracts)) for (const contract of contracts) contract.observed = null

@@ -86,11 +86,10 @@ function pickDate(groups, asOf) {
 }
 
 function pricesIn(rows, hasClock) {
-  const latest = (field) => rows.findLast((row) => row[field] > 0)?.[field]
+  const last = rows.findLast(({ spot }) => spot > 0)?.spot
+  const close = rows.findLast(({ spotClose }) => spotClose > 0)?.spotClose
   // An end-of-day table's price is that day's close, not an after-hours trade.
-  return hasClock
-    ? { last: latest('spot'), close: latest('spotClose') }
-    : { close: latest('spotClose') ?? latest('spot') }
+  return hasClock ? { last, close } : { close: close ?? last }
 }
 
 export function readChainTables(tables, options) {

@@ -28,7 +28,7 @@ function parseSimple(text, mark) {
     } else if (text[index] === mark && scale === 0 && index > 0) scale = 1
     else return null
   }
-  return text.length > 15 ? Number(text.replace(',', '.')) : digits / (scale || 1)
+  return text.length > 15 ? Number(mark === ',' ? text.replace(',', '.') : text) : digits / (scale || 1)
 }
 
 /** The number in `text` when `mark` is the decimal mark; NaN when there is none. */
