@@ -81,7 +81,7 @@ const TOUR = [
   },
   { name: 'Scanners', control: tab(/Scanners/), shown: byId('scan-row') },
   { name: 'Settings', control: tab(/Settings/), shown: named('Passcode lock') },
-  { name: 'Market data', control: button(/^Market data/), shown: byId('import-files'), after: back },
+  { name: 'Market data', control: button(/^Market data/), shown: named('Feed on this device'), after: back },
   { name: 'Sign in', control: button(/^Sign in$/), shown: 'input[type="password"]', after: back },
   { name: 'Watchlists', control: tab(/Watchlists/), shown: byId('quote-SPX') },
   { name: 'Sector chart', control: button('Sector chart'), shown: byId('sector-tile-AAPL'), after: back },
