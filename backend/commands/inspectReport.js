@@ -5,6 +5,7 @@ import { americanInputs, parityAt, valueContract } from '../../shared/options/ch
 import { formatContractSymbol } from '../../shared/options/contractSymbol.js'
 import { summarizeChain } from '../../shared/options/summary.js'
 import { refuse } from '../errors.js'
+import { unknowns, withContracts } from '../snapshots/columns.js'
 import { looksBlanked } from '../snapshots/contracts.js'
 
 const GREEKS = ['iv', 'delta', 'gamma', 'theta', 'vega', 'rho']
@@ -26,8 +27,8 @@ function valuedContracts(chain, model) {
 
 // As a server with nothing on record would hold it.
 const withoutBlankedInterest = (chain) =>
-  looksBlanked(chain.contracts)
-    ? { ...chain, contracts: chain.contracts.map((contract) => ({ ...contract, openInterest: null })) }
+  looksBlanked(chain.columns)
+    ? { ...chain, columns: { ...chain.columns, openInterest: unknowns(chain.columns.ids.length) } }
     : chain
 
 /** The snapshots of the file's one symbol, or of the one that `--symbol` picks from several. */
@@ -48,10 +49,13 @@ export const chainReport = (snapshot, { greeks, model } = {}) => ({
   volumeDate: snapshot.volumeDate,
   underlyingPrice: snapshot.underlyingPrice,
   priceIsImplied: snapshot.priceIsImplied,
-  series: snapshot.chains.map(withoutBlankedInterest).map((chain) => ({
-    ...summarizeChain(chain),
-    ...(greeks && valuedContracts(chain, model)),
-  })),
+  series: snapshot.chains
+    .map(withoutBlankedInterest)
+    .map(withContracts)
+    .map((chain) => ({
+      ...summarizeChain(chain),
+      ...(greeks && valuedContracts(chain, model)),
+    })),
 })
 
 const fixed = (value, digits) => (value === null ? '—' : value.toFixed(digits))

@@ -3,6 +3,7 @@ import { gzipSync } from 'node:zlib'
 import { describe, expect, test } from 'vitest'
 import { DAY, MINUTE } from '../../shared/index.js'
 import { bytesOf, FORMATS, listed, MONDAY_AFTERNOON } from '../testing/chainFormats.js'
+import { spelledOut } from '../testing/chainTables.js'
 import { readMarketBytes } from './index.js'
 
 const CONTRACTS = [
@@ -18,7 +19,9 @@ describe.each(Object.entries(FORMATS))('%s', (_, { write, lacks = [] }) => {
   const file = (contracts, symbol = 'XYZ') =>
     bytesOf(write({ symbol, time: MONDAY_AFTERNOON, price: 100.25, contracts }))
   const readBytes = async (bytes, options) =>
-    (await readMarketBytes(bytes, { name: 'saved 2026-03-02', rate: 0, ...options })).snapshots
+    (await readMarketBytes(bytes, { name: 'saved 2026-03-02', rate: 0, ...options })).snapshots.map(
+      spelledOut,
+    )
   const read = (...more) => readBytes(file([...CONTRACTS, ...more]))
 
   test('gives the one model: dated, by series, in order, with null for what it cannot say', async () => {

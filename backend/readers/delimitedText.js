@@ -9,7 +9,12 @@ const require = createRequire(import.meta.url)
 
 const SEPARATORS = [',', ';', '\t', '|']
 const HEADER_SEARCH_CHARACTERS = 64_000
-const FAST_MODE_CHARACTERS = 8_000_000
+// Text is parsed in pieces, so that its rows die young. Papa takes a frame of the stack for each piece.
+const PIECE_CHARACTERS = 16_384
+const MOST_PIECES = 500
+// It also parses an unfinished row again with each piece.
+const LONGEST_ROW = 100_000
+const TOO_LONG = 'it is longer than 100,000 characters, so a quotation mark may be out of place'
 
 // Importing CommonJS makes Node scan its source first, which `inspect` would feel.
 const parse = (text, options) => require('papaparse').parse(text, { newline: '\n', ...options })
@@ -18,17 +23,26 @@ const splitLine = (line, delimiter) =>
 
 function rowsOf(body, delimiter, { length: width }) {
   const isUnsplit = (cell) => SEPARATORS.some((separator) => cell.split(separator, width).length === width)
-  return (visit, preview) => {
-    function step({ data: cells, errors, meta }) {
-      let fault = null
-      if (errors.length > 0) fault = 'a quotation mark is out of place, so the download may be unfinished'
-      else if (width > 3 && cells.length < width && isUnsplit(cells[0]))
-        fault = 'its cells are not separated as those of the header are'
-      visit(cells, fault, meta.cursor >= body.length && !body.endsWith('\n'))
+  const chunkSize = Math.max(PIECE_CHARACTERS, Math.ceil(body.length / MOST_PIECES))
+  return (visit, limit) => {
+    let left = limit || Infinity
+    let parsedTo = 0
+    function chunk({ data: rows, errors, meta }, parser) {
+      const mayBeCut = meta.cursor >= body.length && !body.endsWith('\n')
+      const misquoted = errors.length > 0 ? errors[0].row : -1
+      for (let index = 0; index < rows.length; index++) {
+        const cells = rows[index]
+        let fault = null
+        if (index === misquoted) fault = 'a quotation mark is out of place, so the download may be unfinished'
+        else if (width > 3 && cells.length < width && isUnsplit(cells[0]))
+          fault = 'its cells are not separated as those of the header are'
+        visit(cells, fault, mayBeCut && index === rows.length - 1)
+        if (--left === 0) return parser.abort()
+      }
+      parsedTo = Math.min(body.length, parsedTo + chunkSize)
+      if (parsedTo - meta.cursor > LONGEST_ROW) visit([], TOO_LONG)
     }
-    // Papa's fast mode first splits the whole text into lines, which a preview or a huge file would pay for.
-    const maySplit = !preview && body.length <= FAST_MODE_CHARACTERS
-    parse(body, { delimiter, step, preview, fastMode: maySplit ? undefined : false })
+    parse(body, { delimiter, chunk, chunkSize })
   }
 }
 

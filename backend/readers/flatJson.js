@@ -15,20 +15,26 @@ const INHERITED = ['symbol', 'underlying', 'expiry', 'spot', 'spotClose', 'obser
 // Yahoo writes each figure as { raw, fmt }.
 const isGroup = (value) => typeof value === 'object' && value !== null && typeof value.raw !== 'number'
 function toCell(written) {
-  const value = (typeof written === 'object' ? written?.raw : null) ?? written ?? ''
+  if (typeof written === 'number' || typeof written === 'string') return written
+  const value = written?.raw ?? written ?? ''
   return typeof value === 'number' || typeof value === 'string' ? value : JSON.stringify(value)
 }
 const headsChain = (keys) => tableHeadedBy(keys)?.kind === 'chain'
 const isContract = (value) =>
   isRecord(value) && headsChain(Object.keys(value).filter((key) => !isGroup(value[key])))
 
+function hasOnlyKeys(record, keys) {
+  let index = 0
+  for (const key in record) if (key !== keys[index++]) return false
+  return true
+}
+
 function fromRecords(records) {
   const keys = new Set()
   let previous = []
   for (const record of records) {
     if (!isRecord(record)) refuse('its list of contracts also holds something else')
-    const own = Object.keys(record)
-    if (own.some((key, index) => key !== previous[index])) for (const key of (previous = own)) keys.add(key)
+    if (!hasOnlyKeys(record, previous)) for (const key of (previous = Object.keys(record))) keys.add(key)
   }
   return { keys: [...keys], items: records, valueOf: (record, key) => record[key] }
 }
@@ -70,10 +76,11 @@ function toTable({ keys, items, valueOf }, path, around) {
     INHERITED.filter((field) => !ownFields[field]).map((field) => outerFields[field]),
   )
   const header = [...own, ...inherited]
-  const inheritedCells = inherited.map((key) => toCell(around[key]))
+  const template = [...own, ...inherited.map((key) => toCell(around[key]))]
   function cellsOf(item) {
-    const cells = own.map((key) => toCell(valueOf(item, key)))
-    return inherited.length > 0 ? cells.concat(inheritedCells) : cells
+    const cells = template.slice()
+    for (let index = 0; index < own.length; index++) cells[index] = toCell(valueOf(item, own[index]))
+    return cells
   }
   const table = { kind: 'chain', header, fields: matchHeaders(header), titles: [], hasOnlyRecords: true }
   return { ...table, name: path.join(' '), visitRows: visitorOf(items, cellsOf) }

@@ -4,6 +4,7 @@ import { formatContractSymbol, isDate, parseContractSymbol } from '../../shared/
 import { Refusal } from '../errors.js'
 import { generateCboeCsv } from '../testing/chainFiles.js'
 import { bytesOf, FORMATS, listed, MONDAY_AFTERNOON } from '../testing/chainFormats.js'
+import { spelledOut } from '../testing/chainTables.js'
 import { readMarketText } from './index.js'
 import { parseNumber } from './table/numbers.js'
 import { chainReport, formatChainReport } from '../commands/inspectReport.js'
@@ -97,7 +98,7 @@ function isRead(text) {
     return false
   }
   const reports = content.snapshots.map((snapshot) => chainReport(snapshot, { greeks: true }))
-  expect(unsoundIn([content, reports])).toEqual([])
+  expect(unsoundIn([{ ...content, snapshots: content.snapshots.map(spelledOut) }, reports])).toEqual([])
   expect(reports.map(formatChainReport).join()).not.toMatch(/\b(undefined|Infinity)\b| NaN/)
   return true
 }

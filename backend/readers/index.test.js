@@ -19,7 +19,7 @@ const read = async (name) => readMarketBytes(await readFileBytes(name), { name, 
 test('gzip and a byte-order mark change nothing', async () => {
   const text = generateCboeCsv(10)
   const plain = await read(saved('a.csv', text))
-  expect(plain.snapshots[0].chains[0].contracts).toHaveLength(10)
+  expect(plain.snapshots[0].chains[0].columns.ids).toHaveLength(10)
   expect(await read(saved('a.CSV.GZ', gzipSync(text)))).toEqual(plain)
   expect(await read(saved('a.csv', `\ufeff${text}`))).toEqual(plain)
 })

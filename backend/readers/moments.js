@@ -9,7 +9,7 @@ const YEAR_FIRST = /^(\d{4})([-/.])(\d\d?)\2(\d\d?)(?:[T\s,]+(.+))?$/i
 const COMPACT = /^(\d{4})()(\d\d)(\d\d)(?:[T\s]+(.+))?$/i
 export const YEAR_LAST = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)(?:[\s,]+(.+))?$/
 const CLOCK = /^([01]?\d|2[0-3]):?([0-5]\d)(?::?([0-5]\d(?:\.\d+)?))? ?(Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i
-const ISO_TIME = /^20\d\d-\d\d-\d\d[T ](?!00:00:00)\d\d:[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)?$/
+const ISO_TIME = /^20\d\d-\d\d-\d\d[T ](?!00:00:00)\d\d:[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|[+-][01]\d:[0-5]\d)?$/
 const SPREADSHEET_EPOCH = dateToUtc('1899-12-30')
 const MAX_LENGTH = 200
 const HOURS_REMEMBERED = 10_000
@@ -100,18 +100,25 @@ export const asTrade = (moment) =>
 const hourStarts = new Map()
 const twoDigits = (text, at) => text.charCodeAt(at) * 10 + text.charCodeAt(at + 1) - 11 * '0'.charCodeAt(0)
 
+function hourStart(text) {
+  const key =
+    ((twoDigits(text, 2) * 100 + twoDigits(text, 5)) * 100 + twoDigits(text, 8)) * 100 + twoDigits(text, 11)
+  const known = hourStarts.get(key)
+  if (known) return known
+  const utc = Date.parse(`${text.slice(0, 13)}:00:00Z`)
+  if (hourStarts.size === HOURS_REMEMBERED) hourStarts.clear()
+  return hourStarts.set(key, { utc, newYork: utc && utc - newYorkOffset(utc - newYorkOffset(utc)) }).get(key)
+}
+
 function fromIso(text) {
-  const zoneAt = text.endsWith('Z') ? -1 : text.length > 24 && text.at(-3) === ':' ? -6 : text.length
-  const zone = text.slice(zoneAt)
-  const key = text.slice(0, 13) + zone
-  let start = hourStarts.get(key)
-  if (start === undefined) {
-    const stated = Date.parse(`${text.slice(0, 13)}:00:00${zone || 'Z'}`)
-    start = zone || !stated ? stated : stated - newYorkOffset(stated - newYorkOffset(stated))
-    if (hourStarts.size === HOURS_REMEMBERED) hourStarts.clear()
-    hourStarts.set(key, start)
-  }
-  const milliseconds = text[19] === '.' ? Math.round(text.slice(19, zoneAt) * 1000) : 0
+  const { length } = text
+  const isUtc = text[length - 1] === 'Z'
+  const hasOffset = length > 24 && text[length - 3] === ':'
+  const zoneAt = isUtc ? length - 1 : hasOffset ? length - 6 : length
+  const { utc, newYork } = hourStart(text)
+  const offset = hasOffset ? twoDigits(text, zoneAt + 1) * 60 + twoDigits(text, zoneAt + 4) : 0
+  const start = zoneAt === length ? newYork : utc + (text[zoneAt] === '-' ? offset : -offset) * MINUTE
+  const milliseconds = zoneAt > 19 ? Math.round(text.slice(19, zoneAt) * 1000) : 0
   return start + twoDigits(text, 14) * MINUTE + twoDigits(text, 17) * 1000 + milliseconds || null
 }
 

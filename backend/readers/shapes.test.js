@@ -3,7 +3,7 @@ import { strToU8, zipSync } from 'fflate'
 import { expect, test } from 'vitest'
 import { MAX_BYTES } from '../snapshots/limits.js'
 import { bytesOf, csvOf, listed, rowsOf, workbookOf } from '../testing/chainFormats.js'
-import { lines } from '../testing/chainTables.js'
+import { lines, spelledOut } from '../testing/chainTables.js'
 import { readMarketBytes } from './index.js'
 
 const CONTRACTS = [
@@ -42,7 +42,7 @@ const byColumn = (records, collect = (values) => values) =>
     Object.keys(records[0]).map((key) => [key, collect(records.map((record) => record[key]))]),
   )
 const read = async (content, name = 'saved') =>
-  (await readMarketBytes(bytesOf(content), { name, rate: 0 })).snapshots
+  (await readMarketBytes(bytesOf(content), { name, rate: 0 })).snapshots.map(spelledOut)
 
 test.each(
   [

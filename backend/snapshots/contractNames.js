@@ -6,8 +6,8 @@ import { expiryOf, parseContractSymbol } from '../../shared/options/contractSymb
 import { monthlyExpiry } from '../../shared/options/series.js'
 
 const BARCHART = /^([$^]?[A-Z][A-Z0-9.]{0,6})\|(\d{4})(\d\d)(\d\d)\|(\d+(?:\.\d+)?)(W?)([CP])$/
-const BROKER = /^[.-]([A-Z]{1,5}\d?)(\d\d)(\d\d)(\d\d)([CP])(\d{1,5}(?:\.\d+)?)$/
-const AMERITRADE = /^([A-Z]{1,5}\d?)_(\d\d)(\d\d)(\d\d)([CP])(\d{1,5}(?:\.\d+)?)$/
+const BROKER = /^[.-]([A-Z]{1,5}\d?)(\d{6})([CP])(\d{1,5}(?:\.\d+)?)$/
+const AMERITRADE = /^([A-Z]{1,5}\d?)_(\d{6})([CP])(\d{1,5}(?:\.\d+)?)$/
 // Cboe until 2019: year, day, a letter for month and type, strike, and perhaps one exchange's letter.
 const OLD_CBOE = /\(([A-Z]{1,5}\d?)(\d\d)(\d\d)([A-X])(\d+(?:\.\d+)?)(-\w+)?\)$/
 const TYPES = new Map(
@@ -44,12 +44,12 @@ function fromBarchart([, symbol, year, month, day, strike, weekly, type]) {
   }
 }
 
-function fromBroker([, root, year, month, day, type, strike]) {
-  return { root, expiry: expiryOf(year + month + day), type: parseType(type), strike: Number(strike) }
+function fromBroker({ 1: root, 2: digits, 3: side, 4: strike }, expiry = expiryOf(digits)) {
+  return { root, expiry, type: side === 'C' ? 'call' : 'put', strike: Number(strike) }
 }
 
-const fromAmeritrade = ([all, root, month, day, year, ...rest]) =>
-  fromBroker([all, root, year, month, day, ...rest])
+// Its dates are month, day and year.
+const fromAmeritrade = (match) => fromBroker(match, expiryOf(match[2].slice(4) + match[2].slice(0, 4)))
 
 function fromOldCboe([, root, year, day, letter, strike, exchange]) {
   const code = letter.charCodeAt(0) - 'A'.charCodeAt(0)
@@ -58,10 +58,10 @@ function fromOldCboe([, root, year, day, letter, strike, exchange]) {
 }
 
 const SPELLINGS = [
-  [BARCHART, fromBarchart],
-  [BROKER, fromBroker],
-  [AMERITRADE, fromAmeritrade],
-  [OLD_CBOE, fromOldCboe],
+  { pattern: AMERITRADE, read: fromAmeritrade },
+  { pattern: BROKER, read: fromBroker },
+  { pattern: BARCHART, read: fromBarchart },
+  { pattern: OLD_CBOE, read: fromOldCboe },
 ]
 
 /** `{ root, expiry, type, strike }` from any known spelling, or null. */
@@ -70,7 +70,7 @@ export function parseContractName(text) {
   const standard = parseContractSymbol(text.startsWith('O:') ? text.slice(2) : text)
   if (standard) return standard
   const upper = text.toUpperCase()
-  for (const [pattern, read] of SPELLINGS) {
+  for (const { pattern, read } of SPELLINGS) {
     const match = pattern.exec(upper)
     const contract = match && read(match)
     if (contract?.expiry) return contract

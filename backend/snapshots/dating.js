@@ -83,12 +83,14 @@ export function dateObservation(observation, symbol, seriesList) {
   return { time, pricedAt, oiDate, volumeDate, hasClockTime, isTimeOfLastTrade }
 }
 
-/** Vendors keep a contract's volume from whenever it last traded. `trades` is in the order of `contracts`. */
-export function clearOldVolume(contracts, trades, symbol, volumeDate) {
+/** Vendors keep a contract's volume from whenever it last traded. `trades` is in the order given. */
+export function clearOldVolume(seriesList, trades, symbol, volumeDate) {
   const start = tradesOvernight(symbol)
     ? nightStart(previousTradingDay(volumeDate))
     : newYorkInstant(volumeDate, 0)
-  trades.forEach((trade, index) => {
-    if (trade > 0 && trade < start) contracts[index].volume &&= 0
-  })
+  for (const { columns, places } of trades.length > 0 ? seriesList : []) {
+    places.forEach((place, row) => {
+      if (trades[place] > 0 && trades[place] < start) columns.volume[row] &&= 0
+    })
+  }
 }

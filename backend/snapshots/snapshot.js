@@ -12,6 +12,7 @@ import { yearsToExpiry } from '../../shared/options/series.js'
 import { pairByStrike } from '../../shared/options/strikes.js'
 import { refuse } from '../errors.js'
 import { toIso } from '../times.js'
+import { withContracts } from './columns.js'
 import { labelOf, validateContracts } from './contracts.js'
 import { checkNotAhead, clearOldVolume, dateObservation } from './dating.js'
 import { MAX_NAME_LENGTH, MAX_PRICE, MIN_PRICE } from './limits.js'
@@ -34,13 +35,18 @@ function statedPrice({ underlying = {}, time, asOf }, symbol, dates) {
   return (goesWithOptions || isIndex(symbol) ? positive(underlying.last) : null) ?? positive(underlying.close)
 }
 
-/** The discounted forward of the first live series that has one. */
-export function impliedPrice(seriesList, pricedAt, rate) {
+/** The discounted forward of a live, standard series, or null. */
+export function impliedPrice(series, pricedAt, rate) {
+  const years = yearsToExpiry(series, pricedAt)
+  if (years <= 0 || isAdjustedRoot(series.root)) return null
+  const forward = impliedForward(pairByStrike(series.contracts), rate, years)
+  return forward === null ? null : positive(roundPrice(forward * Math.exp(-rate * years)))
+}
+
+function firstImpliedPrice(seriesList, pricedAt, rate) {
   for (const series of seriesList) {
-    const years = yearsToExpiry(series, pricedAt)
-    if (years <= 0 || isAdjustedRoot(series.root)) continue
-    const forward = impliedForward(pairByStrike(series.contracts), rate, years)
-    if (forward !== null) return positive(roundPrice(forward * Math.exp(-rate * years)))
+    const price = impliedPrice(withContracts(series), pricedAt, rate)
+    if (price !== null) return price
   }
   return null
 }
@@ -65,17 +71,13 @@ function previousCloseOf({ previousClose, change }, price, time) {
  */
 export function buildSnapshot(observation) {
   const { rate, trades = [], underlying = {}, nameOf = nameByPosition, changesOnly = false } = observation
-  const { symbol, contracts, seriesList } = validateContracts(
-    observation.contracts,
-    observation.symbol,
-    nameOf,
-  )
+  const { symbol, seriesList } = validateContracts(observation.contracts, observation.symbol, nameOf)
   checkUnderlying(underlying)
   const { isTimeOfLastTrade, ...dates } = dateObservation(observation, symbol, seriesList)
-  clearOldVolume(contracts, trades, symbol, dates.volumeDate)
+  clearOldVolume(seriesList, trades, symbol, dates.volumeDate)
 
   const stated = statedPrice(observation, symbol, dates)
-  const underlyingPrice = stated ?? impliedPrice(seriesList, dates.pricedAt, rate)
+  const underlyingPrice = stated ?? firstImpliedPrice(seriesList, dates.pricedAt, rate)
   const priceIsImplied = underlyingPrice !== stated
   // The source's change belongs to its own price, so an implied one gets none.
   const previousClose = stated && previousCloseOf(underlying, stated, dates.time)
@@ -106,12 +108,14 @@ export function buildSnapshot(observation) {
     isTimeOfLastTrade,
     rate,
     quote: quote && { ...quote, time: toIso(quote.time) },
-    chains: seriesList.map((series) => ({
-      ...common,
-      ...series,
-      settlement: settlementOf(series.root),
+    chains: seriesList.map(({ root, expiry, columns }) => ({
+      root,
+      expiry,
+      settlement: settlementOf(root),
+      columns,
       previousClose,
       rate,
+      ...common,
     })),
   }
 }

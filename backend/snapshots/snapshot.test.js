@@ -8,7 +8,7 @@ import {
 } from '../../shared/index.js'
 import { readPush } from '../readers/index.js'
 import { csvOf, listed } from '../testing/chainFormats.js'
-import { one } from '../testing/chainTables.js'
+import { one, spelledOut } from '../testing/chainTables.js'
 import { looksBlanked } from './contracts.js'
 
 // 2026-03-02 is a Monday, and New York is five hours behind UTC.
@@ -91,7 +91,7 @@ describe('dates', () => {
       changesOnly: true,
       contracts: [{ contractSymbol: 'SPXW260303C05000000', bid: 1 }],
     }
-    const push = (changes) => readPush({ ...body, ...changes }, { rate: 0 }).snapshots[0]
+    const push = (changes) => spelledOut(readPush({ ...body, ...changes }, { rate: 0 }).snapshots[0])
     expect(datesOf(push())).toBe('03-03T03:00 priced 03-03T02:59 volume 03-03 OI 03-02')
     expect(push()).toMatchObject({
       changesOnly: true,
@@ -179,6 +179,7 @@ describe('what a faulty chain sums up to', () => {
       [others, 1, 7],
       [50, 0, 7],
     ].flatMap(([count, volume, openInterest]) => Array(count).fill({ volume, openInterest }))
-    expect(looksBlanked(contracts)).toBe(isBlanked)
+    const column = (name) => Float64Array.from(contracts, (contract) => contract[name])
+    expect(looksBlanked({ volume: column('volume'), openInterest: column('openInterest') })).toBe(isBlanked)
   })
 })

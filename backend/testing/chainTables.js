@@ -1,9 +1,16 @@
 // One small chain in several vendors' layouts.
 import { formatContractSymbol } from '../../shared/index.js'
 import { readMarketText } from '../readers/index.js'
+import { withContracts } from '../snapshots/columns.js'
+
+/** A snapshot whose chains have `contracts` in place of their columns. */
+export const spelledOut = (snapshot) => ({
+  ...snapshot,
+  chains: snapshot.chains.map(withContracts).map(({ columns, ...chain }) => chain),
+})
 
 export const read = (text, name = 'download.csv', options) =>
-  readMarketText(text, { name, rate: 0, ...options }).snapshots
+  readMarketText(text, { name, rate: 0, ...options }).snapshots.map(spelledOut)
 export const one = (...args) => read(...args)[0]
 export const lines = (...rows) => `${rows.join('\n')}\n`
 export const figures = ({ chains }) =>

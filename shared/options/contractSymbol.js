@@ -4,9 +4,10 @@ import { isDate } from '../market/dates.js'
 const STEM = /^([A-Z][A-Z0-9]{0,5}) {0,5}(\d{6})$/
 const TYPES = { C: 'call', c: 'call', P: 'put', p: 'put' }
 const STRIKE_DIGITS = 8
-// A chain repeats a few dozen dates over thousands of contracts, a series at a time.
+// A chain repeats a few dozen dates over thousands of contracts, a series at a time, or an index's two by turns.
 const expiries = new Map()
 let latest = { stem: '', root: null, expiry: null }
+let other = latest
 
 /** The date that `251017` spells, or null. */
 export function expiryOf(digits) {
@@ -19,6 +20,8 @@ export function expiryOf(digits) {
 
 function seriesOf(stem) {
   if (stem === latest.stem) return latest
+  if (stem === other.stem) return other
+  other = latest
   const match = STEM.exec(stem.toUpperCase())
   return (latest = { stem, root: match && match[1], expiry: match && expiryOf(match[2]) })
 }

@@ -12,7 +12,7 @@ import {
 } from '../../../shared/index.js'
 import { impliedPrice } from '../../snapshots/snapshot.js'
 import { toIso } from '../../times.js'
-import { aligned, orNull, strikeOf, typeOf, unknowns } from './columns.js'
+import { aligned, orNull, strikeOf, typeOf, unknowns } from '../../snapshots/columns.js'
 import { settle, timeAt } from './figures.js'
 import { NOTHING_GIVEN, standing } from './givenFigures.js'
 import { keyOf, later } from './layout.js'
@@ -173,7 +173,7 @@ export async function findChain(records, head, symbol, opened, series) {
       const price = later(isBehind ? given.quotedPrice : given.price, pricedDay.confirmedPrice)
       if (price && !price.isImplied) return price
       if (nearestPrice && isFresh(pricedAt, listing)) return nearestPrice
-      const value = price?.value ?? impliedPrice([{ root, expiry, contracts }], pricedAt, moment.rate)
+      const value = price?.value ?? impliedPrice({ root, expiry, contracts }, pricedAt, moment.rate)
       return value ? { value, isImplied: true } : null
     }
 

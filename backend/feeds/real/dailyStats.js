@@ -10,7 +10,7 @@ import {
   settlementTime,
 } from '../../../shared/index.js'
 import { MAX_PRICE, MIN_PRICE } from '../../snapshots/limits.js'
-import { orNull, strikeOf, typeOf } from './columns.js'
+import { orNull, strikeOf, typeOf } from '../../snapshots/columns.js'
 import { standing } from './givenFigures.js'
 import { keyOf, OUTCOMES } from './layout.js'
 import { previousCloseOf } from './prices.js'

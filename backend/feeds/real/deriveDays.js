@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 import { isAdjustedRoot, isRootOf, lowerBound, previousTradingDay, seriesKey } from '../../../shared/index.js'
-import { isSameColumn } from './columns.js'
+import { isSameColumn } from '../../snapshots/columns.js'
 import { updateStats } from './dailyStats.js'
 import { compact } from './figures.js'
 import { NOTHING_GIVEN } from './givenFigures.js'

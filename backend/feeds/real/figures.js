@@ -2,7 +2,7 @@
 //
 // Each contract keeps the value observed last. Whether a report counts at all can depend on what was observed before
 // it, which may arrive later. So a report in doubt is kept whole, and is judged each time the figure is settled.
-import { aligned, countRows, isSameColumn } from './columns.js'
+import { aligned, countRows, isSameColumn } from '../../snapshots/columns.js'
 
 /** Fewer contracts than this are no evidence about a vendor. */
 export const ENOUGH_CONTRACTS = 5

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { marketOpen, nextTradingDay, oiDateOf, previousTradingDay, seriesKey } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
-import { columnsOf, isSameColumn } from './columns.js'
+import { isSameColumn } from '../../snapshots/columns.js'
 import { replaceStats } from './dailyStats.js'
 import { deriveDays } from './deriveDays.js'
 import { transact } from './draft.js'
@@ -51,7 +51,7 @@ export async function forgetUpgradedCopy(draft, head, { oiDate, chains }) {
   const chainByKey = new Map(chains.map((chain) => [seriesKey(chain), chain]))
   const isRepeated = (series, index) => {
     const chain = chainByKey.get(seriesKey(series))
-    const columns = chain && columnsOf(chain)
+    const columns = chain?.columns
     const isSame = (name) => isSameColumn(columns[name], standing(givens[index], name))
     return (
       chain && isSameColumn(columns.ids, givens[index].ids) && ['openInterest', 'ask', 'last'].every(isSame)

@@ -3,7 +3,7 @@ import { marketSession, memoizeByObject } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
 import { looksBlanked } from '../../snapshots/contracts.js'
 import { MAX_SERIES_CONTRACTS } from '../../snapshots/limits.js'
-import { aligned, columnsOf, countRows, unionOfIds } from './columns.js'
+import { aligned, countRows, unionOfIds } from '../../snapshots/columns.js'
 import { compact, mayBeBlanked, NO_FIGURE, settle, widened, withReport } from './figures.js'
 import { later } from './layout.js'
 
@@ -33,14 +33,14 @@ const mayBeAfterHours = memoizeByObject(
 
 /** Whether a chain's quotes are a vendor's overnight zeros, as far as it shows without the record. */
 export function quotesLookBlank(snapshot, chain) {
-  const { ask } = columnsOf(chain)
+  const { ask } = chain.columns
   return (
     mayBeBlanked(ask) && mayBeAfterHours(snapshot) && countRows(ask, (row) => ask[row] > 0) * 10 <= ask.length
   )
 }
 
 function withRowsFor(given, chain) {
-  const ids = unionOfIds(given.ids, columnsOf(chain).ids)
+  const ids = unionOfIds(given.ids, chain.columns.ids)
   if (ids === given.ids) return given
   if (ids.length > MAX_SERIES_CONTRACTS) {
     throw new Refusal(
@@ -55,13 +55,13 @@ function withRowsFor(given, chain) {
 /** The record of a snapshot's oiDate, with one of its chains' contracts and OI taken in. */
 export function withOpenInterest(stored, chain, { moment: { time }, price, snapshot }) {
   const given = withRowsFor(stored, chain)
-  const { ids, openInterest } = columnsOf(chain)
+  const { ids, openInterest } = chain.columns
   const prices = aligned(new Float64Array(ids.length).fill(price?.value ?? 0), ids, given.ids)
   const report = {
     values: aligned(openInterest, ids, given.ids),
     // Any report may turn out to be yesterday's.
     isDoubted: true,
-    note: snapshot.isOiUpdated ? NOTES.isUpdated : looksBlanked(chain.contracts) ? NOTES.looksBlanked : null,
+    note: snapshot.isOiUpdated ? NOTES.isUpdated : looksBlanked(chain.columns) ? NOTES.looksBlanked : null,
   }
   return {
     ...given,
@@ -78,7 +78,7 @@ function sideOfQuote(own, other) {
 /** The record of a snapshot's volumeDate, with one of its chains' volume and prices taken in. */
 export function withTrading(stored, chain, { moment, price, snapshot }) {
   const given = withRowsFor(stored, chain)
-  const { ids, bid, ask, last, volume, iv } = columnsOf(chain)
+  const { ids, bid, ask, last, volume, iv } = chain.columns
   const { changesOnly } = snapshot
   const afterHours = mayBeAfterHours(snapshot)
   const hasQuotes = ask.some((value) => value > 0) && !quotesLookBlank(snapshot, chain)

@@ -1,6 +1,7 @@
 // The one way in, for files, polls and pushes alike. `content` is `{ snapshots, candleSets, listings }`.
 import { groupBy } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
+import { withContracts } from '../../snapshots/columns.js'
 import { findChain, openDay } from './chains.js'
 import { deriveDays } from './deriveDays.js'
 import { forgetUpgradedCopy } from './forget.js'
@@ -22,7 +23,7 @@ async function termStructureOf(draft, head, snapshot) {
   const pricedAt = Date.parse(snapshot.pricedAt)
   const today = snapshot.changesOnly ? await openDay(draft, head) : null
   if (today?.listing.time !== snapshot.time)
-    return aroundThirtyDays(snapshot.chains, pricedAt, ifNearTheMoney)
+    return aroundThirtyDays(snapshot.chains, pricedAt, (chain) => ifNearTheMoney(withContracts(chain)))
   const chainOf = async (series) => (await findChain(draft, head, snapshot.symbol, today, series)).load()
   return aroundThirtyDays(today.listing.series, pricedAt, chainOf)
 }
@@ -110,7 +111,7 @@ export async function mergeContent(drafts, given, { origin } = {}) {
 
   return [
     ...content.snapshots.map(({ symbol, time, oiDate, chains }) => {
-      const contracts = chains.reduce((sum, chain) => sum + chain.contracts.length, 0)
+      const contracts = chains.reduce((sum, chain) => sum + chain.columns.ids.length, 0)
       return { symbol, time, oiDate, series: chains.length, contracts }
     }),
     ...content.candleSets

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 import { lowerBound, seriesKey } from '../../../shared/index.js'
-import { countRows, isSameColumn } from './columns.js'
+import { countRows, isSameColumn } from '../../snapshots/columns.js'
 import { doubtedInOrder } from './figures.js'
 import { NOTHING_GIVEN, standing, withOpenInterest, withTrading } from './givenFigures.js'
 import { emptyDay, emptyEntry, keyOf, later, withDate } from './layout.js'

@@ -1,6 +1,6 @@
 // The `oi` record: the open interest that stands for a series on a date, from that day's reports and the day before.
 import { isAdjustedRoot, lowerBound } from '../../../shared/index.js'
-import { aligned, countRows, strikeOf, typeOf, unionOfIds, unknowns } from './columns.js'
+import { aligned, countRows, strikeOf, typeOf, unionOfIds, unknowns } from '../../snapshots/columns.js'
 import { ENOUGH_CONTRACTS, isBlanked, settle } from './figures.js'
 import { NOTES, standing } from './givenFigures.js'
 

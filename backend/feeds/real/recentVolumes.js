@@ -1,5 +1,5 @@
 // The `volumes` record: a column for each of a series' last few finished days, so that a scan reads one record.
-import { aligned, unionOfIds } from './columns.js'
+import { aligned, unionOfIds } from '../../snapshots/columns.js'
 import { standing } from './givenFigures.js'
 import { keyOf, under } from './layout.js'
 

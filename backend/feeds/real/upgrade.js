@@ -15,7 +15,7 @@ import {
   yearsToExpiry,
 } from '../../../shared/index.js'
 import { DAYS_WITH_MINUTES } from '../../config/market.js'
-import { compareContracts } from '../../snapshots/contracts.js'
+import { COLUMNS, idOf } from '../../snapshots/columns.js'
 import { roundPrice } from '../../snapshots/snapshot.js'
 import { toIso } from '../../times.js'
 import { transact } from './draft.js'
@@ -53,6 +53,12 @@ const contractsOf = ({ entries }) =>
     return { time, strike, type, bid, ask, last, volume, openInterest, iv }
   })
 
+function toColumns(contracts) {
+  const valueOf = (contract, name) => (name === 'ids' ? idOf(contract) : (contract[name] ?? NaN))
+  const columnOf = (name) => Float64Array.from(contracts, (contract) => valueOf(contract, name))
+  return Object.fromEntries(COLUMNS.map((name) => [name, columnOf(name)]))
+}
+
 // Implied prices had no mark. One has fractions of a cent, and is what parity gives where call and put are closest.
 function impliesItsPrice({ underlyingPrice: price, contracts, ...series }) {
   if (!price || price === Number(price.toFixed(2))) return false
@@ -68,7 +74,7 @@ function impliesItsPrice({ underlyingPrice: price, contracts, ...series }) {
 
 function toSnapshots(symbol, records) {
   const seriesList = records
-    .map((record) => ({ ...record, contracts: contractsOf(record).sort(compareContracts) }))
+    .map((record) => ({ ...record, contracts: contractsOf(record).sort((a, b) => idOf(a) - idOf(b)) }))
     .sort(compareSeries)
   const impliedPrices = new Set(
     seriesList.filter(impliesItsPrice).map(({ underlyingPrice }) => underlyingPrice),
@@ -76,7 +82,7 @@ function toSnapshots(symbol, records) {
   const chains = seriesList.flatMap((series) =>
     [...groupBy(series.contracts, ({ time }) => time)].map(([time, contracts]) => {
       const prices = time === Date.parse(series.time) ? {} : { underlyingPrice: null, previousClose: null }
-      return { ...series, ...timesOf(time), ...prices, symbol, contracts }
+      return { ...series, ...timesOf(time), ...prices, symbol, columns: toColumns(contracts) }
     }),
   )
   const together = groupBy(chains, ({ time, underlyingPrice, rate }) => [time, underlyingPrice, rate].join())

@@ -44,17 +44,26 @@ function hasStrikesInThousandths(table, numbers) {
   return balance > 0
 }
 
+export const contractsIn = (runs) =>
+  runs.length === 1 ? runs[0].contracts : runs.flatMap(({ contracts }) => contracts)
+
 // Old Cboe files follow a contract's total with a row for each exchange.
-function withoutSingleExchanges(contracts) {
-  if (!contracts.some(({ exchange }) => exchange)) return contracts
-  const totals = new Set(contracts.filter(({ exchange }) => !exchange).map(contractKey))
-  return contracts.filter((contract) => !contract.exchange || !totals.has(contractKey(contract)))
+function withoutSingleExchanges(runs, singles) {
+  if (singles.size === 0) return runs
+  const totals = new Set(
+    contractsIn(runs).flatMap((contract) => (singles.has(contract) ? [] : contractKey(contract))),
+  )
+  const isKept = (contract) => !singles.has(contract) || !totals.has(contractKey(contract))
+  return runs
+    .map((run) => ({ ...run, contracts: run.contracts.filter(isKept) }))
+    .filter(({ contracts }) => contracts.length > 0)
 }
 
 // A script that loops over expiries may head them "Date".
-function areExpiries({ expiry, observed }, contracts) {
-  const isExpiry = (row) => row.observed?.date === row.expiry && isWholeDay(row.observed)
-  return !expiry && observed?.[0].key === 'date' && contracts.every(isExpiry)
+function areExpiries({ expiry, observed }, runs) {
+  const isExpiry = ({ observed: moment, contracts }) =>
+    moment && isWholeDay(moment) && contracts.every((contract) => contract.expiry === moment.date)
+  return !expiry && observed?.[0].key === 'date' && runs.every(isExpiry)
 }
 
 /** Gives the reader of a contract that its row names by columns, with `named` for what they leave unsaid. */
@@ -108,8 +117,8 @@ function identityReader({ numbers, dates, named, fallbackSymbol, isInThousandths
 }
 
 /**
- * `{ contracts, stamp, title, hasCounts, hasUndatedTrades }`. A contract also has its `symbol`, its place, and what
- * its row says of the time and the underlying. `stamp` and `title` are what the lines around the table say of those.
+ * `{ runs, stamp, title, hasCounts, hasUndatedTrades }`. A run is the `contracts` of neighbouring rows that agree on
+ * the `symbol`, the time and the underlying's price. `stamp` and `title` are what the lines around the table say.
  */
 export function readChainRows(found, { fromName, symbol, asOf }) {
   const table = withContractColumn(found)
@@ -132,7 +141,8 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
   })
   const symbolOfRoot = remembered(underlyingOfRoot)
   const readObserved = asOf ? dates.optional : dates.required
-  const contracts = []
+  const runs = []
+  const singleExchanges = new Set()
   let hasCounts = false
 
   // An empty cell in a column of counts is 0. With no such column, the count is unknown.
@@ -147,6 +157,7 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
     const { bid, ask, last, volume, openInterest, iv, spot, spotClose, observed, lastTrade } = columns
     const names = [columns.contract, columns.symbol, columns.root].filter(Boolean)
     const own = OWN_FIELDS.map((field) => columns[field])
+    const ofRun = [observed, spot, spotClose].map((column) => column?.index)
 
     function identify(cells) {
       for (const column of names) {
@@ -156,12 +167,27 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
       return fromColumns(cells, columns)
     }
 
+    function runFor(cells, symbol) {
+      const run = runs.at(-1)
+      const isSaid = (index, place) => index === undefined || cells[index] === run.said[place]
+      if (run?.symbol === symbol && ofRun.every(isSaid)) return run
+      runs.push({
+        symbol,
+        tableName,
+        observed: observed ? readObserved(cellText(cells, observed), observed.title) : null,
+        spot: numbers.price(cells, spot),
+        spotClose: numbers.price(cells, spotClose),
+        said: ofRun.map((index) => cells[index]),
+        contracts: [],
+      })
+      return runs.at(-1)
+    }
+
     return (cells, row) => {
       // One side of a pair may not be listed.
       if (layout.length > 1 && own.every((column) => isEmptyCell(cellText(cells, column)))) return
       const { root, expiry, type, strike, exchange, written } = identify(cells)
-      contracts.push({
-        symbol: symbolOfRoot(written ?? root),
+      const contract = {
         root,
         expiry,
         type,
@@ -172,14 +198,11 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
         volume: countIn(cells, volume),
         openInterest: countIn(cells, openInterest),
         iv: numbers.number(cells, iv),
-        exchange,
-        tableName,
         row,
-        observed: observed ? readObserved(cellText(cells, observed), observed.title) : null,
-        trade: lastTrade ? cells[lastTrade.index] : null,
-        spot: numbers.price(cells, spot),
-        spotClose: numbers.price(cells, spotClose),
-      })
+        trade: lastTrade ? dates.trade(cells[lastTrade.index]) : null,
+      }
+      runFor(cells, symbolOfRoot(written ?? root)).contracts.push(contract)
+      if (exchange) singleExchanges.add(contract)
     }
   }
 
@@ -188,13 +211,8 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
     for (const read of sides) read(cells, row)
   })
 
-  if (areExpiries(fields, contracts)) for (const contract of contracts) contract.observed = null
+  if (areExpiries(fields, runs)) for (const run of runs) run.observed = null
   const stamp = statedMoment(table, footers)
-  // A column of last trades is read as a whole: its zone shows only in all of it, and its day may be in a footer.
-  const { trades, hasUndatedTrades } = dates.trades(
-    fields.lastTrade ? contracts.map(({ trade }) => trade) : [],
-    stamp,
-  )
-  trades.forEach((trade, index) => (contracts[index].trade = trade))
-  return { contracts: withoutSingleExchanges(contracts), stamp, title, hasCounts, hasUndatedTrades }
+  const hasUndatedTrades = dates.settleTrades(contractsIn(runs), stamp)
+  return { runs: withoutSingleExchanges(runs, singleExchanges), stamp, title, hasCounts, hasUndatedTrades }
 }

@@ -49,6 +49,12 @@ function inTrueZone(trades) {
   return byDay(fromUtc) > byDay(trades) ? fromUtc : trades
 }
 
+function clockOnStampedDay(text, stamp) {
+  const [, hour, minute] = NEW_YORK_CLOCK.exec(text) ?? []
+  const time = hour && stamp?.time && newYorkInstant(newYorkDate(stamp.time), hour * 60 + Number(minute))
+  return time && time <= stamp.time ? time : null
+}
+
 /** Readers of a table's dates. `optional` gives null where `required` refuses; both give null for an empty cell. */
 export function dateReaders(table, columns, decimalMark) {
   const seen = new Map()
@@ -68,28 +74,42 @@ export function dateReaders(table, columns, decimalMark) {
     )
   }
 
-  /** `{ trades, hasUndatedTrades }` from a column of last trades, in a file that may have a `stamp`. */
-  function trades(cells, stamp) {
-    const times = new Map()
-    let hasUndatedTrades = false
+  let hasBareClocks = false
+  let isZoneless
 
-    // Barchart gives today's trades as a clock alone, so the latest date there is not the file's.
-    function readOther(text) {
-      if (!/^\d\d?:\d\d/.test(text)) return asTrade(optional(text))
-      const [, hour, minute] = NEW_YORK_CLOCK.exec(text) ?? []
-      const time = hour && stamp?.time && newYorkInstant(newYorkDate(stamp.time), hour * 60 + Number(minute))
-      if (time && time <= stamp.time) return time
-      hasUndatedTrades = true
-      return null
-    }
-    const remembered = (text) => (times.has(text) ? times : times.set(text, readOther(text))).get(text)
-    const read = cells.map((cell = '') =>
-      tradeTime(typeof cell === 'number' ? cell : cell.trim(), remembered),
-    )
-    const first = read.findIndex(hasClock)
-    const isZoneless = first >= 0 && optional(String(cells[first]).trim())?.zoned === false
-    return { trades: isZoneless ? inTrueZone(read) : read, hasUndatedTrades }
+  // Barchart gives today's trades as a clock alone, and the day may be in a footer.
+  function clockOrTime(text) {
+    if (!/^\d\d?:\d\d/.test(text)) return asTrade(optional(text))
+    hasBareClocks = true
+    return text
+  }
+  const otherTrades = new Map()
+  const readOther = (text) =>
+    (otherTrades.has(text) ? otherTrades : otherTrades.set(text, clockOrTime(text))).get(text)
+
+  /** A contract's last trade, as far as its own cell tells. `settleTrades` must follow. */
+  function trade(cell = '') {
+    const written = typeof cell === 'number' ? cell : cell.trim()
+    const time = tradeTime(written, readOther)
+    if (isZoneless === undefined && typeof time === 'number' && hasClock(time))
+      isZoneless = optional(String(written))?.zoned === false
+    return time
   }
 
-  return { optional, required, trades }
+  /** Corrects each contract's `trade` by the whole column and the file's `stamp`. Says whether any has no date. */
+  function settleTrades(contracts, stamp) {
+    let hasUndated = false
+    for (const contract of hasBareClocks ? contracts : []) {
+      if (typeof contract.trade !== 'string') continue
+      contract.trade = clockOnStampedDay(contract.trade, stamp)
+      hasUndated ||= contract.trade === null
+    }
+    if (isZoneless)
+      inTrueZone(contracts.map((contract) => contract.trade)).forEach(
+        (time, index) => (contracts[index].trade = time),
+      )
+    return hasUndated
+  }
+
+  return { optional, required, trade, settleTrades }
 }

@@ -1,6 +1,6 @@
 import { MAX_PRICE } from '../../snapshots/limits.js'
 import { quoted, refuse } from '../../errors.js'
-import { cellText, eachRow } from './table.js'
+import { cellText, eachRow, endsInDigit } from './table.js'
 
 const EMPTY = /^(|-+|[–—]|#?n\/?a|nan|nat|null|none|unch|<empty>|<na>)$/i
 const DECORATED = /^([+-]?)\$?([+-]?)([\d.,]+)(e[+-]?\d+)?\$?([%kmbt]?)$/i
@@ -11,24 +11,29 @@ const WELL_FORMED = {
 const EXPONENTS = { '': 0, '%': -2, k: 3, m: 6, b: 9, t: 12 }
 const ABBREVIATIONS = '%kmbtKMBT'
 const MAX_LENGTH = 40
+const MAX_EXACT_SCALE = 1e22
 const ROWS_SAMPLED = 200
 
-export const isEmptyCell = (text) => EMPTY.test(text)
+export const isEmptyCell = (text) => !endsInDigit(text) && EMPTY.test(text)
 
-// Nearly every cell is digits and a mark. Up to 15 digits, this division is as exact as Number().
+// Nearly every cell is digits and a mark. While both its terms are exact, this division is as exact as Number().
 function parseSimple(text, mark) {
-  if (text === '' || text.length > MAX_LENGTH) return null
+  const { length } = text
+  if (length === 0 || length > MAX_LENGTH) return null
+  const markCode = mark === null ? -1 : mark.charCodeAt(0)
   let digits = 0
   let scale = 0
-  for (let index = 0; index < text.length; index++) {
-    const digit = text.charCodeAt(index) - 48
-    if (digit >= 0 && digit <= 9) {
-      digits = digits * 10 + digit
+  for (let index = 0; index < length; index++) {
+    const code = text.charCodeAt(index)
+    if (code >= 48 && code <= 57) {
+      digits = digits * 10 + (code - 48)
       scale *= 10
-    } else if (text[index] === mark && scale === 0 && index > 0) scale = 1
+    } else if (code === markCode && scale === 0 && index > 0) scale = 1
     else return null
   }
-  return text.length > 15 ? Number(mark === ',' ? text.replace(',', '.') : text) : digits / (scale || 1)
+  if (digits > Number.MAX_SAFE_INTEGER || scale > MAX_EXACT_SCALE)
+    return Number(mark === ',' ? text.replace(',', '.') : text)
+  return scale === 0 ? digits : digits / scale
 }
 
 /** The number in `text` when `mark` is the decimal mark; NaN when there is none. */
@@ -98,7 +103,7 @@ export function numberReaders(table, priceFields, countFields = []) {
     if (!column) return null
     const cell = cells[column.index]
     const plain = typeof cell === 'string' ? parseSimple(cell, certainMark) : cell
-    if (typeof plain === 'number' && isValid(plain, '0')) return plain
+    if (typeof plain === 'number' && Math.abs(plain) <= MAX_PRICE) return plain
     const text = cellText(cells, column)
     if (text === '') return null
     const value = read(text, column)

@@ -11,7 +11,14 @@ const ROW_NAMES = { chain: 'contracts', candles: 'candles', directory: 'symbols'
 const SENTENCE = /^\D\S* \S+ \S/
 const TOTALS = /^\s*(grand |sub)?totals?\s*:?\s*$/i
 
-const isFilled = (cell) => typeof cell === 'number' || (cell !== '' && cell.trim() !== '')
+/** Nearly every cell does, and this costs far less than a pattern. */
+export function endsInDigit(text) {
+  const code = text.length > 0 ? text.charCodeAt(text.length - 1) : 0
+  return code >= 48 && code <= 57
+}
+
+const isFigure = (cell) => typeof cell === 'number' || endsInDigit(cell)
+const isFilled = (cell) => isFigure(cell) || cell.trim() !== ''
 const isSentence = ([first, second = '']) => SENTENCE.test(first) && /^( |$)/.test(second)
 
 export function cellText(cells, column) {
@@ -43,12 +50,14 @@ const repeatsHeader = (cells, header) =>
 // Tells the rows of figures from blank rows, headings, units, totals and footers.
 function dataTester({ kind, fields, header }) {
   const used = [...new Set(indexesOf(Object.values(fields)))]
-  const holdsData = kind === 'directory' ? isFilled : (cell) => typeof cell === 'number' || /\d/.test(cell)
+  const holdsData = kind === 'directory' ? isFilled : (cell) => isFigure(cell) || /\d/.test(cell)
 
   return (cells) => {
     // A sentence that holds the separator splits into a few cells.
     if (cells.length <= 3 && cells.length < header.length && isSentence(cells)) return false
-    if (TOTALS.test(cells[0]) || (cells[0] === header[0] && repeatsHeader(cells, header))) return false
+    const [first = ''] = cells
+    if (!isFigure(first) && TOTALS.test(first)) return false
+    if (first === header[0] && repeatsHeader(cells, header)) return false
     let filled = 0
     let hasData = false
     for (const index of used) {

@@ -3,7 +3,7 @@
 // a strip holds a run of contracts, a column each, and is packed apart so that one contract is cheap to read.
 import { alertPrice, lowAlertPrice, MINUTE } from '../../../../shared/index.js'
 import { Grid } from '../codec.js'
-import { typeOf, unknowns } from '../columns.js'
+import { typeOf, unknowns } from '../../../snapshots/columns.js'
 import { BLOCK_MINUTES } from './layout.js'
 
 const STRIP_CONTRACTS = 64

@@ -1,7 +1,7 @@
 import { midPrice, parseContractSymbol, quoteReaches, reachesThreshold } from '../../../../shared/index.js'
 import { toIso } from '../../../times.js'
 import { decodeLazily, decoding } from '../codec.js'
-import { idOf, orNull } from '../columns.js'
+import { idOf, orNull } from '../../../snapshots/columns.js'
 import { under } from '../layout.js'
 import { minuteOf, pointsOfBlock, thinned, toPoint } from './blocks.js'
 import {

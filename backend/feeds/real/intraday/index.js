@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { groupBy, newYorkDate } from '../../../../shared/index.js'
 import { DAYS_WITH_MINUTES } from '../../../config/market.js'
 import { startOfTradingDays } from '../../../times.js'
-import { aligned, columnsOf, unionOfIds } from '../columns.js'
+import { aligned, unionOfIds } from '../../../snapshots/columns.js'
 import { transact } from '../draft.js'
 import { quotesLookBlank } from '../givenFigures.js'
 import { under } from '../layout.js'
@@ -64,7 +64,7 @@ export async function setBlock(draft, lane, time, pointsById) {
 
 const pushesOf = (snapshot) =>
   snapshot.chains.flatMap((chain) => {
-    const { ids, bid, ask, last, volume } = columnsOf(chain)
+    const { ids, bid, ask, last, volume } = chain.columns
     const [date, time] = [snapshot.volumeDate, Date.parse(snapshot.time)]
     const push = { time, ids, bid, ask, last, volume }
     if (quotesLookBlank(snapshot, chain) || !ids.some((_, row) => pointOfPush(push, row))) return []

@@ -1,7 +1,7 @@
 // Format 2 had a JSON record for each series and minute, `minute/<root> <expiry>/<UTC minute>`, from a contract's
 // type and strike, as in C00100000, to its entries: [time, bid, ask, last, volume, ...].
 import { groupBy, newYorkDate, pricedAtOf } from '../../../../shared/index.js'
-import { idOf } from '../columns.js'
+import { idOf } from '../../../snapshots/columns.js'
 import { transact } from '../draft.js'
 import { under } from '../layout.js'
 import { isBareDate } from '../upgrade.js'

@@ -1,6 +1,4 @@
 // A series' contracts as columns of numbers, with NaN for null. Sorted ids name the rows: by strike, calls first.
-import { memoizeByObject } from '../../../shared/index.js'
-
 const THOUSANDTHS = 1000
 
 export const idOf = ({ strike, type }) => Math.round(strike * THOUSANDTHS) * 2 + (type === 'put' ? 1 : 0)
@@ -10,23 +8,36 @@ export const typeOf = (id) => (id % 2 === 1 ? 'put' : 'call')
 export const orNull = (value) => (Number.isNaN(value) ? null : value)
 export const unknowns = (length) => new Float64Array(length).fill(NaN)
 
-export const columnsOf = memoizeByObject(({ contracts }) => {
-  const [ids, bid, ask, last, volume, openInterest, iv] = Array.from(
-    { length: 7 },
-    () => new Float64Array(contracts.length),
+export const COLUMNS = ['ids', 'bid', 'ask', 'last', 'volume', 'openInterest', 'iv']
+
+/** They share one buffer, since allocating a short column costs more than filling it. */
+export function emptyColumns(length) {
+  const cells = new Float64Array(COLUMNS.length * length)
+  const [ids, bid, ask, last, volume, openInterest, iv] = COLUMNS.map((_, place) =>
+    cells.subarray(place * length, (place + 1) * length),
   )
-  for (let row = 0; row < contracts.length; row++) {
-    const contract = contracts[row]
-    ids[row] = idOf(contract)
-    bid[row] = contract.bid ?? NaN
-    ask[row] = contract.ask ?? NaN
-    last[row] = contract.last ?? NaN
-    volume[row] = contract.volume ?? NaN
-    openInterest[row] = contract.openInterest ?? NaN
-    iv[row] = contract.iv ?? NaN
-  }
   return { ids, bid, ask, last, volume, openInterest, iv }
-})
+}
+
+/** A snapshot's series with its columns as `contracts` too, which the shared maths takes. */
+export function withContracts(series) {
+  const { ids, bid, ask, last, volume, openInterest, iv } = series.columns
+  const contracts = []
+  for (let row = 0; row < ids.length; row++) {
+    contracts.push({
+      expiry: series.expiry,
+      strike: strikeOf(ids[row]),
+      type: typeOf(ids[row]),
+      bid: orNull(bid[row]),
+      ask: orNull(ask[row]),
+      last: orNull(last[row]),
+      volume: orNull(volume[row]),
+      openInterest: orNull(openInterest[row]),
+      iv: orNull(iv[row]),
+    })
+  }
+  return { ...series, contracts }
+}
 
 export function isSameColumn(a, b) {
   if (a === b) return true
