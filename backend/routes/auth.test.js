@@ -159,7 +159,10 @@ describeEachStore('accounts', (openStore) => {
 
 test('the database holds no token or password, and the log no note text either', async () => {
   const dataDir = temporaryFolder()
-  const { api, signUp, logs } = await createUserApp({ store: await openTestStore({ dataDir }) })
+  const { api, signUp, logs } = await createUserApp({
+    store: await openTestStore({ dataDir }),
+    settings: { hashCost: undefined },
+  })
   const ann = await signUp(ANN)
   await ann.push({ notes: [note('n', { body: 'private text' })] })
   await ann.call('put', '/sync').send('{"notes":[{"body":"private text"').expect(400)
@@ -168,7 +171,7 @@ test('the database holds no token or password, and the log no note text either',
   const stored = readdirSync(dataDir)
     .map((name) => readFileSync(join(dataDir, name), 'latin1'))
     .join()
-  expect(stored).toMatch('scrypt$')
+  expect(stored).toMatch('scrypt$32768$8$3$')
   expect(logs.join()).toMatch('PUT /sync 400')
   for (const secret of [ann.token, PASSWORD]) expect(stored + logs).not.toMatch(secret)
   expect(logs.join()).not.toMatch('private text')

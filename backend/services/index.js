@@ -8,7 +8,7 @@ import { createSyncService } from './sync/index.js'
 
 /** The services that a server has one of. `clock` is the wall clock that accounts use; each feed has its own. */
 export const createServices = ({ feeds, poller, store, settings, clock = Date.now }) => ({
-  accounts: createAccountService({ store, clock }),
+  accounts: createAccountService({ store, clock, hashCost: settings.hashCost }),
   billing: createBillingService({ store, settings, clock }),
   sync: createSyncService({ store, clock }),
   alerts: createAlertService({ feeds, poller, clock }),

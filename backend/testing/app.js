@@ -8,6 +8,8 @@ import { openTestStore } from './stores.js'
 
 // A Wednesday, 11:00 in New York.
 const START = '2026-07-15T15:00:00Z'
+// A real hash takes a quarter of a second, and the tests make hundreds.
+const CHEAP_HASH = { N: 16, r: 8, p: 1 }
 
 /** A clock that stands still until it is moved: call it for the time in ms. */
 export function createTestClock(start = START) {
@@ -35,7 +37,11 @@ export async function createTestApp({
     clock,
     store: store ?? (await openTestStore()),
     feed: feed ?? createSimulatedFeed({ clock }),
-    settings: { ...readSettings({ sandbox: true, host: '127.0.0.1' }, {}), ...settings },
+    settings: {
+      ...readSettings({ sandbox: true, host: '127.0.0.1' }, {}),
+      hashCost: CHEAP_HASH,
+      ...settings,
+    },
   }
   const feeds = [parts.feed, otherFeed].filter(Boolean)
   const app = createApp({ ...parts, feeds, log: (line) => logs.push(line) })

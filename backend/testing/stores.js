@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import mongoose from 'mongoose'
 import { describe, inject, onTestFinished } from 'vitest'
 import { openStore } from '../db/index.js'
 
@@ -12,10 +13,26 @@ export async function openTestStore(options = { memory: true }) {
   return store
 }
 
+// Making a database's indexes takes longer than most tests do, so a database is emptied and used again.
+const emptiedUrls = []
+const KEPT_COLLECTIONS = ['schema', 'epoch']
+
+async function empty(databaseUrl) {
+  const client = new mongoose.mongo.MongoClient(databaseUrl, { writeConcern: { w: 1 } })
+  for (const collection of await client.db().collections())
+    if (!KEPT_COLLECTIONS.includes(collection.collectionName)) await collection.deleteMany()
+  await client.close()
+  emptiedUrls.push(databaseUrl)
+}
+
+function openEmptyMongoStore() {
+  const databaseUrl = emptiedUrls.pop() ?? newMongoUrl()
+  onTestFinished(() => empty(databaseUrl))
+  return openTestStore({ databaseUrl })
+}
+
 /** Runs one suite against both databases. The suite gets a function that opens an empty store. */
 export function describeEachStore(title, suite) {
   describe(`${title} on SQLite`, () => suite(() => openTestStore()))
-  describe.skipIf(!inject('mongoUrl'))(`${title} on MongoDB`, () =>
-    suite(() => openTestStore({ databaseUrl: newMongoUrl() })),
-  )
+  describe.skipIf(!inject('mongoUrl'))(`${title} on MongoDB`, () => suite(openEmptyMongoStore))
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import pLimit from 'p-limit'
 import { emailProblem, normalizeEmail, passwordProblem } from '../../../shared/index.js'
 import { Refusal } from '../../errors.js'
-import { DECOY_HASH, hashPassword, passwordMatches } from './passwords.js'
+import { decoyHash, hashPassword, passwordMatches } from './passwords.js'
 import { createSessions } from './sessions.js'
 import { createThrottle } from './throttle.js'
 
@@ -14,10 +14,11 @@ function refuseProblem(message) {
 }
 
 /** A `caller` is `{ address, token }`: where the request came from, and the bearer that it carried, if any. */
-export function createAccountService({ store, clock }) {
+export function createAccountService({ store, clock, hashCost }) {
   const sessions = createSessions({ store, clock })
   const throttle = createThrottle({ store, clock })
   const hashing = pLimit(HASHING.atOnce)
+  const decoy = decoyHash(hashCost)
 
   function inTurn(task) {
     if (hashing.pendingCount >= HASHING.maxWaiting)
@@ -36,7 +37,7 @@ export function createAccountService({ store, clock }) {
     await throttle.count('failuresPerAddress', address)
     await throttle.count('failuresPerEmail', email)
     const user = await store.accounts.findByEmail(email)
-    if (!(await passwordMatches(password, user?.passwordHash ?? DECOY_HASH))) throw refusal
+    if (!(await passwordMatches(password, user?.passwordHash ?? decoy))) throw refusal
     await throttle.takeBack('failuresPerAddress', address)
     await throttle.clear('failuresPerEmail', email)
     return user
@@ -66,7 +67,7 @@ export function createAccountService({ store, clock }) {
     async signUp({ email, password }, caller) {
       refuseProblem(emailProblem(email) ?? passwordProblem(password))
       await throttle.count('newUsersPerAddress', caller.address)
-      const passwordHash = await inTurn(() => hashPassword(password))
+      const passwordHash = await inTurn(() => hashPassword(password, hashCost))
       const user = { id: randomUUID(), email: normalizeEmail(email), passwordHash }
       if (!(await store.accounts.add(user)))
         throw new Refusal(409, 'This email already has an account. Sign in to it.')
@@ -88,7 +89,7 @@ export function createAccountService({ store, clock }) {
     /** Signs the account out everywhere, and lifts the wait that its failed sign-ins caused. */
     async setPassword(user, password) {
       refuseProblem(passwordProblem(password))
-      await store.accounts.setPassword(user.id, await hashPassword(password))
+      await store.accounts.setPassword(user.id, await hashPassword(password, hashCost))
       await throttle.clear('failuresPerEmail', user.email)
     },
   }

@@ -9,15 +9,15 @@ const KEY_BYTES = 32
 const derive = (password, salt, cost) =>
   promisify(scrypt)(password.normalize(), salt, KEY_BYTES, { ...cost, maxmem: 256 * cost.N * cost.r })
 
-const encode = (salt, key) => ['scrypt', COST.N, COST.r, COST.p, salt, key.toString('base64url')].join('$')
+const encode = ({ N, r, p }, salt, key) => ['scrypt', N, r, p, salt, key.toString('base64url')].join('$')
 const newSalt = () => randomBytes(16).toString('base64url')
 
 /** Matches no password, and takes as long to check as a real hash. */
-export const DECOY_HASH = encode(newSalt(), randomBytes(KEY_BYTES))
+export const decoyHash = (cost = COST) => encode(cost, newSalt(), randomBytes(KEY_BYTES))
 
-export async function hashPassword(password) {
+export async function hashPassword(password, cost = COST) {
   const salt = newSalt()
-  return encode(salt, await derive(password, salt, COST))
+  return encode(cost, salt, await derive(password, salt, cost))
 }
 
 export async function passwordMatches(password, hash) {
