@@ -12,6 +12,9 @@ export class Refusal extends Error {
 
 export const databaseDown = () => new Refusal(503, 'The database is not available. Try again shortly.')
 
+export const stillReading = () =>
+  new Refusal(503, 'The server is still reading its files.', { reading: true })
+
 export function refuse(message, details) {
   throw new Refusal(400, message, details)
 }

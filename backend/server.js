@@ -65,7 +65,7 @@ export async function startServer({
     const feeds = feedOptions.source === 'real' ? [real, simulated] : [simulated, real]
     const poller = pollOptions && startPolling({ ...pollOptions, take: real.take, log })
     if (poller) closers.push(poller.close)
-    if (poller?.fetchesAny) closers.push(followSavedSymbols(poller, store.records))
+    if (poller?.fetchesAny) closers.push(followSavedSymbols(poller, store.records, real))
     const server = await listen(createApp({ feeds, poller, store, settings, log }), host, port)
     closers.push(() => drain(server))
     return { url: `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`, close }

@@ -2,7 +2,8 @@
 export function memoizeByObject(compute) {
   const results = new WeakMap()
   return (object) => {
-    if (!results.has(object)) results.set(object, compute(object))
-    return results.get(object)
+    let result = results.get(object)
+    if (result === undefined) results.set(object, (result = compute(object)))
+    return result
   }
 }

@@ -4,6 +4,7 @@
 //   source                     'simulated' or 'real'
 //   now(), ready(), close()    the feed's clock in ms; whether its files are read
 //   directory()                [{ symbol, name, type, sector, marketValue }]
+//   ownerOf({ root })          the symbol that a root's options are on
 //   optionSymbols()            the symbols that have chains
 //   version(symbol)            a cheap string that changes whenever anything about the symbol does: the cache key
 //   quotes(symbols)            Quotes, without the unknown symbols
@@ -16,7 +17,7 @@
 //   contractHistory(contractSymbol, sinceMs, wanted)   [{ time, bid, ask, last, volume }]: by day, then by minute.
 //                              `wanted` is the last `days`, or the first price `above` or `below` and the newest.
 //   ivHistory(symbol, sinceMs) { points: [{ time, call, put, both }], previousClose }, ending with the newest
-//   scanSheet(symbol, series)  as shared/options/scans.js takes it; null for a series not priced on the newest day
+//   scanSheets(symbol, seriesList, scan)   `scan(sheet)` of each that was priced on the newest day; see shared/options/scans.js
 //
 // The real feed also has:
 //

@@ -1,13 +1,10 @@
 import Joi from 'joi'
 import { LRUCache } from 'lru-cache'
-import { Refusal } from '../errors.js'
+import { stillReading } from '../errors.js'
 import { createMarketReplier } from './encodedReply.js'
 import { checkInput } from './validate.js'
 
 const CHECKED_CHARACTERS = 2 ** 20
-
-const stillReading = () =>
-  Object.assign(new Refusal(503, 'The server is still reading its files.'), { reading: true })
 
 /**
  * Gives `poll(fields, build, versionOf)`, the handler of a route that clients ask again and again. It checks the

@@ -112,7 +112,7 @@ describe('scans of the real feed', () => {
 
   test('a snapshot is scanned once for all kinds and filters, and not until someone asks', async () => {
     const { get, push, feed } = await real()
-    const sheets = vi.spyOn(feed, 'scanSheet')
+    const sheets = vi.spyOn(feed, 'scanSheets')
     await push(at(0))
     await feed.push(snapshot({ symbol: 'BOLT', series: [{ expiry: EXPIRY, strikes: [100] }] }))
     expect(sheets).not.toHaveBeenCalled()

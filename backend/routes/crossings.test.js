@@ -146,3 +146,25 @@ test.each([
   const expiring = { ...alert, contractSymbol: 'ACME260310C00100000', price: 50 }
   expect(await check([expiring])).toMatchObject([{ status, crossing: null }])
 })
+
+test('a root that shortens its symbol has its chain, its days and its alerts', async () => {
+  const { feed, get, check } = await real()
+  const contractSymbol = 'CMCS1260417C00100000'
+  const push = (time, bid) =>
+    feed.push({
+      symbol: 'CMCSA',
+      time,
+      underlyingPrice: 100,
+      contracts: [{ contractSymbol, bid, ask: bid, volume: 1, openInterest: 5 }],
+    })
+  const chain = () => get('/options/chain', { symbol: 'CMCS', root: 'CMCS1', expiry: EXPIRY })
+
+  await push(at(0), 1)
+  expect(await chain()).toMatchObject({ symbol: 'CMCSA', contracts: [{ contractSymbol, bid: 1 }] })
+  expect(await get('/options/contract-days', { contract: contractSymbol })).toMatchObject({ liveDate: TODAY })
+  expect(await check([{ ...alert, contractSymbol }])).toMatchObject([{ status: 'watching', crossing: null }])
+
+  await push(at(2), 3)
+  expect(await chain()).toMatchObject({ contracts: [{ bid: 3 }] })
+  expect(await check([{ ...alert, contractSymbol }])).toMatchObject([{ crossing: { price: 3 } }])
+})

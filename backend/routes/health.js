@@ -1,5 +1,5 @@
 import { Router } from 'express'
-import { databaseDown, Refusal } from '../errors.js'
+import { databaseDown, Refusal, stillReading } from '../errors.js'
 
 /** Refuses with 503 until the database answers and has room, and the real feed has read its files. */
 async function checkReady(store, feeds) {
@@ -7,7 +7,7 @@ async function checkReady(store, feeds) {
     throw error instanceof Refusal ? error : databaseDown()
   })
   for (const feed of feeds) {
-    if (!(await feed.ready())) throw new Refusal(503, 'The server is still reading its files.')
+    if (!(await feed.ready())) throw stillReading()
   }
 }
 

@@ -26,7 +26,12 @@ export function marketRoutes({ feed, services: { market } }) {
   route('/candles', { symbol, interval: Joi.valid(...INTERVALS).required() }, market.candles)
   route('/options/nearest', { symbols }, market.nearestMaxPain, market.listVersion)
   route('/options/expiries', { symbol, date }, market.expiries)
-  route('/options/chain', { symbol, expiry: dateField.required(), root: rootField, date }, market.chain)
+  route(
+    '/options/chain',
+    { symbol, expiry: dateField.required(), root: rootField, date },
+    market.chain,
+    market.chainVersion,
+  )
   route(
     '/options/strikes',
     { symbol, from: date, through: dateField.empty(['', 'all']), date },

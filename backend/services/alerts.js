@@ -6,7 +6,6 @@ import {
   isSameSeries,
   isSetOn,
   parseContractSymbol,
-  underlyingOfRoot,
 } from '../../shared/index.js'
 import { mapInSlices } from '../timeSlices.js'
 
@@ -29,13 +28,13 @@ export function createAlertService({ feeds, poller, clock }) {
     const { id, contractSymbol } = alert
     const feed = feeds.find(({ source }) => isSetOn(alert, source))
     if (!feed) return null
-    if (feed.source === 'real') poller?.wantAlert(alert)
+    const contract = parseContractSymbol(contractSymbol)
+    const symbol = await feed.ownerOf(contract)
+    if (feed.source === 'real') poller?.want(symbol, 'alert')
     // Files that are not read yet may hold a crossing, which `checkedTo` must not pass.
     if (!(await feed.ready())) return { id, status: 'reading', crossing: null, checkedTo: null }
 
     // These come before the history, so that a snapshot that arrives in between is not taken as checked.
-    const contract = parseContractSymbol(contractSymbol)
-    const symbol = underlyingOfRoot(contract.root)
     const now = feed.now()
     const listing = await feed.listing(symbol)
     const backfillMark = (await feed.backfillMark?.(symbol)) ?? null

@@ -4,7 +4,6 @@ import {
   isSameSeries,
   parseContractSymbol,
   settlementOf,
-  underlyingOfRoot,
 } from '../../shared/index.js'
 import { contractVersionOn } from './history.js'
 
@@ -46,7 +45,7 @@ export function createDailyRecordService({ feed }) {
   /** `liveDate` is the day that the live chain shows, or null once the contract's series is no longer in it. */
   async function contractDays({ contract }) {
     const series = parseContractSymbol(contract)
-    const listing = await feed.listing(underlyingOfRoot(series.root))
+    const listing = await feed.listing(await feed.ownerOf(series))
     return {
       contractSymbol: contract,
       liveDate: listing?.series.some((live) => isSameSeries(live, series)) ? listing.oiDate : null,

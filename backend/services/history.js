@@ -4,7 +4,6 @@ import {
   parseContractSymbol,
   pricedAtOf,
   tradingDayOnOrBefore,
-  underlyingOfRoot,
 } from '../../shared/index.js'
 import { startOfTradingDays } from '../times.js'
 
@@ -29,11 +28,10 @@ export const HISTORY_RANGES = {
   all: {},
 }
 
-/** A root whose symbol the feed spells in another way has no version, and is never served from the cache. */
 export const contractVersionOn =
   (feed) =>
   async ({ contract }) =>
-    (await feed.version(underlyingOfRoot(parseContractSymbol(contract).root))) ?? Symbol()
+    feed.version(await feed.ownerOf(parseContractSymbol(contract)))
 
 export function createHistoryService({ feed }) {
   async function contract({ contract: contractSymbol, range }) {

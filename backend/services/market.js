@@ -2,9 +2,11 @@ import {
   analyzeChain,
   defaultSeriesOn,
   describeSeries,
+  isAdjustedRoot,
   seriesToAdd,
   standardSeries,
   sumByStrike,
+  underlyingOfRoot,
 } from '../../shared/index.js'
 import { Refusal } from '../errors.js'
 import { mapInSlices } from '../timeSlices.js'
@@ -46,7 +48,13 @@ export function createMarketService({ feed }) {
     }
   }
 
-  async function chain({ symbol, expiry, root, date }) {
+  // A client that has only a contract symbol takes CMCS1 for an option on CMCS.
+  const symbolOfChain = ({ symbol, root }) =>
+    root && isAdjustedRoot(root) && underlyingOfRoot(root) === symbol ? feed.ownerOf({ root }) : symbol
+
+  async function chain(input) {
+    const { expiry, root, date } = input
+    const symbol = await symbolOfChain(input)
     const { series: listed } = await listingOn(symbol, date)
     if (listed.length === 0) throw new Refusal(404, `"symbol" ${symbol} has no options on this feed`)
     const onDate = listed.filter((series) => series.expiry === expiry)
@@ -112,6 +120,7 @@ export function createMarketService({ feed }) {
     chain,
     strikes,
     version,
+    chainVersion: async (input) => version(await symbolOfChain(input)),
     listVersion: async ({ symbols }) => (await Promise.all(symbols.map(version))).join(),
     quotes: async ({ symbols }) => ({ quotes: await feed.quotes(symbols) }),
     nearestMaxPain: async ({ symbols }) => ({

@@ -28,13 +28,8 @@ const latest = (values) => values.reduce((last, value) => (value && !(last > val
 export function createScanService({ feed }) {
   const recall = createCache(SCANS_IN_MEMORY)
 
-  async function scanContracts(symbol, listing) {
-    const scans = await mapInSlices([...listing.expiredToday, ...listing.series], async (series) => {
-      const sheet = await feed.scanSheet(symbol, series)
-      return sheet && scanSeries(sheet)
-    })
-    return scans.filter(Boolean)
-  }
+  const scanContracts = (symbol, { expiredToday, series }) =>
+    feed.scanSheets(symbol, [...expiredToday, ...series], scanSeries)
 
   async function moneyStrike(symbol, { series, pricedAt }) {
     for (const candidate of nearestThirtyDaysFirst(series, Date.parse(pricedAt))) {

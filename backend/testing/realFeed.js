@@ -6,9 +6,12 @@ import { openTestStore } from './stores.js'
 export const JUNE = { root: 'ACME', expiry: '2025-06-20' }
 export const JULY = { root: 'ACME', expiry: '2025-07-18' }
 
+export const sheetOf = async (feed, symbol, series) =>
+  (await feed.scanSheets(symbol, [series], (sheet) => sheet))[0] ?? null
+
 /** What either feed's scan sheet has on record before today, by contract symbol. */
 export async function baselinesOf(feed, symbol, series) {
-  const sheet = await feed.scanSheet(symbol, series)
+  const sheet = await sheetOf(feed, symbol, series)
   return new Map(
     sheet?.contracts.map(({ type, strike, days, previousOpenInterest }, row) => [
       formatContractSymbol({ ...series, type, strike }),

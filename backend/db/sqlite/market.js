@@ -3,9 +3,12 @@ const IN_RANGE = 'scope = @scope AND key >= @from AND key < @to'
 function readsOf(db, table, parse) {
   const selectValue = db.prepare(`SELECT value FROM ${table} WHERE scope = ? AND key = ?`).pluck()
   const selectKeys = db.prepare(`SELECT key FROM ${table} WHERE ${IN_RANGE} ORDER BY key`).pluck()
+  const getEach = (scope, keys) => keys.map((key) => parse(selectValue.get(scope, key) ?? null))
+  // Outside a transaction, each statement takes and frees the file's locks.
+  const getTogether = db.transaction(getEach)
   return {
     /** The value of each key, or null. */
-    get: async (scope, keys) => keys.map((key) => parse(selectValue.get(scope, key) ?? null)),
+    get: async (scope, keys) => (keys.length > 2 ? getTogether : getEach)(scope, keys),
     keys: async (scope, range) => selectKeys.all({ scope, ...range }),
   }
 }

@@ -126,9 +126,9 @@ function contractsOf(symbol, { root, expiry }, interest, given, oldQuoteTimeAt) 
 }
 
 /**
- * One series of an opened day as `{ isOld, read, revision, load }`, or null. `read(fields?)` gives the records that it stands
- * on, and `load()` its Chain, which is the same for as long as `revision()` is. A dated chain has only that date's
- * volume and prices; a live one has the last on record.
+ * One series of an opened day as `{ entry, isOld, keys, partsOf, revision, load }`, or null. It stands on the records
+ * under `keys`, which `partsOf` takes. `load()` gives its Chain, which is the same for as long as `revision()` is.
+ * A dated chain has only that date's volume and prices; a live one has the last on record.
  */
 export async function findChain(records, head, symbol, opened, series) {
   const { day, listing, isDated, nearestPrice } = opened
@@ -145,22 +145,20 @@ export async function findChain(records, head, symbol, opened, series) {
     ? await previousCloseOf(records, head, volumeDate, pricedDay.price?.value)
     : listing.previousClose
 
-  async function read(fields) {
-    const [storedInterest, storedGiven] = await records.get(
-      [keyOf.oi(entry, entry.oiDate), ...(isPriced ? [keyOf.given(entry, volumeDate)] : [])],
-      fields,
-    )
+  const keys = [keyOf.oi(entry, entry.oiDate), ...(isPriced ? [keyOf.given(entry, volumeDate)] : [])]
+
+  function partsOf([storedInterest, storedGiven]) {
     const given = storedGiven ?? NOTHING_GIVEN
     const known = storedInterest ?? unknownInterest(given.ids)
     const interest = isListed
       ? known
       : { ...known, changes: unknowns(known.ids.length), previousOiDate: known.dates[0] ?? null }
     const moment = later(given.priced, isPriced && pricedDay.confirmed) ?? day.priced ?? day.listed
-    return { given, interest, moment, oiDate, volumeDate }
+    return { entry, given, interest, moment, oiDate, volumeDate }
   }
 
   async function load() {
-    const { given, interest, moment } = await read()
+    const { given, interest, moment } = partsOf(await records.get(keys))
     // Where the newest snapshot has no quotes, the series is still priced at the last one that had.
     const quotedAt = quotesPricedAt(given, interest.ids, pricedDay)
     const pricedAt = quotedAt.reduce((newest, time) => (time > newest ? time : newest), 0) || moment.pricedAt
@@ -207,5 +205,5 @@ export async function findChain(records, head, symbol, opened, series) {
     : [day.priced, day.listed, pricedDay.price]
   const revision = () =>
     JSON.stringify([oiRevision, pricing, maxPain, previousMaxPain, previousClose, volumeDate, isOld])
-  return { isOld, read, revision, load }
+  return { entry, isOld, keys, partsOf, revision, load }
 }

@@ -4,12 +4,23 @@
 import { deflateRawSync, inflateRawSync } from 'node:zlib'
 import { Decoder, Encoder, ExtensionCodec } from '@msgpack/msgpack'
 import { memoizeByObject } from '../../../shared/index.js'
-import { packColumn, packTables, unpackColumn, unpackRow, unpackTables } from './codecColumns.js'
+import {
+  openTables,
+  packColumn,
+  packTables,
+  unpackCell,
+  unpackColumn,
+  unpackRow,
+  unpackTables,
+  unpackTablesAt,
+} from './codecColumns.js'
 
 const VERSION = 1
 const [PLAIN, DEFLATED, DEFLATED_JSON] = [0, 1, 2].map((form) => Buffer.of(VERSION, form))
 // Packed numbers do not deflate, and a call to zlib costs more time than this much of anything else is worth.
 const BYTES_WORTH_DEFLATING = 1024
+// Setting up zlib's usual 256 KB takes longer than deflating a record of a few.
+const QUICKLY = { level: 2, windowBits: 12, memLevel: 5, chunkSize: 2048 }
 
 /** Tables of numbers that stay packed until they are asked for. */
 export class Grid {
@@ -22,8 +33,20 @@ export class Grid {
     return new Grid(packTables(tables, width))
   }
 
+  get width() {
+    return openTables(this.bytes).width
+  }
+
   unpack() {
     return unpackTables(this.bytes)
+  }
+
+  column(column) {
+    return unpackTablesAt(this.bytes, column)
+  }
+
+  cell(table, cell) {
+    return unpackCell(this.bytes, table, cell)
   }
 }
 
@@ -73,7 +96,7 @@ export function encode(value) {
   if (bytes.length - packedBytes < BYTES_WORTH_DEFLATING) return Buffer.concat([PLAIN, bytes])
   // A long record without columns, like a year's outcomes, is mostly names, and JSON.parse reads those faster.
   if (packedBytes === 0) return Buffer.concat([DEFLATED_JSON, deflateRawSync(JSON.stringify(value))])
-  return Buffer.concat([DEFLATED, deflateRawSync(bytes)])
+  return Buffer.concat([DEFLATED, deflateRawSync(bytes, QUICKLY)])
 }
 
 function createDecode(decodeColumn) {

@@ -44,7 +44,7 @@ test('any record comes back exactly as it went in', () => {
   )
 })
 
-test('any grid comes back exactly as it went in', () => {
+test('any grid comes back exactly as it went in: whole, by column or by cell', () => {
   const grids = fc
     .tuple(fc.integer({ min: 1, max: 4 }), fc.nat(30))
     .chain(([width, rows]) =>
@@ -52,7 +52,13 @@ test('any grid comes back exactly as it went in', () => {
     )
   fc.assert(
     fc.property(grids, ([tables, width]) => {
-      expect(decode(encode(Grid.of(tables, width))).unpack()).toEqual(tables)
+      const grid = decode(encode(Grid.of(tables, width)))
+      expect(grid.unpack()).toEqual(tables)
+      for (let column = 0; column < width; column++)
+        expect(grid.column(column)).toEqual(
+          tables.map((cells) => [...cells].filter((_, cell) => cell % width === column)),
+        )
+      expect(tables.map((cells, table) => cells.map((_, cell) => grid.cell(table, cell)))).toEqual(tables)
     }),
     { seed: 12, numRuns: 400 },
   )

@@ -14,14 +14,20 @@ const nextAverage = (average, length, index) =>
   average + (((length << 8) - average) >> (index < 6 ? index >> 1 : 3))
 const lowBitsFor = (average) => Math.min(MOST_LOW_BITS, (average + 40) >> 8)
 
+function padded(bytes, length) {
+  const longer = new Uint8Array(length)
+  longer.set(bytes)
+  return longer
+}
+
 export class BitWriter {
-  bytes = Buffer.allocUnsafeSlow(2 ** 16)
+  bytes = new Uint8Array(2 ** 16)
   length = 0
   pending = 0
   pendingBits = 0
 
   word(value, count) {
-    if (this.length + 4 > this.bytes.length) this.bytes = Buffer.concat([this.bytes], 2 * this.length)
+    if (this.length + 4 > this.bytes.length) this.bytes = padded(this.bytes, 2 * this.length)
     const pending = (this.pending << count) | value
     let left = this.pendingBits + count
     while (left >= 8) this.bytes[this.length++] = pending >> (left -= 8)
@@ -64,8 +70,7 @@ export class BitWriter {
   /** Gives what was written, and starts afresh. */
   take() {
     this.word(0, 7)
-    // Not from Node's pool, where a few bytes that are kept would keep 8 KB.
-    const written = Uint8Array.prototype.slice.call(this.bytes, 0, this.length)
+    const written = this.bytes.slice(0, this.length)
     this.length = this.pending = this.pendingBits = 0
     return written
   }
@@ -75,14 +80,21 @@ export class BitReader {
   position = 0
 
   constructor(bytes) {
-    // Spare bytes let every look ahead take a whole word.
-    this.bytes = Buffer.concat([bytes], bytes.length + 4)
+    this.bytes = bytes
   }
 
   peek() {
     const { bytes, position } = this
     const at = position >> 3
+    if (at + 3 >= bytes.length) return this.peekAtTheEnd()
     const word = (bytes[at] << 24) | (bytes[at + 1] << 16) | (bytes[at + 2] << 8) | bytes[at + 3]
+    return word << (position & 7)
+  }
+
+  peekAtTheEnd() {
+    const { bytes, position } = this
+    let word = 0
+    for (let at = position >> 3, shift = 24; at < bytes.length; at++, shift -= 8) word |= bytes[at] << shift
     return word << (position & 7)
   }
 
@@ -95,7 +107,11 @@ export class BitReader {
 
   whole() {
     let length = 0
-    while (this.bits(1) === 0) if (++length > 53) throw new Error('A market record is damaged.')
+    for (let zeros = WORD_BITS; zeros === WORD_BITS; this.position += zeros) {
+      zeros = Math.min(Math.clz32(this.peek()), WORD_BITS)
+      if ((length += zeros) > 53) throw new Error('A market record is damaged.')
+    }
+    this.position++
     return (length < WORD_BITS ? 1 << length : 2 ** length) + this.bits(length) - 1
   }
 

@@ -26,8 +26,17 @@ const createSpace = (cells) => ({
   numbers: new Float64Array(cells),
   ticks: new Float64Array(cells),
   above: new Float64Array(cells),
+  scale: 1,
 })
 let space = createSpace(1)
+
+let spare = new Float64Array()
+let spareView = spare
+function spareTable(length) {
+  if (spare.length < length) spare = new Float64Array(length)
+  if (spareView.length !== length) spareView = spare.subarray(0, length)
+  return spareView
+}
 
 function startTable(length, index) {
   if (space.kinds.length < length) space = createSpace(length)
@@ -215,15 +224,28 @@ function writeTable(values, width, index) {
   writeNumbers(guessCells(length, width, index > 0, true))
 }
 
+/** Reads a table as far as its first `cells`, for `valueAt` or `fillCells` to give. Odd cells go to `values`. */
 function readTable(reader, values, width, index, cells) {
   startTable(values.length, index)
-  const { kinds, units } = space
-  const scale = reader.whole()
+  space.scale = reader.whole()
   readKinds(reader, values)
   readTicks(reader, width)
   readNumbers(reader, cells)
   guessCells(cells, width, index > 0, false)
-  for (let cell = 0; cell < cells; cell++) {
+}
+
+function valueAt(values, width, wanted) {
+  const { kinds, units, scale } = space
+  let cell = wanted
+  while (kinds[cell] === SAME && cell > 0) cell = cellBefore(cell, width)
+  return kinds[cell] === COUNTED ? units[cell] / scale : values[cell]
+}
+
+/** Fills in every `step`th cell from `first`, which must be all or one column. */
+function fillCells(values, width, first, step) {
+  const { kinds, units, scale } = space
+  if (first < values.length) values[first] = valueAt(values, width, first)
+  for (let cell = first + step; cell < values.length; cell += step) {
     if (kinds[cell] === COUNTED) values[cell] = units[cell] / scale
     else if (kinds[cell] === SAME) values[cell] = values[cellBefore(cell, width)]
   }
@@ -237,22 +259,44 @@ export function packTables(tables, width) {
   return writer.take()
 }
 
-export function unpackTables(bytes) {
+export function openTables(bytes) {
   const reader = new BitReader(bytes)
-  const [count, length, width] = [reader.whole(), reader.whole(), reader.whole()]
-  return Array.from({ length: count }, (_, n) =>
-    readTable(reader, new Float64Array(length), width, n, length),
-  )
+  return { reader, count: reader.whole(), length: reader.whole(), width: reader.whole() }
+}
+
+export function unpackTables(bytes) {
+  const { reader, count, length, width } = openTables(bytes)
+  return Array.from({ length: count }, (_, index) => {
+    const values = new Float64Array(length)
+    readTable(reader, values, width, index, length)
+    return fillCells(values, width, 0, 1)
+  })
+}
+
+/** One column of each table, as an array. */
+export function unpackTablesAt(bytes, column) {
+  const { reader, count, length, width } = openTables(bytes)
+  const values = spareTable(length)
+  return Array.from({ length: count }, (_, index) => {
+    readTable(reader, values, width, index, length)
+    fillCells(values, width, column, width)
+    const cells = []
+    for (let cell = column; cell < length; cell += width) cells.push(values[cell])
+    return cells
+  })
+}
+
+/** Reads no further than that cell of that table. */
+export function unpackCell(bytes, table, cell) {
+  const { reader, length, width } = openTables(bytes)
+  const values = spareTable(length)
+  for (let index = 0; index <= table; index++)
+    readTable(reader, values, width, index, index < table ? length : cell + 1)
+  return valueAt(values, width, cell)
 }
 
 // In a series' columns calls and puts take turns, and each side alone is a smooth ladder.
 const placeOfRow = (row, length) => (row >> 1) + (row & 1) * ((length + 1) >> 1)
-
-let spare = new Float64Array()
-function spareTable(length) {
-  if (spare.length < length) spare = new Float64Array(length)
-  return spare.subarray(0, length)
-}
 
 export function packColumn(column) {
   const { length } = column
@@ -266,7 +310,9 @@ export function packColumn(column) {
 export function unpackColumn(bytes) {
   const reader = new BitReader(bytes)
   const length = reader.whole()
-  const bySide = readTable(reader, spareTable(length), 1, 0, length)
+  const bySide = spareTable(length)
+  readTable(reader, bySide, 1, 0, length)
+  fillCells(bySide, 1, 0, 1)
   const column = new Float64Array(length)
   for (let row = 0; row < length; row++) column[row] = bySide[placeOfRow(row, length)]
   return column
@@ -277,5 +323,7 @@ export function unpackRow(bytes, row) {
   const reader = new BitReader(bytes)
   const length = reader.whole()
   const place = placeOfRow(row, length)
-  return readTable(reader, spareTable(length), 1, 0, place + 1)[place]
+  const bySide = spareTable(length)
+  readTable(reader, bySide, 1, 0, place + 1)
+  return valueAt(bySide, 1, place)
 }

@@ -161,7 +161,7 @@ describe('adjustments', () => {
       [at(MONDAY, '15:00'), halved, { underlyingPrice: 50 }],
       [at(TUESDAY, '15:00'), [july({ volume: 900 })], { underlyingPrice: 50 }],
     )
-    const scans = scanSeries(await feed.scanSheet('ACME', JULY))
+    const scans = (await feed.scanSheets('ACME', [JULY], scanSeries))[0]
     expect(scans.unusualVolume).toMatchObject({ hits: [], shortHistory: 1 })
     expect(await feed.contractDays('ACME250718C00050000')).toMatchObject([{ date: TUESDAY }])
     expect(await feed.contractHistory('ACME250718C00050000')).toMatchObject([{ volume: 900 }])

@@ -13,23 +13,17 @@ import {
 } from '../../../shared/index.js'
 import { createCache } from '../../cache.js'
 import { mapInSlices } from '../../timeSlices.js'
-import { toIso } from '../../times.js'
-import { findChain } from './chains.js'
-import { idOf, orNull, strikeOf, typeOf } from '../../snapshots/columns.js'
+import { idOf, orNull } from '../../snapshots/columns.js'
 import { statOf, tieBreakerOf } from './dailyStats.js'
 import { settle, timeAt } from './figures.js'
-import { standing } from './givenFigures.js'
 import { aroundThirtyDays, ivPoint, readIvPoints } from './ivHistory.js'
-import { keyOf, OUTCOMES, PREFIXES, under } from './layout.js'
+import { keyOf, lastAdjustment, OUTCOMES, PREFIXES, under } from './layout.js'
 import { isPriceJump } from './openInterest.js'
 import { closeBefore, closeOf, pricesSince } from './prices.js'
-import { volumeBaselines } from './recentVolumes.js'
 
 const ROWS_IN_MEMORY = 200_000
 const RECORDS_PER_READ = 16
 const LONGEST_GAP_IN_DAYS = 4
-// Of the `oi` and `given` records.
-const SCANNED_FIELDS = ['ids', 'values', 'changes', 'dates', 'previousOiDate', 'priced', 'last', 'volume']
 
 /** Maps each `(value, key)` in a range, a few at a time, so that a year of them keeps no request waiting. */
 async function mapRecords(records, range, task) {
@@ -50,16 +44,12 @@ const mapContractRows = (records, range, contract, task) =>
     return record.ids[row] === idOf(contract) ? task(record, row, key.slice(-10)) : null
   })
 
-/** The day of a series' last split or special dividend up to `date`, though that day's files may have left it out. */
-const lastAdjustment = ({ splits }, adjustedOn, date) =>
-  [adjustedOn ?? '', ...splits.filter((split) => split <= date)].sort().at(-1)
-
 // IV can differ far more between two terms than between two days.
 const isSameTerm = (a, b) =>
   Math.abs(a.days - b.days) <= Math.max(LONGEST_GAP_IN_DAYS, Math.min(a.days, b.days))
 
 export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
-  const recall = createCache(ROWS_IN_MEMORY, (rows) => (rows.counts ?? rows).length)
+  const recall = createCache(ROWS_IN_MEMORY, (rows) => rows.length)
 
   async function withNewestFigures({ head, records, day: openDay }, stat) {
     const { day } = await openDay(null)
@@ -125,7 +115,7 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
   async function ownerOf({ root }) {
     const symbols = await optionSymbols()
     const usual = underlyingOfRoot(root)
-    return symbols.includes(usual) ? usual : symbols.find((symbol) => isRootOf(root, symbol))
+    return symbols.includes(usual) ? usual : (symbols.find((symbol) => isRootOf(root, symbol)) ?? usual)
   }
 
   async function contractDays(contractSymbol) {
@@ -217,40 +207,6 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     }
   }
 
-  async function scanSheet(symbol, series) {
-    const { head, records, day } = await openSymbol(symbol)
-    const opened = await day(null)
-    const found = opened && (await findChain(records, head, symbol, opened, series))
-    if (!found || found.isOld) return null
-    const { given, interest, moment, oiDate, volumeDate } = await found.read(SCANNED_FIELDS)
-    const { ids, values, changes, previousOiDate } = interest
-    const { root, expiry, adjustedOn, oiRevision } = opened.day.series[seriesKey(series)]
-
-    const revision = [volumeDate, oiRevision, ids.length, head.pastRevision].join()
-    const { counts, totals } = await recall(`${symbol} ${seriesKey(series)} volumes`, revision, async () => {
-      const [volumes] = await records.get([keyOf.volumes(series)])
-      const from = lastAdjustment(head, adjustedOn, oiDate)
-      return volumeBaselines(volumes, ids, { from, before: volumeDate })
-    })
-
-    const [last, volume] = [standing(given, 'last', ids), standing(given, 'volume', ids)]
-    const hasDayBefore = previousOiDate === previousTradingDay(oiDate)
-    const contracts = []
-    for (let row = 0; row < ids.length; row++) {
-      contracts.push({
-        strike: strikeOf(ids[row]),
-        type: typeOf(ids[row]),
-        last: orNull(last[row]),
-        volume: orNull(volume[row]),
-        openInterest: orNull(values[row]),
-        previousOpenInterest: hasDayBefore ? orNull(values[row] - changes[row]) : null,
-        days: counts[row] || 0,
-      })
-    }
-    const totalVolumeOf = (row) => totals[row] || 0
-    return { symbol, root, expiry, time: toIso(moment.time), volumeDate, oiDate, contracts, totalVolumeOf }
-  }
-
   return {
     dailyStats,
     expired,
@@ -260,6 +216,5 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     contractCloses,
     sinceLastSplit,
     ivHistory,
-    scanSheet,
   }
 }

@@ -119,3 +119,7 @@ export const withDate = (dates, date, isIn = true) =>
     : isIn
       ? [...dates, date].sort()
       : dates.filter((other) => other !== date)
+
+/** The day of a series' last split or special dividend up to `date`, though that day's files may have left it out. */
+export const lastAdjustment = ({ splits }, adjustedOn, date) =>
+  [adjustedOn ?? '', ...splits.filter((split) => split <= date)].sort().at(-1)

@@ -31,7 +31,7 @@ describe('volume and OI have their own dates', () => {
   test("one day's burst counts once in the baseline, and never against itself", async () => {
     const quietDays = ['02', '03', '04', '05', '06'].map((day) => [at(`2025-06-${day}`, '16:00')])
     const { feed, push } = await feedOf(...quietDays, [at(MONDAY, '16:00'), [contract({ volume: 903 })]])
-    const hits = async () => scanSeries(await feed.scanSheet('ACME', JUNE)).unusualVolume.hits
+    const hits = async () => (await feed.scanSheets('ACME', [JUNE], scanSeries))[0].unusualVolume.hits
     await push(at(TUESDAY, '08:00'), [contract({ volume: 903, openInterest: 800 })])
     expect(await hits()).toMatchObject([{ multiplier: 90.3 }])
     await push(at(WEDNESDAY, '16:00'))

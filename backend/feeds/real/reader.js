@@ -8,6 +8,7 @@ import { findChain, openDay } from './chains.js'
 import { createHistoryReader } from './history.js'
 import { CATALOG, EMPTY_HEAD, HEAD, keyOf, PREFIXES, under } from './layout.js'
 import { readQuote } from './prices.js'
+import { createSheetReader } from './scanSheets.js'
 
 const INDEX_RECORDS_IN_MEMORY = 5000
 const CONTRACTS_IN_MEMORY = 150_000
@@ -131,6 +132,7 @@ export function createReader(market) {
     listing,
     chain,
     holdings,
+    scanSheets: createSheetReader(openSymbol),
     candles: createCandleReader(market, openSymbol),
     ...createHistoryReader({ openSymbol, chainOf, optionSymbols }),
   }

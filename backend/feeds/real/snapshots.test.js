@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { contract, JULY, JUNE, openTestFeed, snapshot } from '../../testing/realFeed.js'
+import { contract, JULY, JUNE, openTestFeed, sheetOf, snapshot } from '../../testing/realFeed.js'
 import { describeEachStore } from '../../testing/stores.js'
 import { MAX_SERIES_CONTRACTS } from '../../snapshots/limits.js'
 
@@ -102,7 +102,7 @@ describeEachStore('snapshots', (openStore) => {
       feed.contractHistory('X250620C00100000'),
       feed.contractHistory('?'),
       feed.ivHistory('X'),
-      feed.scanSheet('X', JUNE),
+      sheetOf(feed, 'X', JUNE),
     ]
     expect(await Promise.all(answers)).toEqual([
       null,

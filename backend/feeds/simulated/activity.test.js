@@ -14,7 +14,7 @@ test.each([
   let scanned = 0
   for (const symbol of await feed.optionSymbols()) {
     for (const chain of await chainsOf(feed, symbol)) {
-      const scans = scanSeries(await feed.scanSheet(symbol, chain))
+      const scans = (await feed.scanSheets(symbol, [chain], scanSeries))[0]
       for (const kind of Object.keys(hits)) hits[kind].push(...scans[kind].hits)
       scanned += chain.contracts.length
     }

@@ -1,16 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { LRUCache } from 'lru-cache'
 import pLimit from 'p-limit'
-import {
-  counted,
-  DAY,
-  isSymbol,
-  MINUTE,
-  normalizeSymbol,
-  parseContractSymbol,
-  pricedAtOf,
-  underlyingOfRoot,
-} from '../../../shared/index.js'
+import { counted, DAY, isSymbol, MINUTE, normalizeSymbol, pricedAtOf } from '../../../shared/index.js'
 import { POLLING } from '../../config/market.js'
 import { Refusal } from '../../errors.js'
 import { toIso } from '../../times.js'
@@ -142,8 +133,6 @@ export function startPolling({ take, log, symbols = [], any = false, everySecond
   return {
     fetchesAny: any,
     want,
-    wantAlert: ({ contractSymbol }) =>
-      want(underlyingOfRoot(parseContractSymbol(contractSymbol).root), 'alert'),
 
     /** After its data is removed, a symbol is fetched only if it is wanted again, and then in full. */
     forget(symbol) {

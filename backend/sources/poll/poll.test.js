@@ -84,7 +84,7 @@ describe('which symbols', () => {
     })
     poller.want('EEE', 'listed')
     poller.want('DDD', 'quoted')
-    poller.wantAlert({ contractSymbol: 'SPXW350119C05000000' })
+    poller.want('SPX', 'alert')
     for (const text of [...Array(1000).fill('brk/b'), '../x', 'A?b=c', '']) poller.want(text, 'open')
     await fetched()
     expect(poller.polls().map(({ symbol }) => symbol)).toEqual(['ACME', 'BRK.B', 'SPX', 'DDD'])
@@ -144,7 +144,7 @@ describe('which symbols', () => {
       ],
     })
     const { poller } = await poll(serveChain, { symbols: [], any: true })
-    await followSavedSymbols(poller, store.records)()
+    await followSavedSymbols(poller, store.records, await openTestFeed(store))()
     expect(poller.polls().map(({ symbol }) => symbol)).toEqual(['REAL', 'LIST'])
   })
 })

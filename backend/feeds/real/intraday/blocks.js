@@ -6,7 +6,7 @@ import { Grid } from '../codec.js'
 import { typeOf, unknowns } from '../../../snapshots/columns.js'
 import { BLOCK_MINUTES } from './layout.js'
 
-const STRIP_CONTRACTS = 64
+const STRIP_CONTRACTS = 32
 
 export const minuteOf = (time) => Math.floor(time / MINUTE)
 
@@ -18,35 +18,35 @@ export function toPoint(time, bid, ask, last, volume) {
 export const pointOfPush = ({ time, bid, ask, last, volume }, row) =>
   toPoint(time, bid[row], ask[row], last[row], volume[row])
 
-/** Gives a function from a column to its points. */
-function openStrip([rowTimes, cells]) {
-  const [times] = rowTimes.unpack()
-  const [lag, bid, ask, last, volume] = cells.unpack()
-  const width = lag.length / times.length
-  return (column) => {
-    const points = []
-    for (let row = 0, cell = column; row < times.length; row++, cell += width) {
-      const time = times[row] - lag[cell]
-      if (time > 0)
-        points.push({ time, bid: bid[cell], ask: ask[cell], last: last[cell], volume: volume[cell] })
-    }
-    return points
+/** The points of one column, whose cells are every `step`th from `first`. */
+function pointsIn(times, [lag, bid, ask, last, volume], first, step) {
+  const points = []
+  for (let row = 0, cell = first; row < times.length; row++, cell += step) {
+    const time = times[row] - lag[cell]
+    if (time > 0)
+      points.push({ time, bid: bid[cell], ask: ask[cell], last: last[cell], volume: volume[cell] })
   }
+  return points
 }
 
 /** `index` is the contract's place in the block's `ids`. */
 export function pointsOfBlock({ strips }, index) {
   if (index < 0) return []
-  return openStrip(strips[Math.floor(index / STRIP_CONTRACTS)])(index % STRIP_CONTRACTS)
+  const { width } = strips[0][1]
+  const [rowTimes, cells] = strips[Math.floor(index / width)]
+  return pointsIn(rowTimes.column(0)[0], cells.column(index % width), 0, 1)
+}
+
+function pointListsOf([rowTimes, cells]) {
+  const [times] = rowTimes.unpack()
+  const tables = cells.unpack()
+  const { width } = cells
+  return Array.from({ length: width }, (_, column) => pointsIn(times, tables, column, width))
 }
 
 /** A Map from each contract's id to its points: those of the block, if there is one, and then of the pushes. */
 export function gatherPoints(block, pushes) {
-  const strips = block?.strips.map(openStrip)
-  const byId = new Map()
-  block?.ids.forEach((id, index) =>
-    byId.set(id, strips[Math.floor(index / STRIP_CONTRACTS)](index % STRIP_CONTRACTS)),
-  )
+  const byId = new Map(block?.strips.flatMap(pointListsOf).map((points, index) => [block.ids[index], points]))
   for (const push of pushes) {
     push.ids.forEach((id, row) => {
       const point = pointOfPush(push, row)

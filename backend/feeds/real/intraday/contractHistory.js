@@ -14,7 +14,7 @@ import {
   spanKey,
   timeInKey,
 } from './layout.js'
-import { rangeAt } from './ranges.js'
+import { rangeReaches } from './ranges.js'
 
 const toReply = ({ time, bid, ask, last, volume }) => ({
   time: toIso(time),
@@ -77,8 +77,7 @@ function openContract(market, symbol, { root, expiry, ...contract }, since) {
   async function blockWithFirstCrossing(days, threshold) {
     function mayCross({ range }) {
       const row = rowInRange(range)
-      const own = row >= 0 && rangeAt(range, row)
-      return own && reachesThreshold(threshold, own.high, own.low)
+      return row >= 0 && rangeReaches(range, row, threshold)
     }
     for (const day of days) {
       for (const block of mayCross(day) ? await blocksOn(day.date) : []) {

@@ -1,6 +1,7 @@
 // A series' highs and lows on one date. Its `range` record is `[{ start, range }]`, one for each block. Most alerts
 // are far from the price, and need only its `span` record, `{ lastStart, range }`, which covers all the blocks.
 // A correction never narrows that, and at worst costs a look at them.
+import { reachesThreshold } from '../../../../shared/index.js'
 import { Grid } from '../codec.js'
 
 const pack = ({ ids, high, low }) => ({ ids: Grid.of([ids], 1), prices: Grid.of([high, low], 1) })
@@ -10,10 +11,10 @@ function unpack({ ids, prices }) {
   return { ids: ids.unpack()[0], high, low }
 }
 
-/** The `{ high, low }` in a row of the range's `ids`. */
-export function rangeAt({ prices }, row) {
-  const [high, low] = prices.unpack()
-  return { high: high[row], low: low[row] }
+/** Whether an alert at `{ above, below }` would fire within the range of a row of its `ids`. */
+export function rangeReaches({ prices }, row, threshold) {
+  const priceFor = (limit, table) => (limit === undefined ? null : prices.cell(table, row))
+  return reachesThreshold(threshold, priceFor(threshold.above, 0), priceFor(threshold.below, 1))
 }
 
 function spanning(ranges) {

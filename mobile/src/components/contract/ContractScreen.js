@@ -52,11 +52,16 @@ function Details({ chain, facts, date }) {
 }
 
 function LiveContract({ root, expiry, strike, type, askedDate }) {
-  const symbol = underlyingOfRoot(root)
   // Until another day has come the whole page stays on the last, and so keeps its scroll and its second leg.
-  const query = useChain(symbol, { root, expiry, date: askedDate }, { placeholderData: keepPreviousData })
+  const query = useChain(
+    underlyingOfRoot(root),
+    { root, expiry, date: askedDate },
+    { placeholderData: keepPreviousData },
+  )
   const { error, isPlaceholderData } = query
   const chain = isPlaceholderData && error ? undefined : query.data
+  // An adjusted root may not spell its symbol in full.
+  const symbol = chain?.symbol ?? underlyingOfRoot(root)
   const date = chain && isPlaceholderData ? chain.date : askedDate
   const facts = useMemo(() => chain && contractFacts(chain, { strike, type }), [chain, strike, type])
   const openChain = (place) =>
