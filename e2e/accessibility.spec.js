@@ -14,10 +14,17 @@ const animationsDone = (page) =>
     ),
   )
 
-async function seriousFaults(page, screen) {
+// A theme changes nothing but colours.
+const RULES = { light: {}, dark: { runOnly: ['color-contrast', 'link-in-text-block'] } }
+
+async function seriousFaults(page, screen, colorScheme) {
   await animationsDone(page)
-  await page.evaluate(axe.source)
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }))
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source)
+  const options = { ...RULES[colorScheme], resultTypes: ['violations'] }
+  const { violations } = await page.evaluate(
+    (given) => window.axe.run(given).then(({ violations }) => ({ violations })),
+    options,
+  )
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${screen}: ${id} on ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`)
@@ -30,7 +37,7 @@ for (const colorScheme of ['light', 'dark']) {
     const faults = []
     await takeTour(page, simulated.url, async ({ name }, open) => {
       await open()
-      faults.push(...(await seriousFaults(page, name)))
+      faults.push(...(await seriousFaults(page, name, colorScheme)))
     })
 
     await press(page, /Settings/, 'tab')
@@ -40,7 +47,7 @@ for (const colorScheme of ['light', 'dark']) {
     await expect(page.getByRole('switch', { name: 'Passcode lock' })).toBeChecked()
     await page.reload()
     await expect(page.getByRole('heading', { name: 'Locked' })).toBeVisible()
-    faults.push(...(await seriousFaults(page, 'Lock')))
+    faults.push(...(await seriousFaults(page, 'Lock', colorScheme)))
 
     expect(faults).toEqual([])
   })

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/components/frame/NotFoundScreen'
+export { NotFoundScreen as default } from '@/src/components/frame/deadEnds'

@@ -1,1 +1,1 @@
-export { AlertsScreen as default } from '@/src/components/alerts/AlertsScreen'
+export { AlertsScreen as default } from '@/src/components/frame/laterParts'

@@ -1,1 +1,1 @@
-export { DataScreen as default } from '@/src/components/data/DataScreen'
+export { DataScreen as default } from '@/src/components/frame/laterParts'

@@ -1,1 +1,1 @@
-export { EditListScreen as default } from '@/src/components/watchlists/EditListScreen'
+export { EditListScreen as default } from '@/src/components/frame/laterParts'

@@ -1,1 +1,1 @@
-export { ManageListsScreen as default } from '@/src/components/watchlists/ManageListsScreen'
+export { ManageListsScreen as default } from '@/src/components/frame/laterParts'

@@ -1,1 +1,1 @@
-export { MultiChartScreen as default } from '@/src/components/multiChart/MultiChartScreen'
+export { MultiChartScreen as default } from '@/src/components/frame/laterParts'

@@ -1,1 +1,1 @@
-export { PaywallScreen as default } from '@/src/components/plan/PaywallScreen'
+export { PaywallScreen as default } from '@/src/components/frame/laterParts'

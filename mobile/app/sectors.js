@@ -1,1 +1,1 @@
-export { SectorsScreen as default } from '@/src/components/sectors/SectorsScreen'
+export { SectorsScreen as default } from '@/src/components/frame/laterParts'

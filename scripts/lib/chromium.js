@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs'
 import { delimiter, join } from 'node:path'
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+// The shell is the same engine without a browser's own windows, and takes a quarter less work.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
 
 /** Undefined when there is none on PATH, which makes Playwright use its own. */
 export const chromiumOnPath = () =>

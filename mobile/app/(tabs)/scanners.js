@@ -1,1 +1,1 @@
-export { ScannersScreen as default } from '@/src/components/scanners/ScannersScreen'
+export { ScannersScreen as default } from '@/src/components/frame/laterParts'

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '@/src/components/account/CredentialsScreen'
+export { SignInScreen as default } from '@/src/components/frame/laterParts'

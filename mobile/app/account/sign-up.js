@@ -1,1 +1,1 @@
-export { SignUpScreen as default } from '@/src/components/account/CredentialsScreen'
+export { SignUpScreen as default } from '@/src/components/frame/laterParts'

@@ -1,1 +1,1 @@
-export { FullScreenChart as default } from '@/src/components/stockChart/FullScreenChart'
+export { FullScreenChart as default } from '@/src/components/frame/laterParts'

@@ -1,1 +1,1 @@
-export { ContractScreen as default } from '@/src/components/contract/ContractScreen'
+export { ContractScreen as default } from '@/src/components/frame/laterParts'

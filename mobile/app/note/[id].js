@@ -1,1 +1,1 @@
-export { NoteScreen as default } from '@/src/components/notes/NoteScreen'
+export { NoteScreen as default } from '@/src/components/frame/laterParts'

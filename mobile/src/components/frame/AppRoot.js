@@ -25,18 +25,21 @@ import { RootStack } from './RootStack'
 
 SplashScreen.preventAutoHideAsync()
 
-const FONT_FILES = {
-  ...Ionicons.font,
-  [FONTS.regular]: require('@/assets/fonts/IBMPlexSans-Regular.ttf'),
-  [FONTS.medium]: require('@/assets/fonts/IBMPlexSans-SemiBold.ttf'),
-  [FONTS.bold]: require('@/assets/fonts/IBMPlexSans-Bold.ttf'),
-}
+// Asked for at once, so that they arrive while the router starts.
+const loadingFonts = Promise.allSettled([
+  loadFonts({
+    ...Ionicons.font,
+    [FONTS.regular]: require('@/assets/fonts/IBMPlexSans-Regular.ttf'),
+    [FONTS.medium]: require('@/assets/fonts/IBMPlexSans-SemiBold.ttf'),
+    [FONTS.bold]: require('@/assets/fonts/IBMPlexSans-Bold.ttf'),
+  }),
+])
 
 // Without its fonts or preferences the app still works, on the system's font and the defaults.
 function useStarted() {
   const [started, setStarted] = useState(false)
   useEffect(() => {
-    Promise.allSettled([loadFonts(FONT_FILES), loadPreferences()]).then(() => {
+    Promise.allSettled([loadingFonts, loadPreferences()]).then(() => {
       setStarted(true)
       SplashScreen.hideAsync()
       preloadScreens()

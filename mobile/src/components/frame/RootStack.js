@@ -1,22 +1,6 @@
-import { reloadAppAsync } from 'expo'
 import { Stack } from 'expo-router'
-import { Screen } from '@/src/components/common/Screen'
-import { EmptyState } from '@/src/components/common/StateViews'
 import { useTheme } from '@/src/context/ThemeContext'
-
-// One screen's failure, such as code that a browser could not fetch, leaves the rest of the app standing.
-function FailedScreen() {
-  return (
-    <Screen title="Options Volume Chart" back>
-      <EmptyState
-        icon="alert-circle-outline"
-        title="This screen could not be opened"
-        message="Check the connection, then reload. What you saved is still on this device."
-        action={{ label: 'Reload', onPress: () => reloadAppAsync() }}
-      />
-    </Screen>
-  )
-}
+import { FailedScreen } from './deadEnds'
 
 export function RootStack() {
   const { colors } = useTheme()

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Row, SwitchRow } from '@/src/components/common/Row'
 import { Sheet } from '@/src/components/common/Sheet'
 import { Text } from '@/src/components/common/Text'
-import { ShareSheet } from '@/src/components/symbol/laterParts'
+import { ShareSheet } from '@/src/components/frame/laterParts'
 import { useStore } from '@/src/hooks/useStore'
 import { useChart } from './ChartContext'
 

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo'
 import { router } from 'expo-router'
 import { Screen } from '@/src/components/common/Screen'
 import { EmptyState } from '@/src/components/common/StateViews'
@@ -14,3 +15,19 @@ export function NotFoundScreen({ message = 'This link leads nowhere in the app.'
     </Screen>
   )
 }
+
+export const NotOpened = () => (
+  <EmptyState
+    icon="alert-circle-outline"
+    title="This screen could not be opened"
+    message="Check the connection, then reload. What you saved is still on this device."
+    action={{ label: 'Reload', onPress: () => reloadAppAsync() }}
+  />
+)
+
+/** One screen's failure leaves the rest of the app standing. */
+export const FailedScreen = () => (
+  <Screen title="Options Volume Chart" back>
+    <NotOpened />
+  </Screen>
+)
