@@ -59,6 +59,7 @@ test.each(
     ["pandas' index", { ...named() }],
     ["pandas' split", { columns: rowsOf(named())[0], index: [0, 1, 2, 3], data: rowsOf(named()).slice(1) }],
     ["Python's NaN", JSON.stringify(named()).replace('"volume":0', '"volume": NaN')],
+    ["Python's Infinity", JSON.stringify(named()).replace('"volume":0', '"change": -Infinity, "volume":0')],
     ['rows under a header', rowsOf(spelt())],
     [
       'sides by expiry',

@@ -178,3 +178,8 @@ test('a real feed that is still reading says so, and an empty one leads to the D
   await press('Add real data')
   expect(screen).toHavePathname('/data')
 })
+
+test('while the server reads its files, a symbol is not said to have no quote', async () => {
+  await launch('/symbol/ACME?tab=notes', { 'GET /quotes': fail(503, 'Reading.', { reading: true }) })
+  expect(screen.getByText('Loading the quote')).toBeOnTheScreen()
+})

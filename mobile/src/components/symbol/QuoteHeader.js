@@ -20,7 +20,7 @@ export function QuoteFeedLine({ symbol, style }) {
   if (data?.quotes[0]) return <FeedLine source={data.source} reply={data.quotes[0]} style={style} />
   return (
     <Text variant="caption" tone="muted" style={style}>
-      {data || error ? `No quote for ${symbol}` : 'Loading the quote'}
+      {data || (error && !error.reading) ? `No quote for ${symbol}` : 'Loading the quote'}
     </Text>
   )
 }
