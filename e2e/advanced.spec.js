@@ -1,5 +1,5 @@
 import { addDays, formatContractSymbol, MINUTE, utcToDate } from '../shared/index.js'
-import { enterAccount } from './support/accounts.js'
+import { enterAccount, subscribeAndSetAlert } from './support/accounts.js'
 import { press } from './support/lists.js'
 import { snapshot } from './support/snapshots.js'
 import { expect, test } from './support/test.js'
@@ -34,12 +34,7 @@ const notifications = (page) => page.evaluate(() => window.notifications.map(({ 
 async function setAlertAboveTwo(page, server) {
   await pushMid(server, 1.9)
   await page.goto(`${server.url}/contract/${CALL}`)
-  await press(page, 'Set alert')
-  await press(page, 'Subscribe')
-  await expect(page.getByTestId('option-price-chart')).toBeVisible()
-  await press(page, 'Set alert')
-  await page.getByRole('textbox', { name: 'Price' }).fill('2.00')
-  await press(page, 'Save alert')
+  await subscribeAndSetAlert(page, '2.00')
   await page.getByRole('button', { name: /^1 alert on this contract/ }).click()
   await expect(page.getByTestId('alert-row')).toContainText('Active')
 }

@@ -1,4 +1,5 @@
 import { chainCsv, startStandInSource } from '../backend/testing/standInSource.js'
+import { subscribeAndSetAlert } from './support/accounts.js'
 import { press } from './support/lists.js'
 import { expect, test } from './support/test.js'
 
@@ -86,12 +87,7 @@ test('a polled source is followed as it moves, hangs, limits, refuses and recove
   await expect(page.getByTestId('max-pain-value')).toHaveText('100')
 
   await page.goto(`${server.url}/contract/ACME350119C00105000`)
-  await press(page, 'Set alert')
-  await press(page, 'Subscribe')
-  await expect(page.getByTestId('option-price-chart')).toBeVisible()
-  await press(page, 'Set alert')
-  await page.getByRole('textbox', { name: 'Price' }).fill('2.00')
-  await press(page, 'Save alert')
+  await subscribeAndSetAlert(page, '2.00')
   await expect(page.getByRole('button', { name: /^1 alert on this contract/ })).toBeVisible()
 
   await page.goto(`${server.url}/symbol/ACME?tab=chain`)

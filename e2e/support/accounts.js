@@ -9,3 +9,13 @@ export async function enterAccount(page, action, email = 'ann@example.com') {
   await page.keyboard.press('Enter')
   await expect(page.getByText('Up to date')).toBeVisible()
 }
+
+/** From a contract's screen. */
+export async function subscribeAndSetAlert(page, price) {
+  await press(page, 'Set alert')
+  await press(page, 'Subscribe')
+  await expect(page.getByTestId('option-price-chart')).toBeVisible()
+  await press(page, 'Set alert')
+  await page.getByRole('textbox', { name: 'Price' }).fill(price)
+  await press(page, 'Save alert')
+}

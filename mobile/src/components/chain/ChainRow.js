@@ -1,13 +1,13 @@
 import { createContext, memo, use } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { PINNED, Text } from '@/src/components/common/Text'
+import { CLIPPED, SELF_CONTAINED } from '@/src/components/common/containment'
 import { Touchable } from '@/src/components/common/Touchable'
 import { useLatest } from '@/src/hooks/useLatest'
 import { useStore } from '@/src/hooks/useStore'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatStrike } from '@/src/utils/format'
 import { Cell } from './Cell'
-import { CLIPPED, SELF_CONTAINED } from './containment'
 import { looksTheSame } from './rowViews'
 import { ROW_HEIGHT, shrunkSize } from './tableLayout'
 import { Track } from './Track'
@@ -143,7 +143,6 @@ const side = { flex: 1, ...CLIPPED }
 const rowStyles = ({ colors }) => ({
   row: {
     ...SELF_CONTAINED,
-    position: 'absolute',
     left: 0,
     right: 0,
     height: ROW_HEIGHT,

@@ -1,6 +1,7 @@
 import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import Svg from 'react-native-svg'
+import { SELF_CONTAINED } from '@/src/components/common/containment'
 import { FONTS } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { horizontalPath, px } from './paths'
@@ -60,4 +61,4 @@ export const ValueAxis = memoByValue(function ValueAxis({ width, height, inset =
   )
 })
 
-const styles = StyleSheet.create({ axis: { position: 'absolute', right: 0, pointerEvents: 'none' } })
+const styles = StyleSheet.create({ axis: { ...SELF_CONTAINED, top: 0, right: 0, pointerEvents: 'none' } })

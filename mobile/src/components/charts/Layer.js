@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import Svg from 'react-native-svg'
+import { SELF_CONTAINED } from '@/src/components/common/containment'
 import { X_AXIS_HEIGHT } from './frame'
-import { SELF_CONTAINED } from './shapes'
 import { layerTransform } from './viewport'
 
 /** SVG `children` drawn for `window`, moved and stretched to follow the `live` window of a gesture. */
@@ -22,5 +22,5 @@ export function Layer({ window, width, height, margin, live, children }) {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', pointerEvents: 'none' },
-  drawing: { position: 'absolute', ...SELF_CONTAINED },
+  drawing: { ...SELF_CONTAINED, top: 0, left: 0 },
 })

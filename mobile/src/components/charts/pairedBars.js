@@ -88,14 +88,15 @@ function fitLengths(call, put, room, style) {
  * `barAtPoint`: left, right, top, bottom, and the index of the item that it shows.
  */
 export function pairedBarPaths(slots, sides, style, { y, bottom }, ceiling) {
-  const paths = { calls: '', puts: '', boxes: [] }
+  const bars = { calls: [], puts: [] }
+  const boxes = []
   const zero = y(0)
   const pixelsPerUnit = zero - y(1)
   const lengthOf = (size) => (size > 0 ? Math.max(1, size * pixelsPerUnit) : 0)
   function addBar(side, left, width, base, end, index) {
     if (end === base) return
-    paths[side] += barPath(left, width, base, end)
-    paths.boxes.push(left, left + width, Math.min(base, end), Math.max(base, end), index)
+    bars[side].push(barPath(left, width, base, end))
+    boxes.push(left, left + width, Math.min(base, end), Math.max(base, end), index)
   }
 
   for (const direction of bottom - zero >= 1 ? [1, -1] : [1]) {
@@ -112,7 +113,7 @@ export function pairedBarPaths(slots, sides, style, { y, bottom }, ceiling) {
       addBar('puts', putLeft, putWidth, putBase, putBase - direction * putLength, putIndex)
     }
   }
-  return paths
+  return { calls: bars.calls.join(''), puts: bars.puts.join(''), boxes }
 }
 
 /**

@@ -2,6 +2,3 @@
 export const G = 'g'
 export const SvgText = 'text'
 export const Path = ({ testID, ...props }) => <path data-testid={testID} {...props} />
-
-// With `position: absolute`, a change inside such a box lays out nothing around it.
-export const SELF_CONTAINED = { contain: 'size layout' }

@@ -1,10 +1,11 @@
 import { memo, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { SELF_CONTAINED } from '@/src/components/common/containment'
 import { Icon } from '@/src/components/common/Icon'
-import { Text, TIGHT } from '@/src/components/common/Text'
+import { Text, TIGHT, usePinnedScale } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
-import { TOUCH_TARGET } from '@/src/config/theme'
+import { TOUCH_TARGET, TYPE } from '@/src/config/theme'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useLatest } from '@/src/hooks/useLatest'
 import { afterPaint } from '@/src/hooks/useSettled'
@@ -18,6 +19,7 @@ import { useArrowKeys } from './useArrowKeys'
 
 const SWIPE_DISTANCE = 24
 const WIDTH_FOR_FULL_DATE = 230
+const WORDS_HEIGHT = TYPE.strong.lineHeight + TYPE.caption.lineHeight
 
 // Bare words, so that a step renders them and not the label around them.
 const Title = ({ isNarrow }) => seriesTitle(useExpiry(), isNarrow)
@@ -47,6 +49,7 @@ const Controls = memo(function Controls({ atFirst, atLast, filtered, step }) {
   const [isNarrow, setNarrow] = useState(false)
   const { gesture, swiping } = useSwipe(step)
   useArrowKeys(step)
+  const minHeight = Math.max(TOUCH_TARGET, WORDS_HEIGHT * usePinnedScale())
 
   return (
     <View style={styles.control}>
@@ -56,19 +59,25 @@ const Controls = memo(function Controls({ atFirst, atLast, filtered, step }) {
           testID="expiry-label"
           collapsable={false}
           accessibilityHint="Opens the list of expiries"
-          style={styles.label}
+          style={[styles.label, { minHeight }]}
           onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < WIDTH_FOR_FULL_DATE)}
           onPress={() => !swiping.current && setListing(true)}
         >
-          <View style={styles.title}>
-            <Text variant="strong" style={styles.date} adjustsFontSizeToFit {...TIGHT}>
-              <Title isNarrow={isNarrow} />
+          <View style={styles.words}>
+            <View style={styles.title}>
+              <Text variant="strong" style={styles.date} adjustsFontSizeToFit {...TIGHT}>
+                <Title isNarrow={isNarrow} />
+              </Text>
+              <Icon
+                name={filtered ? 'funnel' : 'caret-down'}
+                tone={filtered ? 'primary' : 'muted'}
+                size={12}
+              />
+            </View>
+            <Text variant="caption" tone="muted" {...TIGHT}>
+              <Detail />
             </Text>
-            <Icon name={filtered ? 'funnel' : 'caret-down'} tone={filtered ? 'primary' : 'muted'} size={12} />
           </View>
-          <Text variant="caption" tone="muted" {...TIGHT}>
-            <Detail />
-          </Text>
         </Touchable>
       </GestureDetector>
       <StepArrow over="expiry" direction={1} disabled={atLast} onStep={step} />
@@ -102,7 +111,8 @@ export function ExpiryControl() {
 
 const styles = StyleSheet.create({
   control: { flex: 1, flexDirection: 'row', alignItems: 'center', maxWidth: 480 },
-  label: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  label: { flex: 1 },
+  words: { ...SELF_CONTAINED, inset: 0, alignItems: 'center', justifyContent: 'center' },
   title: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
   date: { flexShrink: 1 },
 })

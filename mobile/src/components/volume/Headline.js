@@ -2,7 +2,7 @@
 
 import { memo } from 'react'
 import { View } from 'react-native'
-import { SELF_CONTAINED } from '@/src/components/charts/shapes'
+import { SELF_CONTAINED } from '@/src/components/common/containment'
 import { Text, TIGHT, usePinnedScale } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/src/config/theme'
@@ -172,7 +172,7 @@ export const Wall = memo(function Wall({ side, alignsEnd }) {
 })
 
 const headlineStyles = ({ colors }) => ({
-  strip: { position: 'absolute', inset: 0, flexDirection: 'row', alignItems: 'center', ...SELF_CONTAINED },
+  strip: { ...SELF_CONTAINED, inset: 0, flexDirection: 'row', alignItems: 'center' },
   headline: { paddingLeft: SPACE.card },
 
   fill: { flex: 1 },

@@ -8,8 +8,8 @@ import { CallPutBars } from '@/src/components/charts/CallPutBars'
 import { ChartBox } from '@/src/components/charts/ChartBox'
 import { barSlots, pairedBarPaths, tallestBar } from '@/src/components/charts/pairedBars'
 import { sliderProps } from '@/src/components/charts/PlotSurface'
-import { SELF_CONTAINED } from '@/src/components/charts/shapes'
 import { centredOn, keepInside, middleOf, spanOf } from '@/src/components/charts/viewport'
+import { SELF_CONTAINED } from '@/src/components/common/containment'
 import { TOUCH_TARGET } from '@/src/config/theme'
 import { useLatest } from '@/src/hooks/useLatest'
 import { afterPaint } from '@/src/hooks/useSettled'
@@ -160,7 +160,7 @@ export const Overview = memo(function Overview() {
 const overviewStyles = ({ colors }) => ({
   box: { flex: 1, height: TOUCH_TARGET },
   ladder: { height: TOUCH_TARGET },
-  bars: { position: 'absolute', top: (TOUCH_TARGET - HEIGHT) / 2, ...SELF_CONTAINED },
+  bars: { ...SELF_CONTAINED, top: (TOUCH_TARGET - HEIGHT) / 2, left: 0 },
   brush: {
     position: 'absolute',
     top: (TOUCH_TARGET - HEIGHT) / 2 - 4,

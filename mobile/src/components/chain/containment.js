@@ -1,2 +1,0 @@
-export const CLIPPED = { overflow: 'hidden' }
-export const SELF_CONTAINED = {}

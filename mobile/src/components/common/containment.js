@@ -1,0 +1,2 @@
+export const CLIPPED = { overflow: 'hidden' }
+export const SELF_CONTAINED = { position: 'absolute' }
