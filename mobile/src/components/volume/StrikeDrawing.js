@@ -74,7 +74,10 @@ const ZeroLines = memo(function ZeroLines({ d }) {
 })
 
 /** The part of a `strikeScene` that moves with the strikes, as SVG elements. */
-export function StrikeDrawing({ scene: { frame, panes, marks, zone, move, curve, zeroLines }, style }) {
+export function StrikeDrawing({ scene, style }) {
+  const { frame, panes, zone, move, curve, zeroLines } = scene
+  // Not left to right, or two lines changing places would move their elements.
+  const marks = [...scene.marks].sort((a, b) => (a.kind < b.kind ? -1 : 1))
   const { colors } = useTheme()
   return (
     <>

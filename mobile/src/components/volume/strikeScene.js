@@ -155,8 +155,7 @@ export function placeFlags(marks, plotWidth) {
   edge = plotWidth + FLAG_GAP
   for (const flag of [...flags].reverse())
     edge = flag.left = Math.min(flag.left, edge - FLAG_GAP - flag.width)
-  // In the order given, so that two lines changing places moves no element.
-  return marks.map(({ kind }) => flags.find((flag) => flag.kind === kind))
+  return flags
 }
 
 function buildMarks({ pain, spot, expectedMove, analysis, reply }, measures, frame) {
