@@ -3,7 +3,7 @@ import { refuse } from '../errors.js'
 import { checkJsonSize } from '../snapshots/limits.js'
 
 const JSON_START = /^(\{|\[\s*[[{"\d\]])/
-const NO_NUMBER = /(?<=[\s:,[])(NaN|-?Infinity)(?=[\s,\]}])/g
+const PYTHON_NUMBER = /(?<=[\s:,[])(NaN|-?Infinity)(?=[\s,\]}])/g
 const WEB_PAGE = /<(!doctype html|html|head|body|script|div|h1)\b/i
 const XML_START = /^<(\?xml|[\w:]+(\s[^<>]*)?>\s*<)/
 const ABOUT_OPTIONS = /option|strike|open.?int/i
@@ -43,8 +43,8 @@ function parseJson(text) {
   try {
     return JSON.parse(isLines ? `[${text.trim().replace(/[\r\n]+/g, ',')}]` : text)
   } catch {
-    // Python writes an empty cell as a bare NaN, and a change from zero as Infinity.
-    const strict = text.replace(NO_NUMBER, 'null')
+    // Python writes an empty cell as a bare NaN, and a change from zero as Infinity, which no figure that is read may be.
+    const strict = text.replace(PYTHON_NUMBER, (word) => (word === 'NaN' ? 'null' : `"${word}"`))
     if (strict !== text) return parseJson(strict)
     const isUnrelated = !ABOUT_OPTIONS.test(text)
     return refuse('its JSON is damaged or cut off, so the download may be unfinished', { isUnrelated })

@@ -153,6 +153,10 @@ test.each([
     'openInterest is "#REF!"',
     () => workbookOf({ Chain: rowsOf(spelt().with(1, spelt({ openInterest: new Error('#REF!') })[1])) }),
   ],
+  [
+    '"Infinity", which is not an exact count',
+    () => JSON.stringify(named({ date })).replace('"volume":0', '"volume":Infinity'),
+  ],
   ['the workbook is damaged or cut off', () => workbookOf({ Chain: rowsOf(spelt()) }).subarray(0, 400)],
   ['it is a zip archive but no .xlsx workbook', () => zipSync({ 'chain.csv': strToU8(csvOf(spelt())) })],
   ['save it as .xlsx or CSV', () => Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0)],

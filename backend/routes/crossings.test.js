@@ -1,5 +1,7 @@
+import supertest from 'supertest'
 import { expect, test, vi } from 'vitest'
 import { ladder, snapshot } from '../../e2e/support/snapshots.js'
+import { createApp } from '../app.js'
 import { at, CALL, daysAgo, EXPIRY, real, TODAY } from '../testing/subscriber.js'
 
 const alert = {
@@ -167,4 +169,25 @@ test('a root that shortens its symbol has its chain, its days and its alerts', a
   await push(at(2), 3)
   expect(await chain()).toMatchObject({ contracts: [{ bid: 3 }] })
   expect(await check([{ ...alert, contractSymbol }])).toMatchObject([{ crossing: { price: 3 } }])
+})
+
+test('an adjusted root belongs to the symbol that has it, and is polled as that', async () => {
+  const { feed, store, settings } = await real()
+  const push = (symbol, root) =>
+    feed.push({
+      symbol,
+      time: at(0),
+      contracts: [{ contractSymbol: `${root}260417C00100000`, volume: 1, openInterest: 5 }],
+    })
+  await push('GOOGL', 'GOOGL')
+  expect(await feed.ownerOf({ root: 'GOOG1' })).toBe('GOOG')
+  await push('GOOG', 'GOOG')
+  await push('GOOGL', 'GOOG1')
+  expect(await feed.ownerOf({ root: 'GOOG1' })).toBe('GOOGL')
+
+  const poller = { fetchesAny: true, want: vi.fn() }
+  await supertest(createApp({ feeds: [feed], poller, store, settings }))
+    .get(`/options/chain?symbol=GOOG&root=GOOG1&expiry=${EXPIRY}`)
+    .expect(200)
+  expect(poller.want.mock.calls).toEqual([['GOOGL', 'open']])
 })

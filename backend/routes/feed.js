@@ -5,6 +5,7 @@ import { dateField, symbolField } from '../middleware/marketFields.js'
 import { requireFeedToken, requireOperator } from '../middleware/operator.js'
 import { neverCache } from '../middleware/security.js'
 import { validate } from '../middleware/validate.js'
+import { symbolOfChain } from '../services/market.js'
 import { MAX_BYTES, MAX_MEGABYTES } from '../snapshots/limits.js'
 
 const IMPORT = Joi.object({
@@ -71,10 +72,12 @@ export function feedRoutes({ feeds, poller, settings }) {
 
 /** Tells the poller which symbols people are looking at on the real feed. */
 export function noteInterest({ feeds, poller }) {
-  const note = (field, reason) => (req, res, next) => {
-    const { source, [field]: text } = req.query
+  const feed = feeds.find(({ source }) => source === 'real')
+  const note = (field, reason) => async (req, res, next) => {
+    const { source, root, [field]: text } = req.query
     if ((source || feeds[0].source) === 'real' && typeof text === 'string')
-      for (const symbol of text.split(',', MAX_NOTED)) poller.want(symbol, reason)
+      for (const symbol of text.split(',', MAX_NOTED))
+        poller.want(await symbolOfChain(feed, { symbol, root }), reason)
     next()
   }
   return Router()

@@ -15,6 +15,12 @@ import { searchSymbols, suggestSymbols } from './symbolSearch.js'
 
 const NO_LISTING = { time: null, pricedAt: null, oiDate: null, underlyingPrice: null, series: [] }
 
+/** A client that has only a contract symbol takes CMCS1 for an option on CMCS. */
+export const symbolOfChain = (feed, { symbol, root }) =>
+  typeof root === 'string' && isAdjustedRoot(root) && underlyingOfRoot(root) === symbol
+    ? feed.ownerOf({ root })
+    : symbol
+
 /** What a feed shows now or, given a `date`, on that day. A reply repeats the date that it was asked for. */
 export function createMarketService({ feed }) {
   async function search({ q }) {
@@ -48,13 +54,9 @@ export function createMarketService({ feed }) {
     }
   }
 
-  // A client that has only a contract symbol takes CMCS1 for an option on CMCS.
-  const symbolOfChain = ({ symbol, root }) =>
-    root && isAdjustedRoot(root) && underlyingOfRoot(root) === symbol ? feed.ownerOf({ root }) : symbol
-
   async function chain(input) {
     const { expiry, root, date } = input
-    const symbol = await symbolOfChain(input)
+    const symbol = await symbolOfChain(feed, input)
     const { series: listed } = await listingOn(symbol, date)
     if (listed.length === 0) throw new Refusal(404, `"symbol" ${symbol} has no options on this feed`)
     const onDate = listed.filter((series) => series.expiry === expiry)
@@ -120,7 +122,7 @@ export function createMarketService({ feed }) {
     chain,
     strikes,
     version,
-    chainVersion: async (input) => version(await symbolOfChain(input)),
+    chainVersion: async (input) => version(await symbolOfChain(feed, input)),
     listVersion: async ({ symbols }) => (await Promise.all(symbols.map(version))).join(),
     quotes: async ({ symbols }) => ({ quotes: await feed.quotes(symbols) }),
     nearestMaxPain: async ({ symbols }) => ({

@@ -1,6 +1,7 @@
 // The feed's past: daily figures, expired series, IV and what scans compare against.
 import {
   compareSeries,
+  isAdjustedRoot,
   isRootOf,
   lowerBound,
   newYorkDate,
@@ -111,11 +112,16 @@ export function createHistoryReader({ openSymbol, chainOf, optionSymbols }) {
     return Object.fromEntries(Object.keys(NO_ESTIMATES).map((field) => [field, sumOf(field)]))
   }
 
-  // A symbol that its root does not spell in full is found among the symbols on record.
+  // A root may not spell its symbol in full, and GOOG1 could be GOOG's or GOOGL's: it is that of the one which has it.
   async function ownerOf({ root }) {
     const symbols = await optionSymbols()
     const usual = underlyingOfRoot(root)
-    return symbols.includes(usual) ? usual : (symbols.find((symbol) => isRootOf(root, symbol)) ?? usual)
+    if (!isAdjustedRoot(root) && symbols.includes(usual)) return usual
+    for (const symbol of symbols.filter((other) => other !== usual && isRootOf(root, other))) {
+      const { records } = await openSymbol(symbol)
+      if ((await records.keys(under(`${PREFIXES.given}${root} `))).length > 0) return symbol
+    }
+    return usual
   }
 
   async function contractDays(contractSymbol) {
