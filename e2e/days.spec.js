@@ -117,6 +117,9 @@ test('the axes hold still from day to day, so that OI is seen to build', async (
   await page.getByTestId('day-prev').tap()
   await expect.poll(async () => (await wall())?.height / today.height).toBeCloseTo(0.5, 1)
   expect((await wall()).left).toBe(today.left)
+
+  await page.setViewportSize({ width: 320, height: 568 })
+  await expect(page.getByRole('radio', { name: 'Gamma' })).toBeInViewport({ ratio: 0.9 })
 })
 
 test("max pain's record and history lead to their days, and a contract's to its own", async ({

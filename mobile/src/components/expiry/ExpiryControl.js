@@ -49,7 +49,7 @@ const Controls = memo(function Controls({ atFirst, atLast, filtered, step }) {
   const [isNarrow, setNarrow] = useState(false)
   const { gesture, swiping } = useSwipe(step)
   useArrowKeys(step)
-  const minHeight = Math.max(TOUCH_TARGET, WORDS_HEIGHT * usePinnedScale())
+  const textScale = usePinnedScale()
 
   return (
     <View style={styles.control}>
@@ -59,8 +59,10 @@ const Controls = memo(function Controls({ atFirst, atLast, filtered, step }) {
           testID="expiry-label"
           collapsable={false}
           accessibilityHint="Opens the list of expiries"
-          style={[styles.label, { minHeight }]}
-          onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < WIDTH_FOR_FULL_DATE)}
+          style={[styles.label, { minHeight: Math.max(TOUCH_TARGET, WORDS_HEIGHT * textScale) }]}
+          onLayout={({ nativeEvent }) =>
+            setNarrow(nativeEvent.layout.width < WIDTH_FOR_FULL_DATE * textScale)
+          }
           onPress={() => !swiping.current && setListing(true)}
         >
           <View style={styles.words}>

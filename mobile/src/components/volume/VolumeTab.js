@@ -33,7 +33,8 @@ import { strikeView } from './strikeView'
 const WIDTH_FOR_CHAIN = 900
 const WIDTH_FOR_NEXT = 350
 const WIDTH_FOR_SIDEWAYS_WALLS = 780
-const SHORTEST_CHART = 200
+// At 320 × 568 with the day strip open, this leaves the toggles in sight.
+const SHORTEST_CHART = 166
 // A pane taller than this shows the legend too, and any taller than the second shows the cards begin.
 const HEIGHT_FOR_LEGEND = 620
 const TALLEST_STAGE = 780
