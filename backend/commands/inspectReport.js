@@ -49,13 +49,10 @@ export const chainReport = (snapshot, { greeks, model } = {}) => ({
   volumeDate: snapshot.volumeDate,
   underlyingPrice: snapshot.underlyingPrice,
   priceIsImplied: snapshot.priceIsImplied,
-  series: snapshot.chains
-    .map(withoutBlankedInterest)
-    .map(withContracts)
-    .map((chain) => ({
-      ...summarizeChain(chain),
-      ...(greeks && valuedContracts(chain, model)),
-    })),
+  series: snapshot.chains.map((series) => {
+    const chain = withContracts(withoutBlankedInterest(series))
+    return { ...summarizeChain(chain), ...(greeks && valuedContracts(chain, model)) }
+  }),
 })
 
 const fixed = (value, digits) => (value === null ? '—' : value.toFixed(digits))
