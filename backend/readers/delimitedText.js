@@ -39,6 +39,8 @@ function rowsOf(body, delimiter, { length: width }) {
         visit(cells, fault, mayBeCut && index === rows.length - 1)
         if (--left === 0) return parser.abort()
       }
+      // Papa's frame for this piece would keep them until the last is read.
+      rows.length = 0
       parsedTo = Math.min(body.length, parsedTo + chunkSize)
       if (parsedTo - meta.cursor > LONGEST_ROW) visit([], TOO_LONG)
     }
