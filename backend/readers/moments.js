@@ -98,7 +98,8 @@ export const asTrade = (moment) =>
 
 // A chain's trades share a few hundred hours, and parsing each one whole is a quarter of the time that reading takes.
 const hourStarts = new Map()
-const twoDigits = (text, at) => text.charCodeAt(at) * 10 + text.charCodeAt(at + 1) - 11 * '0'.charCodeAt(0)
+const digitAt = (text, at) => text.charCodeAt(at) - 48
+const twoDigits = (text, at) => digitAt(text, at) * 10 + digitAt(text, at + 1)
 
 function hourStart(text) {
   const key =
@@ -118,8 +119,9 @@ function fromIso(text) {
   const { utc, newYork } = hourStart(text)
   const offset = hasOffset ? twoDigits(text, zoneAt + 1) * 60 + twoDigits(text, zoneAt + 4) : 0
   const start = zoneAt === length ? newYork : utc + (text[zoneAt] === '-' ? offset : -offset) * MINUTE
-  const milliseconds = zoneAt > 19 ? Math.round(text.slice(19, zoneAt) * 1000) : 0
-  return start + twoDigits(text, 14) * MINUTE + twoDigits(text, 17) * 1000 + milliseconds || null
+  let milliseconds = 0
+  for (let at = 20, worth = 100; at < zoneAt; at++, worth /= 10) milliseconds += digitAt(text, at) * worth
+  return start + twoDigits(text, 14) * MINUTE + twoDigits(text, 17) * 1000 + Math.round(milliseconds) || null
 }
 
 /**

@@ -159,6 +159,9 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
     const own = OWN_FIELDS.map((field) => columns[field])
     const ofRun = [observed, spot, spotClose].map((column) => column?.index)
 
+    // One side of a pair may not be listed.
+    const isUnlisted = (cells) => own.every((column) => isEmptyCell(cellText(cells, column)))
+
     function identify(cells) {
       for (const column of names) {
         const identity = parseContractName(cellText(cells, column))
@@ -167,10 +170,14 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
       return fromColumns(cells, columns)
     }
 
-    function runFor(cells, symbol) {
-      const run = runs.at(-1)
-      const isSaid = (index, place) => index === undefined || cells[index] === run.said[place]
-      if (run?.symbol === symbol && ofRun.every(isSaid)) return run
+    function continues(run, cells, symbol) {
+      if (run?.symbol !== symbol) return false
+      for (let place = 0; place < ofRun.length; place++)
+        if (ofRun[place] !== undefined && cells[ofRun[place]] !== run.said[place]) return false
+      return true
+    }
+
+    function startRun(cells, symbol) {
       runs.push({
         symbol,
         tableName,
@@ -180,12 +187,10 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
         said: ofRun.map((index) => cells[index]),
         contracts: [],
       })
-      return runs.at(-1)
     }
 
     return (cells, row) => {
-      // One side of a pair may not be listed.
-      if (layout.length > 1 && own.every((column) => isEmptyCell(cellText(cells, column)))) return
+      if (layout.length > 1 && isUnlisted(cells)) return
       const { root, expiry, type, strike, exchange, written } = identify(cells)
       const contract = {
         root,
@@ -201,7 +206,9 @@ export function readChainRows(found, { fromName, symbol, asOf }) {
         row,
         trade: lastTrade ? dates.trade(cells[lastTrade.index]) : null,
       }
-      runFor(cells, symbolOfRoot(written ?? root)).contracts.push(contract)
+      const owner = symbolOfRoot(written ?? root)
+      if (!continues(runs.at(-1), cells, owner)) startRun(cells, owner)
+      runs.at(-1).contracts.push(contract)
       if (exchange) singleExchanges.add(contract)
     }
   }
