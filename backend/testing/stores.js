@@ -18,7 +18,8 @@ const emptiedUrls = []
 const KEPT_COLLECTIONS = ['schema', 'epoch']
 
 async function empty(databaseUrl) {
-  const client = new mongoose.mongo.MongoClient(databaseUrl, { writeConcern: { w: 1 } })
+  // With less than a majority, the next test's first transaction could still see what was deleted.
+  const client = new mongoose.mongo.MongoClient(databaseUrl, { writeConcern: { w: 'majority' } })
   for (const collection of await client.db().collections())
     if (!KEPT_COLLECTIONS.includes(collection.collectionName)) await collection.deleteMany()
   await client.close()
