@@ -7,18 +7,13 @@ import { isWholeDay } from '../moments.js'
 import { chainLayout } from './chainLayout.js'
 import { dateReaders } from './dates.js'
 import { isEmptyCell, numberReaders } from './numbers.js'
-import { cellText, eachRow } from './table.js'
+import { cellText, eachRow, remembered } from './table.js'
 import { statedMoment, statedUnderlying } from './titles.js'
 
 const OWN_FIELDS = ['contract', 'bid', 'ask', 'last', 'volume', 'openInterest']
 const ROWS_SAMPLED = 20
 
 export const contractKey = ({ root, expiry, type, strike }) => `${root} ${expiry} ${type} ${strike}`
-
-function remembered(compute) {
-  const results = new Map()
-  return (key) => results.get(key) ?? results.set(key, compute(key)).get(key)
-}
 
 // Contract symbols are known by sight, under any header or none, as in the index column of pandas.
 function withContractColumn(table) {

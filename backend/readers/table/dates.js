@@ -4,7 +4,7 @@ import { newYorkDate, newYorkInstant, newYorkMinutes, newYorkOffset } from '../.
 import { quoted, refuse } from '../../errors.js'
 import { asTrade, parseMoment, tradeTime, YEAR_LAST } from '../moments.js'
 import { isEmptyCell } from './numbers.js'
-import { cellText, eachRow } from './table.js'
+import { cellText, eachRow, remembered } from './table.js'
 
 const NEW_YORK_CLOCK = /^(\d\d?):(\d\d)(?::\d\d)? E[SD]?T$/
 // In minutes of New York's day.
@@ -83,9 +83,7 @@ export function dateReaders(table, columns, decimalMark) {
     hasBareClocks = true
     return text
   }
-  const otherTrades = new Map()
-  const readOther = (text) =>
-    (otherTrades.has(text) ? otherTrades : otherTrades.set(text, clockOrTime(text))).get(text)
+  const readOther = remembered(clockOrTime)
 
   /** A contract's last trade, as far as its own cell tells. `settleTrades` must follow. */
   function trade(cell = '') {

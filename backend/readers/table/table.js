@@ -26,6 +26,12 @@ export function cellText(cells, column) {
   return typeof cell === 'number' ? String(cell) : cell.trim()
 }
 
+/** For work on a cell's text, which a column repeats many times. */
+export function remembered(compute) {
+  const results = new Map()
+  return (key) => results.get(key) ?? results.set(key, compute(key)).get(key)
+}
+
 /** `{ kind, header, fields }`, or null when these cells head no table. */
 export function tableHeadedBy(header) {
   const fields = header.length > 1 && header.length <= MAX_COLUMNS && matchHeaders(header)
