@@ -8,12 +8,26 @@ const FRESH_ENOUGH_MS = 30_000
 
 export const prefetch = (query) => queryClient.prefetchQuery({ staleTime: FRESH_ENOUGH_MS, ...query })
 
+export const hashOf = ({ queryKey }) => hashKey(queryKey)
+
+/** What the cache holds now for the query with this hash. It asks for nothing. */
+export function heldFor(hash) {
+  const { data, error } = queryClient.getQueryCache().get(hash)?.state ?? {}
+  return error?.status === 404 ? undefined : data
+}
+
+/** Hears when what is held changes. The cache's other events also come in the middle of a render. */
+export const heldChanges = {
+  subscribe: (listener) =>
+    queryClient.getQueryCache().subscribe(({ type }) => ['updated', 'removed'].includes(type) && listener()),
+}
+
 /**
  * Fetches these chains or sums ahead, drops the requests for any others that are not on screen, and forgets the
  * oldest past the limit. `prepare` gets each reply, to do its arithmetic before it is needed.
  */
 export function prefetchByStrike(queries, prepare) {
-  const hashes = queries.map(({ queryKey }) => hashKey(queryKey))
+  const hashes = queries.map(hashOf)
   const cache = queryClient.getQueryCache()
   const passed = cache
     .getAll()

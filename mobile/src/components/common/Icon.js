@@ -2,6 +2,8 @@ import Ionicons from '@expo/vector-icons/Ionicons'
 import { useTheme } from '@/src/context/ThemeContext'
 import { toneColor } from './Text'
 
-export function Icon({ name, tone = 'text', size = 22 }) {
-  return <Ionicons name={name} size={size} color={toneColor(useTheme().colors, tone)} aria-hidden />
+export function Icon({ name, tone = 'text', size = 22, style }) {
+  return (
+    <Ionicons name={name} size={size} color={toneColor(useTheme().colors, tone)} style={style} aria-hidden />
+  )
 }

@@ -1,5 +1,4 @@
 import { counted } from '@ovc/shared'
-import { memo } from 'react'
 import { View } from 'react-native'
 import { IconButton } from '@/src/components/common/Button'
 import { Icon } from '@/src/components/common/Icon'
@@ -7,8 +6,7 @@ import { Text, TIGHT } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { StepArrow } from '@/src/components/expiry/StepArrow'
 import { TOUCH_TARGET } from '@/src/config/theme'
-import { useExpiry } from '@/src/context/ExpiryContext'
-import { useLatest } from '@/src/hooks/useLatest'
+import { useExpiry, useExpiryStore } from '@/src/context/ExpiryContext'
 import { useStyles } from '@/src/hooks/useStyles'
 import { formatDate } from '@/src/utils/formatDates'
 import { placeOfDay } from './dayList'
@@ -17,13 +15,17 @@ import { DayScrubber } from './DayScrubber'
 const END_WIDTH = 52
 
 // A bare word, so that a step renders it and not the button around it.
-function ShortDay() {
-  const { date } = useExpiry()
-  return date ? formatDate(date, 'MMM d') : 'Days'
-}
+const ShortDay = () => useExpiry(({ date }) => (date ? formatDate(date, 'MMM d') : 'Days'))
 
-const Opener = memo(function Opener({ isPast, isOpen, onOpen }) {
+const useIsPast = () => useExpiry(({ date }) => date !== null)
+const useIsOpen = () => useExpiry(({ isBrowsingDays }) => isBrowsingDays)
+
+/** Names the day on show, and opens the strip. */
+export function DayButton() {
   const styles = useStyles(stripStyles)
+  const selection = useExpiryStore()
+  const isPast = useIsPast()
+  const isOpen = useIsOpen()
   const tone = isPast ? 'warning' : 'primary'
   return (
     <Touchable
@@ -31,7 +33,7 @@ const Opener = memo(function Opener({ isPast, isOpen, onOpen }) {
       aria-expanded={isOpen}
       accessibilityHint="Opens the days on record"
       style={[styles.end, isOpen && (isPast ? styles.past : styles.present)]}
-      onPress={() => onOpen(!isOpen)}
+      onPress={() => selection.get().setBrowsingDays(!isOpen)}
     >
       <Icon name="time-outline" tone={tone} size={18} />
       <Text variant="badge" tone={tone} {...TIGHT}>
@@ -39,12 +41,6 @@ const Opener = memo(function Opener({ isPast, isOpen, onOpen }) {
       </Text>
     </Touchable>
   )
-})
-
-/** Names the day on show, and opens the strip. */
-export function DayButton() {
-  const { date, isBrowsingDays, setBrowsingDays } = useExpiry()
-  return <Opener isPast={date !== null} isOpen={isBrowsingDays} onOpen={setBrowsingDays} />
 }
 
 function SelectedScrubber() {
@@ -64,19 +60,28 @@ function SelectedScrubber() {
   )
 }
 
-const Strip = memo(function Strip({ isPast, hasNow, atFirst, atLast, onStep, onLeave }) {
+function Strip() {
   const styles = useStyles(stripStyles)
+  const isPast = useIsPast()
+  const hasNow = useExpiry(({ liveSeries }) => liveSeries?.length !== 0)
+  const atFirst = useExpiry(({ days, date }) => placeOfDay(days, date) <= 0)
+  const atLast = useExpiry(({ days, date }) => date === null || (!hasNow && date === days.at(-1)))
+  const { stepDay, setDate, setBrowsingDays } = useExpiryStore().get()
+  function leave() {
+    setDate(null)
+    setBrowsingDays(false)
+  }
   const tone = isPast ? 'warning' : 'primary'
   return (
     <View testID="day-strip" style={[styles.strip, isPast ? styles.past : styles.present]}>
       <View style={styles.control}>
-        <StepArrow over="day" direction={-1} tone={tone} disabled={atFirst} onStep={onStep} />
+        <StepArrow over="day" direction={-1} tone={tone} disabled={atFirst} onStep={stepDay} />
         <SelectedScrubber />
-        <StepArrow over="day" direction={1} tone={tone} disabled={atLast} onStep={onStep} />
+        <StepArrow over="day" direction={1} tone={tone} disabled={atLast} onStep={stepDay} />
       </View>
-      {!isPast && <IconButton icon="close" label="Hide the days" style={styles.end} onPress={onLeave} />}
+      {!isPast && <IconButton icon="close" label="Hide the days" style={styles.end} onPress={leave} />}
       {isPast && hasNow && (
-        <Touchable testID="day-now" aria-label="Back to now" style={styles.end} onPress={onLeave}>
+        <Touchable testID="day-now" aria-label="Back to now" style={styles.end} onPress={leave}>
           <Text variant="cellStrong" tone="onPrimary" style={styles.now} {...TIGHT}>
             Now
           </Text>
@@ -84,28 +89,10 @@ const Strip = memo(function Strip({ isPast, hasNow, atFirst, atLast, onStep, onL
       )}
     </View>
   )
-})
+}
 
 /** Arrows and a scrubber over the days on record. It is there only when opened, or while a past day is shown. */
-export function DayStrip() {
-  const { days, date, liveSeries, isBrowsingDays, setBrowsingDays, setDate, stepDay } = useExpiry()
-  const leave = useLatest(() => {
-    setDate(null)
-    setBrowsingDays(false)
-  })
-  if (!isBrowsingDays) return null
-  const hasNow = liveSeries?.length !== 0
-  return (
-    <Strip
-      isPast={date !== null}
-      hasNow={hasNow}
-      atFirst={placeOfDay(days, date) <= 0}
-      atLast={date === null || (!hasNow && date === days.at(-1))}
-      onStep={stepDay}
-      onLeave={leave}
-    />
-  )
-}
+export const DayStrip = () => useIsOpen() && <Strip />
 
 const stripStyles = ({ colors }) => ({
   strip: { flexDirection: 'row', justifyContent: 'center', borderBottomWidth: 1, borderColor: colors.border },

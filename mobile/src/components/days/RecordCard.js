@@ -10,8 +10,9 @@ import { Touchable } from '@/src/components/common/Touchable'
 import { Unseen } from '@/src/components/common/Unseen'
 import { ListByMonth } from '@/src/components/expiry/ListByMonth'
 import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
-import { useExpiry } from '@/src/context/ExpiryContext'
+import { useExpiryStore } from '@/src/context/ExpiryContext'
 import { useRecord } from '@/src/hooks/market'
+import { useSettled } from '@/src/hooks/useSettled'
 import { useStyles } from '@/src/hooks/useStyles'
 import { countedExpiries, formatPrice, formatStrike } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
@@ -192,7 +193,7 @@ const Contents = memo(function Contents({ symbol, isPast, onOpen }) {
 
 /** How max pain, and the estimate of the next one, have done on this symbol. */
 export function RecordCard() {
-  const { symbol, date, select } = useExpiry()
+  const { symbol, date, select } = useSettled(useExpiryStore())
   return <Contents symbol={symbol} isPast={date !== null} onOpen={select} />
 }
 

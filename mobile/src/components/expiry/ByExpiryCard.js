@@ -7,7 +7,7 @@ import { Card } from '@/src/components/common/Card'
 import { Chips } from '@/src/components/common/Chips'
 import { PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
-import { useExpiry } from '@/src/context/ExpiryContext'
+import { useExpiryStore } from '@/src/context/ExpiryContext'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useSettled } from '@/src/hooks/useSettled'
 import { countedExpiries } from '@/src/utils/format'
@@ -28,7 +28,7 @@ function oldSeriesNote(stops) {
   return `Faded: ${countedExpiries(old.length)} as of ${span}, with nothing newer on record.`
 }
 
-const Contents = memo(function Contents({ shown: { stops, series, listing, date }, onSelect }) {
+const Contents = memo(function Contents({ stops, series, listing, date, onSelect }) {
   const { colors } = useTheme()
   const [measure, setMeasure] = useState('oi')
   const isImplied = listing.data?.priceIsImplied
@@ -73,8 +73,7 @@ const Contents = memo(function Contents({ shown: { stops, series, listing, date 
 })
 
 export function ByExpiryCard() {
-  const { stops, series, listing, date, select } = useExpiry()
   // It follows a step a frame late, all of it at once, and its title names its day.
-  const shown = useSettled(useMemo(() => ({ stops, series, listing, date }), [stops, series, listing, date]))
-  return <Contents shown={shown} onSelect={select} />
+  const { stops, series, listing, date, select } = useSettled(useExpiryStore())
+  return <Contents {...{ stops, series, listing, date }} onSelect={select} />
 }

@@ -29,12 +29,12 @@ function standInMessage({ missing, lostDate, series, date, time }) {
 
 function StandInNotice() {
   const styles = useStyles(barStyles)
-  const selection = useExpiry()
-  const message = standInMessage(selection)
+  const message = useExpiry(standInMessage)
+  const dismiss = useExpiry(({ dismissNotice }) => dismissNotice)
   return (
     message && (
       <Notice icon="time-outline" message={message} style={styles.notice}>
-        <IconButton icon="close" label="Dismiss" tone="warning" size={18} onPress={selection.dismissNotice} />
+        <IconButton icon="close" label="Dismiss" tone="warning" size={18} onPress={dismiss} />
       </Notice>
     )
   )

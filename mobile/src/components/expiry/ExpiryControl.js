@@ -1,18 +1,17 @@
+import { memoizeByObject } from '@ovc/shared'
 import { memo, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import { SELF_CONTAINED } from '@/src/components/common/containment'
+import { CUT_TO_BOX, ELIDED, SELF_CONTAINED, UNBOXED } from '@/src/components/common/containment'
 import { Icon } from '@/src/components/common/Icon'
 import { Text, TIGHT, usePinnedScale } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { TOUCH_TARGET, TYPE } from '@/src/config/theme'
-import { useExpiry } from '@/src/context/ExpiryContext'
-import { useLatest } from '@/src/hooks/useLatest'
-import { afterPaint } from '@/src/hooks/useSettled'
+import { useExpiry, useExpiryStore } from '@/src/context/ExpiryContext'
+import { usePainted } from '@/src/hooks/useSettled'
 import { formatDate } from '@/src/utils/formatDates'
 import { ExpirySheet } from './ExpirySheet'
 import { seriesDetail, seriesTitle } from './seriesLabel'
-import { neighbourViews } from './seriesList'
 import { StepArrow } from './StepArrow'
 import { stepFeedback } from './stepFeedback'
 import { useArrowKeys } from './useArrowKeys'
@@ -21,9 +20,14 @@ const SWIPE_DISTANCE = 24
 const WIDTH_FOR_FULL_DATE = 230
 const WORDS_HEIGHT = TYPE.strong.lineHeight + TYPE.caption.lineHeight
 
+const labelOf = memoizeByObject((view) => ({
+  title: seriesTitle(view),
+  narrowTitle: seriesTitle(view, true),
+  detail: seriesDetail(view),
+}))
+
 // Bare words, so that a step renders them and not the label around them.
-const Title = ({ isNarrow }) => seriesTitle(useExpiry(), isNarrow)
-const Detail = () => seriesDetail(useExpiry())
+const Words = ({ name }) => useExpiry(({ view }) => labelOf(view)[name])
 
 /** A swipe to the left turns to the next expiry, as with a page. `swiping` tells it from a tap on the label. */
 function useSwipe(step) {
@@ -44,7 +48,15 @@ function useSwipe(step) {
   return { gesture, swiping }
 }
 
-const Controls = memo(function Controls({ atFirst, atLast, filtered, step }) {
+function Arrow({ direction, onStep }) {
+  const atEnd = useExpiry(({ view }) => !view.steps[direction])
+  return <StepArrow over="expiry" direction={direction} disabled={atEnd} onStep={onStep} />
+}
+
+/** The arrows and the label that opens the list of expiries. Use it under `OptionsGate`. */
+export const ExpiryControl = memo(function ExpiryControl() {
+  const { step } = useExpiryStore().get()
+  const filtered = useExpiry(({ filter }) => filter !== 'all')
   const [listing, setListing] = useState(false)
   const [isNarrow, setNarrow] = useState(false)
   const { gesture, swiping } = useSwipe(step)
@@ -53,7 +65,7 @@ const Controls = memo(function Controls({ atFirst, atLast, filtered, step }) {
 
   return (
     <View style={styles.control}>
-      <StepArrow over="expiry" direction={-1} disabled={atFirst} onStep={step} />
+      <Arrow direction={-1} onStep={step} />
       <GestureDetector gesture={gesture}>
         <Touchable
           testID="expiry-label"
@@ -68,53 +80,50 @@ const Controls = memo(function Controls({ atFirst, atLast, filtered, step }) {
           <View style={styles.words}>
             <View style={styles.title}>
               <Text variant="strong" style={styles.date} adjustsFontSizeToFit {...TIGHT}>
-                <Title isNarrow={isNarrow} />
+                <Words name={isNarrow ? 'narrowTitle' : 'title'} />
               </Text>
               <Icon
                 name={filtered ? 'funnel' : 'caret-down'}
                 tone={filtered ? 'primary' : 'muted'}
                 size={12}
+                style={UNBOXED}
               />
             </View>
-            <Text variant="caption" tone="muted" {...TIGHT}>
-              <Detail />
+            <Text variant="caption" tone="muted" style={styles.detail} {...TIGHT}>
+              <Words name="detail" />
             </Text>
           </View>
         </Touchable>
       </GestureDetector>
-      <StepArrow over="expiry" direction={1} disabled={atLast} onStep={step} />
+      <Arrow direction={1} onStep={step} />
+      <AfterStep />
       {listing && <ExpirySheet onClose={() => setListing(false)} />}
     </View>
   )
 })
 
-function useStepFeedback(expiry) {
-  const { viewKey, date } = expiry
-  const announced = useRef({ viewKey, date })
-  const announce = useLatest(() => {
+/** Announces a step once it is painted, and words the labels of the next ones. */
+function AfterStep() {
+  const painted = usePainted(useExpiryStore())
+  const announced = useRef(painted)
+  useEffect(() => {
+    const { view, viewKey, date } = painted
     const news = [
       announced.current.date !== date && (date ? `As of ${formatDate(date, 'EEE, MMM d, yyyy')}` : 'Now'),
-      announced.current.viewKey !== viewKey && `${seriesTitle(expiry)}, ${seriesDetail(expiry)}`,
+      announced.current.viewKey !== viewKey && `${labelOf(view).title}, ${labelOf(view).detail}`,
     ].filter(Boolean)
     if (news.length > 0) stepFeedback(news.join('. '))
-    announced.current = { viewKey, date }
-  })
-  useEffect(() => afterPaint(announce), [viewKey, date, announce])
-}
-
-/** The arrows and the label that opens the list of expiries. Use it under `OptionsGate`. */
-export function ExpiryControl() {
-  const expiry = useExpiry()
-  const { series, from, through, stops, filter, step } = expiry
-  useStepFeedback(expiry)
-  const atEnd = (direction) => neighbourViews(stops, { series, from, through }, direction).length === 0
-  return <Controls atFirst={atEnd(-1)} atLast={atEnd(1)} filtered={filter !== 'all'} step={step} />
+    announced.current = painted
+    view.neighbours().forEach(labelOf)
+  }, [painted])
+  return null
 }
 
 const styles = StyleSheet.create({
   control: { flex: 1, flexDirection: 'row', alignItems: 'center', maxWidth: 480 },
   label: { flex: 1 },
-  words: { ...SELF_CONTAINED, inset: 0, alignItems: 'center', justifyContent: 'center' },
-  title: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
-  date: { flexShrink: 1 },
+  words: { ...SELF_CONTAINED, inset: 0, justifyContent: 'center' },
+  title: { ...CUT_TO_BOX, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 3 },
+  date: { ...ELIDED, flexShrink: 1, textAlign: 'center' },
+  detail: { ...ELIDED, ...CUT_TO_BOX, textAlign: 'center' },
 })

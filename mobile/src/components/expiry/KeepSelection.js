@@ -31,30 +31,35 @@ export function linkOf({ expiry, root, date, from, through }) {
   }
 }
 
-/**
- * Writes what is `shown` to the address, remembers the series `toRemember`, and calls `onLink` when something else
- * changes the address's `link`. A component of its own, so that catching up with a step renders nothing else.
- */
-export function KeepSelection({ symbol, shown, toRemember, link, onLink }) {
+/** Writes the selection to the address and remembers its series, once it rests. It follows a `link` that something else changes. */
+export function KeepSelection({ asked, selection, link }) {
   const navigation = useNavigation()
   const linkText = JSON.stringify(link)
   const written = useRef(linkText)
-  const remember = useLatest(() => toRemember && rememberSeries(symbol, identify(toRemember)))
 
+  function linkTo({ series, isOwn, date }) {
+    const { from, through } = asked.get()
+    return series && linkOf({ ...((isOwn || date) && series), date, from, through })
+  }
+  const remember = useLatest(() => {
+    const { symbol, toRemember } = selection.get()
+    if (toRemember) rememberSeries(symbol, identify(toRemember))
+  })
   const write = useLatest(() => {
     remember()
+    const shown = linkTo(selection.get())
     if (!shown || JSON.stringify(shown) === written.current) return
     written.current = JSON.stringify(shown)
     // Changing the parameters adds no history, so Back leaves the symbol.
     navigation.setParams({ ...shown, near: undefined })
   })
-  const settled = useSettled(JSON.stringify(shown))
+  const settled = JSON.stringify(linkTo(useSettled(selection)))
   useEffect(() => write(), [write, settled])
 
   const follow = useLatest(() => {
     if (linkText === written.current) return
     written.current = linkText
-    onLink(link)
+    selection.get().followLink(link)
   })
   useEffect(() => follow(), [follow, linkText])
 

@@ -1,18 +1,18 @@
 import { isAdjustedRoot, isSameSeries } from '@ovc/shared'
-import { memo, useEffect, useMemo } from 'react'
+import { memo, useEffect } from 'react'
 import { Card } from '@/src/components/common/Card'
 import { SwitchRow } from '@/src/components/common/Row'
 import { PendingState } from '@/src/components/common/StateViews'
 import { Text } from '@/src/components/common/Text'
 import { ByDayChart, TooFewDays } from '@/src/components/days/ByDayChart'
-import { useExpiry } from '@/src/context/ExpiryContext'
+import { useExpiryStore } from '@/src/context/ExpiryContext'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useOiStats } from '@/src/hooks/market'
 import { usePreference } from '@/src/hooks/usePreference'
 import { useSettled } from '@/src/hooks/useSettled'
 import { formatStrike } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
-import { useSelectedChain } from './SelectedChain'
+import { useReplyStores } from './SelectedChain'
 
 const formatLevel = (value) => formatStrike(Number(value.toFixed(2)))
 
@@ -64,7 +64,7 @@ function History({ stats, series, date, onOpenDay }) {
   )
 }
 
-const Contents = memo(function Contents({ symbol, shown: { series, date, liveChain }, onOpenDay }) {
+const Contents = memo(function Contents({ symbol, series, date, liveChain, onOpenDay }) {
   const query = useOiStats(symbol, series)
   // Today's figures move with the chain, so they follow it instead of a poll of their own.
   const { refetch } = query
@@ -88,9 +88,7 @@ const Contents = memo(function Contents({ symbol, shown: { series, date, liveCha
 
 /** Use it under `SelectedChain`. */
 export function MaxPainByDayCard() {
-  const { symbol, series, date, openDay } = useExpiry()
-  const { data: chain } = useSelectedChain()
-  const liveChain = date ? null : chain
-  const shown = useSettled(useMemo(() => ({ series, date, liveChain }), [series, date, liveChain]))
-  return <Contents symbol={symbol} shown={shown} onOpenDay={openDay} />
+  const { symbol, series, date, openDay } = useSettled(useExpiryStore())
+  const { data: chain } = useSettled(useReplyStores().byStrike)
+  return <Contents {...{ symbol, series, date }} liveChain={date ? null : chain} onOpenDay={openDay} />
 }

@@ -36,10 +36,8 @@ function NoRealChain({ symbol, listing }) {
   )
 }
 
-/** Shows its children once the symbol has a selected series, and why not until then. */
-export function OptionsGate({ children }) {
-  const { symbol, listing, series } = useExpiry()
-  if (series) return children
+function NoSeries() {
+  const { symbol, listing } = useExpiry()
   if (!listing.data) return <PendingState query={listing} />
   if (listing.data.source === 'real') return <NoRealChain symbol={symbol} listing={listing} />
   return (
@@ -50,3 +48,8 @@ export function OptionsGate({ children }) {
     />
   )
 }
+
+export const useHasSeries = () => useExpiry(({ series }) => Boolean(series))
+
+/** Shows its children once the symbol has a selected series, and why not until then. */
+export const OptionsGate = ({ children }) => (useHasSeries() ? children : <NoSeries />)

@@ -1,26 +1,28 @@
-import { memo, useEffect, useMemo, useState } from 'react'
+import { memoizeByObject } from '@ovc/shared'
+import { useEffect, useMemo } from 'react'
 import { chainQuery, strikesQuery } from '@/src/api/market'
-import { prefetchByStrike } from '@/src/api/prefetch'
-import { queryClient } from '@/src/api/queryClient'
+import { hashOf, heldFor, prefetchByStrike } from '@/src/api/prefetch'
 import { neighbourDays } from '@/src/components/days/dayList'
-import { useExpiry } from '@/src/context/ExpiryContext'
+import { useExpiryStore } from '@/src/context/ExpiryContext'
 import { usePolling } from '@/src/hooks/market'
 import { useLatest } from '@/src/hooks/useLatest'
-import { afterPaint } from '@/src/hooks/useSettled'
+import { afterPaint, usePainted } from '@/src/hooks/useSettled'
+import { useAsStore, useStore } from '@/src/hooks/useStore'
 import { createRequiredContext } from '@/src/utils/createRequiredContext'
+import { deriveStore } from '@/src/utils/createStore'
 import { neighbourViews } from './seriesList'
 
 const AHEAD = 3
 const JUST_FETCHED_MS = 1000
-const NOTHING = { data: undefined, error: null }
-const [ChainContext, useSelectedChain] = createRequiredContext('SelectedChain')
-const [StrikesContext, useSelectedStrikes] = createRequiredContext('SelectedStrikes')
+const [RepliesContext, useReplyStores] = createRequiredContext('SelectedChain')
 
 /**
- * `{ data, error, refetch }` of the selected series' chain, and of the sum by strike while `through` is set.
- * Their `data` is never another series' or another day's.
+ * Two stores of `{ data, error, refetch }`: the selected series' `chain`, and `byStrike`, which is the sum while
+ * `through` is set and else that chain. Their `data` is never another series' or another day's.
  */
-export { useSelectedChain, useSelectedStrikes }
+export { useReplyStores }
+
+export const useSelectedChain = () => useStore(useReplyStores().chain)
 
 // Most of them lie the way that the trader last stepped. A sum is many times a chain's size, so it looks less far.
 function queriesAround({ symbol, series, from, through, date, stops, days, lastStep, isBrowsingDays }) {
@@ -40,7 +42,6 @@ function queriesAround({ symbol, series, from, through, date, stops, days, lastS
     )
 }
 
-const keyOf = ({ viewKey, date }) => `${viewKey} ${date}`
 const chainOf = ({ symbol, series, date }) => chainQuery(symbol, { ...series, date })
 const sumOf = ({ symbol, from, through, date }) => strikesQuery(symbol, { from, through, date })
 
@@ -50,56 +51,45 @@ function usePolled(query, enabled, listing) {
   return { data, error: error?.status === 404 && !listing.data ? listing.error : error, refetch }
 }
 
-function heldFor({ queryKey }) {
-  const { data, error } = queryClient.getQueryState(queryKey) ?? {}
-  return { data: error?.status === 404 ? undefined : data, error: null }
-}
-
-const useResult = ({ data, error }, refetch) =>
-  useMemo(() => ({ data, error, refetch }), [data, error, refetch])
-
-function Shown({ polledKey, chain, sum, children }) {
-  const selection = useExpiry()
-  const isPolled = keyOf(selection) === polledKey
-  const shownChain = useResult(isPolled ? chain : heldFor(chainOf(selection)), chain.refetch)
-  const shownSum = useResult(
-    isPolled ? sum : selection.through ? heldFor(sumOf(selection)) : NOTHING,
-    sum.refetch,
-  )
-  return (
-    <ChainContext value={shownChain}>
-      <StrikesContext value={shownSum}>{children}</StrikesContext>
-    </ChainContext>
-  )
-}
-
-const Polled = memo(function Polled({ selection, prepare, prepareSum, children }) {
-  const { through, listing, days, filter, isBrowsingDays } = selection
-  const key = keyOf(selection)
-  const chain = usePolled(chainOf(selection), true, listing)
-  const sum = usePolled(sumOf(selection), through !== null, listing)
-
-  const fetchAround = useLatest(() =>
-    prefetchByStrike(queriesAround(selection), through ? prepareSum : prepare),
-  )
-  const isFailing = Boolean(chain.error)
-  useEffect(() => afterPaint(fetchAround), [fetchAround, key, filter, isFailing, days, isBrowsingDays])
-
-  return (
-    <Shown polledKey={key} chain={chain} sum={sum}>
-      {children}
-    </Shown>
-  )
+/** Where the cache keeps a view's two replies. */
+export const hashesOf = memoizeByObject((view) => {
+  const chain = hashOf(chainOf(view))
+  return { chain, byStrike: view.through ? hashOf(sumOf(view)) : chain }
 })
+
+function createReplies(selection, polled) {
+  const storeOf = (name) =>
+    deriveStore([selection, polled], ({ view }, { hashes, [name]: result }) => {
+      const hash = view && hashesOf(view)[name]
+      return hash === hashes[name] ? result : { data: heldFor(hash), error: null, refetch: result.refetch }
+    })
+  return { chain: storeOf('chain'), byStrike: storeOf('byStrike') }
+}
 
 /**
  * Polls what is selected and fetches its neighbours ahead, under `OptionsGate`.
  * `prepare(chain)` and `prepareSum(sum)` may warm a cache of what the tab derives from them.
  */
-export function SelectedChain(props) {
-  const selection = useExpiry()
+export function SelectedChain({ prepare, prepareSum, children }) {
+  const selection = useExpiryStore()
   // A step first paints what is held. Polling follows, and a series or day passed within a frame asks for nothing.
-  const [painted, setPainted] = useState(selection)
-  useEffect(() => afterPaint(() => setPainted(selection)), [selection])
-  return <Polled selection={painted} {...props} />
+  const painted = usePainted(selection)
+  const { view, through, listing, days, filter, isBrowsingDays } = painted
+  const hashes = hashesOf(view)
+  const chain = usePolled(chainOf(painted), true, listing)
+  const sum = usePolled(sumOf(painted), through !== null, listing)
+
+  const fetchAround = useLatest(() =>
+    prefetchByStrike(queriesAround(painted), through ? prepareSum : prepare),
+  )
+  const isFailing = Boolean(chain.error)
+  useEffect(
+    () => afterPaint(fetchAround),
+    [fetchAround, hashes.byStrike, filter, isFailing, days, isBrowsingDays],
+  )
+  useEffect(() => view.neighbours().forEach(hashesOf), [view])
+
+  const polled = useAsStore({ hashes, chain, byStrike: through ? sum : chain })
+  const replies = useMemo(() => createReplies(selection, polled), [selection, polled])
+  return <RepliesContext value={replies}>{children}</RepliesContext>
 }

@@ -51,9 +51,9 @@ export function guessSeries(otherList, date, wanted) {
  * is not listed, `isMissing` is set and the next series stands in, or the last if there is no next.
  */
 export function resolveSeries(list, wanted) {
-  const standard = standardSeries(list)
-  if (!wanted || list.length === 0) return { series: standard[0], isMissing: false }
+  if (!wanted || list.length === 0) return { series: standardSeries(list)[0], isMissing: false }
   if (wanted.near) {
+    const standard = standardSeries(list)
     const distance = ({ expiry }) => Math.abs(daysBetween(wanted.near, expiry))
     const { expiry } = standard.reduce((best, series) => (distance(series) < distance(best) ? series : best))
     return { series: defaultSeriesOn(standard, expiry), isMissing: false }
@@ -62,6 +62,7 @@ export function resolveSeries(list, wanted) {
     ? list.find((series) => isSameSeries(series, wanted))
     : defaultSeriesOn(list, wanted.expiry)
   if (exact) return { series: exact, isMissing: false }
+  const standard = standardSeries(list)
   return {
     series: standard.find(({ expiry }) => expiry >= wanted.expiry) ?? standard.at(-1),
     isMissing: true,

@@ -1,16 +1,17 @@
 import { newYorkDate } from '@ovc/shared'
-import { hashKey } from '@tanstack/react-query'
-import { memo, useSyncExternalStore } from 'react'
+import { memo, useMemo } from 'react'
 import { View } from 'react-native'
-import { chainQuery, strikesQuery } from '@/src/api/market'
-import { queryClient } from '@/src/api/queryClient'
+import { heldChanges, heldFor } from '@/src/api/prefetch'
 import { Change } from '@/src/components/common/Change'
 import { FeedLine } from '@/src/components/common/FeedLine'
 import { Text, TIGHT } from '@/src/components/common/Text'
+import { hashesOf } from '@/src/components/expiry/SelectedChain'
 import { SPACE } from '@/src/config/theme'
-import { useExpiry } from '@/src/context/ExpiryContext'
+import { useExpiry, useExpiryStore } from '@/src/context/ExpiryContext'
 import { useQuote } from '@/src/hooks/market'
+import { useStore } from '@/src/hooks/useStore'
 import { useStyles } from '@/src/hooks/useStyles'
+import { subscribeToAll } from '@/src/utils/createStore'
 import { formatPrice } from '@/src/utils/format'
 import { formatDate } from '@/src/utils/formatDates'
 import { extendedPriceOf } from '@/src/utils/formatQuote'
@@ -24,10 +25,6 @@ export function QuoteFeedLine({ symbol, style }) {
     </Text>
   )
 }
-
-const ReplyLine = memo(function ReplyLine({ stamp, style }) {
-  return <FeedLine reply={JSON.parse(stamp)} style={style} />
-})
 
 // As text, so that a step to a series with the same stamp leaves the line alone. A past day's volume can come with
 // the next morning's file, whose time would misdate it.
@@ -43,19 +40,20 @@ function stampOf({ source, time, hasClockTime, oiDate, volumeDate } = {}, date) 
   })
 }
 
-const cache = queryClient.getQueryCache()
-const subscribeToCache = (listener) => cache.subscribe(listener)
+const watchStamp = (selection) => ({
+  get() {
+    const { view, listing, date } = selection.get()
+    return view && stampOf(heldFor(hashesOf(view).byStrike) ?? listing.data, date)
+  },
+  subscribe: subscribeToAll([selection, heldChanges]),
+})
 
 /** The feed and dates of the series or sum on show, which can be older than the quote. It fetches nothing itself. */
 export function SelectedFeedLine({ style }) {
-  const { symbol, series, from, through, date, listing } = useExpiry()
-  const query = through
-    ? strikesQuery(symbol, { from, through, date })
-    : chainQuery(symbol, { ...series, date })
-  const hash = hashKey(query.queryKey)
-  const reply = useSyncExternalStore(subscribeToCache, () => cache.get(hash)?.state.data)
-  if (!series) return <QuoteFeedLine symbol={symbol} style={style} />
-  return <ReplyLine stamp={stampOf(reply ?? listing.data, date)} style={style} />
+  const selection = useExpiryStore()
+  const stamp = useStore(useMemo(() => watchStamp(selection), [selection]))
+  if (!stamp) return <QuoteFeedLine symbol={selection.get().symbol} style={style} />
+  return <FeedLine reply={JSON.parse(stamp)} style={style} />
 }
 
 function Price({ price, isImplied, children }) {
@@ -90,7 +88,8 @@ const LivePrice = memo(function LivePrice({ symbol }) {
 })
 
 function SelectedPrice({ symbol }) {
-  const { date, listing } = useExpiry()
+  const date = useExpiry((selection) => selection.date)
+  const listing = useExpiry((selection) => date && selection.listing)
   if (!date) return <LivePrice symbol={symbol} />
   const { underlyingPrice, priceIsImplied } = listing.data ?? {}
   return (

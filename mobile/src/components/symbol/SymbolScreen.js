@@ -5,14 +5,14 @@ import { View } from 'react-native'
 import { FEED_NAMES, switchFeed } from '@/src/components/common/FeedLine'
 import { Screen } from '@/src/components/common/Screen'
 import { TextTabs } from '@/src/components/common/TextTabs'
-import { OptionsGate } from '@/src/components/expiry/OptionsGate'
+import { OptionsGate, useHasSeries } from '@/src/components/expiry/OptionsGate'
 import { NotFoundScreen } from '@/src/components/frame/deadEnds'
 import { createPlace } from '@/src/components/volume/ChartContext'
 import { VolumeTab } from '@/src/components/volume/VolumeTab'
 import { AddToListSheet } from '@/src/components/watchlists/AddToListSheet'
 import { useListSteps } from '@/src/components/watchlists/useListSteps'
 import { TOUCH_TARGET } from '@/src/config/theme'
-import { ExpiryProvider, useExpiry } from '@/src/context/ExpiryContext'
+import { ExpiryProvider } from '@/src/context/ExpiryContext'
 import { useFeedSource } from '@/src/hooks/feedStatus'
 import { useSymbolName } from '@/src/hooks/market'
 import { useLandscape } from '@/src/hooks/useLandscape'
@@ -29,8 +29,7 @@ const BODIES = { volume: VolumeTab, chain: ChainTab, chart: ChartTab, notes: Not
 
 function SidewaysBar({ symbol, tab, children }) {
   const styles = useStyles(symbolStyles)
-  const { series } = useExpiry()
-  if (tab.ownBar && series) return null
+  if (useHasSeries() && tab.ownBar) return null
   return (
     <>
       <View style={styles.sideways}>

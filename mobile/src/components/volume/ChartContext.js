@@ -1,9 +1,9 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router'
 import { useEffect, useMemo, useState } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
-import { useSelectedChain, useSelectedStrikes } from '@/src/components/expiry/SelectedChain'
-import { useExpiry } from '@/src/context/ExpiryContext'
+import { useReplyStores } from '@/src/components/expiry/SelectedChain'
 import { useLatest } from '@/src/hooks/useLatest'
+import { useStore } from '@/src/hooks/useStore'
 import { createRequiredContext } from '@/src/utils/createRequiredContext'
 import { createStore } from '@/src/utils/createStore'
 import { useChartChoices } from './chartOptions'
@@ -11,13 +11,15 @@ import { strikeView } from './strikeView'
 import { windowOfRange } from './strikeWindow'
 
 const [ChartContext, useChart] = createRequiredContext('Chart')
-const [ShownContext, useShown] = createRequiredContext('Shown')
 
-/**
- * `useChart` gives the trader's choices and the stores that the chart's parts share; a step renders no user of it.
- * `useShown` gives `{ view, query }`: the selection's `strikeView`, null until it has loaded.
- */
-export { useChart, useShown }
+/** The trader's choices, and the stores that the chart's parts share. A step renders no user of it. */
+export { useChart }
+
+export const viewOf = ({ data }) => (data ? strikeView(data) : null)
+
+/** The selection's `strikeView`, null until it has loaded, or the part that `select` picks. Use it under `SelectedChain`. */
+export const useShownView = (select = (view) => view) =>
+  useStore(useReplyStores().byStrike, (query) => select(viewOf(query)))
 
 /**
  * The trader's place in a symbol, which outlives its tabs.
@@ -75,13 +77,4 @@ export function useRehearsal(draw) {
     rehearsals.add(latest)
     return () => void rehearsals.delete(latest)
   }, [rehearsals, latest])
-}
-
-/** Use it under `SelectedChain`. */
-export function ShownProvider({ children }) {
-  const chain = useSelectedChain()
-  const sum = useSelectedStrikes()
-  const query = useExpiry().through ? sum : chain
-  const value = useMemo(() => ({ view: query.data ? strikeView(query.data) : null, query }), [query])
-  return <ShownContext value={value}>{children}</ShownContext>
 }

@@ -2,12 +2,12 @@
 
 import { memo } from 'react'
 import { View } from 'react-native'
-import { SELF_CONTAINED } from '@/src/components/common/containment'
+import { CUT_TO_BOX, ELIDED, SELF_CONTAINED, UNBOXED } from '@/src/components/common/containment'
 import { Text, TIGHT, usePinnedScale } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
-import { useChart, useShown } from './ChartContext'
+import { useChart, useShownView } from './ChartContext'
 import { OptionsButton } from './ChartControls'
 import { MEASURES, measuresOf } from './measures'
 import { seriesFigures } from './seriesFigures'
@@ -18,10 +18,8 @@ const WAITING = '…'
 const HEIGHT = 72
 const NOTE_HEIGHT = 14
 
-function Figure({ name, waiting = '' }) {
-  const { view } = useShown()
-  return view ? (seriesFigures(view)[name] ?? '') : waiting
-}
+const Figure = ({ name, waiting = '' }) =>
+  useShownView((view) => (view ? (seriesFigures(view)[name] ?? '') : waiting))
 
 const useTextScale = () => Math.max(1, usePinnedScale())
 
@@ -46,7 +44,7 @@ const Label = ({ tone = 'muted', ...props }) => (
 )
 
 const MaxPainValue = ({ variant }) => (
-  <Text variant={variant} tone="warning" testID="max-pain-value" {...TIGHT}>
+  <Text variant={variant} tone="warning" testID="max-pain-value" style={UNBOXED} {...TIGHT}>
     <Figure name="maxPain" waiting={WAITING} />
   </Text>
 )
@@ -60,7 +58,7 @@ const SeriesHeadline = memo(function SeriesHeadline({ showsNext }) {
           <Label style={styles.whole}>Max pain</Label>
           <Text variant="footnote" tone="muted" testID="max-pain-basis" style={styles.gives} {...TIGHT}>
             <Figure name="basis" />
-            <Text variant="badge" tone="warning" {...TIGHT}>
+            <Text variant="badge" tone="warning" style={UNBOXED} {...TIGHT}>
               <Figure name="carried" />
             </Text>
           </Text>
@@ -68,7 +66,7 @@ const SeriesHeadline = memo(function SeriesHeadline({ showsNext }) {
         <View style={styles.line}>
           <MaxPainValue variant="display" />
           <Text variant="caption" tone="muted" testID="max-pain-move" style={styles.gives} {...TIGHT}>
-            <Text variant="cellStrong" {...TIGHT}>
+            <Text variant="cellStrong" style={UNBOXED} {...TIGHT}>
               <Figure name="move" />
             </Text>
             <Figure name="moveSince" />
@@ -81,7 +79,7 @@ const SeriesHeadline = memo(function SeriesHeadline({ showsNext }) {
       {showsNext && (
         <View style={styles.next} accessible testID="next-max-pain">
           <Label>Next, est.</Label>
-          <Text variant="strong" {...TIGHT}>
+          <Text variant="strong" style={UNBOXED} {...TIGHT}>
             <Figure name="next" waiting={WAITING} />
           </Text>
           <Text variant="footnote" tone="muted" style={styles.range} {...TIGHT}>
@@ -96,7 +94,7 @@ const SeriesHeadline = memo(function SeriesHeadline({ showsNext }) {
 
 function SumHeadline({ isNarrow }) {
   const styles = useStyles(headlineStyles)
-  const { view } = useShown()
+  const view = useShownView()
   const measures = measuresOf(useChart().metric)
   const key = measures.at(-1)
   const { noun, total } = MEASURES[key]
@@ -163,7 +161,7 @@ export const Wall = memo(function Wall({ side, alignsEnd }) {
         <Text variant="title" testID={`${side}-wall`} style={styles.whole} {...TIGHT}>
           <Figure name={`${side}Wall`} waiting={WAITING} />
         </Text>
-        <Text variant="footnote" tone="muted" {...TIGHT}>
+        <Text variant="footnote" tone="muted" style={UNBOXED} {...TIGHT}>
           <Figure name={`${side}WallSize`} />
         </Text>
       </View>
@@ -177,9 +175,9 @@ const headlineStyles = ({ colors }) => ({
 
   fill: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
-  whole: { flexShrink: 0 },
-  gives: { flexShrink: 1 },
-  distance: { minHeight: 16 },
+  whole: { ...UNBOXED, flexShrink: 0 },
+  gives: { ...ELIDED, ...CUT_TO_BOX, flex: 1 },
+  distance: { ...ELIDED, ...CUT_TO_BOX, minHeight: 16 },
   // Dashed and in plain ink, so that it never passes for the figure itself.
   next: {
     minWidth: 80,
@@ -193,10 +191,10 @@ const headlineStyles = ({ colors }) => ({
     borderColor: colors.control,
   },
 
-  range: { minHeight: 15 },
+  range: { ...UNBOXED, minHeight: 15 },
   totals: { flexDirection: 'row', gap: 24 },
   compact: { minWidth: 92, paddingLeft: SPACE.card },
   wall: { minWidth: 100, minHeight: TOUCH_TARGET, paddingHorizontal: SPACE.card, justifyContent: 'center' },
-  wallLine: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
+  wallLine: { ...UNBOXED, flexDirection: 'row', alignItems: 'baseline', gap: 4 },
   end: { alignItems: 'flex-end' },
 })

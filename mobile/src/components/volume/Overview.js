@@ -14,7 +14,7 @@ import { TOUCH_TARGET } from '@/src/config/theme'
 import { useLatest } from '@/src/hooks/useLatest'
 import { afterPaint } from '@/src/hooks/useSettled'
 import { useStyles } from '@/src/hooks/useStyles'
-import { useChart, useRehearsal, useShown } from './ChartContext'
+import { useChart, useRehearsal, useShownView } from './ChartContext'
 import { measuresOf } from './measures'
 import { formatLevel } from './strikeScene'
 import { lastForView } from './strikeView'
@@ -50,7 +50,7 @@ const ladderPaths = lastForView((view, { measure, width }) => {
 })
 
 const Bars = memo(function Bars({ measure, width }) {
-  const { view } = useShown()
+  const view = useShownView()
   useRehearsal((next) => ladderPaths(next, { measure, width }))
   return (
     view?.strikes.length > 0 && (

@@ -5,11 +5,12 @@ import { ChartBox } from '@/src/components/charts/ChartBox'
 import { barPath, px } from '@/src/components/charts/paths'
 import { Plot } from '@/src/components/charts/Plot'
 import { EmptyState, PendingState } from '@/src/components/common/StateViews'
+import { useReplyStores } from '@/src/components/expiry/SelectedChain'
 import { useExpiry } from '@/src/context/ExpiryContext'
 import { useTheme } from '@/src/context/ThemeContext'
 import { useLatest } from '@/src/hooks/useLatest'
 import { useStore } from '@/src/hooks/useStore'
-import { useChart, useRehearsal, useShown } from './ChartContext'
+import { useChart, useRehearsal, useShownView } from './ChartContext'
 import { StrikeDrawing } from './StrikeDrawing'
 import { StrikeOverlay } from './StrikeOverlay'
 import { spokenReadout, strikeReadout } from './strikeReadout'
@@ -111,11 +112,13 @@ function Drawn({ scene, docksTooltip, marksChosen, onWindowChange, onFit, onOpen
   )
 }
 
+const Pending = () => <PendingState query={useStore(useReplyStores().byStrike)} />
+
 // It stays mounted while a series or a day loads, and so remembers the window and the value axes.
 function Sized({ size, ...props }) {
-  const { view, query } = useShown()
+  const view = useShownView()
   const { metric, style, painCurve, isLocked, place } = useChart()
-  const { isBrowsingDays } = useExpiry()
+  const holdsDays = useExpiry(({ isBrowsingDays }) => isBrowsingDays)
   const chosen = useStore(place.window)
   const [windowFor, setWindowMemory] = useState(createWindowMemory)
   const [fits, setFits] = useState(0)
@@ -132,14 +135,14 @@ function Sized({ size, ...props }) {
     fittedScene(next, { ...look, window: createWindowMemory()(next, size.width, chosen) }),
   )
 
-  if (!view) return <PendingState query={query} />
+  if (!view) return <Pending />
   if (view.strikes.length === 0) return <EmptyState icon="bar-chart-outline" title="No strikes on record" />
   const window = windowFor(view, size.width, chosen)
   const holding = {
     isLocked,
     place: `${view.key} ${window.from} ${window.to}`,
     date: view.reply.date ?? null,
-    holdsDays: isBrowsingDays,
+    holdsDays,
   }
   const fitted = fittedScene(view, { ...look, window })
   const held = new Map(fitted.panes.map(({ axis, extent }) => [axis, extentFor(axis, extent, holding)]))

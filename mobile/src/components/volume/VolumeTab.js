@@ -2,6 +2,7 @@ import { memo, useCallback, useEffect, useRef, useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { callPutLegend } from '@/src/components/charts/CallPutBars'
 import { Legend } from '@/src/components/charts/Legend'
+import { PAINTED_APART } from '@/src/components/common/containment'
 import { Page } from '@/src/components/common/Screen'
 import { Text, TIGHT } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
@@ -9,7 +10,7 @@ import { RecordCard } from '@/src/components/days/RecordCard'
 import { ByExpiryCard } from '@/src/components/expiry/ByExpiryCard'
 import { ExpiryBar } from '@/src/components/expiry/ExpiryBar'
 import { MaxPainByDayCard } from '@/src/components/expiry/MaxPainByDayCard'
-import { SelectedChain } from '@/src/components/expiry/SelectedChain'
+import { SelectedChain, useReplyStores } from '@/src/components/expiry/SelectedChain'
 import { ChainBeside } from '@/src/components/frame/laterParts'
 import { SelectedFeedLine } from '@/src/components/symbol/QuoteHeader'
 import { SPACE, TOUCH_TARGET } from '@/src/config/theme'
@@ -19,7 +20,7 @@ import { refreshMarket } from '@/src/hooks/feedStatus'
 import { useLandscape } from '@/src/hooks/useLandscape'
 import { useSettled } from '@/src/hooks/useSettled'
 import { useStyles } from '@/src/hooks/useStyles'
-import { ChartProvider, ShownProvider, useChart, useShown } from './ChartContext'
+import { ChartProvider, useChart, useShownView, viewOf } from './ChartContext'
 import { ChartControls, CONTROLS_WIDTH, OptionsButton } from './ChartControls'
 import { ChartSheets } from './ChartSheets'
 import { FigureCards } from './FigureCards'
@@ -74,9 +75,9 @@ const Cards = memo(function Cards({ view, isWaiting }) {
 
 /** Out of sight, the cards follow a step a frame late. While a series loads they are hidden, and keep their room. */
 function LaterCards({ isInSight }) {
-  const { view } = useShown()
-  const settled = useSettled(view)
-  const due = isInSight ? view : settled
+  const current = useShownView((view) => isInSight && view)
+  const settled = useSettled(useReplyStores().byStrike, viewOf)
+  const due = isInSight ? current : settled
   const [drawn, setDrawn] = useState(due)
   if (due && due !== drawn) setDrawn(due)
   return drawn && <Cards view={drawn} isWaiting={!due} />
@@ -151,9 +152,10 @@ const Sideways = memo(function Sideways({ symbol }) {
   )
 })
 
-const Layout = memo(function Layout({ symbol, isSum }) {
+const Layout = memo(function Layout({ symbol }) {
   const styles = useStyles(tabStyles)
   const { place, sheet } = useChart()
+  const isSum = useExpiry(({ through }) => Boolean(through))
   const isWide = useWindowDimensions().width >= WIDTH_FOR_CHAIN
   useEffect(() => {
     place.actions.set([{ icon: 'share-outline', label: 'Share', onPress: () => sheet.set('share') }])
@@ -178,8 +180,6 @@ const Layout = memo(function Layout({ symbol, isSum }) {
   )
 })
 
-const SelectedLayout = ({ symbol }) => <Layout symbol={symbol} isSum={Boolean(useExpiry().through)} />
-
 function Selection({ symbol }) {
   const { rehearsals } = useChart()
   function prepare(reply) {
@@ -189,10 +189,8 @@ function Selection({ symbol }) {
   }
   return (
     <SelectedChain prepare={prepare} prepareSum={prepare}>
-      <ShownProvider>
-        <SelectedLayout symbol={symbol} />
-        <ChartSheets />
-      </ShownProvider>
+      <Layout symbol={symbol} />
+      <ChartSheets />
     </SelectedChain>
   )
 }
@@ -213,7 +211,8 @@ const tabStyles = ({ colors }) => ({
   chainPane: { flex: 2, minWidth: 420, borderLeftWidth: 1, borderColor: colors.border },
   page: { padding: 0, gap: 0 },
   unmeasured: { opacity: 0 },
-  stage: { backgroundColor: colors.card },
+  // Above the cards, so that a touch on it need not be tried on each of them first.
+  stage: { zIndex: 1, backgroundColor: colors.card },
   chart: { flexGrow: 1, minHeight: SHORTEST_CHART },
   legend: {
     flexDirection: 'row',
@@ -224,7 +223,7 @@ const tabStyles = ({ colors }) => ({
     borderColor: colors.border,
   },
   guide: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACE.card },
-  under: { padding: SPACE.page, paddingTop: SPACE.gap, gap: SPACE.gap },
+  under: { ...PAINTED_APART, padding: SPACE.page, paddingTop: SPACE.gap, gap: SPACE.gap },
   cards: { gap: SPACE.gap },
   waitingCards: { gap: SPACE.gap, opacity: 0, pointerEvents: 'none' },
   sideways: { flex: 1, paddingTop: 4, backgroundColor: colors.card },

@@ -1,5 +1,6 @@
+import { isDate } from '@ovc/shared'
 import { useLocalSearchParams, useNavigation } from 'expo-router'
-import { useExpiryToMatch } from '@/src/context/ExpiryContext'
+import { useExpiryStore } from '@/src/context/ExpiryContext'
 import { useWatchlists } from '@/src/hooks/useWatchlists'
 
 const STEPS = [
@@ -14,11 +15,17 @@ const OF_ONE_SYMBOL = Object.fromEntries(
 /** For a symbol that was opened from a watchlist, the header's buttons that step along that list; else none. */
 export function useListSteps(symbol) {
   const navigation = useNavigation()
-  const { list } = useLocalSearchParams()
-  const expiryToMatch = useExpiryToMatch()
+  const { list, near } = useLocalSearchParams()
+  const selection = useExpiryStore()
   const symbols = useWatchlists().lists?.find(({ id }) => id === list)?.symbols ?? []
   const place = symbols.indexOf(symbol)
   if (place < 0 || symbols.length < 2) return []
+
+  // Until the trader picks another, every symbol opens near the same expiry.
+  function expiryToMatch() {
+    const { isOwn, series } = selection.get()
+    return !isOwn && isDate(near) ? near : series?.expiry
+  }
 
   return STEPS.map(({ direction, name, ...button }) => {
     const next = symbols[place + direction]
