@@ -20,6 +20,9 @@ import { lastForView } from './strikeView'
 import { createAxisMemory, createWindowMemory, strikeLimits } from './strikeWindow'
 
 const fittedScene = lastForView((view, inputs) => strikeScene({ view, ...inputs }))
+const heldScene = lastForView((view, { extents, ...inputs }) =>
+  strikeScene({ view, ...inputs, extentFor: (axis) => extents[axis] }),
+)
 
 /** The strike that is marked in the chain beside the chart. */
 function ChosenMark({ strikes, scene: { frame, slotWidth } }) {
@@ -120,35 +123,32 @@ function Sized({ size, ...props }) {
   const { metric, style, painCurve, isLocked, place } = useChart()
   const holdsDays = useExpiry(({ isBrowsingDays }) => isBrowsingDays)
   const chosen = useStore(place.window)
-  const [windowFor, setWindowMemory] = useState(createWindowMemory)
+  const [windowFor, setWindowMemory] = useState(() => createWindowMemory())
   const [fits, setFits] = useState(0)
   // eslint-disable-next-line react-hooks/exhaustive-deps -- a new lock and a fit both start from the bars in view
   const extentFor = useMemo(() => createAxisMemory(), [isLocked, fits])
   const fit = useLatest(() => setFits(fits + 1))
   function changeWindow(window) {
     place.window.set(window && { window, key: view.key })
-    if (!window) setWindowMemory(createWindowMemory)
+    if (!window) setWindowMemory(() => createWindowMemory())
   }
 
-  const look = { size, metric, style, painCurve }
-  useRehearsal((next) =>
-    fittedScene(next, { ...look, window: createWindowMemory()(next, size.width, chosen) }),
-  )
+  function sceneOf(shown, memory) {
+    const window = memory.windowFor(shown, size.width, chosen)
+    const inputs = { size, metric, style, painCurve, window }
+    const fitted = fittedScene(shown, inputs)
+    const date = shown.reply.date ?? null
+    const holding = { isLocked, holdsDays, date, place: `${shown.key} ${window.from} ${window.to}` }
+    const extents = {}
+    for (const { axis, extent } of fitted.panes) extents[axis] = memory.extentFor(axis, extent, holding)
+    const isFitted = fitted.panes.every(({ axis, extent }) => extents[axis] === extent)
+    return isFitted ? fitted : heldScene(shown, { ...inputs, extents })
+  }
+  useRehearsal((next) => sceneOf(next, { windowFor: windowFor.copy(), extentFor: extentFor.copy() }))
 
   if (!view) return <Pending />
   if (view.strikes.length === 0) return <EmptyState icon="bar-chart-outline" title="No strikes on record" />
-  const window = windowFor(view, size.width, chosen)
-  const holding = {
-    isLocked,
-    place: `${view.key} ${window.from} ${window.to}`,
-    date: view.reply.date ?? null,
-    holdsDays,
-  }
-  const fitted = fittedScene(view, { ...look, window })
-  const held = new Map(fitted.panes.map(({ axis, extent }) => [axis, extentFor(axis, extent, holding)]))
-  const scene = fitted.panes.every(({ axis, extent }) => held.get(axis) === extent)
-    ? fitted
-    : strikeScene({ view, ...look, window, extentFor: (axis) => held.get(axis) })
+  const scene = sceneOf(view, { windowFor, extentFor })
   return <Drawn scene={scene} onWindowChange={changeWindow} onFit={fit} {...props} />
 }
 

@@ -60,7 +60,11 @@ describe('the window', () => {
     const windowFor = createWindowMemory()
     const first = windowFor(strikeView(INDEX), 390)
     expect(windowFor(strikeView({ ...INDEX, underlyingPrice: 5100, date: '2026-03-09' }), 390)).toBe(first)
-    expect(windowFor(strikeView(chainOf({ expiry: '2026-04-17' })), 390).to).toBeLessThan(130)
+    const other = strikeView(chainOf({ expiry: '2026-04-17' }))
+    expect(windowFor.copy()(strikeView(INDEX), 390)).toBe(first)
+    expect(windowFor.copy()(other, 390).to).toBeLessThan(130)
+    expect(windowFor(strikeView(INDEX), 390)).toBe(first)
+    expect(windowFor(other, 390).to).toBeLessThan(130)
   })
 
   test('comes from a link only when its range is sound', () => {
@@ -85,6 +89,16 @@ describe('the value axis', () => {
 
   test('counts the strike on the right-hand edge', () => {
     expect(oiPane({ window: { from: 80, to: 100 } }).scale.high).toBe(5000)
+  })
+
+  test('is not moved by a neighbour that is drawn ahead', () => {
+    const extentFor = createAxisMemory()
+    const highOf = (memory, high, place, date) =>
+      memory('oi', { low: 0, high }, { holdsDays: true, place, date }).high
+    highOf(extentFor, 900, 'here', null)
+    expect(highOf(extentFor.copy(), 300, 'here', '03-09')).toBe(900)
+    expect(highOf(extentFor.copy(), 50, 'next expiry', null)).toBe(50)
+    expect(highOf(extentFor, 300, 'here', '03-09')).toBe(900)
   })
 
   test('holds from day to day, but follows a refresh, a pan and an empty first day', () => {

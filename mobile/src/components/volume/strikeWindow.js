@@ -83,31 +83,33 @@ function hasStrikesIn(strikes, window) {
 /**
  * Gives `windowFor(view, width, chosen)`. A window that the trader chose stays from one series to the next, unless
  * that has nothing in it. Otherwise one is fitted for each series and width, but never for a refresh or another day.
+ * Its `copy()` answers likewise and leaves this one as it was.
  */
-export function createWindowMemory() {
-  let fitted = null
-  return function windowFor(view, width, chosen) {
+export function createWindowMemory(fitted = null) {
+  function windowFor(view, width, chosen) {
     const isOwn = chosen?.key === view.key
     if (chosen && (isOwn || hasStrikesIn(view.strikes, chosen.window))) return chosen.window
     if (fitted?.key !== view.key || fitted.width !== width)
       fitted = { key: view.key, width, window: openingWindow(view, width) }
     return fitted.window
   }
+  return Object.assign(windowFor, { copy: () => createWindowMemory(fitted) })
 }
 
 /**
  * Gives `extentFor(axis, fitting, { isLocked, holdsDays, place, date })`: the `{ low, high }` that a value axis shows,
  * where `fitting` would just fit the bars. It holds still while locked, and from day to day at one `place`.
+ * It too has a `copy()`.
  */
-export function createAxisMemory() {
-  const axes = new Map()
-  return function extentFor(axis, fitting, { isLocked, holdsDays, place, date }) {
+export function createAxisMemory(axes = new Map()) {
+  function extentFor(axis, fitting, { isLocked, holdsDays, place, date }) {
     const last = axes.get(axis)
     const holds = last && (isLocked || (holdsDays && last.place === place && last.date !== date))
     if (holds && last.extent.high > last.extent.low) return last.extent
     axes.set(axis, { extent: fitting, place, date })
     return fitting
   }
+  return Object.assign(extentFor, { copy: () => createAxisMemory(new Map(axes)) })
 }
 
 /** The window of a link's `range`, or null. */
