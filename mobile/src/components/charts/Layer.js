@@ -1,20 +1,28 @@
+import { useLayoutEffect } from 'react'
 import { StyleSheet } from 'react-native'
-import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 import Svg from 'react-native-svg'
 import { SELF_CONTAINED } from '@/src/components/common/containment'
 import { X_AXIS_HEIGHT } from './frame'
 import { layerTransform } from './viewport'
 
-/** SVG `children` drawn for `window`, moved and stretched to follow the `live` window of a gesture. */
-export function Layer({ window, width, height, margin, live, children }) {
+/** A layer's SVG `children`, and the `window` that they are drawn for. New ones render nothing around them. */
+export function Drawing({ window, drawnFor, children }) {
+  useLayoutEffect(() => drawnFor.set(window), [drawnFor, window])
+  return children
+}
+
+/** Moves and stretches the `Drawing` that `children(drawnFor)` gives, to follow the `live` window of a gesture. */
+export function Layer({ firstWindow, width, height, margin, live, children }) {
+  const drawnFor = useSharedValue(firstWindow)
   const following = useAnimatedStyle(() => ({
-    transform: layerTransform(window, live.get() ?? window, width),
+    transform: layerTransform(drawnFor.get(), live.get() ?? drawnFor.get(), width),
   }))
   const size = { width: width + 2 * margin, height: height + X_AXIS_HEIGHT }
   return (
     <Animated.View style={[styles.layer, size, { left: -margin }, following]} aria-hidden>
       <Svg {...size} viewBox={`${-margin} 0 ${size.width} ${size.height}`} style={styles.drawing}>
-        {children}
+        {children(drawnFor)}
       </Svg>
     </Animated.View>
   )

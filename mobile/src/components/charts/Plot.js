@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnUI } from 'react-native-worklets'
+import { SELF_CONTAINED } from '@/src/components/common/containment'
 import { useLatest } from '@/src/hooks/useLatest'
 import { createStore } from '@/src/utils/createStore'
-import { MovingAxes, ValueAxis } from './Axes'
+import { MovingAxes, ValueAxis, ValueLabels } from './Axes'
 import { CursorLine, Tooltip } from './Crosshair'
-import { Layer } from './Layer'
+import { Drawing, Layer } from './Layer'
 import { plotActions, plotGestures } from './plotGestures'
 import { PlotSurface } from './PlotSurface'
 import { useMouse } from './useMouse'
@@ -36,7 +37,12 @@ function useCursor() {
 // What changes with each drawing comes by context, so that the gestures and the animated view around it do not render.
 const PartsContext = createContext(null)
 const Part = ({ name }) => use(PartsContext)[name]
+const LayerDrawing = ({ drawnFor }) => <Drawing {...use(PartsContext).drawing} drawnFor={drawnFor} />
 const Surface = (props) => <PlotSurface {...use(PartsContext).surface} {...props} />
+
+// Only a new layer reads `firstWindow`.
+const isSameShell = (before, after) =>
+  Object.keys(after).every((name) => name === 'firstWindow' || before[name] === after[name])
 
 const Shell = memo(function Shell({ gesture, surface, testID, axisWidth, redrawCount, ...layer }) {
   return (
@@ -46,14 +52,20 @@ const Shell = memo(function Shell({ gesture, surface, testID, axisWidth, redrawC
         <Surface ref={surface} testID={testID} style={[styles.surface, { marginRight: axisWidth }]}>
           {/* A new layer for each redraw of a gesture, so that its drawing and its transform change in one frame. */}
           <Layer key={redrawCount} {...layer}>
-            <Part name="drawing" />
+            {(drawnFor) => <LayerDrawing drawnFor={drawnFor} />}
           </Layer>
         </Surface>
       </GestureDetector>
-      <Part name="over" />
+      <ValueAxis width={axisWidth} height={layer.height}>
+        <Part name="values" />
+      </ValueAxis>
+      <View style={styles.overlay}>
+        <Part name="overlay" />
+      </View>
+      <Part name="tooltip" />
     </View>
   )
-})
+}, isSameShell)
 
 /**
  * Axes, gestures and a crosshair around SVG `children` drawn for a `plotFrame`.
@@ -73,7 +85,7 @@ export function Plot({
   frame,
   xTicks,
   yTicks,
-  axisInset,
+  axisInset = 1,
   snaps,
   limits,
   onWindowChange,
@@ -140,26 +152,26 @@ export function Plot({
 
   const parts = {
     behind: <CursorLine cursor={cursor} snaps={snaps} live={motion.live} band={band} frame={frame} />,
-    drawing: (
-      <>
-        <MovingAxes frame={frame} xTicks={xTicks} yTicks={yTicks} />
-        {children}
-      </>
-    ),
-    over: (
-      <>
-        <ValueAxis width={frame.axisWidth} inset={axisInset} height={frame.height} ticks={yTicks} />
-        {overlay}
-        <Tooltip {...{ cursor, snaps, frame, tooltipWidth, tooltipAt }} render={renderTooltip} />
-      </>
-    ),
+    drawing: {
+      window: frame.window,
+      children: (
+        <>
+          <MovingAxes frame={frame} xTicks={xTicks} yTicks={yTicks} />
+          {children}
+        </>
+      ),
+    },
+    values: <ValueLabels x={frame.axisWidth - axisInset} ticks={yTicks} />,
+    overlay,
+    tooltip: <Tooltip {...{ cursor, snaps, frame, tooltipWidth, tooltipAt }} render={renderTooltip} />,
     surface: { cursor, snaps, window: frame.window, label, tooltipAt, onStep: stepTo, onTap },
   }
   const { window, width, height, margin, axisWidth } = frame
   return (
     <PartsContext value={parts}>
       <Shell
-        {...{ gesture, surface, testID, axisWidth, redrawCount, window, width, height, margin }}
+        {...{ gesture, surface, testID, axisWidth, redrawCount, width, height, margin }}
+        firstWindow={window}
         live={motion.live}
       />
     </PartsContext>
@@ -169,4 +181,5 @@ export function Plot({
 const styles = StyleSheet.create({
   box: { flex: 1 },
   surface: { flex: 1, overflow: 'hidden' },
+  overlay: { ...SELF_CONTAINED, inset: 0, pointerEvents: 'box-none' },
 })

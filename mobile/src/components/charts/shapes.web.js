@@ -2,3 +2,6 @@
 export const G = 'g'
 export const SvgText = 'text'
 export const Path = ({ testID, ...props }) => <path data-testid={testID} {...props} />
+// One text with placed parts is laid out once, and not once for each label.
+export const LabelGroup = 'text'
+export const GroupedLabel = 'tspan'

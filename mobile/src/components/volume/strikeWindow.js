@@ -1,5 +1,6 @@
 import { memoizeByObject, nearestIndex } from '@ovc/shared'
 import { rangeIn, spanOf } from '@/src/components/charts/viewport'
+import { lastForView } from './strikeView'
 
 const PIXELS_PER_STRIKE = 7
 const STRIKES_EACH_SIDE = 6
@@ -75,6 +76,8 @@ export function openingWindow({ strikes, sides, spot, pain, analysis }, width) {
   return padded(shown, gap)
 }
 
+const rememberedOpening = lastForView(openingWindow)
+
 function hasStrikesIn(strikes, window) {
   const [first, end] = rangeIn(strikes, window)
   return first < end
@@ -90,7 +93,7 @@ export function createWindowMemory(fitted = null) {
     const isOwn = chosen?.key === view.key
     if (chosen && (isOwn || hasStrikesIn(view.strikes, chosen.window))) return chosen.window
     if (fitted?.key !== view.key || fitted.width !== width)
-      fitted = { key: view.key, width, window: openingWindow(view, width) }
+      fitted = { key: view.key, width, window: rememberedOpening(view, width) }
     return fitted.window
   }
   return Object.assign(windowFor, { copy: () => createWindowMemory(fitted) })
