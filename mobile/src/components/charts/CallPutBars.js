@@ -1,5 +1,5 @@
 import { useTheme } from '@/src/context/ThemeContext'
-import { Path } from './shapes'
+import { Path, testProps } from './shapes'
 
 // Mixed, the calls are wide and outlined and the puts narrow and solid, so that colour is not the only difference.
 const OUTLINED = { fillOpacity: 0.3, strokeWidth: 0.7 }
@@ -10,8 +10,8 @@ export function CallPutBars({ paths: { calls, puts }, mixed, testID }) {
   const outline = mixed && { ...OUTLINED, stroke: colors.call }
   return (
     <>
-      <Path d={calls} fill={colors.call} {...outline} testID={`${testID}-calls`} />
-      <Path d={puts} fill={colors.put} testID={`${testID}-puts`} />
+      <Path d={calls} fill={colors.call} {...outline} {...testProps(`${testID}-calls`)} />
+      <Path d={puts} fill={colors.put} {...testProps(`${testID}-puts`)} />
     </>
   )
 }

@@ -1,4 +1,4 @@
-import { Path } from './shapes'
+import { Path, testProps } from './shapes'
 
 const DASHES = [4, 4]
 
@@ -6,7 +6,7 @@ const DASHES = [4, 4]
 export function Line({ d, color, width = 2, dashed = false, testID }) {
   return (
     <Path
-      testID={testID}
+      {...testProps(testID)}
       d={d}
       fill="none"
       stroke={color}

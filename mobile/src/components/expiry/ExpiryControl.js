@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { CUT_TO_BOX, ELIDED, SELF_CONTAINED, UNBOXED } from '@/src/components/common/containment'
 import { Icon } from '@/src/components/common/Icon'
-import { Text, TIGHT, usePinnedScale } from '@/src/components/common/Text'
+import { LiveText } from '@/src/components/common/LiveText'
+import { TIGHT, usePinnedScale } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import { TOUCH_TARGET, TYPE } from '@/src/config/theme'
 import { useExpiry, useExpiryStore } from '@/src/context/ExpiryContext'
@@ -26,8 +27,10 @@ const labelOf = memoizeByObject((view) => ({
   detail: seriesDetail(view),
 }))
 
-// Bare words, so that a step renders them and not the label around them.
-const Words = ({ name }) => useExpiry(({ view }) => labelOf(view)[name])
+function Words({ name, ...props }) {
+  const select = ({ view }) => (view ? labelOf(view)[name] : '')
+  return <LiveText store={useExpiryStore()} select={select} {...TIGHT} {...props} />
+}
 
 /** A swipe to the left turns to the next expiry, as with a page. `swiping` tells it from a tap on the label. */
 function useSwipe(step) {
@@ -79,9 +82,12 @@ export const ExpiryControl = memo(function ExpiryControl() {
         >
           <View style={styles.words}>
             <View style={styles.title}>
-              <Text variant="strong" style={styles.date} adjustsFontSizeToFit {...TIGHT}>
-                <Words name={isNarrow ? 'narrowTitle' : 'title'} />
-              </Text>
+              <Words
+                name={isNarrow ? 'narrowTitle' : 'title'}
+                variant="strong"
+                style={styles.date}
+                adjustsFontSizeToFit
+              />
               <Icon
                 name={filtered ? 'funnel' : 'caret-down'}
                 tone={filtered ? 'primary' : 'muted'}
@@ -89,9 +95,7 @@ export const ExpiryControl = memo(function ExpiryControl() {
                 style={UNBOXED}
               />
             </View>
-            <Text variant="caption" tone="muted" style={styles.detail} {...TIGHT}>
-              <Words name="detail" />
-            </Text>
+            <Words name="detail" variant="caption" tone="muted" style={styles.detail} />
           </View>
         </Touchable>
       </GestureDetector>

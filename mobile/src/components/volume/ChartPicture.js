@@ -4,7 +4,7 @@ import { FONTS } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { seriesFigures } from './seriesFigures'
 import { pictureCaptions } from './sharedView'
-import { Flag, pointing, StrikeDrawing } from './StrikeDrawing'
+import { Flags, pointing, StrikeDrawing } from './StrikeDrawing'
 import { flagWidth, strikeScene } from './strikeScene'
 
 export const PICTURE = { width: 480, height: 520 }
@@ -39,11 +39,10 @@ function PaneLabels({ pane: { ceiling, title, note, cutAt, markers }, width }) {
   })
   return (
     <>
-      {left && <Flag {...left} />}
+      <Flags flags={[left, right].filter(Boolean)} />
       <Words x={left ? left.width + 8 : 0} y={ceiling + 17} size={10} font="bold">
         {[title, note, cutAt && `up to ${cutAt}`].filter(Boolean).join(' · ').toUpperCase()}
       </Words>
-      {right && <Flag {...right} />}
     </>
   )
 }
@@ -105,10 +104,11 @@ export function ChartPicture({ shown, metric, style, painCurve }) {
         {panes.map((pane) => (
           <PaneLabels key={pane.key} pane={pane} width={frame.width} />
         ))}
-        {marks.map(
-          ({ kind, label, side, left, width }) =>
-            side && <Flag key={kind} kind={kind} label={pointing(label, side)} left={left} width={width} />,
-        )}
+        <Flags
+          flags={marks
+            .filter(({ side }) => side)
+            .map((mark) => ({ ...mark, label: pointing(mark.label, mark.side) }))}
+        />
       </G>
       <Words y={490} font="medium" color={view.reply.source === 'simulated' ? 'warningText' : 'text'}>
         {captions.feed}

@@ -1,13 +1,14 @@
-// The figures around the chart. Each is a bare word inside a fixed frame, so that a step renders only the words.
-
+// The figures around the chart, in frames that a step leaves as they are.
 import { memo } from 'react'
 import { View } from 'react-native'
 import { CUT_TO_BOX, ELIDED, SELF_CONTAINED, UNBOXED } from '@/src/components/common/containment'
-import { Text, TIGHT, usePinnedScale } from '@/src/components/common/Text'
+import { LiveText } from '@/src/components/common/LiveText'
+import { PINNED, Text, TIGHT, usePinnedScale } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
+import { useReplyStores } from '@/src/components/expiry/SelectedChain'
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/src/config/theme'
 import { useStyles } from '@/src/hooks/useStyles'
-import { useChart, useShownView } from './ChartContext'
+import { useChart, useShownView, viewOf } from './ChartContext'
 import { OptionsButton } from './ChartControls'
 import { MEASURES, measuresOf } from './measures'
 import { seriesFigures } from './seriesFigures'
@@ -18,8 +19,13 @@ const WAITING = '…'
 const HEIGHT = 72
 const NOTE_HEIGHT = 14
 
-const Figure = ({ name, waiting = '' }) =>
-  useShownView((view) => (view ? (seriesFigures(view)[name] ?? '') : waiting))
+function Figure({ name, waiting = '', isNested, ...props }) {
+  const select = (query) => (query.data ? (seriesFigures(viewOf(query))[name] ?? '') : waiting)
+  const store = useReplyStores().byStrike
+  return (
+    <LiveText store={store} select={select} style={UNBOXED} {...(isNested ? PINNED : TIGHT)} {...props} />
+  )
+}
 
 const useTextScale = () => Math.max(1, usePinnedScale())
 
@@ -44,9 +50,7 @@ const Label = ({ tone = 'muted', ...props }) => (
 )
 
 const MaxPainValue = ({ variant }) => (
-  <Text variant={variant} tone="warning" testID="max-pain-value" style={UNBOXED} {...TIGHT}>
-    <Figure name="maxPain" waiting={WAITING} />
-  </Text>
+  <Figure name="maxPain" waiting={WAITING} variant={variant} tone="warning" testID="max-pain-value" />
 )
 
 const SeriesHeadline = memo(function SeriesHeadline({ showsNext }) {
@@ -57,34 +61,24 @@ const SeriesHeadline = memo(function SeriesHeadline({ showsNext }) {
         <View style={styles.line}>
           <Label style={styles.whole}>Max pain</Label>
           <Text variant="footnote" tone="muted" testID="max-pain-basis" style={styles.gives} {...TIGHT}>
-            <Figure name="basis" />
-            <Text variant="badge" tone="warning" style={UNBOXED} {...TIGHT}>
-              <Figure name="carried" />
-            </Text>
+            <Figure name="basis" variant="footnote" tone="muted" isNested />
+            <Figure name="carried" variant="badge" tone="warning" isNested />
           </Text>
         </View>
         <View style={styles.line}>
           <MaxPainValue variant="display" />
           <Text variant="caption" tone="muted" testID="max-pain-move" style={styles.gives} {...TIGHT}>
-            <Text variant="cellStrong" style={UNBOXED} {...TIGHT}>
-              <Figure name="move" />
-            </Text>
-            <Figure name="moveSince" />
+            <Figure name="move" variant="cellStrong" isNested />
+            <Figure name="moveSince" variant="caption" tone="muted" isNested />
           </Text>
         </View>
-        <Text variant="caption" testID="max-pain-distance" style={styles.distance} {...TIGHT}>
-          <Figure name="distance" />
-        </Text>
+        <Figure name="distance" variant="caption" testID="max-pain-distance" style={styles.distance} />
       </View>
       {showsNext && (
         <View style={styles.next} accessible testID="next-max-pain">
           <Label>Next, est.</Label>
-          <Text variant="strong" style={UNBOXED} {...TIGHT}>
-            <Figure name="next" waiting={WAITING} />
-          </Text>
-          <Text variant="footnote" tone="muted" style={styles.range} {...TIGHT}>
-            <Figure name="nextRange" />
-          </Text>
+          <Figure name="next" waiting={WAITING} variant="strong" />
+          <Figure name="nextRange" variant="footnote" tone="muted" style={styles.range} />
         </View>
       )}
       <OptionsButton />
@@ -134,9 +128,7 @@ export const CompactMaxPain = memo(function CompactMaxPain() {
       <Label>Max pain</Label>
       <View style={styles.line}>
         <MaxPainValue variant="figure" />
-        <Text variant="badge" {...TIGHT}>
-          <Figure name="shortMove" />
-        </Text>
+        <Figure name="shortMove" variant="badge" />
       </View>
     </View>
   )
@@ -158,12 +150,14 @@ export const Wall = memo(function Wall({ side, alignsEnd }) {
     >
       <Label tone={side}>{`${side === 'call' ? 'Call' : 'Put'} wall`}</Label>
       <View style={styles.wallLine}>
-        <Text variant="title" testID={`${side}-wall`} style={styles.whole} {...TIGHT}>
-          <Figure name={`${side}Wall`} waiting={WAITING} />
-        </Text>
-        <Text variant="footnote" tone="muted" style={UNBOXED} {...TIGHT}>
-          <Figure name={`${side}WallSize`} />
-        </Text>
+        <Figure
+          name={`${side}Wall`}
+          waiting={WAITING}
+          variant="title"
+          testID={`${side}-wall`}
+          style={styles.whole}
+        />
+        <Figure name={`${side}WallSize`} variant="footnote" tone="muted" />
       </View>
     </Touchable>
   )

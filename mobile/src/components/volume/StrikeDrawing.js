@@ -3,7 +3,7 @@ import { memo } from 'react'
 import { CallPutBars } from '@/src/components/charts/CallPutBars'
 import { Line } from '@/src/components/charts/Line'
 import { px, verticalPath } from '@/src/components/charts/paths'
-import { Path, SvgText } from '@/src/components/charts/shapes'
+import { GroupedLabel, LabelGroup, Path, testProps } from '@/src/components/charts/shapes'
 import { FONTS } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
 import { FLAG_HEIGHT } from './strikeScene'
@@ -28,25 +28,24 @@ function pillPath(left, top, width) {
   return `M${px(left + corner)} ${px(top)}h${across}${turn(1, 1)}v${down}${turn(-1, 1)}h${-across}${turn(-1, -1)}v${-down}${turn(1, -1)}`
 }
 
-export const Flag = memo(function Flag({ kind, label, left, top = 0, width }) {
+/** `flags` is `[{ kind, label, left, top?, width }]`. */
+export function Flags({ flags }) {
   const { colors } = useTheme()
-  const look = LOOKS[kind]
   return (
     <>
-      <Path d={pillPath(left, top, width)} fill={colors[look.fill]} />
-      <SvgText
-        x={px(left + width / 2)}
-        y={px(top + 13)}
-        textAnchor="middle"
-        fontFamily={FONTS.medium}
-        fontSize={11}
-        fill={colors[look.text]}
-      >
-        {label}
-      </SvgText>
+      {flags.map(({ kind, left, top = 0, width }, place) => (
+        <Path key={place} d={pillPath(left, top, width)} fill={colors[LOOKS[kind].fill]} />
+      ))}
+      <LabelGroup textAnchor="middle" fontFamily={FONTS.medium} fontSize={11}>
+        {flags.map(({ kind, label, left, top = 0, width }, place) => (
+          <GroupedLabel key={place} x={px(left + width / 2)} y={px(top + 13)} fill={colors[LOOKS[kind].text]}>
+            {label}
+          </GroupedLabel>
+        ))}
+      </LabelGroup>
     </>
   )
-})
+}
 
 const MarkLine = memo(function MarkLine({ kind, x, bottom }) {
   const { line, dashes } = LOOKS[kind]
@@ -61,14 +60,6 @@ const MarkLine = memo(function MarkLine({ kind, x, bottom }) {
   )
 })
 
-const PainZone = memo(function PainZone({ d }) {
-  return <Path d={d} fill={useTheme().colors.painZone} testID="pain-zone" />
-})
-
-const ExpectedMove = memo(function ExpectedMove({ d }) {
-  return <Line d={d} color={useTheme().colors.primary} testID="expected-move-range" />
-})
-
 const ZeroLines = memo(function ZeroLines({ d }) {
   return <Path d={d} stroke={useTheme().colors.control} strokeWidth={0.75} />
 })
@@ -81,8 +72,8 @@ export function StrikeDrawing({ scene, style }) {
   const { colors } = useTheme()
   return (
     <>
-      {zone && <PainZone d={zone} />}
-      {move && <ExpectedMove d={move} />}
+      {zone && <Path d={zone} fill={colors.painZone} {...testProps('pain-zone')} />}
+      {move && <Line d={move} color={colors.primary} testID="expected-move-range" />}
       <ZeroLines d={zeroLines} />
       {marks.map(({ kind, x }) => (
         <MarkLine key={kind} kind={kind} x={x} bottom={frame.height} />
@@ -91,10 +82,7 @@ export function StrikeDrawing({ scene, style }) {
         <CallPutBars key={key} paths={paths} mixed={style === 'mixed'} testID={`${key}-bars`} />
       ))}
       {curve && <Line d={curve} color={colors.text} width={1.5} testID="pain-curve" />}
-      {marks.map(
-        ({ kind, label, left, width, side }) =>
-          !side && <Flag key={kind} kind={kind} label={label} left={left} width={width} />,
-      )}
+      <Flags flags={marks.filter(({ side }) => !side)} />
     </>
   )
 }
