@@ -56,7 +56,7 @@ test('a month scrubbed with late, reordered replies never mixes two days, and en
   await page.evaluate(() => {
     const text = (id) => document.querySelector(`[data-testid="${id}"]`)?.textContent
     window.seen = []
-    new MutationObserver(() =>
+    const look = () =>
       window.seen.push({
         day: text('day-label').match(/Days|[A-Z]\w\w \d+/)[0],
         figures: [
@@ -64,8 +64,13 @@ test('a month scrubbed with late, reordered replies never mixes two days, and en
           text('call-wall'),
           text('strike-chart')?.match(/Max pain (\d+)/)?.[1],
         ],
-      }),
-    ).observe(document.body, { subtree: true, childList: true, characterData: true })
+      })
+    // Words and drawing change in microtasks of one task, and no frame can come between those.
+    new MutationObserver(() => queueMicrotask(look)).observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+    })
   })
 
   const scrubber = page.getByTestId('day-scrubber')

@@ -19,6 +19,8 @@ import { useArrowKeys } from './useArrowKeys'
 
 const SWIPE_DISTANCE = 24
 const WIDTH_FOR_FULL_DATE = 230
+const TITLE_CHARACTER = 8.2
+const CARET_WIDTH = 15
 const WORDS_HEIGHT = TYPE.strong.lineHeight + TYPE.caption.lineHeight
 
 const labelOf = memoizeByObject((view) => ({
@@ -30,6 +32,25 @@ const labelOf = memoizeByObject((view) => ({
 function Words({ name, ...props }) {
   const select = ({ view }) => (view ? labelOf(view)[name] : '')
   return <LiveText store={useExpiryStore()} select={select} {...TIGHT} {...props} />
+}
+
+/** Large text gives way before the root is cut off, which would leave SPXW reading as SPX. */
+function Title({ width }) {
+  const textScale = usePinnedScale()
+  const name = width < WIDTH_FOR_FULL_DATE * textScale ? 'narrowTitle' : 'title'
+  const mostScale = useExpiry(({ view }) => {
+    const fitting = (width - CARET_WIDTH) / (labelOf(view)[name].length * TITLE_CHARACTER)
+    return Math.max(1, Math.min(textScale, fitting))
+  })
+  return (
+    <Words
+      name={name}
+      variant="strong"
+      style={styles.date}
+      maxFontSizeMultiplier={mostScale}
+      adjustsFontSizeToFit
+    />
+  )
 }
 
 /** A swipe to the left turns to the next expiry, as with a page. `swiping` tells it from a tap on the label. */
@@ -61,7 +82,7 @@ export const ExpiryControl = memo(function ExpiryControl() {
   const { step } = useExpiryStore().get()
   const filtered = useExpiry(({ filter }) => filter !== 'all')
   const [listing, setListing] = useState(false)
-  const [isNarrow, setNarrow] = useState(false)
+  const [width, setWidth] = useState(Infinity)
   const { gesture, swiping } = useSwipe(step)
   useArrowKeys(step)
   const textScale = usePinnedScale()
@@ -75,19 +96,12 @@ export const ExpiryControl = memo(function ExpiryControl() {
           collapsable={false}
           accessibilityHint="Opens the list of expiries"
           style={[styles.label, { minHeight: Math.max(TOUCH_TARGET, WORDS_HEIGHT * textScale) }]}
-          onLayout={({ nativeEvent }) =>
-            setNarrow(nativeEvent.layout.width < WIDTH_FOR_FULL_DATE * textScale)
-          }
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
           onPress={() => !swiping.current && setListing(true)}
         >
           <View style={styles.words}>
             <View style={styles.title}>
-              <Words
-                name={isNarrow ? 'narrowTitle' : 'title'}
-                variant="strong"
-                style={styles.date}
-                adjustsFontSizeToFit
-              />
+              <Title width={width} />
               <Icon
                 name={filtered ? 'funnel' : 'caret-down'}
                 tone={filtered ? 'primary' : 'muted'}
