@@ -19,7 +19,8 @@ import { useArrowKeys } from './useArrowKeys'
 
 const SWIPE_DISTANCE = 24
 const WIDTH_FOR_FULL_DATE = 230
-const TITLE_CHARACTER = 8.2
+// As a share of the font's size.
+const CHARACTER_WIDTH = { strong: 0.55, caption: 0.48 }
 const CARET_WIDTH = 15
 const WORDS_HEIGHT = TYPE.strong.lineHeight + TYPE.caption.lineHeight
 
@@ -29,26 +30,22 @@ const labelOf = memoizeByObject((view) => ({
   detail: seriesDetail(view),
 }))
 
-function Words({ name, ...props }) {
-  const select = ({ view }) => (view ? labelOf(view)[name] : '')
-  return <LiveText store={useExpiryStore()} select={select} {...TIGHT} {...props} />
-}
-
-/** Large text gives way before the root is cut off, which would leave SPXW reading as SPX. */
-function Title({ width }) {
+/** Large text gives way before it is cut off, which could leave SPXW reading as SPX. */
+function Words({ name, width, variant, ...props }) {
   const textScale = usePinnedScale()
-  const name = width < WIDTH_FOR_FULL_DATE * textScale ? 'narrowTitle' : 'title'
-  const mostScale = useExpiry(({ view }) => {
-    const fitting = (width - CARET_WIDTH) / (labelOf(view)[name].length * TITLE_CHARACTER)
-    return Math.max(1, Math.min(textScale, fitting))
+  const select = ({ view }) => (view ? labelOf(view)[name] : '')
+  const mostScale = useExpiry((selection) => {
+    const needed = select(selection).length * TYPE[variant].fontSize * CHARACTER_WIDTH[variant]
+    return Math.max(1, Math.min(textScale, width / needed))
   })
   return (
-    <Words
-      name={name}
-      variant="strong"
-      style={styles.date}
+    <LiveText
+      store={useExpiryStore()}
+      select={select}
+      variant={variant}
+      {...TIGHT}
       maxFontSizeMultiplier={mostScale}
-      adjustsFontSizeToFit
+      {...props}
     />
   )
 }
@@ -101,7 +98,13 @@ export const ExpiryControl = memo(function ExpiryControl() {
         >
           <View style={styles.words}>
             <View style={styles.title}>
-              <Title width={width} />
+              <Words
+                name={width < WIDTH_FOR_FULL_DATE * textScale ? 'narrowTitle' : 'title'}
+                width={width - CARET_WIDTH}
+                variant="strong"
+                style={styles.date}
+                adjustsFontSizeToFit
+              />
               <Icon
                 name={filtered ? 'funnel' : 'caret-down'}
                 tone={filtered ? 'primary' : 'muted'}
@@ -109,7 +112,7 @@ export const ExpiryControl = memo(function ExpiryControl() {
                 style={UNBOXED}
               />
             </View>
-            <Words name="detail" variant="caption" tone="muted" style={styles.detail} />
+            <Words name="detail" width={width} variant="caption" tone="muted" style={styles.detail} />
           </View>
         </Touchable>
       </GestureDetector>
@@ -142,6 +145,6 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
   words: { ...SELF_CONTAINED, inset: 0, justifyContent: 'center' },
   title: { ...CUT_TO_BOX, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 3 },
-  date: { ...ELIDED, flexShrink: 1, textAlign: 'center' },
+  date: { ...ELIDED, flexShrink: 1 },
   detail: { ...ELIDED, ...CUT_TO_BOX, textAlign: 'center' },
 })
