@@ -1,3 +1,5 @@
+import { hasSameFields } from './hasSameFields'
+
 // Counts every store's changes, so that a derived store can tell at once that nothing has happened.
 let changes = 0
 
@@ -24,8 +26,6 @@ export const subscribeToAll = (sources) => (listener) => {
   const stops = sources.map((source) => source.subscribe(listener))
   return () => stops.forEach((stop) => stop())
 }
-
-const hasSameFields = (one, other) => Object.keys(one).every((name) => one[name] === other?.[name])
 
 /**
  * A read-only store of the object that `derive` makes of its sources' values, worked out when it is read.

@@ -4,6 +4,7 @@ import Svg from 'react-native-svg'
 import { SELF_CONTAINED } from '@/src/components/common/containment'
 import { FONTS } from '@/src/config/theme'
 import { useTheme } from '@/src/context/ThemeContext'
+import { hasSameFields } from '@/src/utils/hasSameFields'
 import { horizontalPath, px } from './paths'
 import { GroupedLabel, LabelGroup, Path } from './shapes'
 
@@ -12,15 +13,13 @@ const AXIS_FONT = { fontFamily: FONTS.regular, fontSize: 11 }
 const HALF_CHARACTER = 3.2
 
 const sameTicks = (before, after) =>
-  before.length === after.length &&
-  before.every(({ x, y, label }, at) => x === after[at].x && y === after[at].y && label === after[at].label)
+  before.length === after.length && before.every((tick, at) => hasSameFields(tick, after[at]))
 
 // Scenes are built afresh for each drawing, and their axes often come out the same.
 const memoByTicks = (Component) =>
-  memo(Component, (before, after) =>
-    Object.keys(after).every((name) =>
-      name === 'ticks' ? sameTicks(before.ticks, after.ticks) : before[name] === after[name],
-    ),
+  memo(
+    Component,
+    (before, after) => hasSameFields(after, before, 'ticks') && sameTicks(before.ticks, after.ticks),
   )
 
 function Labels({ labels, anchor }) {

@@ -6,6 +6,7 @@ import { scheduleOnUI } from 'react-native-worklets'
 import { SELF_CONTAINED } from '@/src/components/common/containment'
 import { useLatest } from '@/src/hooks/useLatest'
 import { createStore } from '@/src/utils/createStore'
+import { hasSameFields } from '@/src/utils/hasSameFields'
 import { MovingAxes, ValueAxis, ValueLabels } from './Axes'
 import { CursorLine, Tooltip } from './Crosshair'
 import { Drawing, Layer } from './Layer'
@@ -41,8 +42,7 @@ const LayerDrawing = ({ drawnFor }) => <Drawing {...use(PartsContext).drawing} d
 const Surface = (props) => <PlotSurface {...use(PartsContext).surface} {...props} />
 
 // Only a new layer reads `firstWindow`.
-const isSameShell = (before, after) =>
-  Object.keys(after).every((name) => name === 'firstWindow' || before[name] === after[name])
+const isSameShell = (before, after) => hasSameFields(after, before, 'firstWindow')
 
 const Shell = memo(function Shell({ gesture, surface, testID, axisWidth, redrawCount, ...layer }) {
   return (

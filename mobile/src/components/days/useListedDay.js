@@ -43,6 +43,7 @@ function createDay(symbol, asked, fetched) {
     const known = listing.data ?? lastLoaded
     return {
       ...resolved,
+      // Another feed makes another day, so that its views get their own cache keys.
       feed,
       listing,
       list: listing.data?.series ?? NONE,
